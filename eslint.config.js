@@ -1,0 +1,66 @@
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+// Each layer may import only from the layers after it.
+const LAYERS = [
+  ['./src/navigation'],
+  ['./src/screens'],
+  ['./src/components', './src/hooks'],
+  ['./src/stores'],
+  ['./src/services'],
+  ['./rules'],
+];
+const atomic = (level) => `./src/components/${level}`;
+
+const zones = [
+  ...LAYERS.slice(1).map((target, at) => ({ target, from: LAYERS.slice(0, at + 1).flat() })),
+  { target: './src/components', from: ['./src/hooks', './src/stores', './src/services'] },
+  { target: './src/hooks', from: './src/components' },
+  { target: './src/screens', from: ['./src/stores', './src/services'] },
+  { target: atomic('atoms'), from: [atomic('molecules'), atomic('organisms'), './rules'] },
+  { target: atomic('molecules'), from: atomic('organisms') },
+  { target: ['./src/core', './src/helpers', './src/styles'], from: LAYERS.slice(0, -1).flat() },
+  {
+    target: ['./src/services/sync', './src/services/api', './src/services/storage'],
+    from: './src/services/device',
+  },
+  { target: ['./server', './rules'], from: './src' },
+  { target: ['./src', './rules'], from: './server' },
+];
+
+module.exports = [
+  { ignores: ['dist/', '.expo/', 'android/', 'ios/', 'test-results/'] },
+  ...expo,
+  {
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      // These parse every dependency's source, which is slow, and the bundler checks the same.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: ['src/**', 'rules/**', 'App.js'], rules: { 'no-console': 'error' } },
+  {
+    files: ['src/services/{api,storage,sync}/**', 'rules/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(react|expo|@react-native|zustand)',
+              message: 'This code also runs in plain Node.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['{server,scripts,simulation,e2e,bench,test}/**'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['test/**'], languageOptions: { globals: globals.jest } },
+];

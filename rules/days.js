@@ -1,0 +1,27 @@
+import { TZDate } from '@date-fns/tz';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isExists } from 'date-fns/isExists';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+// A day is the text YYYY-MM-DD in the company's time zone. It is never an instant.
+const asDay = (date) => lightFormat(date, 'yyyy-MM-dd');
+
+export function isDay(value) {
+  const parts = typeof value === 'string' && /^([12]\d{3})-(\d\d)-(\d\d)$/.exec(value);
+  return Boolean(parts) && isExists(Number(parts[1]), parts[2] - 1, Number(parts[3]));
+}
+
+export const dayOf = (instant, timeZone) => asDay(new TZDate(+new Date(instant), timeZone));
+
+export const shiftDay = (day, days) => asDay(addDays(parseISO(day), days));
+
+export const daysBetween = (from, to) => differenceInCalendarDays(parseISO(to), parseISO(from));
+
+/** The first day of the month that lies `months` after the month of `day`. */
+export const monthStart = (day, months = 0) =>
+  asDay(addMonths(parseISO(`${day.slice(0, 7)}-01`), months));
+
+export const monthEnd = (day, months = 0) => shiftDay(monthStart(day, months + 1), -1);

@@ -1,0 +1,27 @@
+const SYMBOL = '(?:[a-z]{0,2}\\$|\\p{Sc})';
+
+// Each way to write an amount, as its whole part and its cents.
+const SPELLINGS = [
+  /^(\d*)(?:[.,](\d{0,2}))?$/,
+  /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d{0,2}))?$/,
+  /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d{0,2}))?$/,
+  /^([1-9]\d{0,2}(?: \d{3})+)(?:[.,](\d{0,2}))?$/,
+];
+
+/**
+ * Reads an amount as people type it in English or Portuguese, whichever language the app is in.
+ * Gives `{cents}` or the `{code}` of the problem: `1.000` is a thousand to some and one to others.
+ */
+export function readAmount(typed, currency) {
+  const mark = `(?:${SYMBOL}|${currency})`;
+  const amount = typed
+    .slice(0, 100)
+    .normalize('NFKC')
+    .trim()
+    .replace(new RegExp(`^${mark}\\s*|\\s*${mark}$`, 'giu'), '');
+  if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(amount)) return { code: 'amount_ambiguous' };
+  const match = /\d/.test(amount) && SPELLINGS.map((one) => one.exec(amount)).find(Boolean);
+  if (!match || typed.length > 100) return { code: 'amount_unreadable' };
+  const [, whole, cents = ''] = match;
+  return { cents: Number(whole.replace(/\D/g, '') + cents.padEnd(2, '0')) };
+}

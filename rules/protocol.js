@@ -1,0 +1,14 @@
+/** Every reply of our server carries its time in this header; a captive portal's or a proxy's does not. */
+export const OWN_REPLY_HEADER = 'x-crew-field';
+
+export const BATCH_MAX = 100;
+
+/** How long the server holds `GET /me/changes` open when nothing happens. */
+export const POLL_HOLD_MS = 25_000;
+
+export const PAGE_MAX = 1000;
+
+export const RANGE_MAX_DAYS = 731;
+
+/** A status that says nothing about the write itself, which is therefore sent again. */
+export const isRetryable = (status) => status === 408 || status === 429 || status >= 500;
