@@ -1,0 +1,72 @@
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import Fastify, { LogController } from 'fastify';
+import { AUDIENCES } from './http/audiences.js';
+import { installPlumbing, sendError } from './http/plumbing.js';
+import { serve } from './http/routes.js';
+import { anything, record, string } from './http/shapes.js';
+import webApp from './http/webApp.js';
+import { manifest } from './manifest.js';
+import pages from './pages/routes.js';
+import { RESOURCES } from './resources.js';
+import { serveWrites } from './writes/routes.js';
+
+const BODY_MAX_BYTES = 1024 * 1024;
+const SIGN_IN_CALLS_A_MINUTE = 600;
+
+const tableOf = (name) => RESOURCES.flatMap((resource) => resource[name] ?? []);
+
+const aboutTheServer = (app) => [
+  {
+    method: 'GET',
+    path: '/health',
+    summary: 'Answers while the server is up',
+    reply: record({ status: string }),
+    handle: () => ({ status: 'ok' }),
+  },
+  {
+    method: 'GET',
+    path: '/openapi.json',
+    summary: 'This description',
+    reply: anything,
+    handle: () => app.swagger(),
+  },
+];
+
+/** The whole HTTP side over an open database. `clock` gives the time in milliseconds. */
+export async function buildApp({ database, config, clock = Date.now }) {
+  const app = Fastify({
+    logger: config.logger,
+    // A request's URL can hold an invite token.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.trustProxy,
+    bodyLimit: BODY_MAX_BYTES,
+    // Closes a connection on which nothing moves; a slow upload still moves.
+    connectionTimeout: 90_000,
+    return503OnClosing: false,
+    frameworkErrors: sendError,
+  });
+  app.decorate('database', database);
+  app.decorate('config', config);
+  app.decorate('now', () => new Date(clock()).toISOString());
+  installPlumbing(app);
+
+  const bearer = { type: 'http', scheme: 'bearer' };
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Cleaning Crew Field', version: manifest.version },
+      components: { securitySchemes: { session: bearer, officeKey: bearer } },
+    },
+  });
+  await app.register(rateLimit, { global: false, max: SIGN_IN_CALLS_A_MINUTE, timeWindow: 60_000 });
+
+  serve(app, { tag: 'Server' }, aboutTheServer(app));
+  for (const [name, audience] of Object.entries(AUDIENCES)) serve(app, audience, tableOf(name));
+  serveWrites(app, tableOf('writes'));
+  await app.register(pages);
+  if (config.webDir) await app.register(webApp);
+
+  // Waiting phones are answered at once, so that they do not hold up a shutdown.
+  app.addHook('preClose', async () => database.wakeAll());
+  return app;
+}

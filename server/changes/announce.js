@@ -1,0 +1,40 @@
+import { sql } from 'kysely';
+import { DAY, later } from '../db/expiry.js';
+
+const KEPT_MS = 7 * DAY;
+
+/**
+ * Tells these workers' phones, once the transaction commits, that the office changed something.
+ * Each has her own counter, raised under her row's lock, so positions rise in commit order and a
+ * cursor cannot skip a late commit.
+ */
+export async function announce({ db, companyId, now }, userIds, kind, title = null) {
+  for (const userId of [...new Set(userIds)].sort()) {
+    const { changeCount: position } = await db
+      .updateTable('users')
+      .set({ changeCount: sql`"changeCount" + 1` })
+      .where('id', '=', userId)
+      .returning('changeCount')
+      .executeTakeFirst();
+    await db
+      .insertInto('changes')
+      .values({ userId, position, companyId, kind, title, expiresAt: later(now, KEPT_MS) })
+      .execute();
+    await db.wake(userId);
+  }
+}
+
+/** For a change that any of the crew may have on screen. It prompts a refresh and no notice. */
+export async function announceToCrew(context) {
+  const crew = await context.db
+    .selectFrom('memberships')
+    .select('userId')
+    .where('companyId', '=', context.companyId)
+    .where('state', '=', 'active')
+    .execute();
+  await announce(
+    context,
+    crew.map(({ userId }) => userId),
+    'data_changed',
+  );
+}

@@ -1,0 +1,46 @@
+import { emailForm } from '../../rules/accounts.js';
+import { issueLink } from '../accounts/links.js';
+import { hashPassword, newToken } from '../accounts/secrets.js';
+import { replacePassword, userByEmail } from '../accounts/users.js';
+import { addCompany, allCompanies, replaceOfficeKey } from '../companies/queries.js';
+import { readConfig } from '../config.js';
+import { valid } from '../http/refusal.js';
+import { openConfiguredDatabase, serveUntilStopped } from '../start.js';
+
+async function inTransaction(work) {
+  const config = readConfig(process.env);
+  const database = await openConfiguredDatabase(config);
+  try {
+    return await database.write((db) => work({ db, config, now: new Date().toISOString() }));
+  } finally {
+    await database.close();
+  }
+}
+
+export async function serve() {
+  const { url } = await serveUntilStopped(readConfig(process.env));
+  console.log(`Serving at ${url}`);
+}
+
+export const createCompany = (options) => inTransaction(({ db }) => addCompany(db, options));
+
+export const listCompanies = () =>
+  inTransaction(({ db }) => allCompanies(db).orderBy('name').execute());
+
+export async function newOfficeKey({ id }) {
+  const company = await inTransaction(({ db }) => replaceOfficeKey(db, id.trim()));
+  if (!company) throw new Error(`No company has the id ${id}. See "company list".`);
+  return company;
+}
+
+/** Whoever claimed the account loses it now, not only when she opens the link. */
+export async function resetAccount(options) {
+  const { email } = valid(emailForm, options);
+  const unknowable = await hashPassword(newToken(), readConfig(process.env).passwordCost);
+  return inTransaction(async (context) => {
+    const user = await userByEmail(context.db, email);
+    if (!user) throw new Error(`No account has the email ${email}.`);
+    await replacePassword(context.db, user.id, unknowable);
+    return { resetUrl: await issueLink(context, { purpose: 'reset', userId: user.id }) };
+  });
+}

@@ -1,0 +1,23 @@
+import accounts from './migrations/1-accounts.js';
+import jobs from './migrations/2-jobs.js';
+
+// The format version is the number of migrations applied. A released migration never changes.
+const MIGRATIONS = [accounts, jobs];
+
+/** Brings the database to this release's format in one transaction, or leaves it untouched. */
+export function migrate(db, migrations = MIGRATIONS) {
+  return db.write(async (tx) => {
+    await db.lockSchema(tx);
+    await tx.schema.createTable('format').ifNotExists().addColumn('version', 'integer').execute();
+    const { version = 0 } = (await tx.selectFrom('format').selectAll().executeTakeFirst()) ?? {};
+    if (version > migrations.length) {
+      throw new Error(
+        `The database has format ${version}, and this release reads up to ${migrations.length}. Install a newer release.`,
+      );
+    }
+    if (version === migrations.length) return;
+    for (const step of migrations.slice(version)) await step(tx, db);
+    await tx.deleteFrom('format').execute();
+    await tx.insertInto('format').values({ version: migrations.length }).execute();
+  });
+}

@@ -1,0 +1,52 @@
+import { Kysely, sql } from 'kysely';
+
+/**
+ * A Kysely instance over one function that runs compiled queries. Transactions and connections
+ * stay with the database modules, which is what lets them group commits and cache statements.
+ */
+export function queriesOver({ Adapter, Compiler }, executeQuery) {
+  const connection = { executeQuery };
+  const idle = async () => {};
+  const queries = new Kysely({
+    dialect: {
+      createAdapter: () => new Adapter(),
+      createQueryCompiler: () => new Compiler(),
+      createDriver: () => ({
+        init: idle,
+        destroy: idle,
+        releaseConnection: idle,
+        acquireConnection: async () => connection,
+      }),
+    },
+  });
+  return Object.assign(queries, { Compiler, runCompiled: executeQuery });
+}
+
+class Slot {
+  constructor(name) {
+    this.name = name;
+  }
+}
+const slots = new Proxy({}, { get: (_, name) => sql.val(new Slot(name)) });
+
+/**
+ * A query that is built and compiled once per dialect, for the paths that every request takes.
+ * `build` reads its arguments from the second parameter; the result takes their values and gives
+ * the rows.
+ */
+export function prepared(build) {
+  const compiled = new Map();
+  return async (db, values) => {
+    if (!compiled.has(db.Compiler)) compiled.set(db.Compiler, build(db, slots).compile());
+    const { sql: text, parameters } = compiled.get(db.Compiler);
+    const filled = parameters.map((one) => (one instanceof Slot ? values[one.name] : one));
+    return (await db.runCompiled({ sql: text, parameters: filled, hot: true })).rows;
+  };
+}
+
+/** Narrows a query to the rows that equal each filter that was given. */
+export const whereGiven = (query, filters) =>
+  Object.entries(filters).reduce(
+    (narrowed, [column, value]) => (value == null ? narrowed : narrowed.where(column, '=', value)),
+    query,
+  );

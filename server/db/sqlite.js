@@ -1,0 +1,106 @@
+import Database from 'better-sqlite3';
+import { SqliteAdapter, SqliteQueryCompiler } from 'kysely';
+import { queriesOver } from './queries.js';
+
+const CACHED_STATEMENTS = 500;
+
+class Compiler extends SqliteQueryCompiler {
+  // There is one writer at a time, so `FOR UPDATE` has nothing to lock.
+  visitSelectModifier(node) {
+    if (node.modifier !== 'ForUpdate') super.visitSelectModifier(node);
+  }
+}
+
+function connect(file) {
+  const handle = new Database(file);
+  const statements = new Map();
+  function statement(text) {
+    if (!statements.has(text)) {
+      if (statements.size >= CACHED_STATEMENTS) statements.clear();
+      statements.set(text, handle.prepare(text));
+    }
+    return statements.get(text);
+  }
+  const queries = queriesOver({ Adapter: SqliteAdapter, Compiler }, ({ sql, parameters }) => {
+    const query = statement(sql);
+    if (query.reader) return { rows: query.all(parameters) };
+    return { rows: [], numAffectedRows: BigInt(query.run(parameters).changes) };
+  });
+  return { handle, queries, run: (text) => statement(text).run() };
+}
+
+/**
+ * SQLite with group commit: the writes that arrive together share one fsync, each in its own
+ * savepoint, and none resolves before that COMMIT returns. Reads use a second connection, so they
+ * never see an uncommitted row. A write must wait on nothing but its own queries.
+ */
+export function openSqlite(file, onWake) {
+  const writer = connect(file);
+  writer.handle.pragma('journal_mode = WAL');
+  // A reopened WAL file falls back to NORMAL, which can lose a commit in a power cut.
+  writer.handle.pragma('synchronous = FULL');
+  writer.handle.pragma('foreign_keys = ON');
+  const reader = connect(file);
+  reader.handle.pragma('query_only = ON');
+
+  let waiting = [];
+  let committing = null;
+  const woken = new Set();
+  const tx = Object.assign(writer.queries, { wake: async (userId) => void woken.add(userId) });
+
+  async function inSavepoint({ work, resolve, reject }) {
+    writer.run('SAVEPOINT unit');
+    try {
+      const result = await work(tx);
+      writer.run('RELEASE unit');
+      return () => resolve(result);
+    } catch (error) {
+      // A full disk can roll the whole transaction back, and the rest of the group with it.
+      if (!writer.handle.inTransaction) throw error;
+      writer.run('ROLLBACK TO unit');
+      writer.run('RELEASE unit');
+      return () => reject(error);
+    }
+  }
+
+  async function commitGroup(group) {
+    try {
+      writer.run('BEGIN IMMEDIATE');
+      const replies = [];
+      for (const unit of group) replies.push(await inSavepoint(unit));
+      writer.run('COMMIT');
+      replies.forEach((reply) => reply());
+      woken.forEach((userId) => onWake(userId));
+    } catch (error) {
+      if (writer.handle.inTransaction) writer.run('ROLLBACK');
+      group.forEach(({ reject }) => reject(error));
+    }
+    woken.clear();
+  }
+
+  async function commitWaiting() {
+    while (waiting.length > 0) {
+      await new Promise(setImmediate);
+      const group = waiting;
+      waiting = [];
+      await commitGroup(group);
+    }
+    committing = null;
+  }
+
+  return {
+    read: reader.queries,
+    write: (work) =>
+      new Promise((resolve, reject) => {
+        waiting.push({ work, resolve, reject });
+        committing ??= commitWaiting();
+      }),
+    serialType: 'integer',
+    lockSchema: async () => {},
+    async close() {
+      await committing;
+      reader.handle.close();
+      writer.handle.close();
+    },
+  };
+}

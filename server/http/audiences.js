@@ -1,0 +1,53 @@
+import { ID } from '../../rules/fields.js';
+import { userOfToken } from '../accounts/sessions.js';
+import { companyOfKey } from '../companies/queries.js';
+import { activeMembership } from '../memberships/queries.js';
+import { Refusal } from './refusal.js';
+import { record, string } from './shapes.js';
+
+export const bearer = (request) =>
+  /^Bearer +(\S+)$/i.exec(request.headers.authorization)?.[1] ?? '';
+
+export const requiredHeaders = (...names) => ({
+  ...record(Object.fromEntries(names.map((name) => [name, string]))),
+  required: names,
+});
+
+/** A missing company is a bad request, not a 403: the app drops the company on a 403. */
+export function namedCompany(companyId, field = 'X-Company-Id') {
+  if (typeof companyId === 'string' && ID.test(companyId)) return companyId;
+  throw new Refusal('field_required', { field });
+}
+
+async function requireSession(request) {
+  const userId = await userOfToken(request.server.database, bearer(request), request.server.now());
+  if (!userId) throw new Refusal('unauthenticated');
+  request.caller = { userId };
+}
+
+async function requireMembership(request) {
+  await requireSession(request);
+  request.caller = await activeMembership(request.server.database.read, {
+    userId: request.caller.userId,
+    companyId: namedCompany(request.headers['x-company-id']),
+  });
+}
+
+async function requireOfficeKey(request) {
+  const company = await companyOfKey(request.server.database.read, bearer(request));
+  if (!company) throw new Refusal('invalid_office_key');
+  request.caller = company;
+}
+
+/** Who may call a route. Each guard runs before the body is read, and sets `request.caller`. */
+export const AUDIENCES = {
+  anyone: { tag: 'Accounts' },
+  user: { tag: 'Worker', security: 'session', guard: requireSession },
+  worker: {
+    tag: 'Worker',
+    security: 'session',
+    guard: requireMembership,
+    headers: requiredHeaders('X-Company-Id'),
+  },
+  office: { tag: 'Office', security: 'officeKey', guard: requireOfficeKey },
+};

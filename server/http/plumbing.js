@@ -1,0 +1,46 @@
+import { OWN_REPLY_HEADER } from '../../rules/protocol.js';
+import { asRefusal, Refusal } from './refusal.js';
+import { JSON_TYPE } from './routes.js';
+
+const ownHeaders = (request) => ({
+  [OWN_REPLY_HEADER]: request.server.now(),
+  'cache-control': 'no-store',
+  'x-content-type-options': 'nosniff',
+});
+
+/** Logs the route's pattern and never its URL, which can hold an invite token. */
+export function logFault(request, error) {
+  const { name, code, message, stack } = error;
+  const route = `${request.method} ${request.routeOptions.url}`;
+  request.log.error({ route, fault: { name, code, message, stack } }, 'request failed');
+}
+
+export function sendError(error, request, reply) {
+  const { status, body } = asRefusal(error);
+  if (status >= 500) logFault(request, error);
+  return reply.code(status).headers(ownHeaders(request)).type(JSON_TYPE).send(JSON.stringify(body));
+}
+
+/** What every route shares: our reply marker, coded errors, and a body parser that never refuses. */
+export function installPlumbing(app) {
+  app.decorateRequest('caller', null);
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.headers(ownHeaders(request));
+    done();
+  });
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) => sendError(new Refusal('not_found'), request, reply));
+
+  // The yup forms check input, after the session, the membership and the write's id.
+  app.setValidatorCompiler(() => () => true);
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (request, bytes, done) => {
+    let body;
+    try {
+      body = JSON.parse(bytes);
+    } catch {
+      // An absent body is refused as `invalid_body` by the routes that need one.
+    }
+    done(null, body);
+  });
+}

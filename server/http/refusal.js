@@ -1,0 +1,53 @@
+import { ERRORS } from '../../rules/errors.js';
+import { check } from '../../rules/fields.js';
+
+/** Errors that only the office can meet, and that the app therefore does not translate. */
+const OFFICE_ERRORS = {
+  invalid_office_key: [401, 'Send the office key as "Authorization: Bearer <key>".'],
+  unknown_reference: [422, 'The {{field}} names nothing in this company.'],
+  already_member: [409, 'This email already works for the company.'],
+  reset_not_allowed: [409, 'She does not work for this company alone: ask the server’s operator.'],
+  wrong_state: [409, 'This cannot be done to a record that is {{state}}.'],
+};
+const CATALOGUE = { ...ERRORS, ...OFFICE_ERRORS };
+
+/** A coded "no". `details` may hold the `field`, the message's `params`, and more for the body. */
+export class Refusal {
+  constructor(code, details = {}) {
+    const [status, template] = CATALOGUE[code];
+    const values = { field: details.field, ...details.params };
+    this.status = status;
+    this.body = {
+      code,
+      message: template.replace(/{{(\w+)}}/g, (_, name) => values[name]),
+      ...details,
+    };
+  }
+}
+
+export function found(record) {
+  if (!record) throw new Refusal('not_found');
+  return record;
+}
+
+export const invalidField = (field, expected) =>
+  new Refusal('field_invalid', { field, params: { expected } });
+
+/** The clean form of `input`, or a refusal that names its first broken field. */
+export function valid(schema, input) {
+  const { value, problems } = check(schema, input);
+  if (!problems) return value;
+  const { code, ...details } = problems[0];
+  throw new Refusal(code, details);
+}
+
+const OUT_OF_SERVICE = /^(ENOSPC|EDQUOT|ECONN|SQLITE_(FULL|IOERR|BUSY)|53|57P|08)/;
+
+/** What the client is told about any error. A fault's own message stays in the log. */
+export function asRefusal(error) {
+  if (error instanceof Refusal) return error;
+  if (error.statusCode === 413) return new Refusal('body_too_large');
+  if (error.statusCode === 429) return new Refusal('too_many_requests');
+  if (error.statusCode >= 400 && error.statusCode < 500) return new Refusal('bad_request');
+  return new Refusal(OUT_OF_SERVICE.test(error.code) ? 'unavailable' : 'server_error');
+}

@@ -1,0 +1,85 @@
+import { sql } from 'kysely';
+import { JOB_STATUSES, JOB_TYPES } from '../../rules/jobs.js';
+import { later } from '../db/expiry.js';
+import { prepared } from '../db/queries.js';
+import { found } from '../http/refusal.js';
+import { choice, instant, integer, maybe, record, string } from '../http/shapes.js';
+
+export const jobShape = record({
+  id: string,
+  companyId: string,
+  propertyId: string,
+  propertyName: string,
+  assigneeId: string,
+  type: choice(JOB_TYPES),
+  day: string,
+  start: instant,
+  end: instant,
+  payCents: maybe(integer),
+  status: choice(JOB_STATUSES),
+  declineReason: maybe(string),
+  startedAt: maybe(instant),
+  completedAt: maybe(instant),
+  createdAt: instant,
+  offeredAt: instant,
+  updatedAt: instant,
+});
+
+// A subquery, not a join: a locked read that waited for a move must still find the row.
+const propertyName = sql`(select name from properties where properties.id = jobs."propertyId")`;
+
+export const jobColumns = Object.keys(jobShape.properties).map((name) =>
+  name === 'propertyName' ? propertyName.as(name) : `jobs.${name}`,
+);
+
+export const jobsOf = (db, companyId) =>
+  db.selectFrom('jobs').select(jobColumns).where('jobs.companyId', '=', companyId);
+
+export const inScheduleOrder = (jobs) =>
+  jobs.orderBy('jobs.day').orderBy('jobs.start').orderBy('jobs.id');
+
+const byId = (db, by) => jobsOf(db, by.companyId).where('jobs.id', '=', by.id);
+const orNotFound = (query) => async (db, by) => found((await query(db, by))[0]);
+
+export const companyJob = orNotFound(prepared(byId));
+export const lockedJob = orNotFound(prepared((db, by) => byId(db, by).forUpdate()));
+
+/** Her own job. Anyone else's does not exist. */
+export async function ownJob(db, { companyId, userId, id }) {
+  const job = await companyJob(db, { companyId, id });
+  return found(job.assigneeId === userId && job);
+}
+
+/** A job that is or once was hers. What she sends about it is still heard. */
+export async function requireOnceHers(db, job, userId) {
+  if (job.assigneeId === userId) return;
+  found(
+    await db
+      .selectFrom('former_assignees')
+      .select('jobId')
+      .where('jobId', '=', job.id)
+      .where('userId', '=', userId)
+      .executeTakeFirst(),
+  );
+}
+
+/** Strictly after the job's version, even if the server's clock has stepped back. */
+export const nextVersion = (job, now) => (now > job.updatedAt ? now : later(job.updatedAt, 1));
+
+export const saveStatus = prepared(
+  (db, { id, status, declineReason, startedAt, completedAt, updatedAt }) =>
+    db
+      .updateTable('jobs')
+      .set({ status, declineReason, startedAt, completedAt, updatedAt })
+      .where('id', '=', id),
+);
+
+export const addHistory = prepared(
+  (db, { jobId, userId, status, outcome, declineReason, at, arrivedAt }) =>
+    db
+      .insertInto('job_history')
+      .values({ jobId, userId, status, outcome, declineReason, at, arrivedAt }),
+);
+
+export const historyOf = (db, jobId) =>
+  db.selectFrom('job_history').selectAll().where('jobId', '=', jobId).orderBy('position').execute();

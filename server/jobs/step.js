@@ -1,0 +1,53 @@
+import { judgeStep, stepForm, takeStep } from '../../rules/jobs.js';
+import { Refusal } from '../http/refusal.js';
+import { tapTime } from '../writes/tapTime.js';
+import {
+  addHistory,
+  jobShape,
+  lockedJob,
+  nextVersion,
+  requireOnceHers,
+  saveStatus,
+} from './queries.js';
+
+/** A step that answers an older offer was tapped before the present one was made. */
+const earliestTap = (job, step) => {
+  if (step.updatedAt < job.offeredAt) return job.createdAt;
+  return (step.status === 'completed' && job.startedAt) || job.offeredAt;
+};
+
+function refusalOf(verdict, job) {
+  if (verdict === 'photo_required') return new Refusal(verdict, { field: 'photoIds' });
+  return new Refusal(verdict, verdict === 'job_reassigned' ? {} : { job });
+}
+
+export const stepKind = {
+  method: 'PATCH',
+  path: '/jobs/:id/status',
+  summary: 'Accept, decline, start or complete a job',
+  body: stepForm,
+  reply: jobShape,
+  async apply({ db, userId, companyId, now, params, body: step }) {
+    const job = await lockedJob(db, { companyId, id: params.id });
+    await requireOnceHers(db, job, userId);
+    const hasProof = step.photoIds?.length > 0;
+    const verdict = judgeStep(job, step, { userId, hasProof });
+    if (verdict === 'unchanged') return job;
+
+    const at = tapTime(step.at, earliestTap(job, step), now);
+    await addHistory(db, {
+      jobId: job.id,
+      userId,
+      status: step.status,
+      outcome: verdict === 'apply' ? 'applied' : verdict,
+      declineReason: step.declineReason ?? null,
+      at,
+      arrivedAt: now,
+    });
+    if (verdict !== 'apply') throw refusalOf(verdict, job);
+
+    const stepped = { ...takeStep(job, step, at), updatedAt: nextVersion(job, now) };
+    await saveStatus(db, stepped);
+    return stepped;
+  },
+};

@@ -1,0 +1,55 @@
+import { sql } from 'kysely';
+import { prepared } from '../db/queries.js';
+import { found, Refusal } from '../http/refusal.js';
+
+const withCompany = (db) =>
+  db
+    .selectFrom('memberships')
+    .innerJoin('companies', 'companies.id', 'memberships.companyId')
+    .selectAll('memberships')
+    .select(['companies.name as companyName', 'logoUrl', 'timeZone', 'currency']);
+
+const allOf = prepared((db, by) =>
+  withCompany(db).where('userId', '=', by.userId).orderBy('companies.name').orderBy('companyId'),
+);
+export const membershipsOf = (db, userId) => allOf(db, { userId });
+export const activeMembershipsOf = async (db, userId) =>
+  (await membershipsOf(db, userId)).filter(({ state }) => state === 'active');
+
+const member = (db, by) =>
+  db
+    .selectFrom('memberships')
+    .innerJoin('companies', 'companies.id', 'memberships.companyId')
+    .select(['userId', 'companyId', 'displayName', 'maintenanceEnabled', 'timeZone', 'currency'])
+    .where('userId', '=', by.userId)
+    .where('companyId', '=', by.companyId)
+    .where('state', '=', 'active');
+
+const orRevoked = (query) => async (db, by) => {
+  const [row] = await query(db, by);
+  if (!row) throw new Refusal('membership_revoked');
+  return row;
+};
+
+/** Who she is in a company, or the API's only 403. */
+export const activeMembership = orRevoked(prepared(member));
+export const lockedMembership = orRevoked(
+  prepared((db, by) => member(db, by).forUpdate('memberships')),
+);
+
+export const crewOf = (db, companyId) =>
+  db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select(['users.id', 'memberships.id as membershipId', 'email', 'displayName', 'role'])
+    .select(['maintenanceEnabled', 'state'])
+    .where('companyId', '=', companyId);
+
+export const crewMember = async (db, companyId, membershipId) =>
+  found(await crewOf(db, companyId).where('memberships.id', '=', membershipId).executeTakeFirst());
+
+/** The name that a row's company knows one of its workers by, as a column. */
+export const workerName = (table, column) =>
+  sql`(select "displayName" from memberships
+    where memberships."userId" = ${sql.ref(`${table}.${column}`)}
+    and memberships."companyId" = ${sql.ref(`${table}.companyId`)})`;
