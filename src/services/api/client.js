@@ -1,0 +1,76 @@
+import axios from 'axios';
+import { OWN_REPLY_HEADER } from '../../../rules/protocol.js';
+
+const TIMEOUT_MS = 20_000;
+const LONGEST_RETRY_AFTER_MS = 3_600_000;
+
+/** The request may or may not have arrived, and is worth repeating. Our server's own fault has a `status`. */
+export class Fault extends Error {
+  constructor(reason, { status, retryAfterMs } = {}) {
+    super(reason);
+    this.status = status;
+    this.retryAfterMs = retryAfterMs;
+  }
+}
+
+/** `Retry-After` is seconds, or a date to be measured against the sender's clock and not ours. */
+export function retryAfterOf(headers) {
+  const value = headers['retry-after'];
+  const ms = /^\d+$/.test(value) ? value * 1000 : Date.parse(value) - Date.parse(headers.date);
+  return ms > 0 ? Math.min(ms, LONGEST_RETRY_AFTER_MS) : undefined;
+}
+
+/** Only our own server's whole reply counts: a captive portal's 200, 401 or 403 is a fault. */
+export function ownReply({ status, headers, body }) {
+  const serverTime = headers[OWN_REPLY_HEADER];
+  const whole = status === 304 || (body !== null && typeof body === 'object');
+  if (!serverTime || !whole)
+    throw new Fault('foreign reply', { retryAfterMs: retryAfterOf(headers) });
+  return { status, headers, body, serverTime };
+}
+
+export const authHeaders = ({ token, companyId }) => ({
+  ...(token && { Authorization: `Bearer ${token}` }),
+  ...(companyId && { 'X-Company-Id': companyId }),
+});
+
+/**
+ * The one way to the server. A call gives our server's reply, whatever its status, or throws a
+ * `Fault`. The timer is ours, so that it runs on the given clock and means the same everywhere.
+ */
+export function createClient({ baseUrl, clock, adapter }) {
+  const http = axios.create({
+    baseURL: baseUrl,
+    validateStatus: null,
+    ...(adapter && { adapter }),
+  });
+
+  return async function call({
+    method = 'GET',
+    path,
+    body,
+    headers,
+    signal,
+    holdMs = 0,
+    ...caller
+  }) {
+    const request = new AbortController();
+    const abort = () => request.abort();
+    const timer = clock.setTimeout(abort, TIMEOUT_MS + holdMs);
+    signal?.addEventListener('abort', abort);
+    const reply = await http
+      .request({
+        method,
+        url: path,
+        data: body,
+        headers: { ...authHeaders(caller), ...headers },
+        signal: request.signal,
+      })
+      // Axios errors carry the request's headers, so they must not travel on into a crash report.
+      .catch(() => null);
+    clock.clearTimeout(timer);
+    signal?.removeEventListener('abort', abort);
+    if (!reply) throw new Fault('no reply');
+    return ownReply({ status: reply.status, headers: reply.headers, body: reply.data });
+  };
+}

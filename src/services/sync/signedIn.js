@@ -1,0 +1,55 @@
+import { cursorRecord } from '../storage/cacheRecords.js';
+import { openEngine } from './engine.js';
+import { createPollChannel } from './push/pollChannel.js';
+
+/**
+ * All that runs for one session: the engine, the push channels that prompt it, and the
+ * `companions`, which each open over the engine and have `sync` and `stop`.
+ */
+export async function openSignedIn({ companions = {}, extraChannels = [], onMessage, ...parts }) {
+  const engine = await openEngine(parts);
+  const opened = {};
+  for (const [name, open] of Object.entries(companions))
+    opened[name] = await open({ ...parts, engine });
+  const services = [engine, ...Object.values(opened)];
+
+  const poll = createPollChannel({
+    link: engine.link,
+    clock: parts.clock,
+    cursorRecord: cursorRecord(parts.storage, engine.userId),
+  });
+  const channels = [poll, ...extraChannels];
+  const deafen = channels.map((channel) =>
+    channel.onMessage((message) => {
+      engine.refresh();
+      onMessage?.(message);
+    }),
+  );
+  let unregister = [];
+
+  const sync = () => Promise.all(services.map((service) => service.sync()));
+
+  /** For start-up, foreground and reconnect: a poll held from before may be on a dead connection. */
+  function wake() {
+    unregister.forEach((stop) => stop());
+    unregister = channels.map((channel) => channel.register());
+    return sync();
+  }
+
+  return {
+    ...opened,
+    engine,
+    sync,
+    wake,
+    hintOnline: (online) => engine.link.hintOnline(online) && wake(),
+    /** The background task's round: it holds no poll open. */
+    async catchUp() {
+      await sync();
+      await poll.checkOnce();
+    },
+    stop() {
+      [...unregister, ...deafen].forEach((stop) => stop());
+      return Promise.all(services.map((service) => service.stop()));
+    },
+  };
+}
