@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
@@ -14,7 +13,16 @@ export function isDay(value) {
   return Boolean(parts) && isExists(Number(parts[1]), parts[2] - 1, Number(parts[3]));
 }
 
-export const dayOf = (instant, timeZone) => asDay(new TZDate(+new Date(instant), timeZone));
+const calendars = new Map();
+
+/** By Intl's plain numeric format, which Hermes has; the time-zone libraries need more of Intl. */
+export function dayOf(instant, timeZone) {
+  const digits = { year: 'numeric', month: '2-digit', day: '2-digit' };
+  if (!calendars.has(timeZone))
+    calendars.set(timeZone, new Intl.DateTimeFormat('en-US', { ...digits, timeZone }));
+  const [month, day, year] = calendars.get(timeZone).format(new Date(instant)).match(/\d+/g);
+  return `${year}-${month}-${day}`;
+}
 
 export const shiftDay = (day, days) => asDay(addDays(parseISO(day), days));
 

@@ -1,4 +1,4 @@
-const SYMBOL = '(?:[a-z]{0,2}\\$|\\p{Sc})';
+const SYMBOL = '(?:[a-z]{0,2}\\$|[€£¥₹])';
 
 // Each way to write an amount, as its whole part and its cents.
 const SPELLINGS = [
@@ -18,7 +18,7 @@ export function readAmount(typed, currency) {
     .slice(0, 100)
     .normalize('NFKC')
     .trim()
-    .replace(new RegExp(`^${mark}\\s*|\\s*${mark}$`, 'giu'), '');
+    .replace(new RegExp(`^${mark}\\s*|\\s*${mark}$`, 'gi'), '');
   if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(amount)) return { code: 'amount_ambiguous' };
   const match = /\d/.test(amount) && SPELLINGS.map((one) => one.exec(amount)).find(Boolean);
   if (!match || typed.length > 100) return { code: 'amount_unreadable' };

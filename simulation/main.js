@@ -1,0 +1,43 @@
+// `npm run simulate`. SEED and RUNS choose which stories and how many, on any number of cores.
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
+import { Worker } from 'node:worker_threads';
+
+const SHARE = 25;
+
+const [seed, runs] = [Number(process.env.SEED ?? 1), Number(process.env.RUNS ?? 300)];
+if (!Number.isInteger(seed) || !Number.isInteger(runs) || runs < 1) {
+  console.error('SEED and RUNS must be whole numbers, and RUNS at least 1.');
+  process.exit(1);
+}
+
+const shares = Array.from({ length: Math.ceil(runs / SHARE) }, (_, at) => ({
+  seed: seed + at,
+  runs: Math.min(SHARE, runs - at * SHARE),
+}));
+const totals = {};
+
+async function playShares() {
+  const thread = new Worker(new URL('thread.js', import.meta.url));
+  for (let share; (share = shares.shift());) {
+    thread.postMessage(share);
+    const [{ fates = {}, failure }] = await once(thread, 'message');
+    for (const [fate, count] of Object.entries(fates)) totals[fate] = (totals[fate] ?? 0) + count;
+    if (failure) {
+      shares.length = 0;
+      process.exitCode = 1;
+      console.error(
+        `${failure}\nTo see it again: SEED=${share.seed} RUNS=${share.runs} npm run simulate\n`,
+      );
+    }
+  }
+  thread.postMessage(null);
+}
+
+await Promise.all(
+  Array.from({ length: Math.min(availableParallelism(), shares.length) }, playShares),
+);
+if (!process.exitCode) {
+  console.log(`${runs} runs passed from seed ${seed}. What became of the answers:`);
+  console.table(totals);
+}

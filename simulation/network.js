@@ -1,0 +1,108 @@
+import { OWN_REPLY_HEADER, POLL_HOLD_MS } from '../rules/protocol.js';
+
+const ONE_WAY_MS = 40;
+const LATE_MS = 45_000;
+const SLOW_MS = 3000;
+
+const portal = (status) => ({
+  status,
+  headers: { 'content-type': 'application/json' },
+  data: '{"code":"log_in"}',
+});
+const trouble = (status, headers) => ({
+  status,
+  headers: { [OWN_REPLY_HEADER]: '2030-01-01T00:00:00.000Z', ...headers },
+  data: '{"code":"server_error"}',
+});
+
+/** Each fault is what happens to one request: `deliver(after)` gives the server's reply. */
+export const FAULTS = {
+  none: ({ deliver, answer }) => deliver().then(answer),
+  lostRequest: ({ drop }) => drop(),
+  lostReply: ({ deliver, drop }) => deliver().then(drop),
+  cutReply: ({ deliver, answer }) =>
+    deliver().then((reply) => answer({ ...reply, data: reply.data.slice(0, -1) })),
+  slowReply: ({ deliver, answer }) => deliver().then((reply) => answer(reply, SLOW_MS)),
+  slowRequest: ({ deliver, answer }) => deliver(SLOW_MS).then(answer),
+  duplicate: ({ deliver, answer }) => deliver().then(() => deliver().then(answer)),
+  lateDuplicate: ({ deliver, answer }) => [deliver().then(answer), deliver(LATE_MS)],
+  late: ({ deliver }) => deliver(LATE_MS),
+  hang: () => {},
+  serverError: ({ answer }) => answer(trouble(500)),
+  errorAfterCommit: ({ deliver, answer }) => deliver().then(() => answer(trouble(503))),
+  tooManyRequests: ({ answer }) => answer(trouble(429, { 'retry-after': '30' })),
+  tooLarge: ({ answer }) => answer(portal(413)),
+  portal200: ({ answer }) => answer(portal(200)),
+  portal401: ({ answer }) => answer(portal(401)),
+  portal403: ({ answer }) => answer(portal(403)),
+};
+
+export function trafficOf({ method, url }) {
+  if (url.startsWith('/me/changes')) return 'poll';
+  return method === 'GET' || url.startsWith('/auth/') ? 'read' : 'write';
+}
+
+/** One phone's connection, as an axios adapter. `faults` lists what befalls its next reads and writes. */
+export function createNetwork(timeline, server) {
+  const network = {
+    online: true,
+    faults: { read: [], write: [], poll: [] },
+    log: [],
+    mostWritesOut: 0,
+  };
+
+  /** The server's hold happens in virtual time: the poll is asked again when there is news. */
+  async function hold(request, respond) {
+    const ask = () => server.receive({ ...request, url: `${request.url}&wait=0` });
+    const first = await ask();
+    if (JSON.parse(first.data).cursor !== Number(/after=(\d+)/.exec(request.url)[1]))
+      return respond(first);
+    const end = async () => {
+      timeline.cancel(timer);
+      server.heldPolls.delete(end);
+      respond(await ask());
+    };
+    const timer = timeline.schedule(POLL_HOLD_MS, end);
+    server.heldPolls.add(end);
+  }
+
+  network.adapterFor = (run) => (config) =>
+    new Promise((resolve, reject) => {
+      const request = {
+        method: config.method.toUpperCase(),
+        url: config.url,
+        headers: { ...config.headers },
+        body: config.data,
+      };
+      const traffic = trafficOf(request);
+      if (!run.alive) return;
+      network.log.push({ ...request, traffic, at: timeline.now() });
+      let out = traffic === 'write';
+      if (out) network.mostWritesOut = Math.max(network.mostWritesOut, (run.writesOut += 1));
+      const finish = (settle, value) => {
+        if (out) run.writesOut -= 1;
+        out = false;
+        server.connections.delete(drop);
+        if (run.alive) settle(value);
+      };
+      const drop = () =>
+        timeline.schedule(ONE_WAY_MS, () => finish(reject, new Error('Network Error')));
+      const answer = (reply, ms = ONE_WAY_MS) =>
+        timeline.schedule(ms, () =>
+          network.online ? finish(resolve, { ...reply, config }) : drop(),
+        );
+      const isHeld = /after=\d+$/.test(request.url);
+      const deliver = (ms = ONE_WAY_MS) =>
+        new Promise((respond) => {
+          timeline.schedule(ms, async () =>
+            isHeld ? hold(request, respond) : respond(await server.receive(request)),
+          );
+        });
+      config.signal.addEventListener('abort', () => finish(reject, new Error('aborted')));
+      server.connections.add(drop);
+      const fault = network.online ? (network.faults[traffic].shift() ?? 'none') : 'lostRequest';
+      FAULTS[fault]({ deliver, answer, drop });
+    });
+
+  return network;
+}

@@ -1,0 +1,40 @@
+import { buildApp } from '../server/app.js';
+import { inProcess } from '../server/client/transport.js';
+import { readConfig } from '../server/config.js';
+import { openDatabase } from '../server/db/open.js';
+import { scratchSettings } from '../server/test/support/database.js';
+import { CHEAP_PASSWORDS } from '../server/test/support/company.js';
+
+/**
+ * The real server, shared by many runs, each with its own companies and its own clock. A restart
+ * closes and reopens the database, which holds all of its state.
+ */
+export async function openServer() {
+  const { env, remove } = await scratchSettings();
+  const config = { ...readConfig(env), webDir: null, passwordCost: CHEAP_PASSWORDS };
+  const database = await openDatabase(config);
+  let clock = Date.now;
+  let runs = 0;
+  const app = await buildApp({ database, config, clock: () => clock() });
+  const inject = inProcess(app);
+
+  return {
+    database,
+    /** Gives the transport for a new run. Each run is its own client to the rate limit. */
+    beginRun(now) {
+      clock = now;
+      runs += 1;
+      const remoteAddress = `127.1.${runs >> 8}.${runs & 255}`;
+      return (request) => inject({ ...request, remoteAddress });
+    },
+    async restart() {
+      await database.close();
+      Object.assign(database, await openDatabase(config));
+    },
+    async close() {
+      await app.close();
+      await database.close();
+      await remove();
+    },
+  };
+}
