@@ -47,7 +47,7 @@ export function createReferee(model) {
   }
 
   function watchCard(phone, user, job, steps) {
-    if (deliveryOf(job, steps)?.state === 'sent') {
+    if (deliveryOf(job, steps)?.standing === 'sent') {
       const { reached } = model.jobs.get(job.id);
       check(reached.has(`${job.payCents} ${job.status}`), 'a card said Sent too soon', job);
     }

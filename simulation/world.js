@@ -61,7 +61,7 @@ export async function createWorld(realServer) {
 }
 
 function checkAgreement({ model, referee }, phone, pick) {
-  const { worker } = phone;
+  const worker = phone.state.user;
   const hers = [...model.jobs.values()].filter(
     (job) => job.assignee === worker.id && model.isMember(worker.id, job.companyId),
   );

@@ -59,6 +59,9 @@ export async function staffOffice(transport, { id, officeKey }, now = Date.now) 
     invite,
     hire,
     assign,
+    /** A job at a new property, whose name tells its card from the others. */
+    assignAt: async (worker, name, more) =>
+      assign(worker, { propertyId: (await addProperty({ name })).id, ...more }),
     /** Joining a further company takes her password and a new one. */
     hireAlso: ({ email, password }, more) =>
       hire({ email, ...more }, { password, newPassword: `${password}!` }),
@@ -71,3 +74,9 @@ export async function staffOffice(transport, { id, officeKey }, now = Date.now) 
 
 export const historyOf = ({ history }) =>
   history.map(({ status, outcome }) => `${status} ${outcome}`);
+
+/** A time zone in which it is now about noon, so that a test's jobs all fall on today. */
+export function middayZone() {
+  const hoursBehind = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
+}

@@ -1,5 +1,7 @@
+import { entryOf } from './entries.js';
 import { isWaiting } from './items.js';
 
+const SENT = { standing: 'sent' };
 const ANSWERED = ['accepted', 'declined', 'in_progress', 'completed'];
 
 /** Her steps by the job that they are for. */
@@ -13,16 +15,12 @@ export function stepsByJob(items) {
 }
 
 /**
- * Where her latest step on a job stands: `waiting` or `refused` with its `item`, `sent`, or nothing
- * if there is none to speak of. A refusal leaves the card once the job has moved on past it, though
- * its notice stays.
+ * Where her latest step on a job stands, or nothing if there is none to speak of. A refusal leaves
+ * the card once the job has moved on past it, though its notice stays.
  */
 export function deliveryOf(job, steps = []) {
-  const waiting = steps.filter(isWaiting);
-  if (waiting.length > 0) return { state: 'waiting', item: waiting.at(-1) };
-  const refused = steps.at(-1);
-  if (refused && job.updatedAt <= (refused.refusal.seen ?? refused.payload.updatedAt)) {
-    return { state: 'refused', item: refused };
-  }
-  return ANSWERED.includes(job.status) ? { state: 'sent' } : undefined;
+  const last = steps.filter(isWaiting).at(-1) ?? steps.at(-1);
+  const seen = last?.refusal && (last.refusal.seen ?? last.payload.updatedAt);
+  if (last && !(job.updatedAt > seen)) return entryOf(last);
+  return ANSWERED.includes(job.status) ? SENT : undefined;
 }

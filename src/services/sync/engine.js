@@ -90,7 +90,8 @@ export async function openEngine({
     await cache.dropCompany(companyId);
   }
 
-  const onFresh = () => publish({ lastSyncAt: clock.now() });
+  const onTried = (fresh) =>
+    publish({ failing: !fresh, ...(fresh && { lastSyncAt: clock.now() }) });
   const refresher = createRefresher({
     cache,
     sources,
@@ -99,7 +100,7 @@ export async function openEngine({
     change,
     replies,
     loseCompany,
-    onFresh,
+    onTried,
   });
   const refreshing = createPump(clock, refresher.refresh, onBug);
   const parts = { outbox, cache, kinds, loseCompany, want: refresher.want };

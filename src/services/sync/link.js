@@ -22,6 +22,7 @@ export function createLink({ call, session, onChange, onUnauthenticated }) {
   async function exchange(send, request = new AbortController()) {
     if (closed) throw new Stopped();
     inFlight.add(request);
+    const hintBefore = hint;
     const reply = await send({ token: session.token, signal: request.signal })
       .catch((error) => {
         if (!request.signal.aborted && error instanceof Fault) learn(false);
@@ -29,7 +30,8 @@ export function createLink({ call, session, onChange, onUnauthenticated }) {
       })
       .finally(() => inFlight.delete(request));
     if (closed) throw new Stopped();
-    learn(true);
+    // A reply that was already on its way does not disprove the news that the signal has gone.
+    if (hint || !hintBefore) learn(true);
     const { status, headers } = reply;
     if (isRetryable(status))
       throw new Fault('server fault', { status, retryAfterMs: retryAfterOf(headers) });
@@ -41,7 +43,7 @@ export function createLink({ call, session, onChange, onUnauthenticated }) {
   return Object.assign(link, {
     exchange,
     request: (request, controller) => exchange((own) => call({ ...request, ...own }), controller),
-    /** The system's word is a hint, which any reply overrules. Tells whether this is a reconnect. */
+    /** The system's word is a hint, which any reply overrules. Tells whether it is news. */
     hintOnline(online) {
       if (online === hint) return false;
       hint = online;
@@ -51,7 +53,7 @@ export function createLink({ call, session, onChange, onUnauthenticated }) {
         abortAll();
         link.proven = true;
       }
-      return online;
+      return true;
     },
     close() {
       closed = true;

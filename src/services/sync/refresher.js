@@ -22,7 +22,7 @@ export function createRefresher({
   change,
   replies,
   loseCompany,
-  onFresh,
+  onTried,
 }) {
   let everything = true;
   let touched = new Set();
@@ -108,9 +108,10 @@ export function createRefresher({
       }
     } catch (error) {
       everything = true;
+      onTried(false);
       throw error;
     }
-    onFresh();
+    onTried(true);
   }
 
   return {

@@ -4,7 +4,7 @@ import { createPollChannel } from './push/pollChannel.js';
 
 /**
  * All that runs for one session: the engine, the push channels that prompt it, and the
- * `companions`, which each open over the engine and have `sync` and `stop`.
+ * `companions`, which each open over the engine and have `snapshot`, `subscribe`, `sync` and `stop`.
  */
 export async function openSignedIn({ companions = {}, extraChannels = [], onMessage, ...parts }) {
   const engine = await openEngine(parts);
@@ -29,19 +29,31 @@ export async function openSignedIn({ companions = {}, extraChannels = [], onMess
 
   const sync = () => Promise.all(services.map((service) => service.sync()));
 
-  /** For start-up, foreground and reconnect: a poll held from before may be on a dead connection. */
-  function wake() {
+  // A poll held from before may be on a dead connection. Offline, the new one is the probe.
+  function listenAnew() {
     unregister.forEach((stop) => stop());
     unregister = channels.map((channel) => channel.register());
+  }
+
+  /** For start-up, foreground and reconnect. */
+  function wake() {
+    listenAnew();
     return sync();
   }
 
   return {
     ...opened,
     engine,
+    snapshot: () => Object.assign({}, ...services.map((service) => service.snapshot())),
+    /** The listener gets each service's part of the snapshot as it changes. */
+    subscribe: (listener) => services.forEach((service) => service.subscribe(listener)),
     sync,
     wake,
-    hintOnline: (online) => engine.link.hintOnline(online) && wake(),
+    hintOnline(online) {
+      if (!engine.link.hintOnline(online)) return;
+      if (online) wake();
+      else if (unregister.length > 0) listenAnew();
+    },
     /** The background task's round: it holds no poll open. */
     async catchUp() {
       await sync();

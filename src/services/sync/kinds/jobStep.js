@@ -1,4 +1,4 @@
-import { judgeStep, takeStep } from '../../../../rules/jobs.js';
+import { declineForm, judgeStep, takeStep } from '../../../../rules/jobs.js';
 import { tapOf } from './shared.js';
 
 const jobIn = ({ status, body }) => (status === 200 ? body : body.job);
@@ -12,6 +12,8 @@ export default {
     path: `/jobs/${jobId}/status`,
     body: { ...step, at: tapOf(item) },
   }),
+  actionOf: ({ status }) => status,
+  textForm: ({ status }) => (status === 'declined' ? declineForm : undefined),
   isRepeat: (job, step) => job?.status === step.status,
 
   replay(job, step, item) {

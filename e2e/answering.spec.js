@@ -1,0 +1,209 @@
+import { historyOf, HOUR } from '../server/test/support/company.js';
+import { appIn } from './support/app.js';
+import { expect, officeSees, test } from './support/fixtures.js';
+
+test('answers given offline outlive a reload, and the office’s cancellation wins', async ({
+  app,
+  office,
+  worker,
+}) => {
+  const [accepted, declined] = [
+    await office.assignAt(worker, 'Loft'),
+    await office.assignAt(worker, 'Barn'),
+  ];
+  await app.signIn(worker);
+  await expect(app.group('Barn')).toBeVisible();
+  await app.setOffline(true);
+  await app.tap('answer.accept', app.group('Loft'));
+  await app.decline('Barn', '<b>sick</b> & "tired"');
+  await expect(app.text('No connection · 2 queued')).toBeVisible();
+
+  await app.restartOffline();
+  for (const [name, chip] of [
+    ['Loft', 'Accepted'],
+    ['Barn', 'Declined'],
+  ]) {
+    await expect(app.text(chip, app.group(name))).toBeVisible();
+    await expect(app.text('Not sent yet', app.group(name))).toBeVisible();
+  }
+  await office.cancel(accepted);
+  await app.restoreApi();
+
+  await expect(app.text('Cancelled', app.group('Loft'))).toBeVisible();
+  await expect(app.notice('Loft')).toContainText('The office cancelled this job.');
+  await expect(app.group('Barn')).toContainText('<b>sick</b> & "tired"Sent');
+  const seen = await office.job(declined);
+  expect([seen.declineReason, historyOf(seen)]).toEqual([
+    '<b>sick</b> & "tired"',
+    ['declined applied'],
+  ]);
+});
+
+test('a double tap on Accept is one answer, to that job alone', async ({
+  app,
+  page,
+  office,
+  worker,
+}) => {
+  const [first, second] = [
+    await office.assignAt(worker, 'Loft'),
+    await office.assignAt(worker, 'Barn', { startsIn: 3 * HOUR }),
+  ];
+  await app.signIn(worker);
+  await expect(app.group('Barn')).toBeVisible();
+  await app.setOffline(true);
+  await expect(app.text('No connection')).toBeVisible();
+  const { x, y, width, height } = await app.button('Accept', app.group('Loft')).boundingBox();
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await expect(app.text('Not sent yet')).toBeVisible();
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await app.setOffline(false);
+  await expect(app.text('All sent')).toBeVisible();
+  expect([historyOf(await office.job(first)), (await office.job(second)).status]).toEqual([
+    ['accepted applied'],
+    'pending',
+  ]);
+});
+
+test('the decline dialog has editable quick reasons and a counter, and keeps a text that is too long', async ({
+  app,
+  office,
+  worker,
+}) => {
+  const job = await office.assign(worker);
+  await app.signIn(worker);
+  await app.decline('Test House', 'a'.repeat(301));
+  await expect(app.dialog()).toContainText('The reason can have at most 300 characters.301/300');
+  await expect(app.field('declineReason')).toHaveValue('a'.repeat(301));
+  await app.field('declineReason').fill(' 👍👍 ');
+  await expect(app.dialog()).toContainText('The reason needs at least 3 characters.2/300');
+  await app.choose('No transport');
+  await app.field('declineReason').press('End');
+  await app.field('declineReason').pressSequentially(' today');
+  await app.tap('answer.decline', app.dialog());
+  await officeSees(office, job, { declineReason: 'No transport today' });
+});
+
+test('an answer that has not left can be undone or edited; one that has cannot', async ({
+  app,
+  page,
+  office,
+  worker,
+}) => {
+  const job = await office.assign(worker);
+  await app.signIn(worker);
+  await expect(app.button('Accept')).toBeVisible();
+  await app.setOffline(true);
+  await expect(app.text('No connection')).toBeVisible();
+  await app.button('Accept').click();
+  await app.button('Undo').click();
+  await app.decline('Test House', 'first thought');
+  await app.button('Edit').click();
+  await app.field('declineReason').fill('second thought');
+  await app.button('Save').click();
+
+  await page.route('**/status', (route) => route.fetch().then(() => route.abort()));
+  await app.setOffline(false);
+  await expect(app.text('To change it, contact the office.')).toBeVisible();
+  await expect(app.button('Undo')).toHaveCount(0);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await expect(app.text('Sent')).toBeVisible();
+  const seen = await office.job(job);
+  expect([seen.declineReason, historyOf(seen)]).toEqual(['second thought', ['declined applied']]);
+});
+
+test('cards tell of an overlap and, by themselves, of an overdue answer; days and tab count them', async ({
+  app,
+  page,
+  office,
+  worker,
+}) => {
+  await worker.step(await office.assignAt(worker, 'Loft'), 'accepted');
+  await office.assignAt(worker, 'Barn', { startsIn: 1.5 * HOUR });
+  await office.assignAt(worker, 'Mill', { startsIn: 8 * 24 * HOUR });
+  await page.clock.install();
+  await app.signIn(worker);
+  await expect(app.group('Barn')).toContainText('Overlaps a job that you accepted');
+  await expect(app.tab('schedule')).toHaveAccessibleName('Schedule, 2 jobs to answer');
+  await expect(page.getByRole('tab', { selected: true }).first()).toHaveAccessibleName(
+    /, 1 job to answer$/,
+  );
+  await expect(app.text('Overdue response')).toHaveCount(0);
+  await page.clock.fastForward(2 * HOUR);
+  await expect(app.text('Overdue response', app.group('Barn'))).toBeVisible();
+  await app.button('Next week, 1 job to answer').click();
+  await expect(app.text('No jobs for this day.')).toBeVisible();
+});
+
+test('an office change arrives by itself, with no notification permission', async ({
+  app,
+  office,
+  worker,
+}) => {
+  const job = await office.assign(worker);
+  await app.signIn(worker);
+  await app.openJob('Test House');
+  await office.cancel(job);
+  await expect(app.text('The office cancelled Test House.')).toBeVisible();
+  await expect(app.text('Cancelled')).toBeVisible();
+  await expect(app.button('Accept')).toHaveCount(0);
+});
+
+test('the outbox lists an answer that keeps failing, and she can discard it', async ({
+  app,
+  page,
+  office,
+  worker,
+}) => {
+  await office.assign(worker);
+  await app.signIn(worker);
+  const headers = { 'x-crew-field': new Date().toISOString() };
+  await page.route('**/status', (route) =>
+    route.fulfill({ status: 500, headers, json: { code: 'server_error' } }),
+  );
+  await app.button('Accept').click();
+  await app.button('1 queued').click();
+  await expect(page.getByText(/^Last sync: /)).toBeVisible();
+  await app.button('Send now').click();
+  await app.button('Discard').click();
+  await app.button('Discard', app.dialog()).click();
+  await expect(app.notice('Test House')).toContainText('May have reached the office');
+  await app.button('Dismiss').click();
+  await expect(app.text('Nothing is waiting to be sent.')).toBeVisible();
+});
+
+test('when the phone cannot store an answer, she is told and nothing changes', async ({
+  app,
+  page,
+  office,
+  worker,
+}) => {
+  const job = await office.assign(worker);
+  await app.signIn(worker);
+  await expect(app.button('Accept')).toBeVisible();
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('full', 'QuotaExceededError');
+    };
+  });
+  await app.decline('Test House', 'my reason');
+  await expect(app.text(app.t('errors.not_saved'))).toBeVisible();
+  await expect(app.field('declineReason')).toHaveValue('my reason');
+  await expect(app.text('Pending')).toBeVisible();
+  expect((await office.job(job)).history).toEqual([]);
+});
+
+test('a second tab waits for the first, so that one outbox has one sender', async ({
+  app,
+  context,
+  server,
+  worker,
+}) => {
+  await app.signIn(worker);
+  await expect(app.tab('schedule')).toBeVisible();
+  const second = appIn(await context.newPage(), server.url);
+  await second.open();
+  await expect(second.text(app.t('cannotStart.otherTab'))).toBeVisible();
+  await app.page.close();
+  await expect(second.tab('schedule')).toBeVisible();
+});

@@ -1,0 +1,87 @@
+import { readFileSync } from 'node:fs';
+import i18next from 'i18next';
+import { ERRORS } from '../../rules/errors.js';
+
+const wordsOf = (language) =>
+  JSON.parse(readFileSync(new URL(`../../locales/${language}.json`, import.meta.url)));
+
+function translator(lng) {
+  const translation = wordsOf(lng);
+  const fromServer = Object.fromEntries(
+    Object.entries(ERRORS).map(([code, [, text]]) => [code, text]),
+  );
+  translation.errors = { ...fromServer, ...translation.errors };
+  const words = i18next.createInstance();
+  words.init({
+    lng,
+    resources: { [lng]: { translation } },
+    initAsync: false,
+    showSupportNotice: false,
+    interpolation: { escapeValue: false },
+  });
+  return words.t;
+}
+
+const isApi = ({ pathname }) => !/^\/($|_expo|assets|favicon)/.test(pathname);
+
+/** The app in a page, driven as she would: by what the screen says, in her language. */
+export function appIn(page, url, language = 'en') {
+  const t = translator(language);
+  const exactly = (role, name, within = page) => within.getByRole(role, { name, exact: true });
+  const app = {
+    page,
+    t,
+    button: (name, within) => exactly('button', name, within),
+    tap: (key, within) => app.button(t(key), within).click(),
+    choose: (name, within = page) => within.getByRole('radio', { name }).click(),
+    field: (key) => exactly('textbox', t(`labels.${key}`)),
+    text: (words, within = page) =>
+      within.getByText(words, { exact: true }).filter({ visible: true }),
+    group: (name) => exactly('group', name),
+    notice: (title) => app.group(t('notice.label', { title })),
+    tab: (key) => page.getByRole('tab', { name: t(`tabs.${key}`) }),
+    dialog: () => page.getByRole('dialog'),
+    openJob: (name) => app.group(name).getByRole('button', { name }).click(),
+    open: () => page.goto(url),
+    setOffline: (offline) => page.context().setOffline(offline),
+
+    /** The server is out of reach, though the phone thinks it has signal and the page still loads. */
+    async cutApi() {
+      await page.route(isApi, (route) => route.abort());
+      await app.setOffline(false);
+    },
+    async restoreApi() {
+      await app.setOffline(true);
+      await page.unroute(isApi);
+      await app.setOffline(false);
+    },
+    /** Starts the app again while the server cannot be reached. */
+    async restartOffline() {
+      await page.goto('about:blank');
+      await app.cutApi();
+      await app.open();
+    },
+
+    async startSignIn(email) {
+      if (!page.url().startsWith(url)) await app.open();
+      await app.field('email').fill(email);
+      const popup = page.waitForEvent('popup');
+      await app.tap('signIn.continue');
+      return popup;
+    },
+    async signIn({ email, password }) {
+      const hosted = await app.startSignIn(email);
+      await hosted.locator('[name=password]').fill(password);
+      await Promise.all([
+        hosted.waitForEvent('close'),
+        hosted.getByRole('button').click({ noWaitAfter: true }),
+      ]);
+    },
+    async decline(name, reason) {
+      await app.tap('answer.decline', app.group(name));
+      await app.field('declineReason').fill(reason);
+      await app.tap('answer.decline', app.dialog());
+    },
+  };
+  return app;
+}

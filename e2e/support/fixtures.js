@@ -1,0 +1,46 @@
+import { test as base, expect } from '@playwright/test';
+import { overNetwork } from '../../server/client/transport.js';
+import { middayZone, staffOffice } from '../../server/test/support/company.js';
+import { scratchSettings } from '../../server/test/support/database.js';
+import { addCompanyByCli, spawnServer } from '../../server/test/support/process.js';
+import { appIn } from './app.js';
+
+export { expect };
+
+export const test = base.extend({
+  server: [
+    async ({ browserName: _ }, provide) => {
+      const { env, remove } = await scratchSettings();
+      const server = await spawnServer(env);
+      await provide({ ...server, env });
+      await server.stop().then(remove);
+    },
+    { scope: 'worker' },
+  ],
+  addCompany: ({ server }, provide) =>
+    provide(async (details) => {
+      const keys = await addCompanyByCli(server.env, { timeZone: middayZone(), ...details });
+      return staffOffice(overNetwork(server.url), keys);
+    }),
+  office: async ({ addCompany }, provide) => provide(await addCompany()),
+  worker: async ({ office }, provide) => provide(await office.hire()),
+  async app({ page, server, locale }, provide) {
+    const crashes = [];
+    page.on('pageerror', (error) => crashes.push(error));
+    await provide(appIn(page, server.url, locale.slice(0, 2)));
+    expect(crashes).toEqual([]);
+  },
+});
+
+export function inBothLanguages(defineTests) {
+  for (const locale of ['en-US', 'pt-BR']) {
+    test.describe(locale, () => {
+      test.use({ locale });
+      defineTests();
+    });
+  }
+}
+
+/** Waits until the office's copy of a job holds these values. */
+export const officeSees = (office, job, values) =>
+  expect.poll(() => office.job(job)).toMatchObject(values);

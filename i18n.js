@@ -1,0 +1,28 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+import { getLocales } from 'expo-localization';
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import en from './locales/en.json';
+import pt from './locales/pt.json';
+import { ERRORS } from './rules/errors';
+
+// In English, a form shows the very message that the server sends.
+const serverMessages = Object.fromEntries(
+  Object.entries(ERRORS).map(([code, [, text]]) => [code, text]),
+);
+
+i18next.use(initReactI18next).init({
+  lng: getLocales()[0].languageCode === 'pt' ? 'pt' : 'en',
+  fallbackLng: 'en',
+  resources: {
+    en: { translation: { ...en, errors: { ...serverMessages, ...en.errors } } },
+    pt: { translation: pt },
+  },
+  // React Native draws text as text, so escaping would only show as entities.
+  interpolation: { escapeValue: false },
+  initAsync: false,
+  showSupportNotice: false,
+});
+
+export default i18next;

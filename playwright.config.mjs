@@ -1,0 +1,17 @@
+import { defineConfig } from '@playwright/test';
+import { LAUNCH_OPTIONS, SMALL_PHONE } from './e2e/support/chromium.js';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: {
+    ...SMALL_PHONE,
+    launchOptions: LAUNCH_OPTIONS,
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+  },
+});

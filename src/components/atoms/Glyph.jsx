@@ -1,0 +1,13 @@
+import { FontAwesomeIcon } from '@fortawesome/react-native-fontawesome';
+import { View } from 'react-native';
+import * as icons from '../../core/icons';
+import { colors } from '../../core/theme';
+
+/** An icon is decoration: the words or the label beside it carry the meaning. */
+export default function Glyph({ name, size = 18, color = 'primary' }) {
+  return (
+    <View aria-hidden>
+      <FontAwesomeIcon icon={icons[name]} size={size} color={colors[color]} />
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+import { colors } from '../../core/theme';
+import useWords from '../../helpers/useWords';
+import { layout } from '../../styles';
+import Copy from '../atoms/Copy';
+import Glyph from '../atoms/Glyph';
+import Touch from '../atoms/Touch';
+
+const LOOKS = {
+  offline: { color: colors.danger, icon: 'offline' },
+  busy: { color: colors.secondary, icon: 'waiting' },
+  attention: { color: colors.secondary, icon: 'problem' },
+  allSent: { color: colors.success, icon: 'sent' },
+};
+
+export default function ConnectionBanner({ mood, queued, notices, onPress }) {
+  const { t } = useWords();
+  if (!mood) return null;
+  const words = [
+    mood === 'offline' && t('banner.offline'),
+    mood === 'allSent' && t('banner.allSent'),
+    queued > 0 && t('banner.queued', { count: queued }),
+    notices > 0 && t('banner.notices', { count: notices }),
+  ];
+  return (
+    <Touch
+      onPress={onPress}
+      style={[layout.row, styles.banner, { backgroundColor: LOOKS[mood].color }]}
+    >
+      <Glyph name={LOOKS[mood].icon} color="onDark" />
+      <Copy kind="strong" color="onDark" aria-live="polite" style={layout.fill}>
+        {words.filter(Boolean).join(' · ')}
+      </Copy>
+      <Glyph name="next" size={14} color="onDark" />
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { paddingHorizontal: 16, paddingVertical: 4 } });

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { CompanyContext } from '../../core/CompanyContext';
+import { colors } from '../../core/theme';
+import useWords from '../../helpers/useWords';
+import Copy from '../atoms/Copy';
+import TapButton from '../atoms/TapButton';
+import OutboxEntry from './OutboxEntry';
+
+function Body({ notice, actions, onDismiss }) {
+  const { t, format } = useWords();
+  const { companyLost, title, when, entries, offer } = notice;
+  const lost = title ? t('notice.companyLost', { name: title }) : t('errors.membership_revoked');
+  const heading = companyLost ? lost : (title ?? t('notice.untitled'));
+  return (
+    <View role="group" aria-label={t('notice.label', { title: heading })} style={styles.notice}>
+      <View>
+        <Copy kind="title">{heading}</Copy>
+        {when && <Copy kind="small">{format.moment(when)}</Copy>}
+      </View>
+      {entries.map((entry) => (
+        <OutboxEntry key={entry.slot} entry={entry} showSubject={companyLost} actions={actions} />
+      ))}
+      {offer && (
+        <Copy>
+          {t('notice.newTerms', {
+            name: offer.propertyName,
+            day: format.shortDay(offer.day),
+            time: format.span(offer),
+          })}{' '}
+          {t('delivery.answerAgain')}
+        </Copy>
+      )}
+      <TapButton mode="outlined" label={t('common.dismiss')} onPress={() => onDismiss(notice)} />
+    </View>
+  );
+}
+
+/** What did not get through for one job or one lost company, in that company's time zone. */
+export default function NoticeCard(props) {
+  return (
+    <CompanyContext value={props.notice.membership}>
+      <Body {...props} />
+    </CompanyContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    padding: 12,
+    gap: 8,
+    borderWidth: 1,
+    borderRadius: 10,
+    borderColor: colors.danger,
+    backgroundColor: colors.dangerTint,
+  },
+});

@@ -1,0 +1,80 @@
+import { configureFonts, MD3LightTheme } from 'react-native-paper';
+
+export const colors = {
+  primary: '#003F75',
+  primaryTint: '#E1EBF4',
+  secondary: '#414757',
+  danger: '#CD060E',
+  dangerTint: '#FBEDED',
+  success: '#276F5A',
+  text: '#1B1F27',
+  muted: '#555C69',
+  border: '#C9CED6',
+  background: '#F7F8FA',
+  surface: '#FFFFFF',
+  onDark: '#FFFFFF',
+  shade: '#D9DDE3',
+  viewfinder: '#000000',
+};
+
+const tone = (stripe, tint, chip) => ({ stripe, tint, chip });
+const waiting = tone('#FE9365', '#F5ECEB', '#B4480F');
+const agreed = tone('#7480CB', '#ECECF5', '#4A56A6');
+const moving = tone('#97C661', '#ECF5EC', '#44701A');
+const finished = tone('#4EA198', '#EAF5F6', '#1F6F66');
+const stopped = tone('#EE5351', '#F5E9E9', '#B3261E');
+const idle = tone('#868E96', '#F3F3F3', '#5C636A');
+
+/** The colours of every status that a record can have. */
+export const STATUS_TONES = {
+  pending: waiting,
+  accepted: agreed,
+  in_progress: moving,
+  completed: finished,
+  cancelled: stopped,
+  declined: idle,
+};
+
+export const fonts = { regular: 'Roboto_400Regular', bold: 'Roboto_700Bold' };
+
+/** The app is used outdoors and in gloves. */
+export const TOUCH_TARGET = 48;
+
+export const CARD_SHADOW = '0 1px 4px rgba(0, 0, 0, 0.25)';
+
+export const paperTheme = {
+  ...MD3LightTheme,
+  roundness: 2,
+  fonts: configureFonts({
+    config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 },
+  }),
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: colors.primary,
+    secondary: colors.secondary,
+    error: colors.danger,
+    background: colors.background,
+    surface: colors.surface,
+    onSurface: colors.text,
+    onSurfaceVariant: colors.muted,
+    outline: colors.muted,
+  },
+};
+
+export const navigationTheme = {
+  dark: false,
+  colors: {
+    primary: colors.primary,
+    background: colors.background,
+    card: colors.surface,
+    text: colors.text,
+    border: colors.border,
+    notification: colors.danger,
+  },
+  fonts: Object.fromEntries(
+    ['regular', 'medium', 'bold', 'heavy'].map((weight) => [
+      weight,
+      { fontFamily: fonts.regular, fontWeight: 'normal' },
+    ]),
+  ),
+};

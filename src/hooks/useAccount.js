@@ -1,0 +1,30 @@
+import { useEffect } from 'react';
+import { SignInRefused } from '../services/api/auth';
+import { Fault } from '../services/api/client';
+import { useSessionStore } from '../stores/sessionStore';
+import { goLive, signIn, signOut, startUp } from '../stores/wiring';
+import { attempt } from './attempt';
+
+/** Starts the app once, and keeps whoever is signed in live. */
+export function useStartUp() {
+  const { phase, user, services } = useSessionStore();
+  useEffect(() => void startUp(), []);
+  useEffect(() => services && goLive(services), [services]);
+  return { phase, user, retry: startUp };
+}
+
+function problemOf(error) {
+  if (error instanceof SignInRefused) return error.problem;
+  if (error instanceof Fault) return { code: 'no_connection' };
+  return { code: error.code === 'ERR_WEB_BROWSER_BLOCKED' ? 'popup_blocked' : 'unknown' };
+}
+
+export function useAccount() {
+  return {
+    user: useSessionStore((state) => state.user),
+    /** Gives the problem to show under the email, if there is one. */
+    signIn: ({ email }) =>
+      signIn(email).catch((error) => ({ ...problemOf(error), field: 'email' })),
+    signOut: () => attempt(signOut),
+  };
+}

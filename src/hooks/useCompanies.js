@@ -1,0 +1,33 @@
+import { useContext } from 'react';
+import { CompanyContext } from '../core/CompanyContext';
+import { activeMembershipOf, useSettingsStore } from '../stores/settingsStore';
+import { useSyncStore } from '../stores/syncStore';
+import { changeSettings } from '../stores/wiring';
+
+export function useActiveMembership() {
+  const companyId = useSettingsStore((state) => state.companyId);
+  return useSyncStore((state) => activeMembershipOf(state.memberships, companyId));
+}
+
+/** The membership that this screen belongs to. */
+export const useMembership = () => useContext(CompanyContext);
+
+const countUnanswered = ({ jobs }) => jobs.rows.filter(({ status }) => status === 'pending').length;
+
+export function useUnansweredCount() {
+  const { companyId } = useMembership();
+  return useSyncStore(({ lists }) => (lists[companyId] ? countUnanswered(lists[companyId]) : 0));
+}
+
+/** Her companies with their unanswered jobs counted; undefined until they have been fetched. */
+export function useCompanies() {
+  const memberships = useSyncStore((state) => state.memberships);
+  const lists = useSyncStore((state) => state.lists);
+  return {
+    companies: memberships?.map((it) => ({
+      ...it,
+      unanswered: countUnanswered(lists[it.companyId]),
+    })),
+    choose: (companyId) => changeSettings({ companyId }),
+  };
+}

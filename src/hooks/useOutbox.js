@@ -1,0 +1,74 @@
+import { useEffect, useMemo, useState } from 'react';
+import { entryOf, noticesOf } from '../services/sync/entries';
+import { isWaiting } from '../services/sync/items';
+import { useSessionStore } from '../stores/sessionStore';
+import { useSyncStore } from '../stores/syncStore';
+import { dismissEndedNotice } from '../stores/wiring';
+import { attempt } from './attempt';
+
+const SLOW_AFTER_MS = 1500;
+const ALL_SENT_MS = 2500;
+
+export const useQueuedCount = () => useSyncStore(({ items }) => items.filter(isWaiting).length);
+
+/** Notices, each with its company and, where she must answer again, the job's new `offer`. */
+export function useNotices() {
+  const items = useSyncStore((state) => state.items);
+  const memberships = useSyncStore((state) => state.memberships);
+  const lists = useSyncStore((state) => state.lists);
+  return useMemo(
+    () =>
+      noticesOf(items).map((notice) => {
+        const job = lists[notice.companyId]?.jobs.byId.get(notice.key);
+        const changed = notice.entries.some(({ cause }) => cause.code === 'job_changed');
+        const membership = memberships?.find(({ companyId }) => companyId === notice.companyId);
+        return {
+          ...notice,
+          membership,
+          offer: changed && job?.status === 'pending' ? job : undefined,
+        };
+      }),
+    [items, memberships, lists],
+  );
+}
+
+export function useWaitingEntries() {
+  const { items, memberships, lastSyncAt } = useSyncStore();
+  const membershipOf = ({ companyId }) => memberships?.find((it) => it.companyId === companyId);
+  const entries = items
+    .filter(isWaiting)
+    .map((item) => ({ entry: entryOf(item), membership: membershipOf(item) }));
+  return { entries, lastSyncAt };
+}
+
+/** What the session that ended by itself left on this phone. */
+export function useEndedSession() {
+  const { reason, items = [] } = useSessionStore((state) => state.ended) ?? {};
+  return {
+    expired: reason === 'unauthenticated',
+    unsent: items.filter(isWaiting).length,
+    notices: noticesOf(items).filter(({ companyLost }) => companyLost),
+    dismiss: ({ slots }) => attempt(() => dismissEndedNotice(slots)),
+  };
+}
+
+/** An answer that goes through at once never shows a banner, so the list does not jump under her thumb. */
+export function useBanner() {
+  const offline = useSyncStore((state) => state.offline);
+  const queued = useQueuedCount();
+  const notices = useSyncStore(({ items }) => noticesOf(items).length);
+  const [backlog, setBacklog] = useState(false);
+  const isQueued = queued > 0;
+  useEffect(() => {
+    const wait = isQueued ? (offline ? 0 : SLOW_AFTER_MS) : ALL_SENT_MS;
+    const timer = setTimeout(() => setBacklog(isQueued), wait);
+    return () => clearTimeout(timer);
+  }, [isQueued, offline]);
+
+  const mood =
+    (offline && 'offline') ||
+    (backlog && isQueued && 'busy') ||
+    (notices > 0 && 'attention') ||
+    (backlog && 'allSent');
+  return { mood, queued, notices };
+}

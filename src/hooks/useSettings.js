@@ -1,0 +1,6 @@
+import { useSettingsStore } from '../stores/settingsStore';
+import { changeSettings } from '../stores/wiring';
+
+export default function useSettings() {
+  return { ...useSettingsStore(), change: changeSettings };
+}

@@ -1,0 +1,28 @@
+import { StatusBar } from 'expo-status-bar';
+import { PaperProvider } from 'react-native-paper';
+import { CompanyContext } from '../core/CompanyContext';
+import { paperTheme } from '../core/theme';
+import { useStartUp } from '../hooks/useAccount';
+import { useActiveMembership } from '../hooks/useCompanies';
+import { CannotStartScreen, CompanyPickerScreen, SignInScreen } from '../screens/Auth';
+import CompanyNavigator from './CompanyNavigator';
+
+function screenFor({ phase, user, retry }, membership) {
+  if (phase === 'starting') return null;
+  if (phase !== 'ready') return <CannotStartScreen reason={phase} onRetry={retry} />;
+  if (!user) return <SignInScreen />;
+  // The key throws away every screen of the company that she leaves.
+  return membership ? <CompanyNavigator key={membership.id} /> : <CompanyPickerScreen />;
+}
+
+export default function RootNavigator() {
+  const start = useStartUp();
+  const membership = useActiveMembership();
+  // Dialogs are drawn by Paper's provider, so the company's context must be outside it.
+  return (
+    <CompanyContext value={membership}>
+      <StatusBar style={membership ? 'light' : 'dark'} />
+      <PaperProvider theme={paperTheme}>{screenFor(start, membership)}</PaperProvider>
+    </CompanyContext>
+  );
+}

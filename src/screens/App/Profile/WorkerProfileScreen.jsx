@@ -1,0 +1,42 @@
+import Scroller from '../../../components/atoms/Scroller';
+import TapButton from '../../../components/atoms/TapButton';
+import TitledSection from '../../../components/atoms/TitledSection';
+import FactRow from '../../../components/molecules/FactRow';
+import CompanyList from '../../../components/organisms/CompanyList';
+import useWords from '../../../helpers/useWords';
+import { useAccount } from '../../../hooks/useAccount';
+import { useCompanies, useMembership } from '../../../hooks/useCompanies';
+import LanguageChoice from '../../LanguageChoice';
+import SignOutButton from '../../SignOutButton';
+import Frame from '../Frame';
+
+export default function WorkerProfileScreen({ navigation }) {
+  const { t } = useWords();
+  const { user } = useAccount();
+  const membership = useMembership();
+  const { companies = [], choose } = useCompanies();
+  return (
+    <Frame isTab title={t('tabs.profile')}>
+      <Scroller>
+        <TitledSection title={membership.displayName} icon="profile">
+          <FactRow label={t('labels.email')} value={user?.email} />
+          <FactRow label={t('profile.role')} value={t(`role.${membership.role}`)} />
+        </TitledSection>
+        <TitledSection title={t('company.label')} icon="company">
+          <CompanyList companies={companies} activeId={membership.companyId} onChoose={choose} />
+        </TitledSection>
+        <TitledSection title={t('profile.language')} icon="language">
+          <LanguageChoice />
+        </TitledSection>
+        <TitledSection title={t('profile.sending')} icon="outbox">
+          <TapButton
+            mode="outlined"
+            label={t('outbox.title')}
+            onPress={() => navigation.navigate('Outbox')}
+          />
+        </TitledSection>
+        <SignOutButton />
+      </Scroller>
+    </Frame>
+  );
+}

@@ -1,0 +1,29 @@
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import appIcon from '../../../assets/icon.png';
+import Copy from '../../components/atoms/Copy';
+import Scroller from '../../components/atoms/Scroller';
+import { colors } from '../../core/theme';
+import { layout } from '../../styles';
+
+/** The centred page that comes before a company is open: logo, heading, then its own content. */
+export default function Welcome({ heading, children }) {
+  return (
+    <SafeAreaView style={styles.page}>
+      <Scroller style={styles.content}>
+        <Image source={appIcon} alt="" accessibilityLabel="" style={styles.logo} />
+        <Copy kind="heading" role="heading" style={layout.centredText}>
+          {heading}
+        </Copy>
+        {children}
+      </Scroller>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.surface },
+  content: { justifyContent: 'center', maxWidth: 420, padding: 20, gap: 16 },
+  logo: { alignSelf: 'center', width: 96, height: 96, borderRadius: 22 },
+});

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import TapButton from '../components/atoms/TapButton';
+import Question from '../components/organisms/Question';
+import useWords from '../helpers/useWords';
+import { useAccount } from '../hooks/useAccount';
+import { useQueuedCount } from '../hooks/useOutbox';
+
+export default function SignOutButton() {
+  const { t } = useWords();
+  const { signOut } = useAccount();
+  const count = useQueuedCount();
+  const [asking, setAsking] = useState(false);
+  const label = t('profile.signOut');
+  return (
+    <>
+      <TapButton
+        mode="outlined"
+        color="danger"
+        label={label}
+        onPress={count > 0 ? () => setAsking(true) : signOut}
+      />
+      {asking && (
+        <Question
+          title={t('profile.signOutTitle')}
+          text={t('signIn.unsent', { count })}
+          label={label}
+          onConfirm={signOut}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+const CHANNEL = 'office';
+
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
+/** Asks once. The app works the same if she says no. */
+export async function askForNotices(channelName) {
+  // Android 13 shows the question only once the app has a channel.
+  if (Platform.OS === 'android') {
+    await Notifications.setNotificationChannelAsync(CHANNEL, {
+      name: channelName,
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  }
+  const { status } = await Notifications.getPermissionsAsync();
+  if (status === 'undetermined') await Notifications.requestPermissionsAsync();
+}
+
+/** Shows a local notification, and tells whether that was allowed. */
+export async function showNotice(content) {
+  if (!(await Notifications.getPermissionsAsync()).granted) return false;
+  await Notifications.scheduleNotificationAsync({
+    content,
+    trigger: Platform.OS === 'android' ? { channelId: CHANNEL } : null,
+  });
+  return true;
+}
+
+export const clearNotices = () => Notifications.dismissAllNotificationsAsync();

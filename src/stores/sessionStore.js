@@ -1,0 +1,7 @@
+import { create } from 'zustand';
+
+/**
+ * `phase` is `starting`, `ready`, or why the app cannot start. Signed in, there are `user` and her
+ * `services`; signed out, `ended` may say why.
+ */
+export const useSessionStore = create(() => ({ phase: 'starting' }));

@@ -1,0 +1,87 @@
+// Stand-ins for the modules that need a phone, each no wider than what the app calls.
+import { createHash, randomUUID } from 'node:crypto';
+import { submitPage } from '../../server/client/worker';
+import { transport } from '../support/network';
+import { device, permission } from './device';
+
+const esModule = (exports) => ({ __esModule: true, ...exports });
+
+function asyncStorage() {
+  const storage = jest.requireActual(
+    '@react-native-async-storage/async-storage/jest/async-storage-mock',
+  );
+  storage.__INTERNAL_MOCK_STORAGE__ = device.storage;
+  return storage;
+}
+
+const secureStore = () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after first unlock',
+  getItemAsync: async (name) => device.keychain.get(name)?.value ?? null,
+  deleteItemAsync: async (name) => void device.keychain.delete(name),
+  async setItemAsync(name, value, options) {
+    if (!/^[\w.-]+$/.test(name) || typeof value !== 'string')
+      throw new Error('SecureStore refuses this');
+    device.keychain.set(name, { value, ...options });
+  },
+});
+
+const netInfo = () =>
+  esModule({
+    default: {
+      configure() {},
+      fetch: async () => device.connection,
+      addEventListener(listener) {
+        device.connectionListeners.add(listener);
+        listener(device.connection);
+        return () => device.connectionListeners.delete(listener);
+      },
+    },
+  });
+
+/** She types her password into the real hosted page. */
+const webBrowser = () => ({
+  async openAuthSessionAsync(url, redirectUri) {
+    const { headers } = await submitPage(transport, url, { password: device.password });
+    return headers.location?.startsWith(redirectUri)
+      ? { type: 'success', url: headers.location }
+      : { type: 'cancel' };
+  },
+});
+
+const notifications = () => ({
+  AndroidImportance: { HIGH: 6 },
+  setNotificationHandler() {},
+  setNotificationChannelAsync: async () => {},
+  getPermissionsAsync: async () => permission('notifications'),
+  requestPermissionsAsync: async () => permission('notifications'),
+  scheduleNotificationAsync: async ({ content }) => void device.notifications.push(content),
+  dismissAllNotificationsAsync: async () => void (device.notifications = []),
+});
+
+export const FAKES = {
+  '@react-native-async-storage/async-storage': asyncStorage,
+  '@react-native-community/netinfo': netInfo,
+  'expo-secure-store': secureStore,
+  'expo-web-browser': webBrowser,
+  'expo-notifications': notifications,
+  'expo-constants': () =>
+    esModule({ default: { expoConfig: { version: '0.0.0', extra: device.extra } } }),
+  'expo-localization': () => ({ getLocales: () => [{ languageCode: device.language }] }),
+  'expo-font': () => ({ useFonts: () => [true] }),
+  'expo-crypto': () => ({
+    randomUUID,
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    CryptoEncoding: { BASE64: 'base64' },
+    digestStringAsync: async (algorithm, text, { encoding }) =>
+      createHash(algorithm).update(text).digest(encoding),
+  }),
+  'expo-task-manager': () => ({ defineTask: (name, run) => device.tasks.set(name, { run }) }),
+  'expo-background-task': () => ({
+    BackgroundTaskResult: { Success: 1, Failed: 2 },
+    registerTaskAsync: async (name, options) => void Object.assign(device.tasks.get(name), options),
+  }),
+  'react-native-safe-area-context': () =>
+    jest.requireActual('react-native-safe-area-context/jest/mock').default,
+  'react-native-worklets': () => jest.requireActual('react-native-worklets/src/mock'),
+  'react-native-reanimated': () => jest.requireActual('react-native-reanimated/mock'),
+};

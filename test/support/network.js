@@ -1,0 +1,53 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import net from 'node:net';
+import { device } from '../fakes/device';
+
+let serverUrl;
+
+/** Straight to the real server, as the office and the system's browser go. Jest's `fetch` is a stub. */
+export async function transport({ url, body, ...options }) {
+  const request = http.request(new URL(url, serverUrl), { ...options, agent: false }).end(body);
+  const [reply] = await once(request, 'response');
+  return {
+    status: reply.statusCode,
+    headers: reply.headers,
+    bytes: Buffer.concat(await reply.toArray()),
+  };
+}
+
+const sockets = new Set();
+
+/** The phone's radio: a relay to the server that carries nothing while there is no signal. */
+export async function openRadio(url) {
+  serverUrl = url;
+  const relay = net.createServer((phone) => {
+    if (!device.connection.isConnected) return phone.destroy();
+    const server = net.connect(new URL(url).port, '127.0.0.1');
+    for (const [from, to] of [
+      [phone, server],
+      [server, phone],
+    ]) {
+      sockets.add(from);
+      from
+        .on('error', () => {})
+        .on('close', () => sockets.delete(from) && to.destroy())
+        .pipe(to);
+    }
+  });
+  await once(relay.listen(0, '127.0.0.1'), 'listening');
+  return {
+    url: `http://127.0.0.1:${relay.address().port}`,
+    close() {
+      sockets.forEach((socket) => socket.destroy());
+      relay.close();
+    },
+  };
+}
+
+/** `type` is NetInfo's: `wifi`, `cellular` or `none`. */
+export function connectBy(type) {
+  device.connection = { type, isConnected: type !== 'none' };
+  if (type === 'none') sockets.forEach((socket) => socket.destroy());
+  device.connectionListeners.forEach((listener) => listener(device.connection));
+}

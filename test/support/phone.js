@@ -1,0 +1,100 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { middayZone, staffOffice } from '../../server/test/support/company';
+import { scratchSettings } from '../../server/test/support/database';
+import { addCompanyByCli, spawnServer } from '../../server/test/support/process';
+import { device } from '../fakes/device';
+import { openRadio, transport } from './network';
+
+const PATIENCE_MS = 20_000;
+
+let server;
+let running;
+
+beforeAll(async () => {
+  const { env, remove } = await scratchSettings();
+  const process = await spawnServer(env);
+  const radio = await openRadio(process.url);
+  device.extra.apiUrl = radio.url;
+  server = { env, stop: () => Promise.all([radio.close(), process.stop()]).then(remove) };
+});
+afterEach(() => kill());
+afterAll(() => server.stop());
+
+export const addCompany = async (details) =>
+  staffOffice(transport, await addCompanyByCli(server.env, { timeZone: middayZone(), ...details }));
+
+/** Tries `check` until it passes. */
+export async function eventually(check) {
+  for (const deadline = Date.now() + PATIENCE_MS; ; await sleep(25)) {
+    try {
+      return await check();
+    } catch (error) {
+      if (Date.now() > deadline) throw error;
+    }
+  }
+}
+
+/** Ends the app's JavaScript, as the system does. Only what is on the device remains. */
+export async function kill() {
+  await running?.stop();
+  running = undefined;
+  device.connectionListeners.clear();
+  jest.resetModules();
+}
+
+/** Loads the bundle with no screen, as the system does for the background task. */
+export async function launchHeadless() {
+  await kill();
+  const App = require('../../App').default;
+  const { useSessionStore } = require('../../src/stores/sessionStore');
+  running = { stop: () => useSessionStore.getState().services?.stop() };
+  return App;
+}
+
+export async function launch() {
+  const App = await launchHeadless();
+  const { createElement } = require('react');
+  const { fireEvent, render, within } = require('@testing-library/react-native/pure');
+  const screen = render(createElement(App));
+  const { stop } = running;
+  running.stop = () => Promise.all([screen.unmount(), stop()]);
+
+  const inside = (group) => (group ? within(screen.getByLabelText(group)) : screen);
+  const press = (role) => async (name, group) => {
+    fireEvent.press(
+      await eventually(() => inside(group).getByRole(role, { name, disabled: false })),
+    );
+  };
+  const app = {
+    screen,
+    fireEvent,
+    sees: (text, group) => eventually(() => inside(group).getByText(text)),
+    misses: (text) => eventually(() => expect(screen.queryByText(text)).toBeNull()),
+    tap: press('button'),
+    choose: press('radio'),
+    openTab: press('tab'),
+    type: async (label, text) =>
+      fireEvent.changeText(await eventually(() => screen.getByLabelText(label)), text),
+    async signIn({ email, password }) {
+      device.password = password;
+      await app.type(/^E-?mail$/, email);
+      await app.tap(/^(Sign in|Entrar)$/);
+    },
+  };
+  return app;
+}
+
+/** A company, its worker with one pending job at Test House, and the app on her schedule. */
+export async function signedIn(prepare = () => {}) {
+  const office = await addCompany();
+  const worker = await office.hire();
+  const job = await office.assign(worker);
+  await prepare({ office, worker, job });
+  const app = await launch();
+  await app.signIn(worker);
+  await app.sees('Test House');
+  return { app, office, worker, job };
+}
+
+export const officeSees = (office, job, values) =>
+  eventually(async () => expect(await office.job(job)).toMatchObject(values));
