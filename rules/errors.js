@@ -24,6 +24,18 @@ export const ERRORS = {
     'That could mean two amounts. Write it with its cents, such as 1000.00 or 1.00.',
   ],
 
+  amount_out_of_range: [422, 'The amount must be from 0.01 to 1,000.00.'],
+  too_many_photos: [422, 'Add at most {{max}} photos.'],
+  note_locked: [422, 'A note can be changed only in its first 15 minutes.'],
+  day_in_past: [422, 'That day has passed.'],
+  day_has_jobs: [422, 'You have jobs that day.'],
+  photo_not_jpeg: [422, 'The photo must be a JPEG file.'],
+  photo_too_large: [413, 'The photo can be at most 15 MB.'],
+  access_hidden: [404, 'Access details show only while the job is accepted or in progress.'],
+  feature_disabled: [404, 'Your company has not turned this on for you.'],
+  ticket_closed: [409, 'The office closed this ticket.'],
+  id_taken: [422, 'Another record already has this id.'],
+
   job_reassigned: [409, 'The office gave this job to someone else.'],
   job_cancelled: [409, 'The office cancelled this job.'],
   job_changed: [409, 'The office changed this job.'],

@@ -3,7 +3,7 @@ import { isDay } from './days.js';
 import { cleanText, textLength } from './text.js';
 
 const REQUIRED = { code: 'field_required' };
-const invalid = (expected) => ({ code: 'field_invalid', params: { expected } });
+export const invalid = (expected) => ({ code: 'field_invalid', params: { expected } });
 const isString = (value) => typeof value === 'string';
 const onStrings = (change) => (value) => (isString(value) ? change(value) : value);
 
@@ -53,6 +53,11 @@ export const matching = (pattern, expected) =>
 export const ID = /^[\w-]{1,64}$/;
 export const id = () => matching(ID, 'an id');
 
+export const uuid = () =>
+  matching(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/, 'a UUID').transform(
+    onStrings((value) => value.toLowerCase()),
+  );
+
 export const email = () =>
   field(
     { type: 'string', format: 'email' },
@@ -84,7 +89,9 @@ export const wholeNumber = (min, max, code = 'field_out_of_range') =>
   field(
     { type: 'integer', minimum: min, maximum: max },
     {
-      read: onStrings((value) => (/^\s*\d{1,15}\s*$/.test(value) ? Number(value) : value)),
+      read: onStrings((value) =>
+        /^\s*\d{1,15}\s*$/.test(value) ? Number(value) : value.trim() || null,
+      ),
       fault: (value) =>
         !(Number.isInteger(value) && value >= min && value <= max) && {
           code,

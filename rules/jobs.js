@@ -1,4 +1,4 @@
-import { form, id, instant, listOf, oneOf, required, text } from './fields.js';
+import { form, instant, listOf, oneOf, required, text, uuid } from './fields.js';
 
 export const JOB_TYPES = ['cleaning', 'maintenance'];
 export const JOB_STATUSES = [
@@ -18,7 +18,9 @@ const STEP_FROM = {
   completed: 'in_progress',
 };
 
-export const REASON_MAX = 300;
+export const PROOF_IDS_MAX = 200;
+
+const REASON_MAX = 300;
 const reason = text({ min: 3, max: REASON_MAX, codes: 'reason' });
 const requiredReason = required(reason, 'reason_required');
 const noReason = text({ max: REASON_MAX }).transform(() => null);
@@ -32,7 +34,7 @@ export const stepForm = form({
     status === 'declined' ? requiredReason : noReason,
   ),
   at: instant(),
-  photoIds: listOf(id(), 200),
+  photoIds: listOf(uuid(), PROOF_IDS_MAX),
 });
 
 /** She has said yes and has not finished: the job holds her time and opens the property. */

@@ -1,3 +1,4 @@
+import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
@@ -58,6 +59,7 @@ export async function buildApp({ database, config, clock = Date.now }) {
       components: { securitySchemes: { session: bearer, officeKey: bearer } },
     },
   });
+  await app.register(multipart);
   await app.register(rateLimit, { global: false, max: SIGN_IN_CALLS_A_MINUTE, timeWindow: 60_000 });
 
   serve(app, { tag: 'Server' }, aboutTheServer(app));

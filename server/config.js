@@ -1,18 +1,12 @@
 import path from 'node:path';
-import { field, form, text, wholeNumber } from '../rules/fields.js';
+import { field, form, invalid, text, wholeNumber } from '../rules/fields.js';
 import { PASSWORD_COST } from './accounts/secrets.js';
 import { valid } from './http/refusal.js';
 
 const address = (expected, accepts) =>
   field(
     {},
-    {
-      fault: (value) =>
-        !(URL.canParse(value) && accepts(new URL(value))) && {
-          code: 'field_invalid',
-          params: { expected },
-        },
-    },
+    { fault: (value) => !(URL.canParse(value) && accepts(new URL(value))) && invalid(expected) },
   );
 
 const settings = form({

@@ -1,9 +1,34 @@
 import * as accounts from './accounts/routes.js';
 import * as changes from './changes/routes.js';
 import * as companies from './companies/routes.js';
+import * as extras from './extras/routes.js';
+import * as incidents from './incidents/routes.js';
+import * as invoices from './invoices/routes.js';
 import * as jobs from './jobs/routes.js';
 import * as memberships from './memberships/routes.js';
+import * as notes from './notes/routes.js';
+import * as photos from './photos/routes.js';
+import * as pictures from './pictures/routes.js';
 import * as properties from './properties/routes.js';
+import * as supplies from './supplies/routes.js';
+import * as tickets from './tickets/routes.js';
+import * as unavailability from './unavailability/routes.js';
 
 /** Each exports a table of routes per audience, and `writes`: its kinds of worker's write. */
-export const RESOURCES = [accounts, changes, companies, jobs, memberships, properties];
+export const RESOURCES = [
+  accounts,
+  changes,
+  companies,
+  extras,
+  incidents,
+  invoices,
+  jobs,
+  memberships,
+  notes,
+  photos,
+  pictures,
+  properties,
+  supplies,
+  tickets,
+  unavailability,
+];

@@ -2,6 +2,7 @@ import { buildApp } from './app.js';
 import { addressesOf } from './config.js';
 import { DAY, deleteExpired } from './db/expiry.js';
 import { openDatabase } from './db/open.js';
+import { sweepIncoming } from './files/store.js';
 
 const SHUTDOWN_GRACE_MS = 10_000;
 
@@ -33,7 +34,9 @@ export async function startServer(config, { clock } = {}) {
   Object.assign(config, addressesOf(config, app.server.address().port));
 
   const tidy = () =>
-    deleteExpired(database, app.now()).catch((error) => app.log.error(error.message));
+    Promise.all([deleteExpired(database, app.now()), sweepIncoming(config.dataDir)]).catch(
+      (error) => app.log.error(error.message),
+    );
   let tidying = tidy();
   const daily = setInterval(() => (tidying = tidy()), DAY).unref();
 

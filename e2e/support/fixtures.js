@@ -9,7 +9,7 @@ export { expect };
 
 export const test = base.extend({
   server: [
-    async ({ browserName: _ }, provide) => {
+    async ({}, provide) => {
       const { env, remove } = await scratchSettings();
       const server = await spawnServer(env);
       await provide({ ...server, env });

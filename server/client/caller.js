@@ -1,8 +1,13 @@
-export class CallFailed extends Error {
+class CallFailed extends Error {
   constructor({ status, body }) {
     super(body?.message ?? `The server answered ${status}.`);
     this.code = body?.code;
   }
+}
+
+export function bodyOf(reply) {
+  if (reply.status >= 300 || reply.body === undefined) throw new CallFailed(reply);
+  return reply.body;
 }
 
 /**
@@ -27,13 +32,27 @@ export function createCaller(transport, ownHeaders = () => ({})) {
   }
   const succeeding =
     (method) =>
-    async (...request) => {
-      const reply = await call(method, ...request);
-      if (reply.status >= 300 || reply.body === undefined) throw new CallFailed(reply);
-      return reply.body;
-    };
+    (...request) =>
+      call(method, ...request).then(bodyOf);
+  /** Sends `bytes` as the form's `file`, beside its other fields. */
+  async function upload(method, url, bytes, fields = {}) {
+    const form = new FormData();
+    form.append('file', new Blob([bytes]), 'picture');
+    for (const field of Object.entries(fields)) form.append(...field);
+    const encoded = new Response(form);
+    return call(
+      method,
+      url,
+      Buffer.from(await encoded.arrayBuffer()),
+      Object.fromEntries(encoded.headers),
+    );
+  }
   const methods = ['get', 'post', 'patch', 'put', 'delete'];
-  return { call, ...Object.fromEntries(methods.map((it) => [it, succeeding(it.toUpperCase())])) };
+  return {
+    call,
+    upload,
+    ...Object.fromEntries(methods.map((it) => [it, succeeding(it.toUpperCase())])),
+  };
 }
 
 export const officeCaller = (transport, officeKey) =>

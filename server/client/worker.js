@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { APP_REDIRECT_URI } from '../../rules/accounts.js';
 import { digest, newToken } from '../accounts/secrets.js';
-import { createCaller } from './caller.js';
+import { bodyOf, createCaller } from './caller.js';
 
 export const submitPage = (transport, url, fields, headers) =>
   transport({
@@ -39,6 +39,11 @@ export function workerCaller(transport, token, companyId) {
   }));
   return {
     ...caller,
+    add: (path, fields) => caller.post(path, { id: randomUUID(), ...fields }),
+    addPhoto: (bytes, parentType, parentId, more) =>
+      caller
+        .upload('POST', '/photos', bytes, { id: randomUUID(), parentType, parentId, ...more })
+        .then(bodyOf),
     step: (job, status, more) =>
       caller.patch(`/jobs/${job.id}/status`, { status, updatedAt: job.updatedAt, ...more }),
   };

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { field, form, required, text } from '../../rules/fields.js';
+import { field, form, invalid, required, text } from '../../rules/fields.js';
 import { digest, newToken } from '../accounts/secrets.js';
 import { prepared } from '../db/queries.js';
 import { valid } from '../http/refusal.js';
@@ -12,8 +12,6 @@ function zoneNamed(timeZone) {
     return undefined;
   }
 }
-
-const expecting = (expected) => ({ code: 'field_invalid', params: { expected } });
 
 // Amounts are whole cents, so a currency must have hundredths.
 const hasCents = (currency) =>
@@ -28,7 +26,7 @@ const companyForm = form({
       {},
       {
         read: (zone) => zoneNamed(zone.trim()) ?? zone,
-        fault: (zone) => !zoneNamed(zone) && expecting('an IANA name, such as America/Sao_Paulo'),
+        fault: (zone) => !zoneNamed(zone) && invalid('an IANA name, such as America/Sao_Paulo'),
       },
     ),
   ),
@@ -37,7 +35,7 @@ const companyForm = form({
       {},
       {
         read: (code) => code.trim().toUpperCase(),
-        fault: (code) => !hasCents(code) && expecting('a currency with cents, such as BRL or EUR'),
+        fault: (code) => !hasCents(code) && invalid('a currency with cents, such as BRL or EUR'),
       },
     ),
   ),
@@ -66,7 +64,7 @@ export async function replaceOfficeKey(db, id) {
 }
 
 export const allCompanies = (db) =>
-  db.selectFrom('companies').select(['id', 'name', 'timeZone', 'currency', 'logoUrl']);
+  db.selectFrom('companies').select(['id', 'name', 'timeZone', 'currency', 'logoId']);
 
 const byKey = prepared((db, by) =>
   db

@@ -1,8 +1,11 @@
 import accounts from './migrations/1-accounts.js';
 import jobs from './migrations/2-jobs.js';
+import work from './migrations/3-work.js';
+import reports from './migrations/4-reports.js';
+import pay from './migrations/5-pay.js';
 
 // The format version is the number of migrations applied. A released migration never changes.
-const MIGRATIONS = [accounts, jobs];
+const MIGRATIONS = [accounts, jobs, work, reports, pay];
 
 /** Brings the database to this release's format in one transaction, or leaves it untouched. */
 export function migrate(db, migrations = MIGRATIONS) {

@@ -50,3 +50,11 @@ export const whereGiven = (query, filters) =>
     (narrowed, [column, value]) => (value == null ? narrowed : narrowed.where(column, '=', value)),
     query,
   );
+
+/** The rows of `query` whose `column` is one of `ids`, as a function from an id to its rows. */
+export async function groupedBy(query, column, ids) {
+  const groups = new Map(ids.map((id) => [id, []]));
+  const rows = ids.length > 0 ? await query.where(column, 'in', ids).execute() : [];
+  for (const row of rows) groups.get(row[column]).push(row);
+  return (id) => groups.get(id);
+}

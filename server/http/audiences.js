@@ -1,8 +1,8 @@
 import { ID } from '../../rules/fields.js';
 import { userOfToken } from '../accounts/sessions.js';
 import { companyOfKey } from '../companies/queries.js';
-import { activeMembership } from '../memberships/queries.js';
-import { Refusal } from './refusal.js';
+import { activeMembership, activeMembershipsOf } from '../memberships/queries.js';
+import { found, Refusal } from './refusal.js';
 import { record, string } from './shapes.js';
 
 export const bearer = (request) =>
@@ -39,6 +39,21 @@ async function requireOfficeKey(request) {
   request.caller = company;
 }
 
+async function requireEither(request) {
+  request.caller = await companyOfKey(request.server.database.read, bearer(request));
+  if (!request.caller) await requireSession(request);
+}
+
+/**
+ * Lets a viewer at a file of this company: its office, or one of its workers, whose membership it
+ * gives. Anyone else gets 404, since a 403 would make the app drop a company.
+ */
+export async function viewerIn({ database, userId, companyId }, ownerId) {
+  if (!userId) return void found(companyId === ownerId);
+  const memberships = await activeMembershipsOf(database.read, userId);
+  return { ...found(memberships.find((it) => it.companyId === ownerId)), db: database.read };
+}
+
 /** Who may call a route. Each guard runs before the body is read, and sets `request.caller`. */
 export const AUDIENCES = {
   anyone: { tag: 'Accounts' },
@@ -49,5 +64,6 @@ export const AUDIENCES = {
     guard: requireMembership,
     headers: requiredHeaders('X-Company-Id'),
   },
+  viewer: { tag: 'Files', security: ['session', 'officeKey'], guard: requireEither },
   office: { tag: 'Office', security: 'officeKey', guard: requireOfficeKey },
 };

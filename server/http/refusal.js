@@ -7,6 +7,8 @@ const OFFICE_ERRORS = {
   unknown_reference: [422, 'The {{field}} names nothing in this company.'],
   already_member: [409, 'This email already works for the company.'],
   reset_not_allowed: [409, 'She does not work for this company alone: ask the server’s operator.'],
+  picture_unsupported: [422, 'The file must be a JPEG or PNG picture.'],
+  overpayment: [422, 'The amountCents is more than the {{owed}} cents still owed.'],
   wrong_state: [409, 'This cannot be done to a record that is {{state}}.'],
 };
 const CATALOGUE = { ...ERRORS, ...OFFICE_ERRORS };
@@ -32,6 +34,8 @@ export function found(record) {
 
 export const invalidField = (field, expected) =>
   new Refusal('field_invalid', { field, params: { expected } });
+
+export const wrongState = ({ status }) => new Refusal('wrong_state', { params: { state: status } });
 
 /** The clean form of `input`, or a refusal that names its first broken field. */
 export function valid(schema, input) {

@@ -13,7 +13,7 @@ export function describe(
   return {
     summary,
     tags: [tag],
-    security: security ? [{ [security]: [] }] : [],
+    security: [security ?? []].flat().map((scheme) => ({ [scheme]: [] })),
     ...(headers && { headers }),
     ...(query && { querystring: shapeOf(query) }),
     ...(body && { body: shapeOf(body) }),

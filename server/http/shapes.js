@@ -5,6 +5,7 @@ export const number = { type: 'number' };
 export const boolean = { type: 'boolean' };
 export const anything = {};
 export const instant = { type: 'string', description: 'ISO 8601, UTC' };
+export const image = { content: { 'image/*': { schema: { type: 'string', format: 'binary' } } } };
 export const choice = (values) => ({ type: 'string', enum: values });
 export const maybe = (shape) => ({ ...shape, nullable: true });
 export const list = (items) => ({ type: 'array', items });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { dayOf } from '../../rules/days.js';
 import { canBeCancelled, canBeOfferedAgain } from '../../rules/jobs.js';
 import { announce } from '../changes/announce.js';
-import { invalidField, Refusal } from '../http/refusal.js';
+import { invalidField, Refusal, wrongState } from '../http/refusal.js';
 import { addHistory, lockedJob, nextVersion } from './queries.js';
 
 /** A change to any of these is a new offer, which she must answer again. */
@@ -29,8 +29,6 @@ async function checkTerms({ db, companyId }, job, changed) {
   if (!assignee) throw new Refusal('unknown_reference', { field: 'assigneeId' });
   return property.name;
 }
-
-const wrongState = (job) => new Refusal('wrong_state', { params: { state: job.status } });
 
 async function saveChange({ db, now }, job, values) {
   await db.updateTable('jobs').set(values).where('id', '=', job.id).execute();

@@ -5,6 +5,8 @@ import { paged, pageFields, rangeFields, withinDays } from '../http/lists.js';
 import { found } from '../http/refusal.js';
 import * as shape from '../http/shapes.js';
 import { workerName } from '../memberships/queries.js';
+import { photosToCome } from '../photos/named.js';
+import { blockWarnings } from '../unavailability/queries.js';
 import { cancelJob, changeJob, offerJob } from './offers.js';
 import { historyOf, inScheduleOrder, jobShape, jobsOf } from './queries.js';
 
@@ -17,7 +19,13 @@ const termFields = {
   payCents: wholeNumber(0, 100_000_000),
 };
 
-const officeJobShape = shape.extended(jobShape, { assigneeName: shape.string });
+const officeJobShape = shape.extended(jobShape, {
+  assigneeName: shape.string,
+  photosToCome: shape.integer,
+});
+const offerShape = shape.extended(officeJobShape, {
+  warnings: shape.list(shape.record({ code: shape.string, message: shape.string })),
+});
 
 const historyShape = shape.record({
   at: shape.instant,
@@ -29,10 +37,18 @@ const historyShape = shape.record({
 });
 
 const officeJobs = ({ db, companyId }) =>
-  jobsOf(db, companyId).select(workerName('jobs', 'assigneeId').as('assigneeName'));
+  jobsOf(db, companyId).select([
+    workerName('jobs', 'assigneeId').as('assigneeName'),
+    photosToCome('jobs', 'job'),
+  ]);
 
 const officeJob = async (context, jobId) =>
   found(await officeJobs(context).where('jobs.id', '=', jobId).executeTakeFirst());
+
+async function offered(context, jobId) {
+  const job = await officeJob(context, jobId);
+  return { ...job, warnings: await blockWarnings(context, job) };
+}
 
 export const office = [
   {
@@ -41,18 +57,18 @@ export const office = [
     summary: 'Assign a job',
     body: form(termFields),
     status: 201,
-    reply: officeJobShape,
-    handle: async (context) => officeJob(context, await offerJob(context, context.body)),
+    reply: offerShape,
+    handle: async (context) => offered(context, await offerJob(context, context.body)),
   },
   {
     method: 'PATCH',
     path: '/office/jobs/:id',
     summary: 'Move, reassign or reprice a job, which offers it again',
     body: editOf(termFields),
-    reply: officeJobShape,
+    reply: offerShape,
     async handle(context) {
       await changeJob(context, context.params.id, context.body);
-      return officeJob(context, context.params.id);
+      return offered(context, context.params.id);
     },
   },
   {

@@ -1,9 +1,9 @@
-import { sql } from 'kysely';
 import { JOB_STATUSES, JOB_TYPES } from '../../rules/jobs.js';
 import { later } from '../db/expiry.js';
 import { prepared } from '../db/queries.js';
 import { found } from '../http/refusal.js';
 import { choice, instant, integer, maybe, record, string } from '../http/shapes.js';
+import { propertyNameOf } from '../properties/queries.js';
 
 export const jobShape = record({
   id: string,
@@ -25,11 +25,8 @@ export const jobShape = record({
   updatedAt: instant,
 });
 
-// A subquery, not a join: a locked read that waited for a move must still find the row.
-const propertyName = sql`(select name from properties where properties.id = jobs."propertyId")`;
-
-export const jobColumns = Object.keys(jobShape.properties).map((name) =>
-  name === 'propertyName' ? propertyName.as(name) : `jobs.${name}`,
+const jobColumns = Object.keys(jobShape.properties).map((name) =>
+  name === 'propertyName' ? propertyNameOf('jobs').as(name) : `jobs.${name}`,
 );
 
 export const jobsOf = (db, companyId) =>
@@ -37,6 +34,15 @@ export const jobsOf = (db, companyId) =>
 
 export const inScheduleOrder = (jobs) =>
   jobs.orderBy('jobs.day').orderBy('jobs.start').orderBy('jobs.id');
+
+export const herJobs = prepared((db, by) =>
+  inScheduleOrder(
+    jobsOf(db, by.companyId)
+      .where('assigneeId', '=', by.userId)
+      .where('day', '>=', by.from)
+      .where('day', '<=', by.to),
+  ),
+);
 
 const byId = (db, by) => jobsOf(db, by.companyId).where('jobs.id', '=', by.id);
 const orNotFound = (query) => async (db, by) => found((await query(db, by))[0]);

@@ -1,20 +1,10 @@
 import { day, form, required } from '../../rules/fields.js';
-import { prepared } from '../db/queries.js';
 import { checkRange } from '../http/lists.js';
 import { list } from '../http/shapes.js';
-import { inScheduleOrder, jobShape, jobsOf, ownJob } from './queries.js';
+import { herJobs, jobShape, ownJob } from './queries.js';
 import { stepKind } from './step.js';
 
 export { office } from './office.js';
-
-const herJobs = prepared((db, by) =>
-  inScheduleOrder(
-    jobsOf(db, by.companyId)
-      .where('assigneeId', '=', by.userId)
-      .where('day', '>=', by.from)
-      .where('day', '<=', by.to),
-  ),
-);
 
 export const worker = [
   {

@@ -1,5 +1,8 @@
 import { judgeStep, stepForm, takeStep } from '../../rules/jobs.js';
 import { Refusal } from '../http/refusal.js';
+import { billJob } from '../invoices/billing.js';
+import { namePhotos, proofHasArrived } from '../photos/named.js';
+import { liftBlock } from '../unavailability/queries.js';
 import { tapTime } from '../writes/tapTime.js';
 import {
   addHistory,
@@ -27,10 +30,13 @@ export const stepKind = {
   summary: 'Accept, decline, start or complete a job',
   body: stepForm,
   reply: jobShape,
-  async apply({ db, userId, companyId, now, params, body: step }) {
+  async apply(context) {
+    const { db, userId, companyId, now, params, body: step } = context;
     const job = await lockedJob(db, { companyId, id: params.id });
     await requireOnceHers(db, job, userId);
-    const hasProof = step.photoIds?.length > 0;
+    const hasProof =
+      step.status === 'completed' &&
+      (step.photoIds?.length > 0 || (await proofHasArrived(db, job.id)));
     const verdict = judgeStep(job, step, { userId, hasProof });
     if (verdict === 'unchanged') return job;
 
@@ -48,6 +54,11 @@ export const stepKind = {
 
     const stepped = { ...takeStep(job, step, at), updatedAt: nextVersion(job, now) };
     await saveStatus(db, stepped);
+    if (step.status === 'accepted') await liftBlock(db, { userId, companyId, date: job.day });
+    if (step.status === 'completed') {
+      await namePhotos(db, 'job', job.id, step.photoIds);
+      await billJob(context, stepped);
+    }
     return stepped;
   },
 };

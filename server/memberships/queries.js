@@ -7,7 +7,7 @@ const withCompany = (db) =>
     .selectFrom('memberships')
     .innerJoin('companies', 'companies.id', 'memberships.companyId')
     .selectAll('memberships')
-    .select(['companies.name as companyName', 'logoUrl', 'timeZone', 'currency']);
+    .select(['companies.name as companyName', 'logoId', 'timeZone', 'currency']);
 
 const allOf = prepared((db, by) =>
   withCompany(db).where('userId', '=', by.userId).orderBy('companies.name').orderBy('companyId'),

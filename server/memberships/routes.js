@@ -8,6 +8,7 @@ import { whereGiven } from '../db/queries.js';
 import { paged, pageFields } from '../http/lists.js';
 import { Refusal } from '../http/refusal.js';
 import { boolean, choice, extended, list, maybe, record, string } from '../http/shapes.js';
+import { pictureUrl } from '../pictures/queries.js';
 import { activeMembershipsOf, crewMember, crewOf } from './queries.js';
 
 const terms = { displayName: string, role: choice(ROLES), maintenanceEnabled: boolean };
@@ -53,10 +54,11 @@ export const user = [
         currency: string,
       }),
     ),
-    handle: async ({ db, userId }) =>
+    handle: async ({ db, userId, config }) =>
       (await activeMembershipsOf(db, userId)).map((membership) => ({
         ...membership,
         active: true,
+        logoUrl: pictureUrl(config, membership.logoId),
       })),
   },
 ];

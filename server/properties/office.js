@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { decimal, editOf, form, listOf, required, text } from '../../rules/fields.js';
+import { RECORD_PHOTOS_MAX } from '../../rules/photos.js';
 import { ACCESS_FIELDS, AREA_MAX, STANDARD_AREAS } from '../../rules/properties.js';
 import { announceToCrew } from '../changes/announce.js';
+import { uploading } from '../files/upload.js';
 import { paged, pageFields } from '../http/lists.js';
+import { found, Refusal } from '../http/refusal.js';
 import { extended, list } from '../http/shapes.js';
+import { takePicture } from '../pictures/queries.js';
 import {
   accessProperties,
   asProperty,
@@ -26,6 +30,19 @@ const officeShape = extended(propertyShape, accessProperties);
 
 const storedAreas = (areas) => JSON.stringify(areas?.length ? [...new Set(areas)] : STANDARD_AREAS);
 
+async function changeHousePhotos(context, change) {
+  const { db, params } = context;
+  const row = found(
+    await propertiesOf(context).where('id', '=', params.id).forUpdate().executeTakeFirst(),
+  );
+  const ids = change(JSON.parse(row.housePhotoIds));
+  if (ids.length > RECORD_PHOTOS_MAX)
+    throw new Refusal('too_many_photos', { field: 'file', params: { max: RECORD_PHOTOS_MAX } });
+  const housePhotoIds = JSON.stringify(ids);
+  await db.updateTable('properties').set({ housePhotoIds }).where('id', '=', row.id).execute();
+  return asProperty(context, { ...row, housePhotoIds });
+}
+
 export const office = [
   {
     method: 'POST',
@@ -34,14 +51,15 @@ export const office = [
     body: form(propertyFields),
     status: 201,
     reply: officeShape,
-    async handle({ db, companyId, body }) {
+    async handle(context) {
+      const { db, companyId, body } = context;
       const id = randomUUID();
       const areas = storedAreas(body.areas);
       await db
         .insertInto('properties')
-        .values({ ...body, id, companyId, areas, housePhotoUrls: '[]', accessVersion: 1 })
+        .values({ ...body, id, companyId, areas, housePhotoIds: '[]', accessVersion: 1 })
         .execute();
-      return companyProperty(db, companyId, id);
+      return companyProperty(context, id);
     },
   },
   {
@@ -64,7 +82,7 @@ export const office = [
         .where('companyId', '=', companyId)
         .execute();
       await announceToCrew(context);
-      return companyProperty(db, companyId, params.id);
+      return companyProperty(context, params.id);
     },
   },
   {
@@ -73,9 +91,35 @@ export const office = [
     summary: 'List the properties',
     query: form(pageFields),
     reply: list(officeShape),
-    handle: async ({ db, companyId, query }) =>
-      (await paged(propertiesOf(db, companyId).orderBy('name').orderBy('id'), query)).map(
-        asProperty,
+    async handle(context) {
+      const rows = await paged(propertiesOf(context).orderBy('name').orderBy('id'), context.query);
+      return rows.map((row) => asProperty(context, row));
+    },
+  },
+  {
+    method: 'POST',
+    path: '/office/properties/:id/photos',
+    summary: 'Add a house photo',
+    ...uploading(),
+    status: 201,
+    reply: officeShape,
+    handle: (context) =>
+      takePicture(
+        context,
+        (inside, id) => changeHousePhotos(inside, (ids) => [...ids, id]),
+        context.params.id,
       ),
+  },
+  {
+    method: 'DELETE',
+    path: '/office/properties/:id/photos',
+    summary: 'Remove a property’s house photos',
+    reply: officeShape,
+    async handle(context) {
+      const property = await changeHousePhotos(context, () => []);
+      await context.db.deleteFrom('pictures').where('propertyId', '=', property.id).execute();
+      await announceToCrew(context);
+      return property;
+    },
   },
 ];

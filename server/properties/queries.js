@@ -1,6 +1,8 @@
+import { sql } from 'kysely';
 import { ACCESS_FIELDS } from '../../rules/properties.js';
 import { found } from '../http/refusal.js';
 import { integer, list, maybe, number, record, string } from '../http/shapes.js';
+import { pictureUrl } from '../pictures/queries.js';
 
 export const propertyShape = record({
   id: string,
@@ -19,14 +21,48 @@ export const accessProperties = Object.fromEntries(
   ACCESS_FIELDS.map((name) => [name, maybe(string)]),
 );
 
-export const asProperty = (row) => ({
+export const asProperty = ({ config }, row) => ({
   ...row,
-  housePhotoUrls: JSON.parse(row.housePhotoUrls),
+  housePhotoUrls: JSON.parse(row.housePhotoIds).map((id) => pictureUrl(config, id)),
   areas: JSON.parse(row.areas),
 });
 
-export const propertiesOf = (db, companyId) =>
+export const propertiesOf = ({ db, companyId }) =>
   db.selectFrom('properties').selectAll().where('companyId', '=', companyId);
 
-export const companyProperty = async (db, companyId, id) =>
-  asProperty(found(await propertiesOf(db, companyId).where('id', '=', id).executeTakeFirst()));
+export const companyProperty = async (context, id) =>
+  asProperty(context, found(await propertiesOf(context).where('id', '=', id).executeTakeFirst()));
+
+/** A subquery, not a join: a locked read that waited for a job to move must still find its row. */
+export const propertyNameOf = (table) =>
+  sql`(select name from properties where properties.id = ${sql.ref(`${table}.propertyId`)})`;
+
+export const propertyIdsOfHerJobs = ({ db, userId, companyId }) =>
+  db
+    .selectFrom('jobs')
+    .select('propertyId')
+    .where('assigneeId', '=', userId)
+    .where('jobs.companyId', '=', companyId);
+
+export function herProperties(context) {
+  const { db, userId, companyId } = context;
+  const ofTickets = db
+    .selectFrom('tickets')
+    .select('propertyId')
+    .where('openedBy', '=', userId)
+    .where('tickets.companyId', '=', companyId);
+  return db
+    .selectFrom('properties')
+    .selectAll()
+    .where('id', 'in', propertyIdsOfHerJobs(context).union(ofTickets));
+}
+
+export const wasOnceHerProperty = ({ db, userId, companyId }, propertyId) =>
+  db
+    .selectFrom('former_assignees')
+    .innerJoin('jobs', 'jobs.id', 'jobId')
+    .select('jobId')
+    .where('userId', '=', userId)
+    .where('companyId', '=', companyId)
+    .where('propertyId', '=', propertyId)
+    .executeTakeFirst();

@@ -70,10 +70,7 @@ test('a change of time, property, assignee or pay is a new offer; another change
 
 test('a started job cannot be offered again, nor a completed one cancelled', async () => {
   const worker = await office.hire();
-  const job = await worker.step(
-    await worker.step(await office.assign(worker), 'accepted'),
-    'in_progress',
-  );
+  const job = await office.underWay(worker);
   await assertRefused(
     office.call('PATCH', `/office/jobs/${job.id}`, { payCents: 1 }),
     409,

@@ -1,4 +1,4 @@
-import { field, form, listOf, required } from '../../rules/fields.js';
+import { field, form, invalid, listOf, required } from '../../rules/fields.js';
 import { BATCH_MAX } from '../../rules/protocol.js';
 import { logFault } from '../http/plumbing.js';
 import { asRefusal, Refusal } from '../http/refusal.js';
@@ -12,10 +12,7 @@ const writeField = field(
     fault: (write) =>
       ![write.id, write.companyId, write.method, write.path].every(
         (part) => typeof part === 'string',
-      ) && {
-        code: 'field_invalid',
-        params: { expected: 'a list of {id, companyId, method, path, body}' },
-      },
+      ) && invalid('a list of {id, companyId, method, path, body}'),
   },
 );
 

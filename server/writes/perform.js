@@ -60,7 +60,10 @@ export function performWrite(db, { userId, now, id, companyId, kind, params, bod
     if (first) return { status: first.status, json: first.body };
 
     const { status, json } = await outcomeOf(async () => {
-      const input = { body: kind.body && valid(kind.body, body), params: checkedParams(params) };
+      const input = {
+        body: kind.body && valid(kind.body, kind.method === 'DELETE' ? (body ?? {}) : body),
+        params: checkedParams(params),
+      };
       const result = await kind.apply({ ...member, ...input, db, now });
       return { status: kind.status ?? 200, json: JSON.stringify(result) };
     });

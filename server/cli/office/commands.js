@@ -2,10 +2,13 @@ import { Option } from 'commander';
 import { print } from '../output.js';
 import { openDesk } from './desk.js';
 import jobs from './jobs.js';
+import pay from './pay.js';
 import people from './people.js';
 import properties from './properties.js';
+import reports from './reports.js';
+import supplies from './supplies.js';
 
-const GROUPS = [...people, ...properties, ...jobs];
+const GROUPS = [...people, ...properties, ...jobs, ...reports, ...supplies, ...pay];
 
 /**
  * `office <group> <command>`, from tables. A command has `about`, its `needs` and `takes` options,

@@ -1,10 +1,11 @@
+import { readFile } from 'node:fs/promises';
 import { TZDate } from '@date-fns/tz';
 import { lightFormat } from 'date-fns/lightFormat';
 import { dayOf, isDay } from '../../../rules/days.js';
 import { ERRORS } from '../../../rules/errors.js';
 import { readAmount } from '../../../rules/money.js';
 import { PAGE_MAX } from '../../../rules/protocol.js';
-import { officeCaller } from '../../client/caller.js';
+import { bodyOf, officeCaller } from '../../client/caller.js';
 import { overNetwork } from '../../client/transport.js';
 
 const LOCAL_TIME = /^(\d{4}-\d\d-\d\d)[ T]+(\d\d?)[:h](\d\d)$/i;
@@ -37,11 +38,14 @@ export async function openDesk({ url, key }) {
   const showTime = (instant) =>
     instant && lightFormat(new TZDate(instant, timeZone), 'yyyy-MM-dd HH:mm');
 
-  async function list(path, filters = {}) {
+  /** Fetches page after page, up to `filters.limit` rows if that is given. */
+  async function list(path, { limit = Infinity, ...filters } = {}) {
+    if (!(limit > 0)) throw new Error('--limit must be a number above 0.');
     const given = Object.entries(filters).filter(([, value]) => value !== undefined);
     const rows = [];
-    for (let page; !page || page.length === PAGE_MAX; rows.push(...page)) {
-      page = await api.get(`${path}?${new URLSearchParams([...given, ['offset', rows.length]])}`);
+    for (let page; !page || (page.length === PAGE_MAX && rows.length < limit); rows.push(...page)) {
+      const window = { offset: rows.length, limit: Math.min(PAGE_MAX, limit - rows.length) };
+      page = await api.get(`${path}?${new URLSearchParams([...given, ...Object.entries(window)])}`);
     }
     return rows;
   }
@@ -67,6 +71,9 @@ export async function openDesk({ url, key }) {
     today: dayOf(Date.now(), timeZone),
     worker: finder('worker', '/office/workers', ['membershipId', 'email', 'displayName']),
     property: finder('property', '/office/properties', ['name']),
+    item: finder('catalogue item', '/office/catalog-items', ['name']),
+    sendPicture: async (method, path, file) =>
+      bodyOf(await api.upload(method, path, await readFile(file))),
     showTime,
     showMoney: (cents) => (cents == null ? '' : money.format(cents / 100)),
     readMoney: optional((typed) => {

@@ -29,6 +29,8 @@ const fullColumns = (desk) => ({
   Pay: ({ payCents }) => desk.showMoney(payCents),
   Started: ({ startedAt }) => desk.showTime(startedAt),
   Completed: ({ completedAt }) => desk.showTime(completedAt),
+  'Photos to come': ({ photosToCome }) => photosToCome || '',
+  Warning: ({ warnings }) => warnings?.map(({ message }) => message).join(' '),
 });
 
 const termsOf = async (desk, options) => ({
@@ -43,6 +45,8 @@ const termsOf = async (desk, options) => ({
 const change = async (desk, options, job) =>
   desk.api.patch(pathOf('jobs', job), await termsOf(desk, options));
 
+const fromToday = (desk, options) => ({ from: options.to ? undefined : desk.today, ...options });
+
 const listJobs = async (desk, { worker, ...filters }) =>
   desk.list('/office/jobs', { ...filters, assigneeId: (await desk.worker(worker))?.id });
 
@@ -56,8 +60,7 @@ export default [
         about: 'list jobs, from today unless days are given',
         takes: { '--status <status>': 'only this status', ...who, ...days },
         columns,
-        run: (desk, options) =>
-          listJobs(desk, { from: options.to ? undefined : desk.today, ...options }),
+        run: (desk, options) => listJobs(desk, fromToday(desk, options)),
       },
       unanswered: {
         about: 'list who has not answered',
@@ -70,6 +73,12 @@ export default [
         takes: { ...who, ...days },
         columns: (desk) => ({ ...columns(desk), Reason: 'declineReason' }),
         run: (desk, options) => listJobs(desk, { ...options, status: 'declined' }),
+      },
+      'blocked-days': {
+        about: 'list the days that workers have blocked, from today unless days are given',
+        takes: days,
+        columns: () => ({ Day: 'date', Worker: 'workerName', Reason: 'reason' }),
+        run: (desk, options) => desk.list('/office/unavailability', fromToday(desk, options)),
       },
       'show <job>': {
         about: 'show a job and its history',

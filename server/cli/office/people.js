@@ -72,6 +72,10 @@ const company = {
   }),
   commands: {
     show: { about: 'show the company', run: (desk) => desk.company },
+    'logo <file>': {
+      about: 'set the logo, a JPEG or PNG',
+      run: (desk, _, file) => desk.sendPicture('PUT', '/office/logo', file),
+    },
     'new-key': {
       about: 'replace the office key; the old one stops working',
       columns: () => ({ 'Office key': 'officeKey' }),

@@ -58,6 +58,16 @@ export default [
         takes: details,
         run: ({ api }, options) => api.post('/office/properties', bodyOf(options)),
       },
+      'add-photo <property> <file>': {
+        about: 'add a house photo, a JPEG or PNG',
+        run: async (desk, _, property, file) =>
+          desk.sendPicture('POST', `${await pathOfProperty(desk, property)}/photos`, file),
+      },
+      'clear-photos <property>': {
+        about: 'remove the house photos',
+        run: async (desk, _, property) =>
+          desk.api.delete(`${await pathOfProperty(desk, property)}/photos`),
+      },
       'edit <property>': {
         about: 'edit a property; an empty value clears a field',
         takes: { ...basics, ...details },

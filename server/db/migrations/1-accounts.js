@@ -4,7 +4,7 @@ export default async function accounts(tx) {
   await createTable(
     tx,
     'companies',
-    { id: key(), name: text, timeZone: text, currency: text, keyHash: text, logoUrl: optional() },
+    { id: key(), name: text, timeZone: text, currency: text, keyHash: text, logoId: optional() },
     { unique: [['keyHash']] },
   );
   await createTable(

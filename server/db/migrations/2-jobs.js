@@ -11,7 +11,7 @@ export default async function jobs(tx, { serialType }) {
       address: text,
       lat: optional('double precision'),
       lng: optional('double precision'),
-      housePhotoUrls: text,
+      housePhotoIds: text,
       areas: text,
       accessCode: optional(),
       keyLocation: optional(),
@@ -47,7 +47,7 @@ export default async function jobs(tx, { serialType }) {
         ['assigneeId', 'companyId', 'day', 'start'],
         ['companyId', 'day', 'start'],
         ['companyId', 'status', 'day', 'start'],
-        ['propertyId', 'assigneeId'],
+        ['assigneeId', 'companyId', 'propertyId'],
       ],
     },
   );

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { officeCaller } from '../../client/caller.js';
 import { signIn, submitPage, workerCaller } from '../../client/worker.js';
 
@@ -62,6 +63,11 @@ export async function staffOffice(transport, { id, officeKey }, now = Date.now) 
     /** A job at a new property, whose name tells its card from the others. */
     assignAt: async (worker, name, more) =>
       assign(worker, { propertyId: (await addProperty({ name })).id, ...more }),
+    /** A job that she has accepted and started. */
+    async underWay(worker, more) {
+      const job = await worker.step(await assign(worker, more), 'accepted');
+      return worker.step(job, 'in_progress');
+    },
     /** Joining a further company takes her password and a new one. */
     hireAlso: ({ email, password }, more) =>
       hire({ email, ...more }, { password, newPassword: `${password}!` }),
@@ -80,3 +86,5 @@ export function middayZone() {
   const hoursBehind = new Date().getUTCHours() - 12;
   return `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
 }
+
+export const JPEG = readFileSync('server/demo/pictures/towel.jpg');

@@ -1,0 +1,34 @@
+import { field, form, id, instant, invalid, oneOf, required, text, uuid } from './fields.js';
+import { AREA_MAX } from './properties.js';
+
+export const PARENT_TYPES = ['job', 'incident', 'ticket', 'supply', 'extra'];
+export const PHASES = ['proof', 'before', 'after'];
+export const PHOTO_MAX_BYTES = 15 * 1024 * 1024;
+export const RECORD_PHOTOS_MAX = 10;
+
+export const photoForm = form({
+  id: required(uuid()),
+  parentType: required(oneOf(PARENT_TYPES)),
+  parentId: required(id()),
+  area: text({ max: AREA_MAX }),
+  phase: oneOf(PHASES),
+  takenAt: instant(),
+});
+
+const photoId = uuid();
+
+/** The photos that a new record names. They may still be on the phone. */
+export const photoIds = () =>
+  field(
+    { type: 'array', items: photoId.meta().shape, maxItems: RECORD_PHOTOS_MAX },
+    {
+      read: (ids) =>
+        Array.isArray(ids) ? (ids.length > 0 ? ids.map((it) => photoId.cast(it)) : null) : ids,
+      fault(ids) {
+        if (ids.length > RECORD_PHOTOS_MAX)
+          return { code: 'too_many_photos', params: { max: RECORD_PHOTOS_MAX } };
+        const areIds = Array.isArray(ids) && ids.every((it) => it && photoId.isValidSync(it));
+        return !areIds && invalid('a list of UUIDs');
+      },
+    },
+  );

@@ -1,0 +1,91 @@
+import { PHOTO_MAX_BYTES } from '../../rules/photos.js';
+import { Refusal } from '../http/refusal.js';
+import { record, shapeOf } from '../http/shapes.js';
+import { removeFile, storeFile } from './store.js';
+
+const FORM_OVERHEAD_BYTES = 64 * 1024;
+const LIMITS = { fileSize: PHOTO_MAX_BYTES, files: 1, fields: 20, fieldSize: 2048, parts: 21 };
+
+const SIGNATURES = { jpg: Buffer.from('ffd8ff', 'hex'), png: Buffer.from('89504e47', 'hex') };
+const HEAD_BYTES = 4;
+
+export const JPEG = { extensions: ['jpg'], refusal: 'photo_not_jpeg' };
+export const JPEG_OR_PNG = { extensions: ['jpg', 'png'], refusal: 'picture_unsupported' };
+
+const aboutFile = (code) => new Refusal(code, { field: 'file' });
+
+/** What a route that takes a `file`, and the fields of `form`, adds to its entry. */
+export const uploading = (form) => ({
+  unmanaged: true,
+  schema: {
+    consumes: ['multipart/form-data'],
+    body: record({
+      file: { type: 'string', format: 'binary' },
+      ...(form && shapeOf(form).properties),
+    }),
+  },
+});
+
+/** A file of the wrong type is refused on its first bytes, whatever its name says. */
+function storeChecked(dataDir, stream, { extensions, refusal }) {
+  let head = Buffer.alloc(0);
+  const extension = () => {
+    const known = extensions.find(
+      (it) => head.length >= HEAD_BYTES && head.indexOf(SIGNATURES[it]) === 0,
+    );
+    if (!known) throw aboutFile(refusal);
+    return known;
+  };
+  async function* checked() {
+    for await (const chunk of stream) {
+      if (head.length < HEAD_BYTES) head = Buffer.concat([head, chunk.subarray(0, HEAD_BYTES)]);
+      if (head.length >= HEAD_BYTES) extension();
+      if (stream.truncated) break;
+      yield chunk;
+    }
+    if (stream.truncated) throw aboutFile('photo_too_large');
+  }
+  return storeFile(dataDir, checked(), extension);
+}
+
+async function receive(request, dataDir, accepted, received) {
+  if (!request.isMultipart()) throw aboutFile('field_required');
+  if (request.headers['content-length'] > PHOTO_MAX_BYTES + FORM_OVERHEAD_BYTES)
+    throw aboutFile('photo_too_large');
+  try {
+    for await (const part of request.parts({ limits: LIMITS })) {
+      if (part.type === 'file') received.file = await storeChecked(dataDir, part.file, accepted);
+      else received.fields[part.fieldname] = part.value;
+    }
+  } catch (error) {
+    // The rest is read and dropped, so that the client gets the answer and not a broken pipe.
+    request.raw.unpipe().resume();
+    // Only our own disk's errors are faults; any other is the form's.
+    throw error instanceof Refusal || (error.syscall && error.syscall !== 'read')
+      ? error
+      : new Refusal('bad_request');
+  }
+  if (!received.file) throw aboutFile('field_required');
+}
+
+/**
+ * Takes an upload, and once its file is durable runs `save(db, {file, fields})` in a transaction.
+ * Unless a row of `table` then names the file, the file is removed.
+ */
+export async function takeUpload({ request, database, config }, { accepted, table }, save) {
+  const received = { fields: Object.create(null) };
+  try {
+    await receive(request, config.dataDir, accepted, received);
+    return await database.write((db) => save(db, received));
+  } finally {
+    const { file } = received;
+    const named =
+      file &&
+      (await database.read
+        .selectFrom(table)
+        .select('id')
+        .where('file', '=', file)
+        .executeTakeFirst());
+    if (file && !named) await removeFile(config.dataDir, file);
+  }
+}
