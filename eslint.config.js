@@ -62,5 +62,9 @@ module.exports = [
     files: ['{server,scripts,simulation,e2e,bench,test}/**'],
     languageOptions: { globals: globals.node },
   },
-  { files: ['test/**'], languageOptions: { globals: globals.jest } },
+  // The peers are installed only by `npm run bench`.
+  { files: ['bench/**'], rules: { 'import/no-unresolved': 'off' } },
+  // Playwright reads a fixture's needs from its first parameter, even when it has none.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
+  { files: ['test/app/**'], languageOptions: { globals: globals.jest } },
 ];

@@ -5,8 +5,8 @@ const onPlatform = (platform) => {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/test'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+    roots: ['<rootDir>/test/app'],
+    setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.js'],
     // Without this axios picks a stub `fetch`, and a request would succeed with no server.
     moduleNameMapper: {
       ...moduleNameMapper,

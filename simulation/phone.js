@@ -14,7 +14,7 @@ export function createPhone({
   server,
   watch = () => {},
   sources = SOURCES.slice(0, 1),
-  companions,
+  ...more
 }) {
   const disk = createDisk(timeline);
   const network = createNetwork(timeline, server);
@@ -50,7 +50,7 @@ export function createPhone({
       newId: randomUUID,
       kinds: KINDS,
       sources,
-      companions,
+      ...more,
       onMessage: (message) => phone.messages.push(message),
       onBug: (error) => !error.message.startsWith('disk ') && phone.bugs.push(error),
       onChange(state) {

@@ -77,6 +77,28 @@ export function appIn(page, url, language = 'en') {
         hosted.getByRole('button').click({ noWaitAfter: true }),
       ]);
     },
+    /** Takes one photo with the fake camera, from a form or a ticket. */
+    async attachPhoto() {
+      await app.tap('camera.title');
+      await app.tap('camera.shoot');
+      await app.button(t('camera.shoot')).waitFor({ state: 'detached' });
+    },
+    /** From a job's page: takes `count` proof photos, and goes back. */
+    async takeProof(count, area) {
+      await app.tap('photos.add');
+      if (area) await app.choose(area);
+      for (let taken = 1; taken <= count; taken += 1) {
+        await app.tap('camera.shoot');
+        await app.text(t('photos.taken', { count: taken })).waitFor();
+      }
+      await app.tap('common.back');
+    },
+    /** An agenda day, by the start of its label. */
+    day(day) {
+      const options = { weekday: 'long', day: 'numeric', month: 'long', timeZone: 'UTC' };
+      const name = new Date(day).toLocaleDateString(language, options);
+      return page.getByRole('button', { name: new RegExp(`^${name}(,|$)`, 'i') });
+    },
     async decline(name, reason) {
       await app.tap('answer.decline', app.group(name));
       await app.field('declineReason').fill(reason);

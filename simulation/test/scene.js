@@ -5,8 +5,8 @@ import { createStage } from '../stage.js';
 const server = await openServer();
 after(server.close);
 
-/** One worker, signed in on one phone that has fetched her pending jobs. */
-export async function scene({ jobs: count = 1, ...phoneOptions } = {}) {
+/** One worker, signed in on one phone that has fetched her pending jobs. `equip` gives it more parts. */
+export async function scene({ jobs: count = 1, equip, ...phoneOptions } = {}) {
   const stage = createStage(server);
   const office = await stage.addCompany('Test Company');
   const worker = await office.hire();
@@ -14,6 +14,7 @@ export async function scene({ jobs: count = 1, ...phoneOptions } = {}) {
   while (jobs.length < count) jobs.push(await office.assign(worker));
   const screens = [];
   const phone = await stage.addPhone({
+    ...equip?.(stage),
     watch: (_, user, screen) => screens.push(screen),
     ...phoneOptions,
   });

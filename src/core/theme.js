@@ -33,6 +33,16 @@ export const STATUS_TONES = {
   completed: finished,
   cancelled: stopped,
   declined: idle,
+  open: waiting,
+  fulfilled: finished,
+  done: finished,
+  closed: idle,
+  approved: finished,
+  rejected: stopped,
+  draft: idle,
+  issued: agreed,
+  partially_paid: moving,
+  paid: finished,
 };
 
 export const fonts = { regular: 'Roboto_400Regular', bold: 'Roboto_700Bold' };

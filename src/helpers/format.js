@@ -31,6 +31,8 @@ export function createFormat(language, { timeZone, currency } = {}) {
     weekday: (day) => ofDay({ weekday: 'short' })(day).replace('.', ''),
     shortDay: ofDay(SHORT_DAY),
     longDay: ofDay({ weekday: 'long', day: 'numeric', month: 'long' }),
+    date: ofDay({ day: 'numeric', month: 'short', year: 'numeric' }),
+    month: ofDay({ month: 'long', year: 'numeric' }),
     money: (cents) =>
       formatter(Intl.NumberFormat, language, { style: 'currency', currency }).format(cents / 100),
   };

@@ -4,8 +4,8 @@ import { check } from '../../rules/fields';
 import useWords from './useWords';
 
 /**
- * A formik form checked by a schema from `rules/`. `onSubmit` gets the clean values, and may give
- * back a problem to show beside its field. What she typed is never changed.
+ * A formik form checked by a schema from `rules/`. `onSubmit` gets the clean values, and gives
+ * back true once they are saved, or a problem to show beside its field. What she typed is never changed.
  */
 export default function useRuleForm({ schema, initialValues, onSubmit }) {
   const { explain } = useWords();
@@ -15,15 +15,17 @@ export default function useRuleForm({ schema, initialValues, onSubmit }) {
     validateOnBlur: false,
     validate: (values) =>
       Object.fromEntries((check(schema, values).problems ?? []).map((it) => [it.field, it])),
-    async onSubmit(values, { setFieldError }) {
-      const problem = await onSubmit(check(schema, values).value);
-      if (problem?.field) setFieldError(problem.field, problem);
+    async onSubmit(values, { setFieldError, setStatus }) {
+      const result = await onSubmit(check(schema, values).value);
+      if (result?.field) setFieldError(result.field, result);
+      setStatus(result);
     },
   });
 
   return {
     values: formik.values,
     dirty: formik.dirty,
+    saved: formik.status === true,
     busy: formik.isSubmitting,
     /** A second tap while the first is being stored does nothing. */
     async submit() {
@@ -33,6 +35,7 @@ export default function useRuleForm({ schema, initialValues, onSubmit }) {
     },
     field: (name) => ({
       value: formik.values[name],
+      // A function of the field's latest value is also taken, as formik allows.
       onChange: (value) => formik.setFieldValue(name, value),
       error:
         formik.submitCount > 0 && formik.errors[name] ? explain(formik.errors[name]) : undefined,

@@ -14,12 +14,17 @@ export async function attempt(change) {
   }
 }
 
-/** Queues a write about `subject`, a job or another record, whose name and time label it in notices. */
-export const queueWrite = (
+/** `subject` is the job or other record that a write is about; its name and time label it in notices. */
+export const writeAbout = (
+  { companyId, propertyName, title = propertyName, start },
   kind,
   payload,
-  { companyId, propertyName, title = propertyName, start },
-) =>
-  attempt(({ engine }) =>
-    engine.enqueue({ kind, payload, companyId, label: start ? [title, start] : [title] }),
-  );
+) => ({
+  kind,
+  payload,
+  companyId,
+  label: start ? [title, start] : [title],
+});
+
+export const queueWrite = (...write) =>
+  attempt(({ engine }) => engine.enqueue(writeAbout(...write)));

@@ -1,6 +1,7 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
+import { API_URL } from '../core/config';
 import { SignInRefused } from '../services/api/auth';
-import { Fault } from '../services/api/client';
+import { authHeaders, Fault } from '../services/api/client';
 import { useSessionStore } from '../stores/sessionStore';
 import { goLive, signIn, signOut, startUp } from '../stores/wiring';
 import { attempt } from './attempt';
@@ -11,6 +12,18 @@ export function useStartUp() {
   useEffect(() => void startUp(), []);
   useEffect(() => services && goLive(services), [services]);
   return { phase, user, retry: startUp };
+}
+
+/** Her token goes only to our server, whatever host a picture's address names. */
+export function usePictureSource() {
+  const token = useSessionStore((state) => state.token);
+  return useCallback(
+    (url) =>
+      /^https?:/.test(url)
+        ? { uri: API_URL + new URL(url).pathname, headers: authHeaders({ token }) }
+        : { uri: url },
+    [token],
+  );
 }
 
 function problemOf(error) {

@@ -9,7 +9,11 @@ import { attempt } from './attempt';
 const SLOW_AFTER_MS = 1500;
 const ALL_SENT_MS = 2500;
 
-export const useQueuedCount = () => useSyncStore(({ items }) => items.filter(isWaiting).length);
+const needsHer = ({ uploadState }) => uploadState === 'failed' || uploadState === 'parked';
+
+/** What either queue still holds for the office. */
+export const useUnsentCount = () =>
+  useSyncStore(({ items, photos }) => items.filter(isWaiting).length + photos.length);
 
 /** Notices, each with its company and, where she must answer again, the job's new `offer`. */
 export function useNotices() {
@@ -33,20 +37,20 @@ export function useNotices() {
 }
 
 export function useWaitingEntries() {
-  const { items, memberships, lastSyncAt } = useSyncStore();
+  const { items, photos, memberships, lastSyncAt } = useSyncStore();
   const membershipOf = ({ companyId }) => memberships?.find((it) => it.companyId === companyId);
   const entries = items
     .filter(isWaiting)
     .map((item) => ({ entry: entryOf(item), membership: membershipOf(item) }));
-  return { entries, lastSyncAt };
+  return { entries, photos, lastSyncAt };
 }
 
 /** What the session that ended by itself left on this phone. */
 export function useEndedSession() {
-  const { reason, items = [] } = useSessionStore((state) => state.ended) ?? {};
+  const { reason, items = [], photoCount = 0 } = useSessionStore((state) => state.ended) ?? {};
   return {
     expired: reason === 'unauthenticated',
-    unsent: items.filter(isWaiting).length,
+    unsent: items.filter(isWaiting).length + photoCount,
     notices: noticesOf(items).filter(({ companyLost }) => companyLost),
     dismiss: ({ slots }) => attempt(() => dismissEndedNotice(slots)),
   };
@@ -55,8 +59,9 @@ export function useEndedSession() {
 /** An answer that goes through at once never shows a banner, so the list does not jump under her thumb. */
 export function useBanner() {
   const offline = useSyncStore((state) => state.offline);
-  const queued = useQueuedCount();
-  const notices = useSyncStore(({ items }) => noticesOf(items).length);
+  const stalled = useSyncStore(({ photos }) => photos.filter(needsHer).length);
+  const queued = useUnsentCount() - stalled;
+  const notices = useSyncStore(({ items }) => noticesOf(items).length) + stalled;
   const [backlog, setBacklog] = useState(false);
   const isQueued = queued > 0;
   useEffect(() => {

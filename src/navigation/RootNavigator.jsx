@@ -1,8 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import { PaperProvider } from 'react-native-paper';
 import { CompanyContext } from '../core/CompanyContext';
+import { PictureContext } from '../core/PictureContext';
 import { paperTheme } from '../core/theme';
-import { useStartUp } from '../hooks/useAccount';
+import { usePictureSource, useStartUp } from '../hooks/useAccount';
 import { useActiveMembership } from '../hooks/useCompanies';
 import { CannotStartScreen, CompanyPickerScreen, SignInScreen } from '../screens/Auth';
 import CompanyNavigator from './CompanyNavigator';
@@ -18,11 +19,14 @@ function screenFor({ phase, user, retry }, membership) {
 export default function RootNavigator() {
   const start = useStartUp();
   const membership = useActiveMembership();
-  // Dialogs are drawn by Paper's provider, so the company's context must be outside it.
+  const pictureSource = usePictureSource();
+  // Dialogs are drawn by Paper's provider, so these contexts must be outside it.
   return (
     <CompanyContext value={membership}>
       <StatusBar style={membership ? 'light' : 'dark'} />
-      <PaperProvider theme={paperTheme}>{screenFor(start, membership)}</PaperProvider>
+      <PictureContext value={pictureSource}>
+        <PaperProvider theme={paperTheme}>{screenFor(start, membership)}</PaperProvider>
+      </PictureContext>
     </CompanyContext>
   );
 }

@@ -3,12 +3,12 @@ import TapButton from '../components/atoms/TapButton';
 import Question from '../components/organisms/Question';
 import useWords from '../helpers/useWords';
 import { useAccount } from '../hooks/useAccount';
-import { useQueuedCount } from '../hooks/useOutbox';
+import { useUnsentCount } from '../hooks/useOutbox';
 
 export default function SignOutButton() {
   const { t } = useWords();
   const { signOut } = useAccount();
-  const count = useQueuedCount();
+  const count = useUnsentCount();
   const [asking, setAsking] = useState(false);
   const label = t('profile.signOut');
   return (

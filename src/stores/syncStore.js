@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export const NOTHING_SYNCED = { items: [], lists: {}, offline: false };
+export const NOTHING_SYNCED = { items: [], lists: {}, photos: [], access: {}, offline: false };
 
 /** The latest snapshot of the signed-in user's services. Only the wiring writes to it. */
 export const useSyncStore = create(() => NOTHING_SYNCED);

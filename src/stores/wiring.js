@@ -1,20 +1,24 @@
 // The one file that gives the sync services this device, and the stores their state.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { Image } from 'expo-image';
 import i18next from 'i18next';
 import { API_URL, BUGSNAG_API_KEY } from '../core/config';
 import { createClient } from '../services/api/client';
 import { defineBackgroundWork, scheduleBackgroundWork } from '../services/device/background';
+import { cipher } from '../services/device/cipher';
 import { clock } from '../services/device/clock';
 import { currentConnection, watchConnection, watchForeground } from '../services/device/connection';
 import { identify, report, startCrashReports } from '../services/device/crashReports';
 import { keychain } from '../services/device/keychain';
 import { askForNotices, clearNotices } from '../services/device/notices';
+import { photoFiles } from '../services/device/photoFiles';
 import { isSignInWindow, signInWithBrowser } from '../services/device/signInBrowser';
 import { becomeSoleInstance } from '../services/device/soleInstance';
 import { NewerFormat } from '../services/storage/format';
 import { loadSettings, saveSettings } from '../services/storage/settings';
 import { createAccount } from '../services/sync/account';
+import { COMPANIONS } from '../services/sync/companions';
 import { KINDS } from '../services/sync/kinds';
 import { createLocalChannel } from '../services/sync/push/localChannel';
 import { SOURCES } from '../services/sync/sources';
@@ -32,13 +36,22 @@ let connection = { online: true };
 /** Test messages emitted here take the same path as the office's. */
 export const localChannel = createLocalChannel();
 
+function passOnConnection() {
+  services()?.photos.waitForWifi(
+    Boolean(useSettingsStore.getState().wifiOnly && connection.mobileData),
+  );
+  services()?.hintOnline(connection.online);
+}
+useSettingsStore.subscribe(passOnConnection);
+
 function showAccount(account) {
   const { user, services: opened } = account;
   useSyncStore.setState({ ...NOTHING_SYNCED, ...opened?.snapshot() }, true);
   opened?.subscribe(useSyncStore.setState);
   useSessionStore.setState({ ...account, phase: 'ready' }, true);
-  if (user) opened.hintOnline(connection.online);
-  else clearNotices().catch(report);
+  if (user) passOnConnection();
+  else
+    Promise.all([clearNotices(), Image.clearDiskCache(), Image.clearMemoryCache()]).catch(report);
 }
 
 const account = createAccount({
@@ -49,6 +62,10 @@ const account = createAccount({
   newId: randomUUID,
   kinds: KINDS,
   sources: SOURCES,
+  companions: COMPANIONS,
+  baseUrl: API_URL,
+  files: photoFiles,
+  cipher,
   extraChannels: [localChannel],
   onMessage: tellOfficeNews,
   onBug: report,
@@ -91,7 +108,7 @@ export async function startUp() {
 
 function hearConnection(next) {
   connection = next;
-  services()?.hintOnline(next.online);
+  passOnConnection();
 }
 
 /** Keeps a session's services in step with the office while its screens are up. */

@@ -11,7 +11,10 @@ export const MARK = 'hers-alone';
 /** A company in which one worker has one of everything. */
 export async function filledCompany(server) {
   const office = await server.company({ name: MARK });
-  const worker = await office.hire({ displayName: MARK });
+  return fill(server, office, await office.hire({ displayName: MARK }));
+}
+
+export async function fill(server, office, worker) {
   const property = await office.addProperty({ name: MARK, accessCode: MARK });
   const job = await office.underWay(worker, { propertyId: property.id, payCents: 500 });
   const onJob = { jobId: job.id };

@@ -6,7 +6,7 @@ import Glyph from '../atoms/Glyph';
 /** A short state with its icon, so that colour is never the only signal. */
 export default function Remark({ icon = 'problem', color = 'danger', text, detail, style }) {
   return (
-    <View style={[layout.row, style]}>
+    <View aria-live="polite" style={[layout.row, style]}>
       <Glyph name={icon} size={16} color={color} />
       <View style={layout.fill}>
         <Copy kind="smallStrong" color={color}>

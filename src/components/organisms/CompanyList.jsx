@@ -4,6 +4,7 @@ import useWords from '../../helpers/useWords';
 import { layout } from '../../styles';
 import Copy from '../atoms/Copy';
 import Glyph from '../atoms/Glyph';
+import Picture from '../atoms/Picture';
 import Touch from '../atoms/Touch';
 
 /** Her companies, each with the number of its jobs that wait for her answer. */
@@ -11,7 +12,7 @@ export default function CompanyList({ companies, activeId, onChoose }) {
   const { t } = useWords();
   return (
     <View role="radiogroup" aria-label={t('company.label')} style={layout.stack}>
-      {companies.map(({ companyId, companyName, unanswered }) => (
+      {companies.map(({ companyId, companyName, logoUrl, unanswered }) => (
         <Touch
           key={companyId}
           role="radio"
@@ -19,9 +20,7 @@ export default function CompanyList({ companies, activeId, onChoose }) {
           onPress={() => onChoose(companyId)}
           style={[layout.row, styles.company, companyId === activeId && styles.active]}
         >
-          <View style={styles.logo}>
-            <Glyph name="company" size={24} />
-          </View>
+          <Picture url={logoUrl} icon="company" style={styles.logo} />
           <View style={layout.fill}>
             <Copy kind="strong">{companyName}</Copy>
             {unanswered > 0 && (
@@ -46,5 +45,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   active: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
-  logo: { width: 48, height: 48, alignItems: 'center', justifyContent: 'center', borderRadius: 8 },
+  logo: { width: 48, height: 48, borderRadius: 8 },
 });

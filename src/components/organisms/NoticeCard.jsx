@@ -6,6 +6,16 @@ import Copy from '../atoms/Copy';
 import TapButton from '../atoms/TapButton';
 import OutboxEntry from './OutboxEntry';
 
+const termsOf = (job, format) =>
+  [
+    job.propertyName,
+    format.shortDay(job.day),
+    format.span(job),
+    job.payCents && format.money(job.payCents),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
 function Body({ notice, actions, onDismiss }) {
   const { t, format } = useWords();
   const { companyLost, title, when, entries, offer } = notice;
@@ -22,12 +32,7 @@ function Body({ notice, actions, onDismiss }) {
       ))}
       {offer && (
         <Copy>
-          {t('notice.newTerms', {
-            name: offer.propertyName,
-            day: format.shortDay(offer.day),
-            time: format.span(offer),
-          })}{' '}
-          {t('delivery.answerAgain')}
+          {t('notice.newTerms', { terms: termsOf(offer, format) })} {t('delivery.answerAgain')}
         </Copy>
       )}
       <TapButton mode="outlined" label={t('common.dismiss')} onPress={() => onDismiss(notice)} />

@@ -1,4 +1,14 @@
+export { default as AgendaScreen } from './Agenda/AgendaScreen';
+export { default as InvoiceListScreen } from './Invoices/InvoiceListScreen';
+export { default as InvoiceScreen } from './Invoices/InvoiceScreen';
+export { default as ExtraPayScreen } from './Job/ExtraPayScreen';
+export { default as IncidentReportScreen } from './Job/IncidentReportScreen';
 export { default as JobScreen } from './Job/JobScreen';
+export { default as ProofCameraScreen } from './Job/ProofCameraScreen';
+export { default as SuppliesScreen } from './Job/SuppliesScreen';
+export { default as MaintenanceListScreen } from './Maintenance/MaintenanceListScreen';
+export { default as NewRepairScreen } from './Maintenance/NewRepairScreen';
+export { default as RepairScreen } from './Maintenance/RepairScreen';
 export { default as OutboxScreen } from './Outbox/OutboxScreen';
 export { default as WorkerProfileScreen } from './Profile/WorkerProfileScreen';
 export { default as ScheduleScreen } from './Schedule/ScheduleScreen';

@@ -21,3 +21,6 @@ export const fetchChanges = (request, { after, hold }) =>
     path: withQuery('/me/changes', { after, wait: hold ? undefined : 0 }),
     holdMs: hold ? POLL_HOLD_MS : 0,
   });
+
+export const fetchAccess = (request, { id, companyId }) =>
+  request({ path: `/jobs/${id}/access`, companyId });

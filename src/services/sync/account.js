@@ -3,6 +3,7 @@ import { clearCopies } from '../storage/cacheRecords.js';
 import { openFormat } from '../storage/format.js';
 import { LAST_SESSION_KEY, parsed } from '../storage/keys.js';
 import { outboxRecords } from '../storage/outboxRecords.js';
+import { photoRecords } from '../storage/photoRecords.js';
 import { createLock } from './lock.js';
 import { createOutbox } from './outbox.js';
 import { openSignedIn } from './signedIn.js';
@@ -10,7 +11,7 @@ import { openSignedIn } from './signedIn.js';
 const SESSION = 'session';
 
 /**
- * Who is signed in on this phone. `onChange` gets `{user, services}`, or, with nobody signed in,
+ * Who is signed in on this phone. `onChange` gets `{user, token, services}`, or, with nobody signed in,
  * `{ended}`: why the last session ended by itself, and the items that it left behind.
  */
 export function createAccount({ keychain, onChange, ...parts }) {
@@ -27,7 +28,7 @@ export function createAccount({ keychain, onChange, ...parts }) {
     const onUnauthenticated = () => endIf('unauthenticated');
     const services = await openSignedIn({ ...parts, session, onUnauthenticated, onRevoked });
     current = { session, services };
-    onChange({ user: session.user, services });
+    onChange({ ...session, services });
     onRevoked();
   }
 
@@ -36,11 +37,14 @@ export function createAccount({ keychain, onChange, ...parts }) {
     if (!last) return undefined;
     const outbox = createOutbox({ ...parts, records: outboxRecords(storage, last.userId) });
     await outbox.load();
-    return { reason: last.reason, outbox };
+    const photos = await photoRecords(storage, last.userId).load();
+    return { reason: last.reason, outbox, photoCount: photos.length };
   }
 
   const showSignedOut = (last) =>
-    onChange({ ended: last && { reason: last.reason, items: last.outbox.all() } });
+    onChange({
+      ended: last && { reason: last.reason, items: last.outbox.all(), photoCount: last.photoCount },
+    });
 
   /** Her queued items stay on the phone under her id. Everything else of hers goes. */
   async function end(reason) {
@@ -76,6 +80,8 @@ export function createAccount({ keychain, onChange, ...parts }) {
     signIn: (session) =>
       lock.run(async () => {
         if (current) await end();
+        // In case the last sign-out could not: a stale copy would be taken for the server's.
+        await clearCopies(storage);
         await storage.removeItem(LAST_SESSION_KEY);
         await keychain.set(SESSION, JSON.stringify(session));
         await open(session);

@@ -1,4 +1,5 @@
 export const REQUEST_BACKOFF = { firstMs: 1000, longestMs: 60_000 };
+export const PHOTO_BACKOFF = { firstMs: 5000, longestMs: 600_000 };
 
 /** The wait after this many failures in a row: doubling, with jitter, and never under `Retry-After`. */
 export function retryDelay({ firstMs, longestMs }, failures, { random, retryAfterMs = 0 }) {

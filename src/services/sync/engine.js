@@ -3,6 +3,7 @@ import { outboxRecords } from '../storage/outboxRecords.js';
 import { createCache } from './cache.js';
 import { createLink } from './link.js';
 import { createLock } from './lock.js';
+import { createObservable } from './observable.js';
 import { createOutbox } from './outbox.js';
 import { storeOutcomes } from './outcomes.js';
 import { createPump } from './pump.js';
@@ -26,10 +27,11 @@ export async function openEngine({
   onUnauthenticated,
   onRevoked,
   onBug,
+  batchSize,
 }) {
   const userId = session.user.id;
   const lock = createLock();
-  const listeners = new Set();
+  const { snapshot, subscribe, publish, silence } = createObservable({ offline: false });
   const replies = { stored: 0 };
   const cache = createCache(cacheRecords(storage, userId));
   const { makingRoom } = cache;
@@ -47,12 +49,6 @@ export async function openEngine({
     onUnauthenticated,
     onChange: () => publish({ offline: link.offline }),
   });
-  let snapshot = { offline: false };
-
-  function publish(changes) {
-    snapshot = { ...snapshot, ...changes };
-    listeners.forEach((listener) => listener(snapshot));
-  }
 
   const stored = () => ({
     memberships: cache.memberships(),
@@ -66,9 +62,9 @@ export async function openEngine({
       try {
         return await work();
       } finally {
-        const before = snapshot.memberships;
+        const before = snapshot().memberships;
         publish(stored());
-        const { memberships } = snapshot;
+        const { memberships } = snapshot();
         if (memberships?.length < (before?.length ?? 1)) onRevoked();
       }
     });
@@ -109,6 +105,7 @@ export async function openEngine({
     link,
     change,
     storeOutcomes: (outcomes) => storeReply(() => storeOutcomes(parts, outcomes)),
+    batchSize,
     onDrained: refreshing.nudge,
   });
   const sending = createPump(clock, drain, onBug);
@@ -142,16 +139,15 @@ export async function openEngine({
     userId,
     link,
     makingRoom,
-    snapshot: () => snapshot,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    snapshot,
+    subscribe,
 
     /** Queues `{kind, companyId, payload, label}`. It rejects, and nothing changes, if the disk refuses. */
     enqueue: thenSend((write) => {
       const { collection, recordId, isRepeat } = kinds[write.kind];
-      const shown = snapshot.lists[write.companyId]?.[collection].byId.get(recordId(write.payload));
+      const shown = snapshot().lists[write.companyId]?.[collection].byId.get(
+        recordId(write.payload),
+      );
       return isRepeat?.(shown, write.payload) ? undefined : outbox.add(write);
     }),
     edit: thenSend(outbox.edit),
@@ -161,13 +157,8 @@ export async function openEngine({
 
     /** Caches a record that the server confirmed outside the outbox. */
     async confirm(companyId, collection, record) {
-      const amendment = {
-        companyId,
-        collection,
-        id: record.id,
-        change: (cached) => cached ?? record,
-      };
-      await storeReply(() => cache.amend([amendment]));
+      const change = (cached) => cached ?? record;
+      await storeReply(() => cache.amend([{ companyId, collection, id: record.id, change }]));
     },
 
     sync,
@@ -180,7 +171,7 @@ export async function openEngine({
 
     /** Resolves when nothing more will be written. */
     stop() {
-      listeners.clear();
+      silence();
       [sending, refreshing].forEach((pump) => pump.stop());
       link.close();
       return lock.close();

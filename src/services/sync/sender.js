@@ -6,7 +6,15 @@ import { sendWrites } from '../api/writes.js';
 const BATCH_TRIES = 3;
 
 /** The one sender. It gives the task that drains the outbox, in order, until a fault stops it. */
-export function createSender({ outbox, kinds, link, change, storeOutcomes, onDrained }) {
+export function createSender({
+  outbox,
+  kinds,
+  link,
+  change,
+  storeOutcomes,
+  onDrained,
+  batchSize = BATCH_MAX,
+}) {
   let batchFailures = 0;
   let singlyThrough = 0;
 
@@ -18,7 +26,7 @@ export function createSender({ outbox, kinds, link, change, storeOutcomes, onDra
 
   async function takeNext() {
     const waiting = outbox.waiting();
-    const batch = waiting.slice(0, waiting[0]?.seq <= singlyThrough ? 1 : BATCH_MAX);
+    const batch = waiting.slice(0, waiting[0]?.seq <= singlyThrough ? 1 : batchSize);
     await outbox.handOver(batch);
     return batch;
   }

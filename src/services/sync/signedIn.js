@@ -27,7 +27,13 @@ export async function openSignedIn({ companions = {}, extraChannels = [], onMess
   );
   let unregister = [];
 
-  const sync = () => Promise.all(services.map((service) => service.sync()));
+  const syncCompanions = () => Promise.all(Object.values(opened).map((service) => service.sync()));
+
+  /** Resolves with the engine's try: uploads can take minutes, and show their own state. */
+  function sync() {
+    syncCompanions();
+    return engine.sync();
+  }
 
   // A poll held from before may be on a dead connection. Offline, the new one is the probe.
   function listenAnew() {
@@ -56,8 +62,8 @@ export async function openSignedIn({ companions = {}, extraChannels = [], onMess
     },
     /** The background task's round: it holds no poll open. */
     async catchUp() {
-      await sync();
-      await poll.checkOnce();
+      await engine.sync();
+      await Promise.all([poll.checkOnce(), syncCompanions()]);
     },
     stop() {
       [...unregister, ...deafen].forEach((stop) => stop());

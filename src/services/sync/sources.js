@@ -1,4 +1,5 @@
-import { monthEnd, monthStart } from '../../../rules/days.js';
+import { monthEnd, monthStart, shiftDay } from '../../../rules/days.js';
+import { covers } from './view.js';
 
 const months = (day, first, last = first) => ({
   from: monthStart(day, first),
@@ -7,13 +8,16 @@ const months = (day, first, last = first) => ({
 
 /** Adds the month that she is looking at, when the usual windows do not reach it. */
 const withFocus = (windows, day) =>
-  !day || windows.some(({ from, to }) => from <= day && day <= to)
-    ? windows
-    : [...windows, months(day, 0)];
+  covers({ windows }, day) ? windows : [...windows, months(day, 0)];
+
+// Windows begin on the first of a month, so that their ETags last.
+const recent = (today) => ({ from: monthStart(shiftDay(today, -7)) });
+const whole = () => [{}];
+const ofRecentJobs = ({ today, focusDay }) => withFocus([recent(today)], focusDay);
 
 /**
- * The lists that the phone keeps for each company, most needed first: that is the order in which
- * they are fetched, and the reverse of the order in which a full disk gives them up.
+ * The lists that the phone keeps for each company, most needed first: the first is fetched ahead of
+ * the rest, and a full disk gives them up from the last.
  */
 export const SOURCES = [
   {
@@ -25,5 +29,27 @@ export const SOURCES = [
         [months(today, 0), months(today, 1), months(today, -1), months(today, 2, 13)],
         focusDay,
       ),
+  },
+  { collection: 'properties', path: '/properties', windows: whole },
+  {
+    collection: 'blockedDays',
+    path: '/unavailability',
+    windows: ({ today }) => [{ from: monthStart(today) }],
+  },
+  { collection: 'notes', path: '/notes', windows: ofRecentJobs },
+  { collection: 'catalog', path: '/catalog-items', windows: whole },
+  { collection: 'supplyLines', path: '/supply-lines', windows: ofRecentJobs },
+  { collection: 'extras', path: '/extras', windows: ofRecentJobs },
+  { collection: 'incidents', path: '/incidents', windows: ofRecentJobs },
+  {
+    collection: 'tickets',
+    path: '/tickets',
+    windows: ({ today, membership }) => (membership.maintenanceEnabled ? [recent(today)] : []),
+  },
+  { collection: 'photos', path: '/photos', windows: ofRecentJobs },
+  {
+    collection: 'invoices',
+    path: '/invoices',
+    windows: ({ today }) => [{ from: monthStart(today, -12) }],
   },
 ];

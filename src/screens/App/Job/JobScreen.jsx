@@ -1,21 +1,47 @@
+import { isCommitted } from '../../../../rules/jobs';
 import Scroller from '../../../components/atoms/Scroller';
-import ListState from '../../../components/molecules/ListState';
 import useWords from '../../../helpers/useWords';
+import { useMembership } from '../../../hooks/useCompanies';
 import { useJob } from '../../../hooks/useJobs';
-import { syncNow } from '../../../hooks/useList';
-import Frame from '../Frame';
+import Frame from '../shared/Frame';
+import MissingRecord from '../shared/MissingRecord';
+import AccessSection from './AccessSection';
 import JobHeader from './JobHeader';
+import NextStep from './NextStep';
+import NotesSection from './NotesSection';
+import {
+  ExtrasSection,
+  IncidentsSection,
+  PhotosSection,
+  RepairsSection,
+  SuppliesSection,
+} from './sections';
 
-export default function JobScreen({ route }) {
+export default function JobScreen({ route, navigation }) {
   const { t } = useWords();
+  const { maintenanceEnabled } = useMembership();
   const { state, ...answer } = useJob(route.params.jobId);
+  const { job } = answer;
+  if (!job) return <MissingRecord name="job" state={state} />;
+
+  // She adds to a job that she has taken on, also just after finishing it.
+  const isHers = isCommitted(job) || job.status === 'completed';
+  const opens = (page, params = { jobId: job.id }) =>
+    isHers && (() => navigation.navigate(page, params));
   return (
     <Frame title={t('job.title')}>
       <Scroller>
-        {answer.job ? (
-          <JobHeader answer={answer} />
-        ) : (
-          <ListState state={state} icon="problem" empty={t('job.gone')} onRetry={syncNow} />
+        <JobHeader answer={answer}>
+          {isCommitted(job) && <NextStep key={job.status} job={job} />}
+        </JobHeader>
+        <AccessSection job={job} />
+        <PhotosSection job={job} onAdd={opens('ProofCamera')} />
+        <NotesSection job={job} readOnly={job.status === 'cancelled'} />
+        <SuppliesSection job={job} onAdd={opens('Supplies')} />
+        <ExtrasSection job={job} onAdd={opens('ExtraPay')} />
+        <IncidentsSection job={job} onAdd={opens('IncidentReport')} />
+        {maintenanceEnabled && (
+          <RepairsSection job={job} onAdd={opens('NewRepair', { propertyId: job.propertyId })} />
         )}
       </Scroller>
     </Frame>

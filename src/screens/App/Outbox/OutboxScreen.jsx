@@ -6,17 +6,18 @@ import ListState from '../../../components/molecules/ListState';
 import AnswerDialogs from '../../../components/organisms/AnswerDialogs';
 import NoticeCard from '../../../components/organisms/NoticeCard';
 import OutboxEntry from '../../../components/organisms/OutboxEntry';
+import PhotoGrid from '../../../components/organisms/PhotoGrid';
 import { CompanyContext } from '../../../core/CompanyContext';
 import useWords from '../../../helpers/useWords';
 import useAnswering from '../../../hooks/useAnswering';
 import { usePullToRefresh } from '../../../hooks/useList';
 import { useNotices, useWaitingEntries } from '../../../hooks/useOutbox';
 import { layout } from '../../../styles';
-import Frame from '../Frame';
+import Frame from '../shared/Frame';
 
 export default function OutboxScreen() {
   const { t, format } = useWords();
-  const { entries, lastSyncAt } = useWaitingEntries();
+  const { entries, photos, lastSyncAt } = useWaitingEntries();
   const notices = useNotices().map((notice) => ({ notice }));
   const { actions, dialog } = useAnswering();
   const { refreshing, onRefresh } = usePullToRefresh();
@@ -54,7 +55,10 @@ export default function OutboxScreen() {
             />
           </View>
         }
-        ListEmptyComponent={<ListState state="ready" icon="sent" empty={t('outbox.empty')} />}
+        ListEmptyComponent={
+          photos.length === 0 && <ListState state="ready" icon="sent" empty={t('outbox.empty')} />
+        }
+        ListFooterComponent={<PhotoGrid photos={photos} actions={actions} />}
       />
       <AnswerDialogs {...dialog} />
     </Frame>

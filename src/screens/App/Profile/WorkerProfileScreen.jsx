@@ -1,17 +1,20 @@
 import Scroller from '../../../components/atoms/Scroller';
 import TapButton from '../../../components/atoms/TapButton';
 import TitledSection from '../../../components/atoms/TitledSection';
+import Toggle from '../../../components/atoms/Toggle';
 import FactRow from '../../../components/molecules/FactRow';
 import CompanyList from '../../../components/organisms/CompanyList';
 import useWords from '../../../helpers/useWords';
 import { useAccount } from '../../../hooks/useAccount';
 import { useCompanies, useMembership } from '../../../hooks/useCompanies';
+import useSettings from '../../../hooks/useSettings';
 import LanguageChoice from '../../LanguageChoice';
 import SignOutButton from '../../SignOutButton';
-import Frame from '../Frame';
+import Frame from '../shared/Frame';
 
 export default function WorkerProfileScreen({ navigation }) {
   const { t } = useWords();
+  const { wifiOnly, change } = useSettings();
   const { user } = useAccount();
   const membership = useMembership();
   const { companies = [], choose } = useCompanies();
@@ -29,6 +32,11 @@ export default function WorkerProfileScreen({ navigation }) {
           <LanguageChoice />
         </TitledSection>
         <TitledSection title={t('profile.sending')} icon="outbox">
+          <Toggle
+            label={t('profile.wifiOnly')}
+            value={Boolean(wifiOnly)}
+            onChange={(on) => change({ wifiOnly: on })}
+          />
           <TapButton
             mode="outlined"
             label={t('outbox.title')}

@@ -1,6 +1,4 @@
 import { useCallback, useState } from 'react';
-import { FlatList } from 'react-native';
-import ListState from '../../../components/molecules/ListState';
 import AnswerDialogs from '../../../components/organisms/AnswerDialogs';
 import DayStrip from '../../../components/organisms/DayStrip';
 import JobCard from '../../../components/organisms/JobCard';
@@ -9,11 +7,10 @@ import useWords from '../../../helpers/useWords';
 import useAnswering from '../../../hooks/useAnswering';
 import { useMembership } from '../../../hooks/useCompanies';
 import { useSchedule } from '../../../hooks/useJobs';
-import { syncNow, usePullToRefresh } from '../../../hooks/useList';
 import { useToday } from '../../../hooks/useNow';
 import { useNotices } from '../../../hooks/useOutbox';
-import { layout } from '../../../styles';
-import Frame from '../Frame';
+import CardList from '../shared/CardList';
+import Frame from '../shared/Frame';
 
 // The banner counts every notice, and opens the list of them all.
 const NOTICES_SHOWN = 3;
@@ -37,29 +34,25 @@ export default function ScheduleScreen({ navigation }) {
         unansweredByDay={unansweredByDay}
         onPick={(it) => setPickedDay(it === today ? undefined : it)}
       />
-      <FlatList
-        {...usePullToRefresh()}
+      <CardList
         data={answers}
         keyExtractor={({ job }) => job.id}
         renderItem={({ item }) => <JobCard {...item} actions={actions} onOpen={open} />}
-        contentContainerStyle={layout.content}
-        ListHeaderComponentStyle={layout.stack}
-        ListHeaderComponent={
-          notices.length > 0 && (
-            <>
-              {notices.slice(-NOTICES_SHOWN).map((notice) => (
-                <NoticeCard
-                  key={notice.key}
-                  notice={notice}
-                  actions={actions}
-                  onDismiss={actions.dismiss}
-                />
-              ))}
-            </>
-          )
-        }
-        ListEmptyComponent={
-          <ListState state={state} icon="schedule" empty={t('schedule.empty')} onRetry={syncNow} />
+        state={state}
+        icon="schedule"
+        empty={t('schedule.empty')}
+        header={
+          notices.length > 0 &&
+          notices
+            .slice(-NOTICES_SHOWN)
+            .map((notice) => (
+              <NoticeCard
+                key={notice.key}
+                notice={notice}
+                actions={actions}
+                onDismiss={actions.dismiss}
+              />
+            ))
         }
       />
       <AnswerDialogs {...dialog} />

@@ -30,5 +30,6 @@ export default {
     return cached && job?.updatedAt > cached.updatedAt ? job : cached;
   },
 
+  alsoChanges: ({ status }) => ({ accepted: ['blockedDays'], completed: ['invoices'] })[status],
   versionIn: (outcome) => jobIn(outcome)?.updatedAt,
 };

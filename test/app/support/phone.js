@@ -1,11 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { middayZone, staffOffice } from '../../server/test/support/company';
-import { scratchSettings } from '../../server/test/support/database';
-import { addCompanyByCli, spawnServer } from '../../server/test/support/process';
+import { middayZone, staffOffice } from '../../../server/test/support/company';
+import { scratchSettings } from '../../../server/test/support/database';
+import { addCompanyByCli, spawnServer } from '../../../server/test/support/process';
 import { device } from '../fakes/device';
 import { openRadio, transport } from './network';
 
 const PATIENCE_MS = 20_000;
+const FRAME_MS = 30;
 
 let server;
 let running;
@@ -45,8 +46,8 @@ export async function kill() {
 /** Loads the bundle with no screen, as the system does for the background task. */
 export async function launchHeadless() {
   await kill();
-  const App = require('../../App').default;
-  const { useSessionStore } = require('../../src/stores/sessionStore');
+  const App = require('../../../App').default;
+  const { useSessionStore } = require('../../../src/stores/sessionStore');
   running = { stop: () => useSessionStore.getState().services?.stop() };
   return App;
 }
@@ -61,9 +62,12 @@ export async function launch() {
 
   const inside = (group) => (group ? within(screen.getByLabelText(group)) : screen);
   const press = (role) => async (name, group) => {
-    fireEvent.press(
-      await eventually(() => inside(group).getByRole(role, { name, disabled: false })),
-    );
+    const control = () =>
+      eventually(() => inside(group).getByRole(role, { name, disabled: false }));
+    await control();
+    // No thumb is quicker than the effects of the frame that it sees.
+    await sleep(FRAME_MS);
+    fireEvent.press(await control());
   };
   const app = {
     screen,

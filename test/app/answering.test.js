@@ -1,4 +1,4 @@
-import { historyOf } from '../server/test/support/company';
+import { historyOf } from '../../server/test/support/company';
 import { device } from './fakes/device';
 import { connectBy } from './support/network';
 import {
@@ -101,7 +101,7 @@ test('without notification permission, both push channels still refresh and tell
   const { app, office, job } = await signedIn();
   await office.cancel(job);
   await app.sees('Cancelled');
-  require('../src/stores/wiring').localChannel.emit({ kind: 'job_assigned', title: 'a test' });
+  require('../../src/stores/wiring').localChannel.emit({ kind: 'job_assigned', title: 'a test' });
   await app.sees('New job: a test');
   expect(device.notifications).toEqual([]);
 });

@@ -51,3 +51,29 @@ export function connectBy(type) {
   if (type === 'none') sockets.forEach((socket) => socket.destroy());
   device.connectionListeners.forEach((listener) => listener(device.connection));
 }
+
+/** What the native uploader does: a multipart request over the radio, resolved with any status. */
+export async function radioUpload(url, headers, fields) {
+  const parts = Object.entries(fields).flatMap(([name, value]) => [
+    `--x\r\nContent-Disposition: form-data; name="${name}"${Buffer.isBuffer(value) ? '; filename="a.jpg"' : ''}\r\n\r\n`,
+    value,
+    '\r\n',
+  ]);
+  const body = Buffer.concat([...parts, '--x--\r\n'].map((part) => Buffer.from(part)));
+  const reply = await transport({
+    url,
+    method: 'POST',
+    body,
+    headers: { ...headers, 'content-type': 'multipart/form-data; boundary=x' },
+  });
+  // iOS hands header names back capitalised.
+  const capitalised = Object.entries(reply.headers).map(([name, value]) => [
+    name.toUpperCase(),
+    value,
+  ]);
+  return {
+    status: reply.status,
+    headers: Object.fromEntries(capitalised),
+    body: String(reply.bytes),
+  };
+}

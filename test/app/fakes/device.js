@@ -11,6 +11,10 @@ export function factoryReset() {
     connectionListeners: new Set(),
     permissions: { notifications: 'granted', camera: 'granted', location: 'granted' },
     notifications: [],
+    files: new Map(),
+    documents: 'file:///first/documents',
+    uploaded: [],
+    opened: [],
     tasks: new Map(),
     password: undefined,
   });

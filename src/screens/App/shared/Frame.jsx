@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import TopBar from '../../components/atoms/TopBar';
-import ConnectionBanner from '../../components/organisms/ConnectionBanner';
-import { useMembership } from '../../hooks/useCompanies';
-import { useBanner } from '../../hooks/useOutbox';
-import { layout } from '../../styles';
+import TopBar from '../../../components/atoms/TopBar';
+import ConnectionBanner from '../../../components/organisms/ConnectionBanner';
+import { useMembership } from '../../../hooks/useCompanies';
+import { useBanner } from '../../../hooks/useOutbox';
+import { layout } from '../../../styles';
 
 function LiveBanner() {
   const navigation = useNavigation();
@@ -13,7 +13,7 @@ function LiveBanner() {
 }
 
 /** Every signed-in screen: the app bar, the connection banner, and room for the home bar. */
-export default function Frame({ title, isTab, banner = true, children }) {
+export default function Frame({ title, isTab, children }) {
   const navigation = useNavigation();
   const { companyName } = useMembership();
   const { bottom } = useSafeAreaInsets();
@@ -24,7 +24,7 @@ export default function Frame({ title, isTab, banner = true, children }) {
         detail={isTab && companyName}
         onBack={isTab ? undefined : navigation.goBack}
       />
-      {banner && <LiveBanner />}
+      <LiveBanner />
       {children}
     </View>
   );

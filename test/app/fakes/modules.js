@@ -1,10 +1,16 @@
 // Stand-ins for the modules that need a phone, each no wider than what the app calls.
 import { createHash, randomUUID } from 'node:crypto';
-import { submitPage } from '../../server/client/worker';
+import { submitPage } from '../../../server/client/worker';
 import { transport } from '../support/network';
 import { device, permission } from './device';
+import { aes, camera, fileSystem, imageManipulator, imagePicker } from './media';
 
 const esModule = (exports) => ({ __esModule: true, ...exports });
+
+const view = (testID) =>
+  function NativeView({ children }) {
+    return require('react').createElement('View', { testID }, children);
+  };
 
 function asyncStorage() {
   const storage = jest.requireActual(
@@ -68,7 +74,24 @@ export const FAKES = {
     esModule({ default: { expoConfig: { version: '0.0.0', extra: device.extra } } }),
   'expo-localization': () => ({ getLocales: () => [{ languageCode: device.language }] }),
   'expo-font': () => ({ useFonts: () => [true] }),
+  'expo-file-system': fileSystem,
+  'expo-image-manipulator': imageManipulator,
+  'expo-image-picker': imagePicker,
+  'expo-camera': camera,
+  'expo-image': () => ({
+    Image: Object.assign(view('Image'), { clearDiskCache() {}, clearMemoryCache() {} }),
+  }),
+  'expo-clipboard': () => ({ setStringAsync: async (text) => void (device.clipboard = text) }),
+  'expo-location': () => ({
+    requestForegroundPermissionsAsync: async () => permission('location'),
+  }),
+  'expo-linking': () => ({
+    openURL: async (url) => void device.opened.push(url),
+    openSettings: async () => void device.opened.push('settings'),
+  }),
+  'react-native-maps': () => esModule({ default: view('Map'), Marker: view('Marker') }),
   'expo-crypto': () => ({
+    ...aes,
     randomUUID,
     CryptoDigestAlgorithm: { SHA256: 'sha256' },
     CryptoEncoding: { BASE64: 'base64' },

@@ -1,0 +1,152 @@
+// Visits every screen on the demo's data, and leaves a picture of each in test-results/.
+import { officeCaller } from '../server/client/caller.js';
+import { overNetwork } from '../server/client/transport.js';
+import { readConfig } from '../server/config.js';
+import { DEMO_PASSWORD, DEMO_WORKERS, seedDemo } from '../server/demo/seed.js';
+import { middayZone } from '../server/test/support/company.js';
+import { scratchSettings } from '../server/test/support/database.js';
+import { spawnServer } from '../server/test/support/process.js';
+import { appIn } from './support/app.js';
+import { expect, inBothLanguages, test } from './support/fixtures.js';
+import { faultsOf } from './support/inspection.js';
+
+const account = (who) => ({ ...DEMO_WORKERS[who], password: DEMO_PASSWORD });
+
+async function beforeSignIn({ app, page, office, look }) {
+  const { inviteUrl } = await office.post('/office/workers', {
+    email: 'new@demo.example',
+    displayName: 'Demo Newcomer',
+    role: 'cleaner',
+  });
+  await page.goto(inviteUrl);
+  await look('invite');
+  await page.locator('[name=password]').fill('short');
+  await page.getByRole('button').click();
+  await look('invite-error');
+  await page.locator('[name=password]').fill(DEMO_PASSWORD);
+  await page.getByRole('button').click();
+  await look('invite-done');
+  await page.goto(inviteUrl);
+  await look('dead-link');
+
+  await app.open();
+  await app.tap('signIn.continue');
+  await look('sign-in');
+  const hosted = await app.startSignIn(DEMO_WORKERS.cleaner.email);
+  await hosted.setViewportSize(page.viewportSize());
+  await look('password', hosted);
+  await hosted.close();
+  await app.signIn(account('cleaner'));
+}
+
+async function answering({ app, page, office, look }) {
+  await app.group('Casa das Acácias').waitFor();
+  await look('schedule');
+  await app.setOffline(true);
+  await app.decline('Casa das Acácias', 'x');
+  await look('decline');
+  await app.choose(app.t('answer.ill'));
+  await app.tap('answer.decline', app.dialog());
+  await look('schedule-offline');
+  await page.getByRole('button', { name: app.t('banner.offline') }).click();
+  await look('outbox');
+  await app.tap('common.back');
+  const [job] = await office.get('/office/jobs?status=pending');
+  await office.patch(`/office/jobs/${job.id}`, { payCents: 20000 });
+  await app.setOffline(false);
+  await app.notice('Casa das Acácias').scrollIntoViewIfNeeded();
+  await look('notice');
+  await app.tap('common.dismiss');
+}
+
+async function working({ app, look }) {
+  await app.openJob('Harbour Loft');
+  await look('job');
+  for (const section of ['notes', 'extras']) {
+    await app.button(app.t(`${section}.add`)).scrollIntoViewIfNeeded();
+    await look(`job-${section}`);
+  }
+  await app.tap('photos.add');
+  await app.tap('camera.shoot');
+  await app.text(app.t('photos.taken', { count: 1 })).waitFor();
+  await look('camera');
+  await app.tap('common.back');
+  await app
+    .text(app.t('upload.uploaded'), app.group(app.t('photos.title')))
+    .scrollIntoViewIfNeeded();
+  await look('job-photos');
+  await app.tap('supplies.add');
+  await look('supplies');
+  await app.button('Bath towel').click();
+  await app.choose(app.t('supplyAction.torn'));
+  await look('supply-dialog');
+  await app.tap('common.cancel');
+  await app.tap('common.back');
+  for (const form of ['extras', 'incidents']) {
+    await app.tap(`${form}.add`);
+    await app.tap('common.submit');
+    await look(`${form}-form`);
+    await app.tap('common.back');
+  }
+  await app.tap('common.back');
+}
+
+async function otherTabs({ app, page, look }) {
+  for (const tab of ['agenda', 'invoices']) {
+    await app.tab(tab).click();
+    await look(tab);
+  }
+  await page.getByRole('button', { name: app.t('status.partially_paid') }).click();
+  await look('invoice');
+  await app.tap('common.back');
+  await app.tab('profile').click();
+  await app.tap('profile.signOut');
+
+  await app.signIn(account('technician'));
+  await page.getByRole('radio', { name: 'Demo Holiday Lets' }).waitFor();
+  await look('company-picker');
+  await app.choose('Demo Cleaning Co.');
+  for (const tab of ['profile', 'maintenance']) {
+    await app.tab(tab).click();
+    await look(tab);
+  }
+  await app.tap('maintenance.add');
+  await look('ticket-form');
+  await app.tap('common.back');
+  await page.getByRole('button', { name: 'Gate does not latch' }).click();
+  await look('ticket');
+}
+
+const PHONES = [
+  { name: '360 wide', viewport: { width: 360, height: 640 }, textScale: 1 },
+  { name: '320 wide with large text', viewport: { width: 320, height: 568 }, textScale: 1.5 },
+];
+
+inBothLanguages(() => {
+  for (const { name, viewport, textScale } of PHONES) {
+    test(`every screen is accessible and whole, ${name}`, async ({ page, locale }, testInfo) => {
+      test.slow();
+      const { env, remove } = await scratchSettings();
+      const officeKey = await seedDemo(readConfig(env), middayZone());
+      const server = await spawnServer(env);
+      await page.setViewportSize(viewport);
+      const faults = [];
+      let count = 0;
+      async function look(screen, target = page) {
+        await expect(target.getByRole('progressbar').filter({ visible: true })).toHaveCount(0);
+        faults.push(...(await faultsOf(target, textScale)).map((fault) => `${screen}: ${fault}`));
+        await target.screenshot({
+          path: testInfo.outputPath(`${(count += 1) + 10}-${screen}.png`),
+        });
+      }
+      const office = officeCaller(overNetwork(server.url), officeKey);
+      const tour = { page, office, look, app: appIn(page, server.url, locale.slice(0, 2)) };
+      try {
+        for (const part of [beforeSignIn, answering, working, otherTabs]) await part(tour);
+      } finally {
+        await server.stop().then(remove);
+      }
+      expect(faults).toEqual([]);
+    });
+  }
+});

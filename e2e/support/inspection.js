@@ -1,0 +1,59 @@
+import AxeBuilder from '@axe-core/playwright';
+
+/** Runs in the page. Text grows as a phone's setting would grow it; tab labels cap their own growth. */
+function enlargeText(scale) {
+  const texts = [...document.querySelectorAll('body *')].filter(
+    (it) =>
+      !it.dataset.enlarged &&
+      (it.matches('input, textarea') ||
+        [...it.childNodes].some((node) => node.nodeType === Node.TEXT_NODE)),
+  );
+  const sizes = texts.map((it) => parseFloat(getComputedStyle(it).fontSize));
+  texts.forEach((it, at) => {
+    it.dataset.enlarged = 'yes';
+    it.style.fontSize = `${sizes[at] * (it.closest('[role=tab], [aria-hidden]') ? 1.15 : scale)}px`;
+  });
+}
+
+/** Runs in the page, and lists the text that is cut off and the controls that are too small. */
+function layoutFaults() {
+  const faults = [];
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  for (let node; (node = walker.nextNode());) {
+    const box = node.parentElement;
+    if (!node.data.trim() || !box.checkVisibility() || box.matches('textarea')) continue;
+    const range = document.createRange();
+    range.selectNode(node);
+    const { left, right } = range.getBoundingClientRect();
+    const cutByOwnBox =
+      getComputedStyle(box).overflow !== 'visible' && box.scrollHeight > box.clientHeight + 2;
+    const frame = (
+      box.closest('[role=button], [role=tab], [role=radio], [role=group], [role=dialog]') ??
+      document.body
+    ).getBoundingClientRect();
+    if (left < frame.left - 1 || right > Math.min(frame.right, innerWidth) + 1 || cutByOwnBox)
+      faults.push(`clipped: ${node.data}`);
+  }
+  for (const control of document.querySelectorAll(
+    'button, a, input, textarea, [role=radio], [role=tab], [role=switch]',
+  )) {
+    const { width, height } = control.getBoundingClientRect();
+    // Seven days across a narrow phone cannot each be 48 wide.
+    if (control.checkVisibility() && (height < 47.5 || width < 39))
+      faults.push(`small: ${control.outerHTML.slice(0, 120)}`);
+  }
+  return faults;
+}
+
+/** What is wrong with the screen: serious axe findings, clipped text and small controls. */
+export async function faultsOf(page, textScale) {
+  if (textScale > 1) await page.evaluate(enlargeText, textScale);
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+  return [
+    ...serious.map(
+      ({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].any[0]?.message ?? ''}`,
+    ),
+    ...(await page.evaluate(layoutFaults)),
+  ];
+}

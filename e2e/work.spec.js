@@ -1,0 +1,170 @@
+import { HOUR, JPEG } from '../server/test/support/company.js';
+import { expect, officeSees, test } from './support/fixtures.js';
+
+const SECRETS = {
+  accessCode: '4821#door',
+  keyLocation: 'Under the blue pot',
+  wifiName: 'LoftNet',
+  wifiPassword: 'hunter22wifi',
+};
+
+test('queued photos outlive a restart', async ({ app, office, worker }) => {
+  const job = await office.underWay(worker);
+  await app.signIn(worker);
+  await app.openJob('Test House');
+  await app.setOffline(true);
+  await app.takeProof(3, 'Kitchen');
+  await app.restartOffline();
+  await expect(app.text('No connection · 3 queued')).toBeVisible();
+  await app.openJob('Test House');
+  await expect(app.text('Queued')).toHaveCount(3);
+  await app.restoreApi();
+  await expect(app.text('Uploaded')).toHaveCount(3);
+  await expect(app.text('Kitchen')).toHaveCount(3);
+  expect(await office.get(`/office/photos?jobId=${job.id}`)).toHaveLength(3);
+
+  // The fake camera films a green field.
+  const greenOf = (picture) => {
+    const canvas = new OffscreenCanvas(1, 1).getContext('2d');
+    canvas.drawImage(picture, 0, 0, 1, 1);
+    return canvas.getImageData(0, 0, 1, 1).data[1];
+  };
+  for (const picture of await app.page.getByAltText('Kitchen').all()) {
+    await expect.poll(() => picture.evaluate(greenOf)).toBeGreaterThan(100);
+  }
+});
+
+test('a whole job done offline reaches the office in order over mobile data, and its photo on Wi-Fi', async ({
+  app,
+  page,
+  office,
+  worker,
+}) => {
+  const job = await office.assign(worker);
+  await page.addInitScript(() => {
+    const type = () => (navigator.onLine ? (window.linkType ?? 'cellular') : 'none');
+    Object.defineProperty(NetworkInformation.prototype, 'type', { get: type });
+  });
+  await app.signIn(worker);
+  await app.tab('profile').click();
+  await page.getByRole('switch').click();
+  await app.tab('schedule').click();
+  await app.openJob('Test House');
+  await app.setOffline(true);
+  await app.button('Accept').click();
+  await expect(app.text('The access details come once your answer is sent.')).toBeVisible();
+  await app.button('Start').click();
+  await app.takeProof(1);
+  await app.button('Add a note').click();
+  await app.field('text').fill('All done');
+  await app.button('Save').click();
+  await app.button('Complete').click();
+  await expect(app.text('No connection · 5 queued')).toBeVisible();
+
+  const reconnectedAt = new Date().toISOString();
+  await app.setOffline(false);
+  await officeSees(office, job, { status: 'completed', photosToCome: 1 });
+  const [{ history }, [note]] = [await office.job(job), await office.get('/office/notes')];
+  expect(history.map(({ status }) => status)).toEqual(['accepted', 'in_progress', 'completed']);
+  const times = [
+    history[0].at,
+    history[1].at,
+    note.createdAt,
+    history[2].at,
+    reconnectedAt,
+    history[0].arrivedAt,
+  ];
+  expect(times).toEqual([...new Set(times)].sort());
+  await expect(app.text('Waiting for Wi-Fi')).toBeVisible();
+
+  await page.evaluate(() => {
+    window.linkType = 'wifi';
+    navigator.connection.dispatchEvent(new Event('change'));
+  });
+  await officeSees(office, job, { photosToCome: 0 });
+});
+
+test('door codes are there offline, are not stored in the clear, and go when the job is cancelled', async ({
+  app,
+  page,
+  context,
+  office,
+  worker,
+}) => {
+  const property = await office.addProperty({ name: 'Loft', ...SECRETS });
+  for (let count = 0; count < 2; count += 1)
+    await office.upload('POST', `/office/properties/${property.id}/photos`, JPEG);
+  const job = await office.assign(worker, { propertyId: property.id });
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await app.signIn(worker);
+  await app.openJob('Loft');
+  await expect(app.text(app.t('errors.access_hidden'))).toBeVisible();
+  await app.button('Accept').click();
+  await expect(app.text(SECRETS.wifiPassword)).toBeVisible();
+
+  const photo = page.getByAltText('House photo 1');
+  await photo.scrollIntoViewIfNeeded();
+  const { x, y } = await photo.boundingBox();
+  await page.mouse.move(x + 250, y + 60);
+  await page.mouse.down();
+  await page.mouse.move(x + 50, y + 60, { steps: 10 });
+  await page.mouse.up();
+  await expect(app.text('2 / 2')).toBeVisible();
+
+  await app.restartOffline();
+  await app.openJob('Loft');
+  await app.button('Copy: Door code').click();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(SECRETS.accessCode);
+  const dump = () => page.evaluate(() => JSON.stringify(localStorage));
+  expect(await dump()).toContain('/access');
+  for (const secret of Object.values(SECRETS)) expect(await dump()).not.toContain(secret);
+
+  await app.restoreApi();
+  await office.cancel(job);
+  await expect(app.text(app.t('errors.access_hidden'))).toBeVisible();
+  await expect.poll(dump).not.toContain('/access');
+  await expect(page.getByRole('button', { name: /Add|Take|Request|Report|New|Start/ })).toHaveCount(
+    0,
+  );
+});
+
+test('her own note can be edited and deleted for 15 minutes', async ({
+  app,
+  page,
+  office,
+  worker,
+}) => {
+  await office.underWay(worker);
+  await page.clock.install();
+  await app.signIn(worker);
+  await app.openJob('Test House');
+  const write = async (button, text) => {
+    await app.button(button).click();
+    await app.field('text').fill(text);
+    await app.button('Save').click();
+  };
+  await write('Add a note', 'mistake');
+  await app.button('Delete').click();
+  await app.button('Delete', app.dialog()).click();
+  await write('Add a note', 'first');
+  await write('Edit', 'second');
+  await expect.poll(() => office.get('/office/notes')).toMatchObject([{ text: 'second' }]);
+  await page.clock.fastForward(HOUR / 4 + 1000);
+  await expect(app.button('Edit')).toHaveCount(0);
+});
+
+test('sign-out warns while a photo is queued', async ({ app, office, worker }) => {
+  await office.underWay(worker);
+  await app.signIn(worker);
+  await app.openJob('Test House');
+  await app.setOffline(true);
+  await app.takeProof(1);
+  await app.button('Back').click();
+  await app.tab('profile').click();
+  await app.button('Sign out').click();
+  await expect(app.dialog()).toContainText('1 item is not sent yet.');
+  await app.button('Sign out', app.dialog()).click();
+  await app.setOffline(false);
+  await app.signIn(worker);
+  await expect.poll(() => office.get('/office/photos')).toHaveLength(1);
+});

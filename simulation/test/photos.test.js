@@ -1,0 +1,124 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { HOUR } from '../../server/test/support/company.js';
+import { fullScene } from './fullPhone.js';
+
+const states = (photos) => photos().map(({ uploadState }) => uploadState);
+const arrived = async (office) => (await office.get('/office/photos')).length;
+
+test('a failing upload waits 5 s doubling to 10 min, fails at the tenth attempt, and can be retried', async () => {
+  const { device, addProof, wait, photos, services, phone, office, restart } = await fullScene();
+  device.uploadFaults.push(...Array(10).fill('fail'));
+  await addProof();
+  await wait(2 * HOUR);
+  const waits = device.uploads
+    .slice(1)
+    .map(({ at }, before) => (at - device.uploads[before].at) / 1000);
+  assert.equal(waits.length, 9);
+  [5, 10, 20, 40, 80, 160, 320, 600, 600].forEach((least, at) =>
+    assert.ok(waits[at] >= least && waits[at] <= Math.min(least * 1.2, 600) + 1, String(waits)),
+  );
+
+  await restart();
+  assert.deepEqual([states(photos), device.files.size, device.uploads.length], [['failed'], 1, 10]);
+  await phone.do(() => services().photos.retry(photos()[0].id));
+  await wait(1000);
+  assert.deepEqual([photos(), device.files.size, await arrived(office)], [[], 0, 1]);
+});
+
+test('a hanging upload is given up, and a slow one that still moves is not', async () => {
+  const { device, addProof, wait, photos, office } = await fullScene();
+  device.uploadFaults.push('hang', 'slow');
+  await addProof();
+  await wait(61_000);
+  assert.deepEqual([states(photos), photos()[0].attempts], [['queued'], 1]);
+  await wait(620_000);
+  assert.deepEqual([device.uploads.length, await arrived(office)], [2, 1]);
+});
+
+test('time offline or waiting for Wi-Fi costs no attempt, and holds up no answer', async () => {
+  const { phone, device, addProof, wait, photos, services, tap, job, office } = await fullScene();
+  phone.network.online = false;
+  await addProof();
+  await wait(HOUR);
+  services().photos.waitForWifi(true);
+  phone.network.online = true;
+  await tap(job, 'accepted');
+  await wait(HOUR);
+  assert.deepEqual(
+    [states(photos), photos()[0].attempts, (await office.job(job)).status],
+    [['wifi'], 0, 'accepted'],
+  );
+
+  device.uploadFaults.push('slow');
+  services().photos.waitForWifi(false);
+  await wait(1000);
+  services().photos.waitForWifi(true);
+  await wait(HOUR);
+  assert.deepEqual([photos()[0].attempts, await arrived(office)], [0, 0]);
+  services().photos.waitForWifi(false);
+  await wait(1000);
+  assert.equal(await arrived(office), 1);
+});
+
+test('killed while uploading, or with the reply lost, a photo arrives once and only then leaves the phone', async () => {
+  const { device, addProof, wait, photos, office, restart } = await fullScene();
+  device.uploadFaults.push('hang', 'lostReply');
+  await addProof();
+  await wait(100);
+  assert.deepEqual(states(photos), ['uploading']);
+  await restart();
+  await wait(1000);
+  assert.deepEqual([await arrived(office), device.files.size], [1, 1]);
+  await wait(10_000);
+  assert.deepEqual([await arrived(office), device.files.size, photos()], [1, 0, []]);
+});
+
+test('a refused photo fails at once with its cause, and the next still goes', async () => {
+  const { addProof, wait, photos, office } = await fullScene();
+  await addProof(Buffer.from('not a picture'));
+  await addProof();
+  await wait(2000);
+  assert.deepEqual(
+    [photos().map(({ failure }) => failure.code), await arrived(office)],
+    [['photo_not_jpeg'], 1],
+  );
+});
+
+test('a photo waits for its parent, is parked with it, and follows it once it is edited', async () => {
+  const { phone, services, shoot, queue, job, office, wait, photos, device } = await fullScene();
+  const extra = {
+    id: randomUUID(),
+    jobId: job.id,
+    description: 'x',
+    amountCents: 1,
+    photoIds: [shoot()],
+  };
+  const parent = { companyId: office.id, parentType: 'extra', parentId: extra.id, phase: 'proof' };
+  await phone.do(() => services().photos.add(extra.photoIds, parent, () => queue('extra', extra)));
+  await wait(60_000);
+  assert.deepEqual([states(photos), device.uploads], [['parked'], []]);
+  await phone.do(() => phone.engine().edit(phone.items()[0].slot, { description: 'Long enough' }));
+  await wait(2000);
+  assert.deepEqual(
+    (await office.get('/office/extras')).map(({ photosToCome }) => photosToCome),
+    [0],
+  );
+});
+
+test('another user’s photos stay on the phone, unsent and unseen', async () => {
+  const { phone, addProof, signIn, office, worker, wait, photos, device, shoot } =
+    await fullScene();
+  phone.setOnline(false);
+  await addProof();
+  shoot();
+  await phone.do(phone.account.signOut);
+  phone.setOnline(true);
+  await signIn(phone, await office.hire());
+  await wait(5000);
+  assert.deepEqual([photos(), device.files.size, await arrived(office)], [[], 1, 0]);
+  await signIn(phone, worker);
+  await wait(2000);
+  assert.equal(await arrived(office), 1);
+});

@@ -1,0 +1,4 @@
+/** react-native-maps has no browser side. */
+export default function PropertyMap() {
+  return null;
+}

@@ -1,0 +1,51 @@
+import { useMemo } from 'react';
+import { isCommitted } from '../../rules/jobs';
+import { blockProblem } from '../../rules/unavailability';
+import { queueWrite } from './attempt';
+import { useMembership } from './useCompanies';
+import { useFocusDay, useList } from './useList';
+import { useToday } from './useNow';
+import { useRecords } from './useRecords';
+
+/** Accepting a job lifts that day's block, so one that waits in the outbox already hides it. */
+export function blocksInForce({ jobs, blockedDays }) {
+  const working = new Set(jobs.rows.filter(isCommitted).map(({ day }) => day));
+  return blockedDays.rows.filter(({ date }) => !working.has(date));
+}
+
+const isInMonth = (day, month) => day.slice(0, 7) === month.slice(0, 7);
+
+/** One month's jobs and blocked days. `toggle` gives the code of what stops her, if anything does. */
+export default function useAgenda(month) {
+  const { companyId } = useMembership();
+  const today = useToday();
+  const jobs = useList('jobs', month);
+  const { records } = useRecords('blockedDays', ({ date }) => isInMonth(date, month));
+  useFocusDay(month);
+
+  const jobsByDay = useMemo(() => {
+    const days = new Map();
+    for (const job of jobs.rows) {
+      const counts = isInMonth(job.day, month) && !['cancelled', 'declined'].includes(job.status);
+      if (counts) days.set(job.day, [...(days.get(job.day) ?? []), job]);
+    }
+    return days;
+  }, [jobs.rows, month]);
+  const blocks = blocksInForce({ jobs, blockedDays: { rows: records } }).sort((a, b) =>
+    a.date < b.date ? -1 : 1,
+  );
+
+  // The day is the block's id, so that her two phones mean the same block.
+  const block = ({ date, id = date }, reason, title) =>
+    queueWrite({ companyId, title }, 'block', { id, date, reason });
+
+  function toggle(date, title) {
+    const blocked = blocks.find((it) => it.date === date);
+    const problem = !blocked && blockProblem(date, { today, jobs: jobs.rows });
+    if (problem) return problem;
+    if (blocked) queueWrite({ companyId, title }, 'unblock', { id: blocked.id });
+    else block({ date }, undefined, title);
+  }
+
+  return { jobsByDay, blocks, state: jobs.state, toggle, block };
+}

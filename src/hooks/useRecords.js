@@ -1,0 +1,49 @@
+import { randomUUID } from 'expo-crypto';
+import { useMemo } from 'react';
+import { entryOf } from '../services/sync/entries';
+import { isWaiting } from '../services/sync/items';
+import { KINDS } from '../services/sync/kinds';
+import { useSyncStore } from '../stores/syncStore';
+import { attempt, queueWrite, writeAbout } from './attempt';
+import { useMembership } from './useCompanies';
+import { useList } from './useList';
+
+/** The rows of a list that `belongs` picks. One with a write still waiting has its `standing`. */
+export function useRecords(collection, belongs, day) {
+  const { companyId } = useMembership();
+  const { rows, state } = useList(collection, day);
+  const items = useSyncStore((it) => it.items);
+  const standings = useMemo(() => {
+    const own = items.filter(
+      (it) =>
+        isWaiting(it) && it.companyId === companyId && KINDS[it.kind].collection === collection,
+    );
+    return new Map(
+      own.map((item) => [KINDS[item.kind].recordId(item.payload), entryOf(item).standing]),
+    );
+  }, [items, companyId, collection]);
+  return {
+    state,
+    records: rows.filter(belongs).map((row) => ({ ...row, standing: standings.get(row.id) })),
+  };
+}
+
+export const useJobRecords = (collection, job) =>
+  useRecords(collection, ({ jobId }) => jobId === job.id, job.day);
+
+export const queueRecord = (subject, kind, fields) =>
+  queueWrite(subject, kind, { id: randomUUID(), ...fields });
+
+/** Queues a new record with the photos that it names. Its kind is also their parent's type. */
+export function queueWithPhotos(subject, kind, fields, phase = 'proof') {
+  const write = writeAbout(subject, kind, { id: randomUUID(), ...fields });
+  const parent = {
+    companyId: subject.companyId,
+    parentType: kind,
+    parentId: write.payload.id,
+    phase,
+  };
+  return attempt(({ engine, photos }) =>
+    photos.add(fields.photoIds ?? [], parent, () => engine.enqueue(write)),
+  );
+}

@@ -1,0 +1,56 @@
+import Copy from '../../../components/atoms/Copy';
+import TitledSection from '../../../components/atoms/TitledSection';
+import FactRow from '../../../components/molecules/FactRow';
+import InvoiceCard from '../../../components/organisms/InvoiceCard';
+import useWords from '../../../helpers/useWords';
+import { useList } from '../../../hooks/useList';
+import CardList from '../shared/CardList';
+import Frame from '../shared/Frame';
+import MissingRecord from '../shared/MissingRecord';
+
+export default function InvoiceScreen({ route }) {
+  const { t, format } = useWords();
+  const { byId, state } = useList('invoices');
+  const invoice = byId.get(route.params.invoiceId);
+  if (!invoice) return <MissingRecord name="invoice" state={state} />;
+
+  const linesOf = (kind) =>
+    invoice.lines
+      .filter((it) => it.kind === kind)
+      .map((it) => [it.refId, `${format.shortDay(it.day)} · ${it.label}`, it.amountCents]);
+  const sections = [
+    { key: 'jobs', icon: 'job', rows: linesOf('job') },
+    { key: 'extras', icon: 'extras', rows: linesOf('extra') },
+    {
+      key: 'payments',
+      icon: 'invoices',
+      rows: invoice.payments.map((it) => [it.id, format.moment(it.paidAt), it.amountCents]),
+    },
+  ];
+  return (
+    <Frame title={t('invoice.title')}>
+      <CardList
+        // Nothing in it takes focus, so a keyboard needs the list itself to scroll it.
+        tabIndex={0}
+        data={sections}
+        header={
+          <InvoiceCard invoice={invoice}>
+            <FactRow label={t('invoice.paid')} value={format.money(invoice.paidCents)} />
+            <FactRow
+              label={t('invoice.owed')}
+              value={format.money(invoice.totalCents - invoice.paidCents)}
+            />
+          </InvoiceCard>
+        }
+        renderItem={({ item: { key, icon, rows } }) => (
+          <TitledSection title={t(`invoice.${key}`)} icon={icon}>
+            {rows.map(([id, label, cents]) => (
+              <FactRow key={id} label={label} value={format.money(cents)} />
+            ))}
+            {rows.length === 0 && <Copy color="muted">{t('invoice.nothing')}</Copy>}
+          </TitledSection>
+        )}
+      />
+    </Frame>
+  );
+}

@@ -1,0 +1,34 @@
+import { useMemo } from 'react';
+import { typedExtraForm } from '../../../../rules/extras';
+import TextField from '../../../components/atoms/TextField';
+import useRuleForm from '../../../helpers/useRuleForm';
+import useWords from '../../../helpers/useWords';
+import { useMembership } from '../../../hooks/useCompanies';
+import { queueWithPhotos } from '../../../hooks/useRecords';
+import FormPage from '../shared/FormPage';
+import PhotoField from '../shared/PhotoField';
+import aboutJob from './aboutJob';
+
+function ExtraPay({ job }) {
+  const { t } = useWords();
+  const { currency } = useMembership();
+  const form = useRuleForm({
+    schema: useMemo(() => typedExtraForm(currency), [currency]),
+    initialValues: { description: '', amountCents: '', minutes: '', photoIds: [] },
+    onSubmit: (extra) => queueWithPhotos(job, 'extra', { ...extra, jobId: job.id }),
+  });
+  return (
+    <FormPage title={t('extras.title')} form={form}>
+      <TextField {...form.field('description')} label={t('labels.description')} multiline />
+      <TextField
+        {...form.field('amountCents')}
+        label={t('labels.amount', { currency })}
+        inputMode="decimal"
+      />
+      <TextField {...form.field('minutes')} label={t('labels.minutes')} inputMode="numeric" />
+      <PhotoField {...form.field('photoIds')} label={t('labels.optionalPhoto')} max={1} />
+    </FormPage>
+  );
+}
+
+export default aboutJob(ExtraPay);

@@ -1,0 +1,37 @@
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
+
+// The documents folder, which unlike the cache the system never empties.
+const folder = () => new Directory(Paths.document, 'photos');
+const fileOf = (id) => new File(folder(), `${id}.jpg`);
+
+export const photoFiles = {
+  async keep(id, temporaryUri) {
+    folder().create({ idempotent: true });
+    await new File(temporaryUri).move(fileOf(id));
+  },
+  uriOf: async (id) => fileOf(id).uri,
+  has: async (id) => fileOf(id).exists,
+  async remove(id) {
+    if (fileOf(id).exists) fileOf(id).delete();
+  },
+  async keepOnly(ids) {
+    if (!folder().exists) return;
+    for (const file of folder().list())
+      if (!ids.includes(file.name.replace('.jpg', ''))) file.delete();
+  },
+  /** On iOS this is a background session, which goes on while the app is suspended. Any status resolves. */
+  upload: (id, url, { fields, ...options }) =>
+    fileOf(id).upload(url, {
+      ...options,
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      mimeType: 'image/jpeg',
+      parameters: fields,
+    }),
+};
+
+/** Removes a camera's or a picker's own copy from the cache. */
+export async function dropTemporary(uri) {
+  const file = new File(uri);
+  if (file.uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
+}
