@@ -1,6 +1,5 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isExists } from 'date-fns/isExists';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -26,7 +25,7 @@ export function dayOf(instant, timeZone) {
 
 export const shiftDay = (day, days) => asDay(addDays(parseISO(day), days));
 
-export const daysBetween = (from, to) => differenceInCalendarDays(parseISO(to), parseISO(from));
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / 86_400_000;
 
 /** The first day of the month that lies `months` after the month of `day`. */
 export const monthStart = (day, months = 0) =>

@@ -87,6 +87,8 @@ export function appIn(page, url, language = 'en') {
     async takeProof(count, area) {
       await app.tap('photos.add');
       if (area) await app.choose(area);
+      // The fake camera's first frame is black.
+      await page.waitForFunction(() => document.querySelector('video')?.currentTime > 0.3);
       for (let taken = 1; taken <= count; taken += 1) {
         await app.tap('camera.shoot');
         await app.text(t('photos.taken', { count: taken })).waitFor();

@@ -19,9 +19,27 @@ function statementName(text) {
   return statementNames.get(text);
 }
 
+const asJson = {
+  object: (fields) =>
+    sql`json_build_object(${sql.join(fields.flatMap(({ name, value }) => [sql.lit(name), value]))})::text`,
+  finished: (text) => text,
+};
+
+/** Queries that are made without waiting for one another leave in one packet, and run in order. */
+function pipelined(client) {
+  const { stream } = client.connection;
+  return {
+    query(...query) {
+      stream.cork();
+      process.nextTick(() => stream.uncork());
+      return client.query(...query);
+    },
+  };
+}
+
 const queriesOn = (client) =>
   queriesOver(
-    { Adapter: PostgresAdapter, Compiler: PostgresQueryCompiler },
+    { Adapter: PostgresAdapter, Compiler: PostgresQueryCompiler, asJson },
     async ({ sql: text, parameters: values, hot }) => {
       const { rows, rowCount } = await client.query({
         text,
@@ -63,12 +81,13 @@ async function listen(settings, onWake) {
 export async function openPostgres(connectionString, onWake) {
   const settings = { connectionString, types, keepAlive: true, connectionTimeoutMillis: 10_000 };
   const stopListening = await listen(settings, onWake);
-  const pool = new pg.Pool(settings);
+  const pool = new pg.Pool({ ...settings, pipeline: true });
   // A broken connection fails its own query, and the pool replaces it.
   pool.on('error', () => {});
   pool.on('connect', (client) => {
     client.on('error', () => {});
-    client.tx = Object.assign(queriesOn(client), {
+    client.pipe = pipelined(client);
+    client.tx = Object.assign(queriesOn(client.pipe), {
       wake: (userId) => client.query('SELECT pg_notify($1, $2)', [WAKE_CHANNEL, userId]),
     });
   });
@@ -76,9 +95,11 @@ export async function openPostgres(connectionString, onWake) {
   async function write(work, attempt = 1) {
     const client = await pool.connect();
     try {
-      await client.query('BEGIN');
+      // If BEGIN fails the connection is cut, so that nothing sent after it can run on its own.
+      client.pipe.query('BEGIN').catch(() => client.connection.stream.destroy());
       const result = await work(client.tx);
-      await client.query('COMMIT');
+      const { command } = await client.query('COMMIT');
+      if (command !== 'COMMIT') throw new Error('The transaction was rolled back.');
       client.release();
       return result;
     } catch (error) {

@@ -3,8 +3,9 @@ import { Kysely, sql } from 'kysely';
 /**
  * A Kysely instance over one function that runs compiled queries. Transactions and connections
  * stay with the database modules, which is what lets them group commits and cache statements.
+ * `asJson` is the dialect's quickest way to write rows as JSON.
  */
-export function queriesOver({ Adapter, Compiler }, executeQuery) {
+export function queriesOver({ Adapter, Compiler, asJson }, executeQuery) {
   const connection = { executeQuery };
   const idle = async () => {};
   const queries = new Kysely({
@@ -19,7 +20,7 @@ export function queriesOver({ Adapter, Compiler }, executeQuery) {
       }),
     },
   });
-  return Object.assign(queries, { Compiler, runCompiled: executeQuery });
+  return Object.assign(queries, { Compiler, asJson, runCompiled: executeQuery });
 }
 
 class Slot {
@@ -42,6 +43,16 @@ export function prepared(build) {
     const filled = parameters.map((one) => (one instanceof Slot ? values[one.name] : one));
     return (await db.runCompiled({ sql: text, parameters: filled, hot: true })).rows;
   };
+}
+
+/**
+ * The query for `rows` as one finished JSON list, in its column `json`. A field is `{name, value}`,
+ * and `isPlain` if it is always text that needs no escaping, such as an id or an instant.
+ */
+export function jsonList(db, rows, fields) {
+  const objects = rows.clearSelect().select(db.asJson.object(fields).as('object'));
+  const list = sql`concat('[', string_agg(object, ','), ']')`;
+  return db.selectFrom(objects.as('objects')).select(db.asJson.finished(list).as('json'));
 }
 
 /** Narrows a query to the rows that equal each filter that was given. */

@@ -1,18 +1,37 @@
 import Database from 'better-sqlite3';
-import { SqliteAdapter, SqliteQueryCompiler } from 'kysely';
+import { sql, SqliteAdapter, SqliteQueryCompiler } from 'kysely';
 import { queriesOver } from './queries.js';
 
 const CACHED_STATEMENTS = 500;
+const CACHE_KIB = 48_000;
+const CHECKPOINT_PAGES = 10_000;
 
 class Compiler extends SqliteQueryCompiler {
-  // There is one writer at a time, so `FOR UPDATE` has nothing to lock.
+  // There is one writer at a time, so `FOR UPDATE` and `FOR SHARE` have nothing to lock.
   visitSelectModifier(node) {
-    if (node.modifier !== 'ForUpdate') super.visitSelectModifier(node);
+    if (!['ForUpdate', 'ForShare'].includes(node.modifier)) super.visitSelectModifier(node);
   }
 }
 
-function connect(file) {
+const asJson = {
+  // One format call takes two thirds of the time of `json_object`.
+  object(fields) {
+    const pattern = fields.map(({ name, isPlain }) => `"${name}":${isPlain ? '"%s"' : '%s'}`);
+    const values = fields.map(({ value, isPlain }) =>
+      isPlain ? value : sql`json_quote(${value})`,
+    );
+    return sql`format(${sql.lit(`{${pattern}}`)}, ${sql.join(values)})`;
+  },
+  // As bytes, the list goes to the socket without being decoded and encoded again.
+  finished: (text) => sql`cast(${text} as blob)`,
+};
+const DIALECT = { Adapter: SqliteAdapter, Compiler, asJson };
+
+function connect(file, { writes } = {}) {
   const handle = new Database(file);
+  handle.pragma(`cache_size = -${CACHE_KIB}`);
+  // Savepoints and sorts would otherwise go through temporary files.
+  handle.pragma('temp_store = MEMORY');
   const statements = new Map();
   function statement(text) {
     if (!statements.has(text)) {
@@ -21,8 +40,10 @@ function connect(file) {
     }
     return statements.get(text);
   }
-  const queries = queriesOver({ Adapter: SqliteAdapter, Compiler }, ({ sql, parameters }) => {
-    const query = statement(sql);
+  const queries = queriesOver(DIALECT, ({ sql: text, parameters }) => {
+    // After a full disk has rolled a transaction back, what is left of it must not run on its own.
+    if (writes && !handle.inTransaction) throw new Error('The transaction has ended.');
+    const query = statement(text);
     if (query.reader) return { rows: query.all(parameters) };
     return { rows: [], numAffectedRows: BigInt(query.run(parameters).changes) };
   });
@@ -35,10 +56,11 @@ function connect(file) {
  * never see an uncommitted row. A write must wait on nothing but its own queries.
  */
 export function openSqlite(file, onWake) {
-  const writer = connect(file);
+  const writer = connect(file, { writes: true });
   writer.handle.pragma('journal_mode = WAL');
   // A reopened WAL file falls back to NORMAL, which can lose a commit in a power cut.
   writer.handle.pragma('synchronous = FULL');
+  writer.handle.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   writer.handle.pragma('foreign_keys = ON');
   const reader = connect(file);
   reader.handle.pragma('query_only = ON');

@@ -1,7 +1,7 @@
 import { ID } from '../../rules/fields.js';
-import { userOfToken } from '../accounts/sessions.js';
+import { callerOfToken } from '../accounts/sessions.js';
 import { companyOfKey } from '../companies/queries.js';
-import { activeMembership, activeMembershipsOf } from '../memberships/queries.js';
+import { activeMembershipsOf } from '../memberships/queries.js';
 import { found, Refusal } from './refusal.js';
 import { record, string } from './shapes.js';
 
@@ -20,17 +20,16 @@ export function namedCompany(companyId, field = 'X-Company-Id') {
 }
 
 async function requireSession(request) {
-  const userId = await userOfToken(request.server.database, bearer(request), request.server.now());
-  if (!userId) throw new Refusal('unauthenticated');
-  request.caller = { userId };
+  const { server, headers, arrivedAt: now } = request;
+  const companyId = ID.test(headers['x-company-id'] ?? '') ? headers['x-company-id'] : null;
+  request.caller = await callerOfToken(server.database, { token: bearer(request), companyId, now });
+  if (!request.caller) throw new Refusal('unauthenticated');
 }
 
 async function requireMembership(request) {
   await requireSession(request);
-  request.caller = await activeMembership(request.server.database.read, {
-    userId: request.caller.userId,
-    companyId: namedCompany(request.headers['x-company-id']),
-  });
+  namedCompany(request.headers['x-company-id']);
+  if (!request.caller.companyId) throw new Refusal('membership_revoked');
 }
 
 async function requireOfficeKey(request) {

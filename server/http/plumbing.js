@@ -3,7 +3,7 @@ import { asRefusal, Refusal } from './refusal.js';
 import { JSON_TYPE } from './routes.js';
 
 const ownHeaders = (request) => ({
-  [OWN_REPLY_HEADER]: request.server.now(),
+  [OWN_REPLY_HEADER]: request.arrivedAt ?? request.server.now(),
   'cache-control': 'no-store',
   'x-content-type-options': 'nosniff',
 });
@@ -24,7 +24,9 @@ export function sendError(error, request, reply) {
 /** What every route shares: our reply marker, coded errors, and a body parser that never refuses. */
 export function installPlumbing(app) {
   app.decorateRequest('caller', null);
+  app.decorateRequest('arrivedAt', null);
   app.addHook('onRequest', (request, reply, done) => {
+    request.arrivedAt = app.now();
     reply.headers(ownHeaders(request));
     done();
   });

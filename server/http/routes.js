@@ -28,7 +28,8 @@ export function checkedParams(params) {
 
 /** A list is tagged by its content, so that no late commit can hide behind an unchanged tag. */
 function sendUnlessUnchanged(request, reply, result) {
-  const json = typeof result === 'string' ? result : reply.serialize(result);
+  const json =
+    typeof result === 'string' || Buffer.isBuffer(result) ? result : reply.serialize(result);
   const etag = `"${hash('sha1', json, 'base64url')}"`;
   reply.header('etag', etag);
   // A compressing proxy may hand the tag back with `W/` in front.
@@ -55,7 +56,7 @@ export function serve(app, audience, table) {
         const input = {
           ...request.caller,
           config,
-          now: app.now(),
+          now: route.method === 'GET' ? request.arrivedAt : app.now(),
           params: checkedParams(request.params),
           query: route.query && valid(route.query, request.query),
           body: route.body && valid(route.body, request.body),

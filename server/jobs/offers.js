@@ -8,7 +8,7 @@ import { addHistory, lockedJob, nextVersion } from './queries.js';
 /** A change to any of these is a new offer, which she must answer again. */
 const TERMS = ['start', 'end', 'propertyId', 'assigneeId', 'payCents'];
 
-/** Checks the terms that `changed` names, and gives the property's name. */
+/** Checks the terms that `changed` names, and gives the property's name, locked against a rename. */
 async function checkTerms({ db, companyId }, job, changed) {
   if (job.end <= job.start) throw invalidField('end', 'after the start');
   const property = await db
@@ -16,6 +16,7 @@ async function checkTerms({ db, companyId }, job, changed) {
     .select('name')
     .where('id', '=', job.propertyId)
     .where('companyId', '=', companyId)
+    .forShare()
     .executeTakeFirst();
   if (!property) throw new Refusal('unknown_reference', { field: 'propertyId' });
   if (!changed.includes('assigneeId')) return property.name;
@@ -45,7 +46,7 @@ export async function offerJob(context, terms) {
   const day = dayOf(terms.start, timeZone);
   await db
     .insertInto('jobs')
-    .values({ ...terms, ...versions, id, companyId, day, status: 'pending' })
+    .values({ ...terms, ...versions, id, companyId, propertyName, day, status: 'pending' })
     .execute();
   await announce(context, [terms.assigneeId], 'job_assigned', propertyName);
   return id;
@@ -64,7 +65,13 @@ export async function changeJob(context, id, edit) {
   const updatedAt = nextVersion(job, now);
   const offer = { status: 'pending', declineReason: null, offeredAt: updatedAt };
   const day = dayOf(next.start, timeZone);
-  await saveChange(context, job, { ...edit, ...(isNewOffer && offer), day, updatedAt });
+  await saveChange(context, job, {
+    ...edit,
+    ...(isNewOffer && offer),
+    propertyName,
+    day,
+    updatedAt,
+  });
 
   if (!changed.includes('assigneeId')) {
     const kind = isNewOffer ? 'job_changed' : 'data_changed';

@@ -1,9 +1,9 @@
+import { sql } from 'kysely';
 import { JOB_STATUSES, JOB_TYPES } from '../../rules/jobs.js';
 import { later } from '../db/expiry.js';
-import { prepared } from '../db/queries.js';
+import { jsonList, prepared } from '../db/queries.js';
 import { found } from '../http/refusal.js';
 import { choice, instant, integer, maybe, record, string } from '../http/shapes.js';
-import { propertyNameOf } from '../properties/queries.js';
 
 export const jobShape = record({
   id: string,
@@ -25,9 +25,14 @@ export const jobShape = record({
   updatedAt: instant,
 });
 
-const jobColumns = Object.keys(jobShape.properties).map((name) =>
-  name === 'propertyName' ? propertyNameOf('jobs').as(name) : `jobs.${name}`,
-);
+const FREE_TEXT = ['propertyName', 'declineReason'];
+
+const jobFields = Object.entries(jobShape.properties).map(([name, { type, nullable }]) => ({
+  name,
+  value: sql.ref(`jobs.${name}`),
+  isPlain: type === 'string' && !nullable && !FREE_TEXT.includes(name),
+}));
+const jobColumns = jobFields.map(({ name, value }) => value.as(name));
 
 export const jobsOf = (db, companyId) =>
   db.selectFrom('jobs').select(jobColumns).where('jobs.companyId', '=', companyId);
@@ -35,13 +40,17 @@ export const jobsOf = (db, companyId) =>
 export const inScheduleOrder = (jobs) =>
   jobs.orderBy('jobs.day').orderBy('jobs.start').orderBy('jobs.id');
 
-export const herJobs = prepared((db, by) =>
-  inScheduleOrder(
-    jobsOf(db, by.companyId)
-      .where('assigneeId', '=', by.userId)
-      .where('day', '>=', by.from)
-      .where('day', '<=', by.to),
-  ),
+const onDays = (db, by) =>
+  jobsOf(db, by.companyId)
+    .where('assigneeId', '=', by.userId)
+    .where('day', '>=', by.from)
+    .where('day', '<=', by.to);
+
+export const herJobs = prepared(onDays);
+
+/** The list that every phone asks for most. The database writes its JSON several times faster than we can. */
+export const herJobsAsJson = prepared((db, by) =>
+  jsonList(db, inScheduleOrder(onDays(db, by)), jobFields),
 );
 
 const byId = (db, by) => jobsOf(db, by.companyId).where('jobs.id', '=', by.id);

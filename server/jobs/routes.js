@@ -1,7 +1,7 @@
 import { day, form, required } from '../../rules/fields.js';
 import { checkRange } from '../http/lists.js';
 import { list } from '../http/shapes.js';
-import { herJobs, jobShape, ownJob } from './queries.js';
+import { herJobsAsJson, jobShape, ownJob } from './queries.js';
 import { stepKind } from './step.js';
 
 export { office } from './office.js';
@@ -13,9 +13,9 @@ export const worker = [
     summary: 'Her jobs on these days, both included',
     query: form({ from: required(day()), to: required(day()) }),
     reply: list(jobShape),
-    handle({ db, userId, companyId, query }) {
+    async handle({ db, userId, companyId, query }) {
       checkRange(query);
-      return herJobs(db, { userId, companyId, ...query });
+      return (await herJobsAsJson(db, { userId, companyId, ...query }))[0].json;
     },
   },
   {

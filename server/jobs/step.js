@@ -41,7 +41,7 @@ export const stepKind = {
     if (verdict === 'unchanged') return job;
 
     const at = tapTime(step.at, earliestTap(job, step), now);
-    await addHistory(db, {
+    const entry = {
       jobId: job.id,
       userId,
       status: step.status,
@@ -49,12 +49,18 @@ export const stepKind = {
       declineReason: step.declineReason ?? null,
       at,
       arrivedAt: now,
-    });
-    if (verdict !== 'apply') throw refusalOf(verdict, job);
+    };
+    if (verdict !== 'apply') {
+      await addHistory(db, entry);
+      throw refusalOf(verdict, job);
+    }
 
     const stepped = { ...takeStep(job, step, at), updatedAt: nextVersion(job, now) };
-    await saveStatus(db, stepped);
-    if (step.status === 'accepted') await liftBlock(db, { userId, companyId, date: job.day });
+    await Promise.all([
+      addHistory(db, entry),
+      saveStatus(db, stepped),
+      step.status === 'accepted' && liftBlock(db, { userId, companyId, date: job.day }),
+    ]);
     if (step.status === 'completed') {
       await namePhotos(db, 'job', job.id, step.photoIds);
       await billJob(context, stepped);

@@ -16,26 +16,23 @@ export const membershipsOf = (db, userId) => allOf(db, { userId });
 export const activeMembershipsOf = async (db, userId) =>
   (await membershipsOf(db, userId)).filter(({ state }) => state === 'active');
 
-const member = (db, by) =>
+const lockMembership = prepared((db, by) =>
   db
     .selectFrom('memberships')
     .innerJoin('companies', 'companies.id', 'memberships.companyId')
-    .select(['userId', 'companyId', 'displayName', 'maintenanceEnabled', 'timeZone', 'currency'])
+    .select(['userId', 'companyId', 'maintenanceEnabled', 'timeZone', 'currency'])
     .where('userId', '=', by.userId)
     .where('companyId', '=', by.companyId)
-    .where('state', '=', 'active');
-
-const orRevoked = (query) => async (db, by) => {
-  const [row] = await query(db, by);
-  if (!row) throw new Refusal('membership_revoked');
-  return row;
-};
-
-/** Who she is in a company, or the API's only 403. */
-export const activeMembership = orRevoked(prepared(member));
-export const lockedMembership = orRevoked(
-  prepared((db, by) => member(db, by).forUpdate('memberships')),
+    .where('state', '=', 'active')
+    .forUpdate('memberships'),
 );
+
+/** Who she is in a company, for the length of a write. */
+export async function lockedMembership(db, by) {
+  const [member] = await lockMembership(db, by);
+  if (!member) throw new Refusal('membership_revoked');
+  return member;
+}
 
 export const crewOf = (db, companyId) =>
   db

@@ -39,7 +39,7 @@ const matching = (db, { parentType, parentId, jobId }) =>
 
 async function savePhoto(context, { file, fields }) {
   const { db, userId, companyId, now } = context;
-  await lockedMembership(db, context);
+  const member = await lockedMembership(db, context);
   const sent = valid(photoForm, fields);
   const first = await photoById(db, sent.id);
   if (first?.userId === userId && first.companyId === companyId) return first;
@@ -58,7 +58,7 @@ async function savePhoto(context, { file, fields }) {
     createdAt: now,
   };
   await db.insertInto('photos').values(photo).execute();
-  if (job) await billJob(context, job);
+  if (job) await billJob({ ...context, ...member }, job);
   return { area: null, ...photo };
 }
 

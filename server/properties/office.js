@@ -81,6 +81,14 @@ export const office = [
         .where('id', '=', params.id)
         .where('companyId', '=', companyId)
         .execute();
+      if (body.name) {
+        await db
+          .updateTable('jobs')
+          .set({ propertyName: body.name })
+          .where('companyId', '=', companyId)
+          .where('propertyId', '=', params.id)
+          .execute();
+      }
       await announceToCrew(context);
       return companyProperty(context, params.id);
     },

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { ACCESS_FIELDS } from '../../rules/properties.js';
 import { found } from '../http/refusal.js';
 import { integer, list, maybe, number, record, string } from '../http/shapes.js';
@@ -32,10 +31,6 @@ export const propertiesOf = ({ db, companyId }) =>
 
 export const companyProperty = async (context, id) =>
   asProperty(context, found(await propertiesOf(context).where('id', '=', id).executeTakeFirst()));
-
-/** A subquery, not a join: a locked read that waited for a job to move must still find its row. */
-export const propertyNameOf = (table) =>
-  sql`(select name from properties where properties.id = ${sql.ref(`${table}.propertyId`)})`;
 
 export const propertyIdsOfHerJobs = ({ db, userId, companyId }) =>
   db

@@ -59,8 +59,7 @@ export const workerList = (
 });
 
 const placeOf = (table) =>
-  sql`(select properties.name from jobs join properties on properties.id = jobs."propertyId"
-    where jobs.id = ${sql.ref(`${table}.jobId`)})`;
+  sql`(select "propertyName" from jobs where jobs.id = ${sql.ref(`${table}.jobId`)})`;
 
 export function officeList(type, summary) {
   const { table, parentType, statuses } = type;

@@ -24,6 +24,30 @@ test('her list holds her own jobs, by the company’s days, both included', asyn
   assert.equal(jobs[0].start, '2031-03-10T03:00:00.000Z');
 });
 
+test('a list keeps names and reasons as they were typed', async () => {
+  const worker = await office.hire();
+  const typed = 'a "quoted" \\ %s \n ção 😀';
+  const job = await worker.step(await office.assignAt(worker, typed), 'declined', {
+    declineReason: typed,
+  });
+  assert.deepEqual(await worker.get(`/jobs?from=${job.day}&to=${job.day}`), [job]);
+  assert.deepEqual([job.propertyName, job.declineReason], [typed, typed]);
+  assert.deepEqual(await worker.get('/jobs?from=2001-01-01&to=2001-01-01'), []);
+});
+
+test('renaming a property renames it on its jobs, and is no new offer', async () => {
+  const worker = await office.hire();
+  const job = await worker.step(await office.assignAt(worker, 'Old name'), 'accepted');
+  await rival.call('PATCH', `/office/properties/${job.propertyId}`, { name: 'Not theirs' });
+  assert.deepEqual(await worker.get(`/jobs/${job.id}`), job);
+  await office.patch(`/office/properties/${job.propertyId}`, { name: 'New name' });
+  assert.deepEqual(await worker.get(`/jobs/${job.id}`), { ...job, propertyName: 'New name' });
+  assert.equal(
+    (await office.change(job, { propertyId: office.property.id })).propertyName,
+    'Test House',
+  );
+});
+
 test('an unchanged list is a 304', async () => {
   const worker = await office.hire();
   const job = await office.assign(worker);

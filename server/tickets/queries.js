@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { PRIORITIES, TICKET_STATUSES, UNFINISHED } from '../../rules/tickets.js';
 import { groupedBy } from '../db/queries.js';
 import { found, Refusal } from '../http/refusal.js';
 import { choice, instant, list, maybe, record, string } from '../http/shapes.js';
 import { nextVersion } from '../jobs/queries.js';
 import { workerName } from '../memberships/queries.js';
-import { propertyIdsOfHerJobs, propertyNameOf } from '../properties/queries.js';
+import { propertyIdsOfHerJobs } from '../properties/queries.js';
 import { insertNew } from '../records/adding.js';
 
 const eventShape = record({
@@ -61,7 +62,11 @@ export function herTickets(context, { from } = {}) {
 }
 
 export const whole = (tickets) =>
-  tickets.selectAll().select(propertyNameOf('tickets').as('propertyName'));
+  tickets
+    .selectAll()
+    .select(
+      sql`(select name from properties where properties.id = "propertyId")`.as('propertyName'),
+    );
 
 export const ticketIn = async (tickets, id) =>
   found(await whole(tickets).where('tickets.id', '=', id).executeTakeFirst());

@@ -47,15 +47,16 @@ async function outcomeOf(work) {
  */
 export function performWrite(db, { userId, now, id, companyId, kind, params, body }) {
   return outcomeOf(async () => {
-    const member = await lockedMembership(db, { userId, companyId: namedCompany(companyId) });
+    const isId = typeof id === 'string' && WRITE_ID.test(id);
+    const [member, [first]] = await Promise.all([
+      lockedMembership(db, { userId, companyId: namedCompany(companyId) }),
+      isId ? findOutcome(db, { userId, id }) : [],
+    ]);
     if (id == null) throw new Refusal('field_required', { field: 'Idempotency-Key' });
-    if (typeof id !== 'string' || !WRITE_ID.test(id)) {
-      throw invalidField('Idempotency-Key', '1 to 128 visible ASCII characters');
-    }
+    if (!isId) throw invalidField('Idempotency-Key', '1 to 128 visible ASCII characters');
 
     const request = [companyId, kind.method, kind.path, params.id, kind.body && canonical(body)];
     const fingerprint = hash('sha256', JSON.stringify(request), 'base64url');
-    const [first] = await findOutcome(db, { userId, id });
     if (first && first.fingerprint !== fingerprint) throw new Refusal('key_reused');
     if (first) return { status: first.status, json: first.body };
 

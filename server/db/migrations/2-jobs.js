@@ -28,6 +28,8 @@ export default async function jobs(tx, { serialType }) {
       id: key(),
       companyId: refersTo('companies'),
       propertyId: refersTo('properties'),
+      // A copy, kept true by the property's own edit: looking it up took a third of a list's time.
+      propertyName: text,
       assigneeId: refersTo('users'),
       type: text,
       day: text,
@@ -44,7 +46,7 @@ export default async function jobs(tx, { serialType }) {
     },
     {
       indexes: [
-        ['assigneeId', 'companyId', 'day', 'start'],
+        ['assigneeId', 'companyId', 'day', 'start', 'id'],
         ['companyId', 'day', 'start'],
         ['companyId', 'status', 'day', 'start'],
         ['assigneeId', 'companyId', 'propertyId'],

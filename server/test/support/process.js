@@ -28,6 +28,9 @@ export async function addCompanyByCli(
 export async function spawnListener(command, args, env) {
   const child = spawn(command, args, { env: { ...process.env, ...env } });
   const exited = once(child, 'exit');
+  const reap = () => child.kill('SIGKILL');
+  process.once('exit', reap);
+  child.once('exit', () => process.off('exit', reap));
   let output = '';
   child.stderr.on('data', (chunk) => (output += chunk));
   const url = await new Promise((resolve, reject) => {

@@ -33,6 +33,13 @@ export default function TextPrompt({
       confirm={{ ...confirm, busy: form.busy, onPress: form.submit }}
     >
       {about && <Copy color="muted">{about}</Copy>}
+      <TextField
+        {...text}
+        multiline
+        autoFocus={!suggestions}
+        label={t(`labels.${name}`)}
+        counter={`${textLength(cleanText(text.value))}/${rule.meta().shape.maxLength}`}
+      />
       {suggestions && (
         <Choices
           hideLabel
@@ -42,13 +49,6 @@ export default function TextPrompt({
           onChange={text.onChange}
         />
       )}
-      <TextField
-        {...text}
-        multiline
-        autoFocus={!suggestions}
-        label={t(`labels.${name}`)}
-        counter={`${textLength(cleanText(text.value))}/${rule.meta().shape.maxLength}`}
-      />
     </Prompt>
   );
 }
