@@ -14,7 +14,13 @@ module.exports = {
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   locales: { en: './locales/native/en.json', 'pt-BR': './locales/native/pt.json' },
-  ios: { bundleIdentifier: APP_ID, infoPlist: { CFBundleAllowMixedLocalizations: true } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: APP_ID,
     // The outbox and the photo queue must not be restored onto another phone and sent from both.
@@ -26,10 +32,13 @@ module.exports = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   web: { favicon: './assets/icon.png', output: 'single', themeColor: NAVY },
   plugins: [
+    // Plugins finish in reverse order, so this one has the last word.
+    './plugins/withoutPushEntitlement',
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: NAVY }],
     ['expo-localization', { supportedLocales: ['en', 'pt-BR'] }],
     ['expo-secure-store', { faceIDPermission: false }],

@@ -62,6 +62,16 @@ module.exports = [
     files: ['{server,scripts,simulation,e2e,bench,test}/**'],
     languageOptions: { globals: globals.node },
   },
+  {
+    // An installed server has only `dependencies`.
+    files: ['{server,rules}/**'],
+    rules: {
+      'import/no-extraneous-dependencies': [
+        'error',
+        { devDependencies: ['**/test/**'], packageDir: '.' },
+      ],
+    },
+  },
   // The peers are installed only by `npm run bench`.
   { files: ['bench/**'], rules: { 'import/no-unresolved': 'off' } },
   // Playwright reads a fixture's needs from its first parameter, even when it has none.

@@ -3,6 +3,7 @@ import 'intl-pluralrules';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { Platform } from 'react-native';
 import en from './locales/en.json';
 import pt from './locales/pt.json';
 import { ERRORS } from './rules/errors';
@@ -11,6 +12,9 @@ import { ERRORS } from './rules/errors';
 const serverMessages = Object.fromEntries(
   Object.entries(ERRORS).map(([code, [, text]]) => [code, text]),
 );
+
+if (Platform.OS === 'web')
+  i18next.on('languageChanged', (language) => (document.documentElement.lang = language));
 
 i18next.use(initReactI18next).init({
   lng: getLocales()[0].languageCode === 'pt' ? 'pt' : 'en',

@@ -14,9 +14,10 @@ export function createPhone({
   server,
   watch = () => {},
   sources = SOURCES.slice(0, 1),
+  stored,
   ...more
 }) {
-  const disk = createDisk(timeline);
+  const disk = Object.assign(createDisk(timeline), stored);
   const network = createNetwork(timeline, server);
   const phone = { disk, network, skew: 0, state: {}, messages: [], bugs: [] };
   let jitter = 0;

@@ -7,10 +7,11 @@ import { CHEAP_PASSWORDS } from '../server/test/support/company.js';
 
 /**
  * The real server, shared by many runs, each with its own companies and its own clock. A restart
- * closes and reopens the database, which holds all of its state.
+ * closes and reopens the database, which holds all of its state. `prepare` may fill it first.
  */
-export async function openServer() {
+export async function openServer(prepare) {
   const { env, remove } = await scratchSettings();
+  await prepare?.(env);
   const config = { ...readConfig(env), webDir: null, passwordCost: CHEAP_PASSWORDS };
   const database = await openDatabase(config);
   let clock = Date.now;
@@ -20,6 +21,7 @@ export async function openServer() {
 
   return {
     database,
+    dataDir: config.dataDir,
     /** Gives the transport for a new run. Each run is its own client to the rate limit. */
     beginRun(now) {
       clock = now;

@@ -6,6 +6,7 @@ import { addCompany, allCompanies, replaceOfficeKey } from '../companies/queries
 import { readConfig } from '../config.js';
 import { valid } from '../http/refusal.js';
 import { openConfiguredDatabase, serveUntilStopped } from '../start.js';
+import { backUp } from './backup.js';
 
 async function inTransaction(work) {
   const config = readConfig(process.env);
@@ -44,3 +45,5 @@ export async function resetAccount(options) {
     return { resetUrl: await issueLink(context, { purpose: 'reset', userId: user.id }) };
   });
 }
+
+export const backup = ({ to }) => backUp(readConfig(process.env), to);

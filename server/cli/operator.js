@@ -21,6 +21,13 @@ export function addOperatorCommands(program) {
     )
     .action(async () => (await operations()).serve());
 
+  command(
+    program,
+    'backup',
+    'copy the SQLite database and the photos, also while serving',
+    'backup',
+  ).requiredOption('--to <folder>', 'a new folder, which can be served as DATA_DIR');
+
   const company = program.command('company').description('manage this server’s companies');
   command(company, 'add', 'add a company and print its office key', 'createCompany')
     .requiredOption('--name <name>', 'the name that workers see')

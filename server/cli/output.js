@@ -1,4 +1,4 @@
-import Table from 'cli-table3';
+import stringWidth from 'string-width';
 
 const STEERS_THE_TERMINAL = /[^\P{Cc}\n]|\p{Bidi_Control}/gu;
 const escaped = (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
@@ -6,15 +6,23 @@ const escaped = (character) => `\\u${character.charCodeAt(0).toString(16).padSta
 /** Users' text, with whatever could move the cursor or reorder a line spelled out. */
 export const plain = (value) => String(value ?? '').replace(STEERS_THE_TERMINAL, escaped);
 
-const STYLE = { head: [], border: [], compact: true };
-
 /** `columns` maps each heading to a field's name, or to a function of the row. */
 export function printTable(rows, columns) {
   if (rows.length === 0) return console.log('Nothing to show.');
-  const table = new Table({ head: Object.keys(columns), style: STYLE });
-  const cell = (row, pick) => plain(typeof pick === 'function' ? pick(row) : row[pick]);
-  for (const row of rows) table.push(Object.values(columns).map((pick) => cell(row, pick)));
-  console.log(table.toString());
+  const cell = (row, pick) =>
+    plain(typeof pick === 'function' ? pick(row) : row[pick]).replaceAll('\n', ' ↵ ');
+  const lines = [
+    Object.keys(columns),
+    ...rows.map((row) => Object.values(columns).map((pick) => cell(row, pick))),
+  ];
+  const sizes = lines.map((line) => line.map(stringWidth));
+  const widths = sizes.reduce((widest, line) =>
+    widest.map((width, at) => Math.max(width, line[at])),
+  );
+  const padded = lines.map((line, row) =>
+    line.map((text, at) => text + ' '.repeat(widths[at] - sizes[row][at])),
+  );
+  console.log(padded.map((line) => line.join('   ').trimEnd()).join('\n'));
 }
 
 /** One line a field, so that a link or a key can be copied whole. */
@@ -24,7 +32,8 @@ export function printFields(
 ) {
   for (const [heading, pick] of Object.entries(columns)) {
     const value = typeof pick === 'function' ? pick(record) : record[pick];
-    if (value != null && value !== '') console.log(`${heading}: ${plain(value)}`);
+    if (value != null && value !== '')
+      console.log(`${heading}: ${plain(value).replaceAll('\n', '\n  ')}`);
   }
 }
 

@@ -5,7 +5,7 @@ import reports from './migrations/4-reports.js';
 import pay from './migrations/5-pay.js';
 
 // The format version is the number of migrations applied. A released migration never changes.
-const MIGRATIONS = [accounts, jobs, work, reports, pay];
+export const MIGRATIONS = [accounts, jobs, work, reports, pay];
 
 /** Brings the database to this release's format in one transaction, or leaves it untouched. */
 export function migrate(db, migrations = MIGRATIONS) {

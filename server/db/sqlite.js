@@ -30,7 +30,7 @@ const DIALECT = { Adapter: SqliteAdapter, Compiler, asJson };
 function connect(file, { writes } = {}) {
   const handle = new Database(file);
   handle.pragma(`cache_size = -${CACHE_KIB}`);
-  // Savepoints and sorts would otherwise go through temporary files.
+  // Sorts would otherwise go through temporary files.
   handle.pragma('temp_store = MEMORY');
   const statements = new Map();
   function statement(text) {
@@ -51,9 +51,9 @@ function connect(file, { writes } = {}) {
 }
 
 /**
- * SQLite with group commit: the writes that arrive together share one fsync, each in its own
- * savepoint, and none resolves before that COMMIT returns. Reads use a second connection, so they
- * never see an uncommitted row. A write must wait on nothing but its own queries.
+ * SQLite with group commit: the writes that arrive together share one fsync, and none resolves
+ * before that COMMIT returns. Reads use a second connection, so they never see an uncommitted row.
+ * A write must wait on nothing but its own queries, and may be run more than once.
  */
 export function openSqlite(file, onWake) {
   const writer = connect(file, { writes: true });
@@ -70,34 +70,33 @@ export function openSqlite(file, onWake) {
   const woken = new Set();
   const tx = Object.assign(writer.queries, { wake: async (userId) => void woken.add(userId) });
 
-  async function inSavepoint({ work, resolve, reject }) {
-    writer.run('SAVEPOINT unit');
-    try {
-      const result = await work(tx);
-      writer.run('RELEASE unit');
-      return () => resolve(result);
-    } catch (error) {
-      // A full disk can roll the whole transaction back, and the rest of the group with it.
-      if (!writer.handle.inTransaction) throw error;
-      writer.run('ROLLBACK TO unit');
-      writer.run('RELEASE unit');
-      return () => reject(error);
-    }
-  }
-
+  /** Gives the units that are still to be run. */
   async function commitGroup(group) {
+    const results = [];
+    let running;
     try {
       writer.run('BEGIN IMMEDIATE');
-      const replies = [];
-      for (const unit of group) replies.push(await inSavepoint(unit));
+      for (running of group) results.push(await running.work(tx));
+      running = undefined;
       writer.run('COMMIT');
-      replies.forEach((reply) => reply());
-      woken.forEach((userId) => onWake(userId));
     } catch (error) {
+      // A full disk may have rolled it back already.
       if (writer.handle.inTransaction) writer.run('ROLLBACK');
-      group.forEach(({ reject }) => reject(error));
+      woken.clear();
+      // Those before the one that threw are run again without it, which is cheaper than a savepoint for each.
+      const failed = running ? [running] : group;
+      if (running) await commitAll(group.slice(0, results.length));
+      failed.forEach(({ reject }) => reject(error));
+      return running ? group.slice(results.length + 1) : [];
     }
+    group.forEach(({ resolve }, at) => resolve(results[at]));
+    woken.forEach((userId) => onWake(userId));
     woken.clear();
+    return [];
+  }
+
+  async function commitAll(units) {
+    for (let rest = units; rest.length > 0;) rest = await commitGroup(rest);
   }
 
   async function commitWaiting() {
@@ -105,7 +104,7 @@ export function openSqlite(file, onWake) {
       await new Promise(setImmediate);
       const group = waiting;
       waiting = [];
-      await commitGroup(group);
+      await commitAll(group);
     }
     committing = null;
   }

@@ -25,9 +25,12 @@ const EXTRAS = {
 };
 
 /** Her own, even where the job has since gone to someone else, who never sees them. */
-const herOwn = (extras, { userId, query }) =>
+const herOwn = (extras, { userId, companyId, query }) =>
   withinDays(
-    extras.innerJoin('jobs', 'jobs.id', 'extras.jobId').where('userId', '=', userId),
+    extras
+      .innerJoin('jobs', 'jobs.id', 'extras.jobId')
+      .where('userId', '=', userId)
+      .where('extras.companyId', '=', companyId),
     'day',
     query,
   );

@@ -5,15 +5,15 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { DAY } from '../db/expiry.js';
 
-export const filesFolder = (dataDir) => path.join(dataDir, 'photos');
+const filesFolder = (dataDir) => path.join(dataDir, 'photos');
 const incomingFolder = (dataDir) => path.join(dataDir, 'incoming');
 export const pathOfFile = (dataDir, file) =>
   path.join(filesFolder(dataDir), file.slice(0, 2), file);
 
-async function syncFolder(folder) {
-  // Windows cannot open a folder, and makes a rename durable by itself.
+export async function syncToDisk(fileOrFolder) {
+  // Windows can sync neither a folder nor a file that is open for reading.
   if (process.platform === 'win32') return;
-  const handle = await open(folder);
+  const handle = await open(fileOrFolder);
   await handle.sync().finally(() => handle.close());
 }
 
@@ -32,7 +32,7 @@ export async function storeFile(dataDir, chunks, extension) {
     const isNewFolder = await mkdir(folder, { recursive: true });
     await rename(incoming, pathOfFile(dataDir, file));
     await Promise.all(
-      (isNewFolder ? [folder, filesFolder(dataDir), dataDir] : [folder]).map(syncFolder),
+      (isNewFolder ? [folder, filesFolder(dataDir), dataDir] : [folder]).map(syncToDisk),
     );
     return file;
   } catch (error) {

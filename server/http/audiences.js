@@ -19,16 +19,18 @@ export function namedCompany(companyId, field = 'X-Company-Id') {
   throw new Refusal('field_required', { field });
 }
 
-async function requireSession(request) {
-  const { server, headers, arrivedAt: now } = request;
-  const companyId = ID.test(headers['x-company-id'] ?? '') ? headers['x-company-id'] : null;
+async function identify(request, companyId = null) {
+  const { server, arrivedAt: now } = request;
   request.caller = await callerOfToken(server.database, { token: bearer(request), companyId, now });
   if (!request.caller) throw new Refusal('unauthenticated');
 }
 
+const requireSession = (request) => identify(request);
+
 async function requireMembership(request) {
-  await requireSession(request);
-  namedCompany(request.headers['x-company-id']);
+  const named = request.headers['x-company-id'];
+  await identify(request, ID.test(named ?? '') ? named : null);
+  namedCompany(named);
   if (!request.caller.companyId) throw new Refusal('membership_revoked');
 }
 

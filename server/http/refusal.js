@@ -45,7 +45,7 @@ export function valid(schema, input) {
   throw new Refusal(code, details);
 }
 
-const OUT_OF_SERVICE = /^(ENOSPC|EDQUOT|ECONN|SQLITE_(FULL|IOERR|BUSY)|53|57P|08)/;
+const OUT_OF_SERVICE = /^(ENOSPC|EFBIG|EDQUOT|ECONN|SQLITE_(FULL|IOERR|BUSY)|53|57P|08)/;
 
 /** What the client is told about any error. A fault's own message stays in the log. */
 export function asRefusal(error) {

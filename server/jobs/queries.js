@@ -4,6 +4,7 @@ import { later } from '../db/expiry.js';
 import { jsonList, prepared } from '../db/queries.js';
 import { found } from '../http/refusal.js';
 import { choice, instant, integer, maybe, record, string } from '../http/shapes.js';
+import { dayIsBlocked } from '../unavailability/queries.js';
 
 export const jobShape = record({
   id: string,
@@ -20,7 +21,6 @@ export const jobShape = record({
   declineReason: maybe(string),
   startedAt: maybe(instant),
   completedAt: maybe(instant),
-  createdAt: instant,
   offeredAt: instant,
   updatedAt: instant,
 });
@@ -53,10 +53,15 @@ export const herJobsAsJson = prepared((db, by) =>
   jsonList(db, inScheduleOrder(onDays(db, by)), jobFields),
 );
 
-const byId = (db, by) => jobsOf(db, by.companyId).where('jobs.id', '=', by.id);
+const byId = (db, by) => jobsOf(db, by.companyId).select('createdAt').where('jobs.id', '=', by.id);
 const orNotFound = (query) => async (db, by) => found((await query(db, by))[0]);
 
 export const companyJob = orNotFound(prepared(byId));
+
+/** Also tells if its day is blocked, which saves most Accepts a statement. */
+export const lockedForStep = orNotFound(
+  prepared((db, by) => byId(db, by).select(dayIsBlocked).forUpdate()),
+);
 export const lockedJob = orNotFound(prepared((db, by) => byId(db, by).forUpdate()));
 
 /** Her own job. Anyone else's does not exist. */

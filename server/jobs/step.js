@@ -7,15 +7,15 @@ import { tapTime } from '../writes/tapTime.js';
 import {
   addHistory,
   jobShape,
-  lockedJob,
+  lockedForStep,
   nextVersion,
   requireOnceHers,
   saveStatus,
 } from './queries.js';
 
 /** A step that answers an older offer was tapped before the present one was made. */
-const earliestTap = (job, step) => {
-  if (step.updatedAt < job.offeredAt) return job.createdAt;
+const earliestTap = (job, step, createdAt) => {
+  if (step.updatedAt < job.offeredAt) return createdAt;
   return (step.status === 'completed' && job.startedAt) || job.offeredAt;
 };
 
@@ -32,7 +32,7 @@ export const stepKind = {
   reply: jobShape,
   async apply(context) {
     const { db, userId, companyId, now, params, body: step } = context;
-    const job = await lockedJob(db, { companyId, id: params.id });
+    const { createdAt, isBlocked, ...job } = await lockedForStep(db, { companyId, id: params.id });
     await requireOnceHers(db, job, userId);
     const hasProof =
       step.status === 'completed' &&
@@ -40,7 +40,7 @@ export const stepKind = {
     const verdict = judgeStep(job, step, { userId, hasProof });
     if (verdict === 'unchanged') return job;
 
-    const at = tapTime(step.at, earliestTap(job, step), now);
+    const at = tapTime(step.at, earliestTap(job, step, createdAt), now);
     const entry = {
       jobId: job.id,
       userId,
@@ -59,7 +59,9 @@ export const stepKind = {
     await Promise.all([
       addHistory(db, entry),
       saveStatus(db, stepped),
-      step.status === 'accepted' && liftBlock(db, { userId, companyId, date: job.day }),
+      step.status === 'accepted' &&
+        isBlocked &&
+        liftBlock(db, { userId, companyId, date: job.day }),
     ]);
     if (step.status === 'completed') {
       await namePhotos(db, 'job', job.id, step.photoIds);

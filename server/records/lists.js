@@ -12,12 +12,11 @@ import { photosToCome } from '../photos/named.js';
 export const recordShape = (properties) =>
   record({ id: string, jobId: string, createdAt: instant, ...properties });
 
-export function recordsOf({ db, companyId }, { table, columns = [] }) {
-  return db
-    .selectFrom(table)
-    .selectAll(table)
-    .select(columns)
-    .where(`${table}.companyId`, '=', companyId);
+const anyCompanys = (db, { table, columns = [] }) =>
+  db.selectFrom(table).selectAll(table).select(columns);
+
+export function recordsOf({ db, companyId }, type) {
+  return anyCompanys(db, type).where(`${type.table}.companyId`, '=', companyId);
 }
 
 /** Narrows rows to those of the jobs that are hers now, on the days that the query names. */
@@ -49,11 +48,9 @@ export const workerList = (
   query: form({ jobId: id(), ...rangeFields }),
   reply: list(type.shape),
   async handle(context) {
-    const rows = await narrow(
-      whereGiven(recordsOf(context, type), { jobId: context.query.jobId }),
-      context,
-    ).execute();
-    // Sorted here: asked to sort, the database would walk the whole company's index to do it.
+    // `narrow` keeps to her company. Filtered or sorted by it here too, SQLite would walk all of the company's rows.
+    const all = whereGiven(anyCompanys(context.db, type), { jobId: context.query.jobId });
+    const rows = await narrow(all, context).execute();
     return rows.sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1));
   },
 });

@@ -1,4 +1,11 @@
+import { sql } from 'kysely';
 import { prepared } from '../db/queries.js';
+
+/** A column for rows of `jobs`. */
+export const dayIsBlocked = sql`exists (select 1 from unavailability as block
+  where block."userId" = jobs."assigneeId" and block."companyId" = jobs."companyId" and block.date = jobs.day)`.as(
+  'isBlocked',
+);
 
 /** Accepting a job on a day that she blocked lifts the block. */
 export const liftBlock = prepared((db, by) =>

@@ -7,8 +7,8 @@ import { scene } from './scene.js';
 
 const UPLOAD_MS = 200;
 
-/** A scene whose phone keeps every list, and has the photo queue and the access vault. */
-export async function fullScene(options) {
+/** The parts for a phone that keeps every list, and has the photo queue and the access vault. */
+export function fullEquipment(thePhone) {
   const device = { files: new Map(), uploads: [], uploadFaults: [], cipherKey: 'first key' };
 
   const equip = ({ timeline, transport }) => ({
@@ -31,7 +31,7 @@ export async function fullScene(options) {
         [...device.files.keys()].forEach((id) => ids.includes(id) || device.files.delete(id)),
       upload: (id, url, { fields, headers, signal, onProgress }) =>
         new Promise((resolve, reject) => {
-          const { run, network } = built.phone;
+          const { run, network } = thePhone();
           const fault = network.online ? device.uploadFaults.shift() : 'fail';
           device.uploads.push({ id, at: timeline.now() });
           signal.addEventListener('abort', reject);
@@ -54,6 +54,11 @@ export async function fullScene(options) {
         }),
     },
   });
+  return { device, equip };
+}
+
+export async function fullScene(options) {
+  const { device, equip } = fullEquipment(() => built.phone);
   const built = await scene({ ...options, equip });
   const services = () => built.phone.state.services;
 

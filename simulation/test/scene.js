@@ -27,6 +27,7 @@ export async function scene({ jobs: count = 1, equip, ...phoneOptions } = {}) {
     queue('step', { jobId: id, status, updatedAt, ...more });
   return {
     ...stage,
+    server,
     office,
     worker,
     jobs,

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { navigationTheme } from '../core/theme';
 import { useMembership } from '../hooks/useCompanies';
-import { PAGES, TABS } from './routes';
+import { PAGES, TABS } from './screenTables';
 import TabBar from './TabBar';
 
 // On by default on a phone. In a browser it takes the other tabs out of the page.

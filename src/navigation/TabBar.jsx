@@ -6,7 +6,7 @@ import Touch from '../components/atoms/Touch';
 import { colors } from '../core/theme';
 import useWords from '../helpers/useWords';
 import { useUnansweredCount } from '../hooks/useCompanies';
-import { TABS } from './routes';
+import { TABS } from './screenTables';
 
 /** Each tab is as wide as its label needs, so five fit a narrow phone in Portuguese. */
 export default function TabBar({ state, navigation, insets }) {

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { Image } from 'expo-image';
 import i18next from 'i18next';
-import { API_URL, BUGSNAG_API_KEY } from '../core/config';
+import { API_URL, CRASH_REPORTS, IS_INSECURE_PAGE } from '../core/config';
 import { createClient } from '../services/api/client';
 import { defineBackgroundWork, scheduleBackgroundWork } from '../services/device/background';
 import { cipher } from '../services/device/cipher';
@@ -27,7 +27,7 @@ import { useSessionStore } from './sessionStore';
 import { activeMembershipOf, useSettingsStore } from './settingsStore';
 import { NOTHING_SYNCED, useSyncStore } from './syncStore';
 
-startCrashReports(BUGSNAG_API_KEY);
+startCrashReports(CRASH_REPORTS);
 
 const call = createClient({ baseUrl: API_URL, clock });
 const services = () => useSessionStore.getState().services;
@@ -96,6 +96,7 @@ let soleInstance;
 export async function startUp() {
   if (isSignInWindow) return;
   if (!API_URL) return useSessionStore.setState({ phase: 'noServer' });
+  if (IS_INSECURE_PAGE) return useSessionStore.setState({ phase: 'insecure' });
   await (soleInstance ??= becomeSoleInstance(() =>
     useSessionStore.setState({ phase: 'otherTab' }),
   ));

@@ -2,14 +2,14 @@ import Copy from '../../components/atoms/Copy';
 import TapButton from '../../components/atoms/TapButton';
 import useWords from '../../helpers/useWords';
 import { layout } from '../../styles';
-import Welcome from './Welcome';
+import EntryPage from './EntryPage';
 
 export default function CannotStartScreen({ reason, onRetry }) {
   const { t } = useWords();
   return (
-    <Welcome heading={t('signIn.heading')}>
+    <EntryPage heading={t('signIn.heading')}>
       <Copy style={layout.centredText}>{t(`cannotStart.${reason}`)}</Copy>
       {reason === 'unreadable' && <TapButton label={t('common.retry')} onPress={onRetry} />}
-    </Welcome>
+    </EntryPage>
   );
 }

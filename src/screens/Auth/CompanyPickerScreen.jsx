@@ -4,20 +4,20 @@ import useWords from '../../helpers/useWords';
 import { useCompanies } from '../../hooks/useCompanies';
 import { syncNow, useMissingState } from '../../hooks/useList';
 import SignOutButton from '../SignOutButton';
-import Welcome from './Welcome';
+import EntryPage from './EntryPage';
 
 export default function CompanyPickerScreen() {
   const { t } = useWords();
   const { companies, choose } = useCompanies();
   const state = useMissingState(companies);
   return (
-    <Welcome heading={t(companies ? 'company.choose' : 'signIn.heading')}>
+    <EntryPage heading={t(companies ? 'company.choose' : 'signIn.heading')}>
       {companies ? (
         <CompanyList companies={companies} onChoose={choose} />
       ) : (
         <ListState state={state} onRetry={syncNow} />
       )}
       <SignOutButton />
-    </Welcome>
+    </EntryPage>
   );
 }

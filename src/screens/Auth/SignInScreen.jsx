@@ -11,7 +11,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useEndedSession } from '../../hooks/useOutbox';
 import { layout } from '../../styles';
 import LanguageChoice from '../LanguageChoice';
-import Welcome from './Welcome';
+import EntryPage from './EntryPage';
 
 export default function SignInScreen() {
   const { t } = useWords();
@@ -19,7 +19,7 @@ export default function SignInScreen() {
   const { expired, unsent, notices, dismiss } = useEndedSession();
   const form = useRuleForm({ schema: emailForm, initialValues: { email: '' }, onSubmit: signIn });
   return (
-    <Welcome heading={t('signIn.heading')}>
+    <EntryPage heading={t('signIn.heading')}>
       <Copy color="muted" style={layout.centredText}>
         {t('signIn.lead')}
       </Copy>
@@ -46,7 +46,7 @@ export default function SignInScreen() {
       <View style={styles.language}>
         <LanguageChoice />
       </View>
-    </Welcome>
+    </EntryPage>
   );
 }
 

@@ -4,7 +4,7 @@ import { ACCESS_FIELDS } from '../../../rules/properties';
 const SECRET_KEYS = [...ACCESS_FIELDS, /password|token|authorization|codeVerifier/i];
 
 /** Starts only with a key. Requests and console output, which can quote anything, leave no breadcrumb. */
-export function startCrashReports(apiKey, endpoints) {
+export function startCrashReports({ apiKey, endpoints }) {
   if (!apiKey) return;
   Bugsnag.start({
     apiKey,

@@ -22,6 +22,9 @@ function asyncStorage() {
 
 const secureStore = () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after first unlock',
+  // Bugsnag keeps its device id with these.
+  getItem: (name) => device.keychain.get(name)?.value ?? null,
+  setItem: (name, value) => void device.keychain.set(name, { value }),
   getItemAsync: async (name) => device.keychain.get(name)?.value ?? null,
   deleteItemAsync: async (name) => void device.keychain.delete(name),
   async setItemAsync(name, value, options) {

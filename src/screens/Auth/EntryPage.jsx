@@ -8,7 +8,7 @@ import { colors } from '../../core/theme';
 import { layout } from '../../styles';
 
 /** The centred page that comes before a company is open: logo, heading, then its own content. */
-export default function Welcome({ heading, children }) {
+export default function EntryPage({ heading, children }) {
   return (
     <SafeAreaView style={styles.page}>
       <Scroller style={styles.content}>

@@ -1,0 +1,52 @@
+import { expect, test } from './support/fixtures.js';
+
+const LISTS = /\/(jobs|tickets|invoices)\?/;
+
+test('a list that has not arrived says loading, failed or offline, and never that it is empty', async ({
+  app,
+  page,
+  worker,
+}) => {
+  const held = [];
+  await page.route(LISTS, (route) => held.push(route));
+  await app.signIn(worker);
+  const everyTabSays = async (words) => {
+    for (const tab of ['schedule', 'agenda', 'maintenance', 'invoices']) {
+      await app.tab(tab).click();
+      await expect(app.text(app.t(words))).toBeVisible();
+    }
+  };
+  await everyTabSays('list.loading');
+
+  const fail = (route) =>
+    route.fulfill({ status: 500, headers: { 'x-crew-field': new Date().toISOString() }, json: {} });
+  await page.route(LISTS, fail);
+  await Promise.all(held.map(fail));
+  await everyTabSays('list.failed');
+
+  await app.setOffline(true);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await everyTabSays('list.offline');
+  await app.setOffline(false);
+  await expect(app.text(app.t('invoice.none'))).toBeVisible();
+});
+
+test('with a keyboard taking half the screen, the reason, its error and the buttons stay in view', async ({
+  app,
+  page,
+  office,
+  worker,
+}) => {
+  await office.assign(worker);
+  await app.signIn(worker);
+  await app.tap('answer.decline');
+  await page.setViewportSize({ width: 360, height: 340 });
+  await app.tap('answer.decline', app.dialog());
+  for (const part of [
+    app.field('declineReason'),
+    app.text('Give a reason for declining.'),
+    app.button('Cancel'),
+  ]) {
+    await expect(part).toBeInViewport({ ratio: 0.95 });
+  }
+});

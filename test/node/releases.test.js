@@ -1,0 +1,62 @@
+// What each release stored must open whole in this one.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { officeCaller } from '../../server/client/caller.js';
+import { signIn } from '../../server/client/worker.js';
+import { JPEG, PASSWORD } from '../../server/test/support/company.js';
+import { openServer } from '../../simulation/server.js';
+import { createStage } from '../../simulation/stage.js';
+import { fullEquipment } from '../../simulation/test/fullPhone.js';
+import { SUMMARIES } from '../../simulation/test/oneOfEach.js';
+import { recorded, RECORDED_RELEASES, restoring } from './recorded.js';
+
+for (const release of RECORDED_RELEASES) {
+  const { officeKey, other } = recorded(release, 'expected.json');
+
+  async function open(t) {
+    const server = await openServer(restoring(release));
+    t.after(server.close);
+    return createStage(server);
+  }
+
+  test(`the database and photos of ${release} open whole`, async (t) => {
+    const { transport } = await open(t);
+    const office = officeCaller(transport, other.officeKey);
+    const { memberships, pictures, ...records } = other.records;
+    for (const [path, id] of Object.entries(records)) {
+      assert.ok(
+        (await office.get(`/office/${path}`)).some((row) => row.id === id),
+        path,
+      );
+    }
+    for (const path of [`/photos/${records.photos}`, `/pictures/${pictures}`]) {
+      assert.deepEqual((await office.call('GET', path)).bytes, JPEG);
+    }
+    assert.ok((await signIn(transport, other.email, PASSWORD)).token);
+  });
+
+  test(`a phone of ${release} opens its schedule, and sends its outbox and photos once`, async (t) => {
+    const stage = await open(t);
+    const { storage, keychain, photoIds } = recorded(release, 'phone.json');
+    const { device, equip } = fullEquipment(() => phone);
+    photoIds.forEach((id) => device.files.set(id, JPEG));
+    const phone = await stage.addPhone({
+      ...equip(stage),
+      stored: { data: new Map(storage), secrets: new Map(keychain) },
+    });
+    assert.deepEqual(
+      [phone.jobs().map(({ status }) => status), phone.items().length],
+      [['accepted'], 14],
+    );
+
+    await stage.timeline.advance(10_000);
+    const office = officeCaller(stage.transport, officeKey);
+    assert.deepEqual(
+      [phone.items(), device.files.size, (await office.get('/office/photos')).length],
+      [[], 0, 1],
+    );
+    for (const [path, summary, expected] of Object.values(SUMMARIES)) {
+      assert.deepEqual((await office.get(`/office/${path}`)).map(summary), expected);
+    }
+  });
+}
