@@ -34,18 +34,18 @@ const secureStore = () => ({
   },
 });
 
-const netInfo = () =>
-  esModule({
-    default: {
-      configure() {},
-      fetch: async () => device.connection,
-      addEventListener(listener) {
-        device.connectionListeners.add(listener);
-        listener(device.connection);
-        return () => device.connectionListeners.delete(listener);
-      },
+function netInfo() {
+  const named = {
+    configure() {},
+    fetch: async () => device.connection,
+    addEventListener(listener) {
+      device.connectionListeners.add(listener);
+      listener(device.connection);
+      return () => device.connectionListeners.delete(listener);
     },
-  });
+  };
+  return esModule({ ...named, default: named });
+}
 
 /** She types her password into the real hosted page. */
 const webBrowser = () => ({
