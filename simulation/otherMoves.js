@@ -100,13 +100,16 @@ export const MISHAPS = {
     (world, device, { traffic, fault: name, times }) =>
       device.network.faults[traffic].push(...Array(times).fill(name)),
   ],
+  // A change that is no new offer prompts a refresh, whose reply is then overtaken.
   slowRefresh: [
-    2,
-    { phone },
-    (world, device) => {
+    3,
+    { phone, pick },
+    async (world, device, { pick: at }) => {
+      const job = jobOf(world, at);
+      job.type = job.type === 'maintenance' ? 'cleaning' : 'maintenance';
       device.network.faults.read.push('none', 'slowReply');
-      device.engine()?.refresh();
-      return world.timeline.advance(130);
+      await world.officeOf(job).call('PATCH', `/office/jobs/${job.id}`, { type: job.type });
+      await world.timeline.advance(200);
     },
   ],
   serverDown: [

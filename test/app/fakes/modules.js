@@ -96,9 +96,9 @@ export const FAKES = {
   'expo-crypto': () => ({
     ...aes,
     randomUUID,
-    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    CryptoDigestAlgorithm: { SHA1: 'sha1', SHA256: 'sha256' },
     CryptoEncoding: { BASE64: 'base64' },
-    digestStringAsync: async (algorithm, text, { encoding }) =>
+    digestStringAsync: async (algorithm, text, { encoding = 'hex' } = {}) =>
       createHash(algorithm).update(text).digest(encoding),
   }),
   'expo-task-manager': () => ({ defineTask: (name, run) => device.tasks.set(name, { run }) }),
