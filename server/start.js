@@ -7,7 +7,7 @@ import { sweepIncoming } from './files/store.js';
 const SHUTDOWN_GRACE_MS = 10_000;
 
 /** Puts the setting to look at in front of a start-up error. */
-export async function blaming(setting, work) {
+async function blaming(setting, work) {
   try {
     return await work();
   } catch (error) {

@@ -37,7 +37,7 @@ export const FAULTS = {
   portal403: ({ answer }) => answer(portal(403)),
 };
 
-export function trafficOf({ method, url }) {
+function trafficOf({ method, url }) {
   if (url.startsWith('/me/changes')) return 'poll';
   return method === 'GET' || url.startsWith('/auth/') ? 'read' : 'write';
 }

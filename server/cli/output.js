@@ -26,7 +26,7 @@ export function printTable(rows, columns) {
 }
 
 /** One line a field, so that a link or a key can be copied whole. */
-export function printFields(
+function printFields(
   record,
   columns = Object.fromEntries(Object.keys(record).map((it) => [it, it])),
 ) {
@@ -37,7 +37,7 @@ export function printFields(
   }
 }
 
-export const printJson = (value) => console.log(plain(JSON.stringify(value, null, 2)));
+const printJson = (value) => console.log(plain(JSON.stringify(value, null, 2)));
 
 export function print(result, { json }, columns) {
   if (json) return printJson(result);
