@@ -6,6 +6,8 @@ import { device } from '../fakes/device';
 import { openRadio, transport } from './network';
 
 const PATIENCE_MS = 20_000;
+const COLD_START_MS = 900_000;
+const RETRY_MS = 50;
 const FRAME_MS = 30;
 
 let server;
@@ -18,6 +20,12 @@ beforeAll(async () => {
   device.extra.apiUrl = radio.url;
   server = { env, stop: () => Promise.all([radio.close(), process.stop()]).then(remove) };
 });
+// The first launch compiles the whole app, which on a cold cache takes longer than any test.
+beforeAll(async () => {
+  const app = await launch();
+  await app.sees('Sign in');
+  await kill();
+}, COLD_START_MS);
 afterEach(() => kill());
 afterAll(() => server.stop());
 
@@ -26,12 +34,14 @@ export const addCompany = async (details) =>
 
 /** Tries `check` until it passes. */
 export async function eventually(check) {
-  for (const deadline = Date.now() + PATIENCE_MS; ; await sleep(25)) {
+  // Counted in tries, since compiling a screen's modules can hold the thread for a long time.
+  for (let triesLeft = PATIENCE_MS / RETRY_MS; ; triesLeft -= 1) {
     try {
       return await check();
     } catch (error) {
-      if (Date.now() > deadline) throw error;
+      if (triesLeft === 0) throw error;
     }
+    await sleep(RETRY_MS);
   }
 }
 
