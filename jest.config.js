@@ -18,4 +18,9 @@ const onPlatform = (platform) => {
   };
 };
 
-module.exports = { projects: [onPlatform('ios'), onPlatform('android')], testTimeout: 300_000 };
+module.exports = {
+  projects: [onPlatform('ios'), onPlatform('android')],
+  testTimeout: 300_000,
+  // Bugsnag's redelivery timer has no way to be stopped.
+  forceExit: true,
+};
