@@ -4,6 +4,8 @@ import { availableParallelism } from 'node:os';
 import { Worker } from 'node:worker_threads';
 
 const SHARE = 25;
+// A thread slows as its server's database and heap grow, so it is replaced.
+const SHARES_A_THREAD = 8;
 
 const [seed, runs] = [Number(process.env.SEED ?? 1), Number(process.env.RUNS ?? 300)];
 if (!Number.isInteger(seed) || !Number.isInteger(runs) || runs < 1) {
@@ -19,7 +21,8 @@ const totals = {};
 
 async function playShares() {
   const thread = new Worker(new URL('thread.js', import.meta.url));
-  for (let share; (share = shares.shift());) {
+  for (let played = 0; played < SHARES_A_THREAD && shares.length > 0; played += 1) {
+    const share = shares.shift();
     thread.postMessage(share);
     const [{ fates = {}, failure }] = await once(thread, 'message');
     for (const [fate, count] of Object.entries(fates)) totals[fate] = (totals[fate] ?? 0) + count;
@@ -32,6 +35,7 @@ async function playShares() {
     }
   }
   thread.postMessage(null);
+  if (shares.length > 0) await playShares();
 }
 
 await Promise.all(
