@@ -7,7 +7,7 @@ const SHARE = 25;
 // A thread slows as its server's database and heap grow, so it is replaced.
 const SHARES_A_THREAD = 8;
 
-const [seed, runs] = [Number(process.env.SEED ?? 1), Number(process.env.RUNS ?? 300)];
+const [seed, runs] = [Number(process.env.SEED ?? 1), Number(process.env.RUNS ?? 200)];
 if (!Number.isInteger(seed) || !Number.isInteger(runs) || runs < 1) {
   console.error('SEED and RUNS must be whole numbers, and RUNS at least 1.');
   process.exit(1);
