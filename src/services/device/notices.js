@@ -12,7 +12,7 @@ Notifications.setNotificationHandler({
   }),
 });
 
-/** Asks once. The app works the same if she says no. */
+/** Asks while the system allows it. The app works the same if she says no. */
 export async function askForNotices(channelName) {
   // Android 13 shows the question only once the app has a channel.
   if (Platform.OS === 'android') {
@@ -21,8 +21,9 @@ export async function askForNotices(channelName) {
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
-  const { status } = await Notifications.getPermissionsAsync();
-  if (status === 'undetermined') await Notifications.requestPermissionsAsync();
+  // Android reports a permission that was never asked for as denied, so its status cannot decide.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
 }
 
 /** Shows a local notification, and tells whether that was allowed. */
