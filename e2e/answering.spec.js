@@ -1,6 +1,7 @@
 import { historyOf, HOUR } from '../server/test/support/company.js';
 import { appIn } from './support/app.js';
 import { expect, officeSees, test } from './support/fixtures.js';
+import { watchOtherCards } from './support/redraws.js';
 
 test('answers given offline outlive a reload, and the office’s cancellation wins', async ({
   app,
@@ -37,6 +38,28 @@ test('answers given offline outlive a reload, and the office’s cancellation wi
     '<b>sick</b> & "tired"',
     ['declined applied'],
   ]);
+});
+
+test('an answer redraws its own card and the counts, and no other card', async ({
+  app,
+  page,
+  office,
+  worker,
+}) => {
+  await office.assignAt(worker, 'Loft');
+  await office.assignAt(worker, 'Barn', { startsIn: 3 * HOUR });
+  await app.signIn(worker);
+  const counted = (count) =>
+    page.getByRole('tab', { name: app.t('schedule.unanswered', { count }) });
+  await expect(counted(2)).toHaveCount(2);
+
+  // Leaving the other card would redraw it, as no longer hovered over.
+  await app.button('Accept', app.group('Loft')).hover();
+  const countRedrawn = await watchOtherCards(page, 'Loft');
+  await app.tap('answer.accept', app.group('Loft'));
+  await expect(app.text('Sent', app.group('Loft'))).toBeVisible();
+  await expect(counted(1)).toHaveCount(2);
+  expect(await countRedrawn()).toBe(0);
 });
 
 test('a double tap on Accept is one answer, to that job alone', async ({

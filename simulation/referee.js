@@ -1,4 +1,4 @@
-import { deliveryOf, stepsByJob } from '../src/services/sync/delivery.js';
+import { deliveryOf } from '../src/services/sync/delivery.js';
 import { isWaiting, mayHaveArrived } from '../src/services/sync/items.js';
 import { tookEffect } from './model.js';
 
@@ -46,8 +46,8 @@ export function createReferee(model) {
     }
   }
 
-  function watchCard(phone, user, job, steps) {
-    if (deliveryOf(job, steps)?.standing === 'sent') {
+  function watchCard(phone, user, job, items) {
+    if (deliveryOf(job, items)?.standing === 'sent') {
       const { reached } = model.jobs.get(job.id);
       check(reached.has(`${job.payCents} ${job.status}`), 'a card said Sent too soon', job);
     }
@@ -77,7 +77,6 @@ export function createReferee(model) {
 
     watchScreen(phone, user, { items, lists }) {
       watchItems(phone, user, items);
-      const steps = stepsByJob(items);
       for (const [companyId, { jobs }] of Object.entries(lists)) {
         for (const job of jobs.rows) {
           check(
@@ -85,7 +84,7 @@ export function createReferee(model) {
             'a job crossed over',
             job,
           );
-          watchCard(phone, user, job, steps.get(job.id));
+          watchCard(phone, user, job, items);
         }
       }
     },

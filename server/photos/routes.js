@@ -1,4 +1,5 @@
 import { form, id, oneOf } from '../../rules/fields.js';
+import { byFields } from '../../rules/order.js';
 import { PARENT_TYPES, PHASES, photoForm } from '../../rules/photos.js';
 import { whereGiven } from '../db/queries.js';
 import { sendFile } from '../files/store.js';
@@ -95,9 +96,7 @@ export const worker = [
             .execute()),
         );
       }
-      return rows
-        .sort((a, b) => (a.takenAt + a.id < b.takenAt + b.id ? -1 : 1))
-        .map((it) => withUrl(context, it));
+      return rows.sort(byFields('takenAt', 'id')).map((it) => withUrl(context, it));
     },
   },
 ];

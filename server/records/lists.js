@@ -2,6 +2,7 @@
 // A record type is `{table, path, shape, parentType?, statuses?, columns?}`.
 import { sql } from 'kysely';
 import { form, id, oneOf } from '../../rules/fields.js';
+import { byFields } from '../../rules/order.js';
 import { whereGiven } from '../db/queries.js';
 import { paged, pageFields, rangeFields, withinDays } from '../http/lists.js';
 import { found } from '../http/refusal.js';
@@ -51,7 +52,7 @@ export const workerList = (
     // `narrow` keeps to her company. Filtered or sorted by it here too, SQLite would walk all of the company's rows.
     const all = whereGiven(anyCompanys(context.db, type), { jobId: context.query.jobId });
     const rows = await narrow(all, context).execute();
-    return rows.sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1));
+    return rows.sort(byFields('createdAt', 'id'));
   },
 });
 

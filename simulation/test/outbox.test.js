@@ -19,6 +19,14 @@ test('a double tap is one write, to its own route', async () => {
   );
 });
 
+test('an answer that leaves at once never offers Undo, and one that waits behind it does', async () => {
+  const { phone, jobs, tap, screens } = await scene({ jobs: 2 });
+  phone.network.faults.write.push('hang');
+  for (const job of jobs) await tap(job, 'accepted');
+  const undoable = screens.flatMap(({ items }) => items.filter(canUndo));
+  assert.deepEqual([...new Set(undoable.map(({ payload }) => payload.jobId))], [jobs[1].id]);
+});
+
 test('a full disk gives up the cache first; if that is not enough, nothing changes', async () => {
   const { phone, jobs, tap, chip } = await scene({ jobs: 2 });
   phone.setOnline(false);

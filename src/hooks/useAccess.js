@@ -4,20 +4,20 @@ import { isCommitted } from '../../rules/jobs';
 import { showFailure, showNews } from '../helpers/toast';
 import { openDirections } from '../services/device/otherApps';
 import { useSyncStore } from '../stores/syncStore';
-import { useList, useMissingState } from './useList';
+import { useFromList, useList, useMissingState } from './useList';
 
 const failure = (code) => () => showFailure(i18next.t(`errors.${code}`));
 
 /** The job's property and, when she may see them and they are here, its `secrets`; otherwise `why` not. */
 export default function useAccess(job) {
   const { byId } = useList('properties');
-  const { confirmed } = useList('jobs');
+  const confirmedJob = useFromList('jobs', ({ confirmed }) => confirmed.get(job.id));
   const held = useSyncStore(({ access }) => access[job.propertyId]);
   const property = byId.get(job.propertyId);
   const heldState = useMissingState(held);
   const why =
     (!isCommitted(job) && 'errors.access_hidden') ||
-    (!isCommitted(confirmed.get(job.id)) && 'access.afterSending') ||
+    (!isCommitted(confirmedJob) && 'access.afterSending') ||
     (!held && `list.${heldState}`);
   return {
     property,

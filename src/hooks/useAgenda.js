@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { isCommitted } from '../../rules/jobs';
+import { byFields } from '../../rules/order';
 import { blockProblem } from '../../rules/unavailability';
 import { queueWrite } from './attempt';
 import { useMembership } from './useCompanies';
@@ -31,9 +32,7 @@ export default function useAgenda(month) {
     }
     return days;
   }, [jobs.rows, month]);
-  const blocks = blocksInForce({ jobs, blockedDays: { rows: records } }).sort((a, b) =>
-    a.date < b.date ? -1 : 1,
-  );
+  const blocks = blocksInForce({ jobs, blockedDays: { rows: records } }).sort(byFields('date'));
 
   // The day is the block's id, so that her two phones mean the same block.
   const block = ({ date, id = date }, reason, title) =>

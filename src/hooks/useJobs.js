@@ -1,48 +1,49 @@
-import { useMemo } from 'react';
+// Each hook follows as little of the store as it can, so that an answer redraws one card.
+import { useShallow } from 'zustand/react/shallow';
 import { isCommitted, isOverdue, overlaps } from '../../rules/jobs';
-import { deliveryOf, stepsByJob } from '../services/sync/delivery';
+import { byFields } from '../../rules/order';
+import { deliveryOf } from '../services/sync/delivery';
 import { useSyncStore } from '../stores/syncStore';
-import { useFocusDay, useList } from './useList';
+import { useMembership } from './useCompanies';
+import { useFocusDay, useFromList, useListState } from './useList';
 import { useNow } from './useNow';
 
-const byStart = (a, b) => (a.start + a.id < b.start + b.id ? -1 : 1);
+/** Her time is one, whichever company holds it. */
+const clashes = (job, lists) =>
+  job.status === 'pending' &&
+  Object.values(lists).some(({ jobs }) =>
+    jobs.rows.some((other) => isCommitted(other) && overlaps(job, other)),
+  );
 
-/** Each job with what its card says about her answer. Her time is one, whichever company holds it. */
-function useAnswers(jobs) {
-  const items = useSyncStore((state) => state.items);
-  const lists = useSyncStore((state) => state.lists);
-  const overdueIds = useNow((now) =>
-    String(jobs.filter((job) => isOverdue(job, now)).map(({ id }) => id)),
+/** A job with what its card says about her answer; `job` is undefined once it is no longer hers. */
+export function useAnswer(jobId) {
+  const { companyId } = useMembership();
+  const answer = useSyncStore(
+    useShallow(({ items, lists }) => {
+      const job = lists[companyId]?.jobs.byId.get(jobId);
+      return job && { job, delivery: deliveryOf(job, items), clashes: clashes(job, lists) };
+    }),
   );
-  const steps = useMemo(() => stepsByJob(items), [items]);
-  const committed = useMemo(
-    () => Object.values(lists).flatMap((it) => it.jobs.rows.filter(isCommitted)),
-    [lists],
-  );
-  return jobs.map((job) => ({
-    job,
-    delivery: deliveryOf(job, steps.get(job.id)),
-    overdue: overdueIds.includes(job.id),
-    clashes: job.status === 'pending' && committed.some((other) => overlaps(job, other)),
-  }));
+  return { ...answer, overdue: useNow((now) => answer && isOverdue(answer.job, now)) };
 }
+
+export const useJob = (jobId) => ({ ...useAnswer(jobId), state: useListState('jobs') });
 
 export function useSchedule(day) {
-  const { rows, state } = useList('jobs', day);
   useFocusDay(day);
-  const unansweredByDay = useMemo(() => {
-    const counts = new Map();
-    for (const job of rows)
-      if (job.status === 'pending') counts.set(job.day, (counts.get(job.day) ?? 0) + 1);
-    return counts;
-  }, [rows]);
-  const jobs = useMemo(() => rows.filter((job) => job.day === day).sort(byStart), [rows, day]);
-  return { answers: useAnswers(jobs), unansweredByDay, state };
+  const jobIds = useFromList('jobs', ({ rows }) =>
+    rows
+      .filter((job) => job.day === day)
+      .sort(byFields('start', 'id'))
+      .map(({ id }) => id),
+  );
+  return { jobIds, state: useListState('jobs', day) };
 }
 
-/** One job with its answer; `job` is undefined once it is no longer hers. */
-export function useJob(jobId) {
-  const { byId, state } = useList('jobs');
-  const job = byId.get(jobId);
-  return { ...useAnswers(job ? [job] : [])[0], state };
-}
+export const useUnansweredByDay = () =>
+  useFromList('jobs', ({ rows }) => {
+    const counts = new Map();
+    for (const { status, day } of rows)
+      if (status === 'pending') counts.set(day, (counts.get(day) ?? 0) + 1);
+    return counts;
+  });

@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { covers } from '../services/sync/view';
 import { useSessionStore } from '../stores/sessionStore';
 import { useSyncStore } from '../stores/syncStore';
@@ -17,12 +18,21 @@ export const useMissingState = (isHere) =>
     isHere ? 'ready' : offline ? 'offline' : failing ? 'failed' : 'loading',
   );
 
-/** One of the company's lists as the screen should show it, and whether it is known for `day`. */
-export function useList(collection, day) {
+/** What `pick` makes of one of the company's lists. Its user is drawn again only when that changes. */
+export function useFromList(collection, pick) {
   const { companyId } = useMembership();
-  const list = useSyncStore(({ lists }) => lists[companyId]?.[collection] ?? NO_LIST);
-  return { ...list, state: useMissingState(covers(list, day)) };
+  return useSyncStore(useShallow(({ lists }) => pick(lists[companyId]?.[collection] ?? NO_LIST)));
 }
+
+/** Whether a list is known for `day`, or else why not. */
+export const useListState = (collection, day) =>
+  useMissingState(useFromList(collection, (list) => covers(list, day)));
+
+/** A whole list as the screen should show it, with its state. */
+export const useList = (collection, day) => ({
+  ...useFromList(collection, (list) => list),
+  state: useListState(collection, day),
+});
 
 /** Has the lists fetched for this day too, while the screen is in front. */
 export function useFocusDay(day) {

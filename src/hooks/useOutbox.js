@@ -5,11 +5,17 @@ import { useSessionStore } from '../stores/sessionStore';
 import { useSyncStore } from '../stores/syncStore';
 import { dismissEndedNotice } from '../stores/wiring';
 import { attempt } from './attempt';
+import { useMembership } from './useCompanies';
 
 const SLOW_AFTER_MS = 1500;
 const ALL_SENT_MS = 2500;
 
 const needsHer = ({ uploadState }) => uploadState === 'failed' || uploadState === 'parked';
+
+const showsUnder =
+  (activeId, memberships = []) =>
+  ({ companyId }) =>
+    companyId === activeId || !memberships.some((it) => it.companyId === companyId);
 
 /** What either queue still holds for the office. */
 export const useUnsentCount = () =>
@@ -34,6 +40,20 @@ export function useNotices() {
       }),
     [items, memberships, lists],
   );
+}
+
+/** Whether any notice is about this company, or about one that she has lost. */
+export function useHasOwnNotices() {
+  const { companyId } = useMembership();
+  return useSyncStore(({ items, memberships }) =>
+    items.some((item) => !isWaiting(item) && showsUnder(companyId, memberships)(item)),
+  );
+}
+
+export function useOwnNotices() {
+  const { companyId } = useMembership();
+  const memberships = useSyncStore((state) => state.memberships);
+  return useNotices().filter(showsUnder(companyId, memberships));
 }
 
 export function useWaitingEntries() {

@@ -1,6 +1,7 @@
 import { useCameraPermissions } from 'expo-camera';
 import i18next from 'i18next';
 import { useEffect, useMemo } from 'react';
+import { byFields } from '../../rules/order';
 import { showFailure } from '../helpers/toast';
 import { keepShot, pickFromLibrary, takeShot } from '../services/device/camera';
 import { watchForeground } from '../services/device/connection';
@@ -19,7 +20,7 @@ export function usePhotos(parentId, day) {
       .filter(own)
       .map((photo) => ({ ...photo, uri: photo.remoteUrl, uploadState: 'uploaded' }));
     const byId = new Map([...queued.filter(own), ...uploaded].map((photo) => [photo.id, photo]));
-    return [...byId.values()].sort((a, b) => (a.takenAt < b.takenAt ? -1 : 1));
+    return [...byId.values()].sort(byFields('takenAt'));
   }, [rows, queued, parentId]);
   return { photos, state };
 }

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { PaperProvider } from 'react-native-paper';
-import { CompanyContext } from '../core/CompanyContext';
+import CompanyScope from '../components/atoms/CompanyScope';
 import { PictureContext } from '../core/PictureContext';
 import { paperTheme } from '../core/theme';
 import { usePictureSource, useStartUp } from '../hooks/useAccount';
@@ -22,11 +22,11 @@ export default function RootNavigator() {
   const pictureSource = usePictureSource();
   // Dialogs are drawn by Paper's provider, so these contexts must be outside it.
   return (
-    <CompanyContext value={membership}>
+    <CompanyScope membership={membership}>
       <StatusBar style={membership ? 'light' : 'dark'} />
       <PictureContext value={pictureSource}>
         <PaperProvider theme={paperTheme}>{screenFor(start, membership)}</PaperProvider>
       </PictureContext>
-    </CompanyContext>
+    </CompanyScope>
   );
 }

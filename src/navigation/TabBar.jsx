@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Copy from '../components/atoms/Copy';
 import CountBadge from '../components/atoms/CountBadge';
@@ -8,40 +9,48 @@ import useWords from '../helpers/useWords';
 import { useUnansweredCount } from '../hooks/useCompanies';
 import { TABS } from './screenTables';
 
+const Tab = memo(function Tab({ tab: { name, key }, selected, count, navigation }) {
+  const { t, withUnanswered } = useWords();
+  const color = selected ? 'primary' : 'muted';
+  return (
+    <Touch
+      role="tab"
+      aria-selected={selected}
+      aria-label={withUnanswered(t(`tabs.${key}`), count)}
+      onPress={() => navigation.navigate(name)}
+      style={styles.tab}
+    >
+      <View style={[styles.icon, selected && styles.selected]}>
+        <Glyph name={key} size={20} color={color} />
+        <CountBadge count={count} />
+      </View>
+      <Copy
+        kind={selected ? 'smallStrong' : 'small'}
+        color={color}
+        maxFontSizeMultiplier={1.15}
+        style={styles.label}
+      >
+        {t(`tabs.${key}`)}
+      </Copy>
+    </Touch>
+  );
+});
+
 /** Each tab is as wide as its label needs, so five fit a narrow phone in Portuguese. */
 export default function TabBar({ state, navigation, insets }) {
-  const { t } = useWords();
-  const unanswered = useUnansweredCount();
+  const unanswered = useDeferredValue(useUnansweredCount());
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ name }, at) => {
-        const { key, countsUnanswered } = TABS.find((tab) => tab.name === name);
-        const count = countsUnanswered ? unanswered : 0;
-        const selected = at === state.index;
-        const color = selected ? 'primary' : 'muted';
-        const label = [t(`tabs.${key}`), count && t('schedule.unanswered', { count })];
+        const tab = TABS.find((it) => it.name === name);
         return (
-          <Touch
+          <Tab
             key={name}
-            role="tab"
-            aria-selected={selected}
-            aria-label={label.filter(Boolean).join(', ')}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
-          >
-            <View style={[styles.icon, selected && styles.selected]}>
-              <Glyph name={key} size={20} color={color} />
-              <CountBadge count={count} />
-            </View>
-            <Copy
-              kind={selected ? 'smallStrong' : 'small'}
-              color={color}
-              maxFontSizeMultiplier={1.15}
-              style={styles.label}
-            >
-              {t(`tabs.${key}`)}
-            </Copy>
-          </Touch>
+            tab={tab}
+            selected={at === state.index}
+            count={tab.countsUnanswered && unanswered}
+            navigation={navigation}
+          />
         );
       })}
     </View>

@@ -5,6 +5,7 @@ import { Image } from 'expo-image';
 import i18next from 'i18next';
 import { API_URL, CRASH_REPORTS, IS_INSECURE_PAGE } from '../core/config';
 import { createClient } from '../services/api/client';
+import { afterDrawing } from '../services/device/afterDrawing';
 import { defineBackgroundWork, scheduleBackgroundWork } from '../services/device/background';
 import { cipher } from '../services/device/cipher';
 import { clock } from '../services/device/clock';
@@ -59,6 +60,7 @@ const account = createAccount({
   keychain,
   call,
   clock,
+  afterDrawing,
   newId: randomUUID,
   kinds: KINDS,
   sources: SOURCES,

@@ -1,1 +1,2 @@
 export { default as layout } from './layout';
+export { default as paint } from './paint';

@@ -1,13 +1,9 @@
 import { StyleSheet, Text } from 'react-native';
 import { colors, fonts } from '../../core/theme';
+import { paint } from '../../styles';
 
 export default function Copy({ kind = 'body', color, style, ...props }) {
-  return (
-    <Text
-      style={[styles.body, styles[kind], color && { color: colors[color] }, style]}
-      {...props}
-    />
-  );
+  return <Text style={[styles.body, styles[kind], paint.ink[color], style]} {...props} />;
 }
 
 const styles = StyleSheet.create({

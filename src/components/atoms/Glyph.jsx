@@ -1,13 +1,16 @@
 import { FontAwesomeIcon } from '@fortawesome/react-native-fontawesome';
+import { memo } from 'react';
 import { View } from 'react-native';
 import * as icons from '../../core/icons';
 import { colors } from '../../core/theme';
 
 /** An icon is decoration: the words or the label beside it carry the meaning. */
-export default function Glyph({ name, size = 18, color = 'primary' }) {
+function Glyph({ name, size = 18, color = 'primary' }) {
   return (
     <View aria-hidden>
       <FontAwesomeIcon icon={icons[name]} size={size} color={colors[color]} />
     </View>
   );
 }
+
+export default memo(Glyph);

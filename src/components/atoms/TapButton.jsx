@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { colors } from '../../core/theme';
-import { layout } from '../../styles';
+import { layout, paint } from '../../styles';
 import Copy from './Copy';
 import Glyph from './Glyph';
 import Touch from './Touch';
@@ -17,12 +17,12 @@ export default function TapButton({
   ...props
 }) {
   const ink = mode === 'filled' ? 'onDark' : color;
-  const paint = {
-    filled: { backgroundColor: colors[color] },
-    outlined: { backgroundColor: colors.surface, borderColor: colors[color], borderWidth: 1 },
+  const looks = {
+    filled: paint.fill[color],
+    outlined: [paint.fill.surface, paint.outline[color]],
   };
   return (
-    <Touch style={[styles.button, paint[mode], style]} disabled={busy} {...props}>
+    <Touch style={[styles.button, looks[mode], style]} disabled={busy} {...props}>
       {busy ? (
         <ActivityIndicator size={16} color={colors[ink]} aria-hidden />
       ) : (

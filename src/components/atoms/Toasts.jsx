@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { colors } from '../../core/theme';
+import { paint } from '../../styles';
 import Copy from './Copy';
 
 const ABOVE_TABS = 72;
@@ -10,7 +10,7 @@ const looks = (color) =>
   function ToastBody({ text1, isVisible }) {
     return (
       isVisible && (
-        <View role="alert" style={[styles.toast, { backgroundColor: colors[color] }]}>
+        <View role="alert" style={[styles.toast, paint.fill[color]]}>
           <Copy color="onDark">{text1}</Copy>
         </View>
       )

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, STATUS_TONES } from '../../core/theme';
+import { colors } from '../../core/theme';
 import useWords from '../../helpers/useWords';
+import { paint } from '../../styles';
 import Copy from '../atoms/Copy';
 import Glyph from '../atoms/Glyph';
 import Touch from '../atoms/Touch';
@@ -30,7 +31,7 @@ export default function AgendaDay({ day, today, jobs = [], blocked, onPress }) {
       <View style={styles.marks}>
         {blocked && <Glyph name="blocked" size={11} color="secondary" />}
         {jobs.slice(0, MOST_DOTS).map(({ id, status }) => (
-          <View key={id} style={[styles.dot, { backgroundColor: STATUS_TONES[status].chip }]} />
+          <View key={id} style={[styles.dot, paint.chip[status]]} />
         ))}
       </View>
     </Touch>

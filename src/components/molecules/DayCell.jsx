@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../core/theme';
 import useWords from '../../helpers/useWords';
@@ -5,18 +6,14 @@ import Copy from '../atoms/Copy';
 import CountBadge from '../atoms/CountBadge';
 import Touch from '../atoms/Touch';
 
-export default function DayCell({ day, selected, isToday, unanswered, onPress }) {
-  const { t, format } = useWords();
+function DayCell({ day, selected, isToday, unanswered, onPress }) {
+  const { format, withUnanswered } = useWords();
   const ink = selected ? 'onDark' : 'text';
-  const label = [
-    format.longDay(day),
-    unanswered && t('schedule.unanswered', { count: unanswered }),
-  ];
   return (
     <Touch
       role="tab"
       aria-selected={selected}
-      aria-label={label.filter(Boolean).join(', ')}
+      aria-label={withUnanswered(format.longDay(day), unanswered)}
       onPress={() => onPress(day)}
       style={[styles.cell, isToday && styles.today, selected && styles.selected]}
     >
@@ -30,6 +27,8 @@ export default function DayCell({ day, selected, isToday, unanswered, onPress })
     </Touch>
   );
 }
+
+export default memo(DayCell);
 
 const styles = StyleSheet.create({
   cell: {

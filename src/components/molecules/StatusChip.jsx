@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { STATUS_TONES } from '../../core/theme';
 import useWords from '../../helpers/useWords';
+import { paint } from '../../styles';
 import Copy from '../atoms/Copy';
 
 export default function StatusChip({ status }) {
   const { t } = useWords();
   return (
-    <View style={[styles.chip, { backgroundColor: STATUS_TONES[status].chip }]}>
+    <View style={[styles.chip, paint.chip[status]]}>
       <Copy kind="smallStrong" color="onDark">
         {t(`status.${status}`)}
       </Copy>

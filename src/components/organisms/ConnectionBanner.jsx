@@ -1,16 +1,15 @@
 import { StyleSheet } from 'react-native';
-import { colors } from '../../core/theme';
 import useWords from '../../helpers/useWords';
-import { layout } from '../../styles';
+import { layout, paint } from '../../styles';
 import Copy from '../atoms/Copy';
 import Glyph from '../atoms/Glyph';
 import Touch from '../atoms/Touch';
 
 const LOOKS = {
-  offline: { color: colors.danger, icon: 'offline' },
-  busy: { color: colors.secondary, icon: 'waiting' },
-  attention: { color: colors.secondary, icon: 'problem' },
-  allSent: { color: colors.success, icon: 'sent' },
+  offline: { color: 'danger', icon: 'offline' },
+  busy: { color: 'secondary', icon: 'waiting' },
+  attention: { color: 'secondary', icon: 'problem' },
+  allSent: { color: 'success', icon: 'sent' },
 };
 
 export default function ConnectionBanner({ mood, queued, notices, onPress }) {
@@ -23,10 +22,7 @@ export default function ConnectionBanner({ mood, queued, notices, onPress }) {
     notices > 0 && t('banner.notices', { count: notices }),
   ];
   return (
-    <Touch
-      onPress={onPress}
-      style={[layout.row, styles.banner, { backgroundColor: LOOKS[mood].color }]}
-    >
+    <Touch onPress={onPress} style={[layout.row, styles.banner, paint.fill[LOOKS[mood].color]]}>
       <Glyph name={LOOKS[mood].icon} color="onDark" />
       <Copy kind="strong" color="onDark" aria-live="polite" style={layout.fill}>
         {words.filter(Boolean).join(' · ')}

@@ -1,3 +1,4 @@
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { daysBetween, shiftDay } from '../../../rules/days';
 import { colors } from '../../core/theme';
@@ -10,41 +11,55 @@ import TapButton from '../atoms/TapButton';
 import DayCell from '../molecules/DayCell';
 
 const WEEK = 7;
+const STEPS = { previous: -WEEK, next: WEEK };
+
+const WeekArrow = memo(function WeekArrow({ way, from, count, onPick }) {
+  const { t, withUnanswered } = useWords();
+  return (
+    <GlyphButton
+      icon={way}
+      label={withUnanswered(t(`schedule.${way}Week`), count)}
+      onPress={() => onPick(shiftDay(from, STEPS[way]))}
+    >
+      <CountBadge count={count} />
+    </GlyphButton>
+  );
+});
 
 /** Seven days at a time, counted from today. The arrows count the unanswered jobs beyond them. */
-export default function DayStrip({ day, today, unansweredByDay, onPick }) {
+function DayStrip({ day, today, unansweredByDay, onPick }) {
   const { t, format } = useWords();
-  const first = shiftDay(today, Math.floor(daysBetween(today, day) / WEEK) * WEEK);
-  const days = Array.from({ length: WEEK }, (_, at) => shiftDay(first, at));
+  const offset = Math.floor(daysBetween(today, day) / WEEK) * WEEK;
+  const days = useMemo(
+    () => Array.from({ length: WEEK }, (_, at) => shiftDay(today, offset + at)),
+    [today, offset],
+  );
+  const [first] = days;
 
-  const arrow = (icon, step, isBeyond) => {
-    const count = [...unansweredByDay].reduce(
-      (sum, [it, jobs]) => sum + (isBeyond(it) ? jobs : 0),
-      0,
-    );
-    const label = [t(`schedule.${icon}Week`), count && t('schedule.unanswered', { count })];
-    return (
-      <GlyphButton
-        icon={icon}
-        label={label.filter(Boolean).join(', ')}
-        onPress={() => onPick(shiftDay(first, step))}
-      >
-        <CountBadge count={count} />
-      </GlyphButton>
-    );
-  };
+  const countOn = (isCounted) =>
+    [...unansweredByDay].reduce((sum, [it, jobs]) => sum + (isCounted(it) ? jobs : 0), 0);
 
   return (
     <View style={styles.strip}>
       <View style={layout.row}>
-        {arrow('previous', -WEEK, (it) => it < first)}
+        <WeekArrow
+          way="previous"
+          from={first}
+          count={countOn((it) => it < first)}
+          onPick={onPick}
+        />
         <Copy kind="strong" style={[layout.fill, layout.centredText]}>
           {day === today ? format.longDay(day) : format.shortDay(day)}
         </Copy>
         {day !== today && (
           <TapButton mode="plain" label={t('schedule.today')} onPress={() => onPick(today)} />
         )}
-        {arrow('next', WEEK, (it) => it > days.at(-1))}
+        <WeekArrow
+          way="next"
+          from={first}
+          count={countOn((it) => it > days.at(-1))}
+          onPick={onPick}
+        />
       </View>
       <View role="tablist" style={styles.days}>
         {days.map((it) => (
@@ -61,6 +76,8 @@ export default function DayStrip({ day, today, unansweredByDay, onPick }) {
     </View>
   );
 }
+
+export default memo(DayStrip);
 
 const styles = StyleSheet.create({
   strip: {

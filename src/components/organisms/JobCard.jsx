@@ -1,11 +1,10 @@
-import { memo } from 'react';
 import useWords from '../../helpers/useWords';
 import Copy from '../atoms/Copy';
 import StripedCard from '../atoms/StripedCard';
 import CardFace from '../molecules/CardFace';
 import JobAnswer from './JobAnswer';
 
-function JobCard({ onOpen, ...answer }) {
+export default function JobCard({ onOpen, ...answer }) {
   const { t, format } = useWords();
   const { job } = answer;
   const type = t(`jobType.${job.type}`);
@@ -23,5 +22,3 @@ function JobCard({ onOpen, ...answer }) {
     </StripedCard>
   );
 }
-
-export default memo(JobCard);

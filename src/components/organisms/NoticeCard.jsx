@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { CompanyContext } from '../../core/CompanyContext';
 import { colors } from '../../core/theme';
 import useWords from '../../helpers/useWords';
+import CompanyScope from '../atoms/CompanyScope';
 import Copy from '../atoms/Copy';
 import TapButton from '../atoms/TapButton';
 import OutboxEntry from './OutboxEntry';
@@ -43,9 +43,9 @@ function Body({ notice, actions, onDismiss }) {
 /** What did not get through for one job or one lost company, in that company's time zone. */
 export default function NoticeCard(props) {
   return (
-    <CompanyContext value={props.notice.membership}>
+    <CompanyScope membership={props.notice.membership}>
       <Body {...props} />
-    </CompanyContext>
+    </CompanyScope>
   );
 }
 

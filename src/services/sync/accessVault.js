@@ -1,4 +1,5 @@
 import { isCommitted } from '../../../rules/jobs.js';
+import { byFields } from '../../../rules/order.js';
 import { fetchAccess } from '../api/reads.js';
 import { accessKey, parsed } from '../storage/keys.js';
 import { createLock } from './lock.js';
@@ -80,7 +81,7 @@ export async function openAccessVault({ engine, storage, cipher, clock, onBug })
           ([id, { job, version }]) => job && (!held()[id] || held()[id].accessVersion < version),
         )
         .map(([, { job }]) => job);
-      for (const job of stale.sort((a, b) => (a.start < b.start ? -1 : 1))) {
+      for (const job of stale.sort(byFields('start'))) {
         const { status, body } = await fetchAccess(engine.link.request, job);
         if (status === 200) await store({ [body.propertyId]: body });
       }

@@ -4,21 +4,12 @@ import { isWaiting } from './items.js';
 const SENT = { standing: 'sent' };
 const ANSWERED = ['accepted', 'declined', 'in_progress', 'completed'];
 
-/** Her steps by the job that they are for. */
-export function stepsByJob(items) {
-  const steps = new Map();
-  for (const item of items) {
-    if (item.kind === 'step')
-      steps.set(item.payload.jobId, [...(steps.get(item.payload.jobId) ?? []), item]);
-  }
-  return steps;
-}
-
 /**
  * Where her latest step on a job stands, or nothing if there is none to speak of. A refusal leaves
  * the card once the job has moved on past it, though its notice stays.
  */
-export function deliveryOf(job, steps = []) {
+export function deliveryOf(job, items) {
+  const steps = items.filter(({ kind, payload }) => kind === 'step' && payload.jobId === job.id);
   const last = steps.filter(isWaiting).at(-1) ?? steps.at(-1);
   const seen = last?.refusal && (last.refusal.seen ?? last.payload.updatedAt);
   if (last && !(job.updatedAt > seen)) return entryOf(last);

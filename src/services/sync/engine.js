@@ -27,6 +27,7 @@ export async function openEngine({
   onUnauthenticated,
   onRevoked,
   onBug,
+  afterDrawing = (work) => work(),
   batchSize,
 }) {
   const userId = session.user.id;
@@ -110,11 +111,14 @@ export async function openEngine({
   });
   const sending = createPump(clock, drain, onBug);
 
+  // Such a write is stored with its mark, which saves a second write and a flash of Undo.
+  const leavesAtOnce = () => link.proven && !sending.isHeld() && outbox.waiting().length === 0;
+
   const thenSend =
     (work) =>
     async (...input) => {
       const result = await change(() => work(...input));
-      sending.nudge();
+      afterDrawing(sending.nudge);
       return result;
     };
 
@@ -148,7 +152,8 @@ export async function openEngine({
       const shown = snapshot().lists[write.companyId]?.[collection].byId.get(
         recordId(write.payload),
       );
-      return isRepeat?.(shown, write.payload) ? undefined : outbox.add(write);
+      if (isRepeat?.(shown, write.payload)) return undefined;
+      return outbox.add(leavesAtOnce() ? { ...write, handedOver: 1 } : write);
     }),
     edit: thenSend(outbox.edit),
     discard: thenSend(outbox.discard),

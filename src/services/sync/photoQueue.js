@@ -1,3 +1,4 @@
+import { byFields } from '../../../rules/order.js';
 import { photoRecords } from '../storage/photoRecords.js';
 import { createLock } from './lock.js';
 import { createObservable } from './observable.js';
@@ -58,7 +59,7 @@ export async function openPhotoQueue({ engine, storage, files, clock, onBug, ...
   const uploader = createUploader({ ...parts, engine, files, clock, ready, update, remove, show });
   const pump = createPump(clock, uploader.uploadWhatIsDue, onBug);
 
-  const stored = (await records.load()).sort((a, b) => (a.takenAt < b.takenAt ? -1 : 1));
+  const stored = (await records.load()).sort(byFields('takenAt'));
   for (const photo of stored) {
     uris.set(photo.id, await files.uriOf(photo.id));
     queue.set(photo.id, photo);

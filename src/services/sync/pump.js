@@ -58,6 +58,7 @@ export function createPump(clock, task, onBug) {
       failures = 0;
       return start();
     },
+    isHeld: () => heldByServer,
     idle: () => running,
     stop() {
       stopped = true;

@@ -1,4 +1,5 @@
 import { FlatList, View } from 'react-native';
+import CompanyScope from '../../../components/atoms/CompanyScope';
 import Copy from '../../../components/atoms/Copy';
 import StripedCard from '../../../components/atoms/StripedCard';
 import TapButton from '../../../components/atoms/TapButton';
@@ -7,7 +8,6 @@ import AnswerDialogs from '../../../components/organisms/AnswerDialogs';
 import NoticeCard from '../../../components/organisms/NoticeCard';
 import OutboxEntry from '../../../components/organisms/OutboxEntry';
 import PhotoGrid from '../../../components/organisms/PhotoGrid';
-import { CompanyContext } from '../../../core/CompanyContext';
 import useWords from '../../../helpers/useWords';
 import useAnswering from '../../../hooks/useAnswering';
 import { usePullToRefresh } from '../../../hooks/useList';
@@ -26,11 +26,11 @@ export default function OutboxScreen() {
     notice ? (
       <NoticeCard notice={notice} actions={actions} onDismiss={actions.dismiss} />
     ) : (
-      <CompanyContext value={membership}>
+      <CompanyScope membership={membership}>
         <StripedCard status="pending">
           <OutboxEntry showSubject entry={entry} actions={actions} />
         </StripedCard>
-      </CompanyContext>
+      </CompanyScope>
     );
 
   return (

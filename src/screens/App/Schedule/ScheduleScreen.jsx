@@ -1,59 +1,49 @@
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import AnswerDialogs from '../../../components/organisms/AnswerDialogs';
 import DayStrip from '../../../components/organisms/DayStrip';
 import JobCard from '../../../components/organisms/JobCard';
-import NoticeCard from '../../../components/organisms/NoticeCard';
 import useWords from '../../../helpers/useWords';
 import useAnswering from '../../../hooks/useAnswering';
-import { useMembership } from '../../../hooks/useCompanies';
-import { useSchedule } from '../../../hooks/useJobs';
+import { useAnswer, useSchedule, useUnansweredByDay } from '../../../hooks/useJobs';
 import { useToday } from '../../../hooks/useNow';
-import { useNotices } from '../../../hooks/useOutbox';
+import { useHasOwnNotices } from '../../../hooks/useOutbox';
 import CardList from '../shared/CardList';
 import Frame from '../shared/Frame';
+import ScheduleNotices from './ScheduleNotices';
 
-// The banner counts every notice, and opens the list of them all.
-const NOTICES_SHOWN = 3;
+// The strip and each card follow the store themselves, so an answer does not redraw the screen.
+// Its card is drawn first, and the counts a frame later.
+function LiveDayStrip(props) {
+  return <DayStrip {...props} unansweredByDay={useDeferredValue(useUnansweredByDay())} />;
+}
+
+const LiveJobCard = memo(function LiveJobCard({ jobId, ...props }) {
+  const answer = useAnswer(jobId);
+  return answer.job && <JobCard {...answer} {...props} />;
+});
 
 export default function ScheduleScreen({ navigation }) {
   const { t } = useWords();
-  const { companyId } = useMembership();
   const today = useToday();
   const [pickedDay, setPickedDay] = useState();
   const day = pickedDay ?? today;
-  const { answers, unansweredByDay, state } = useSchedule(day);
+  const { jobIds, state } = useSchedule(day);
   const { actions, dialog } = useAnswering();
-  const notices = useNotices().filter((it) => !it.membership || it.companyId === companyId);
+  const hasNotices = useHasOwnNotices();
+  const pick = useCallback((it) => setPickedDay(it === today ? undefined : it), [today]);
   const open = useCallback((job) => navigation.navigate('Job', { jobId: job.id }), [navigation]);
 
   return (
     <Frame isTab title={t('tabs.schedule')}>
-      <DayStrip
-        day={day}
-        today={today}
-        unansweredByDay={unansweredByDay}
-        onPick={(it) => setPickedDay(it === today ? undefined : it)}
-      />
+      <LiveDayStrip day={day} today={today} onPick={pick} />
       <CardList
-        data={answers}
-        keyExtractor={({ job }) => job.id}
-        renderItem={({ item }) => <JobCard {...item} actions={actions} onOpen={open} />}
+        data={jobIds}
+        keyExtractor={String}
+        renderItem={({ item }) => <LiveJobCard jobId={item} actions={actions} onOpen={open} />}
         state={state}
         icon="schedule"
         empty={t('schedule.empty')}
-        header={
-          notices.length > 0 &&
-          notices
-            .slice(-NOTICES_SHOWN)
-            .map((notice) => (
-              <NoticeCard
-                key={notice.key}
-                notice={notice}
-                actions={actions}
-                onDismiss={actions.dismiss}
-              />
-            ))
-        }
+        header={hasNotices && <ScheduleNotices actions={actions} />}
       />
       <AnswerDialogs {...dialog} />
     </Frame>
