@@ -20,8 +20,7 @@ function statementName(text) {
 }
 
 const asJson = {
-  object: (fields) =>
-    sql`json_build_object(${sql.join(fields.flatMap(({ name, value }) => [sql.lit(name), value]))})::text`,
+  quoted: (value) => sql`coalesce(to_json(${value}), 'null')`,
   finished: (text) => text,
 };
 

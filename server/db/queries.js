@@ -3,7 +3,7 @@ import { Kysely, sql } from 'kysely';
 /**
  * A Kysely instance over one function that runs compiled queries. Transactions and connections
  * stay with the database modules, which is what lets them group commits and cache statements.
- * `asJson` is the dialect's quickest way to write rows as JSON.
+ * `asJson` is how the dialect quotes a value as JSON, and hands over a finished list.
  */
 export function queriesOver({ Adapter, Compiler, asJson }, executeQuery) {
   const connection = { executeQuery };
@@ -50,7 +50,14 @@ export function prepared(build) {
  * and `isPlain` if it is always text that needs no escaping, such as an id or an instant.
  */
 export function jsonList(db, rows, fields) {
-  const objects = rows.clearSelect().select(db.asJson.object(fields).as('object'));
+  // One `concat` takes little more than half the time of SQLite's `json_object`.
+  const mark = (field) => (field?.isPlain ? '"' : '');
+  const parts = fields.flatMap((field, at) => [
+    sql.lit(`${mark(fields[at - 1])}${at === 0 ? '{' : ','}"${field.name}":${mark(field)}`),
+    field.isPlain ? field.value : db.asJson.quoted(field.value),
+  ]);
+  const object = sql`concat(${sql.join(parts)}, ${sql.lit(`${mark(fields.at(-1))}}`)})`;
+  const objects = rows.clearSelect().select(object.as('object'));
   const list = sql`concat('[', string_agg(object, ','), ']')`;
   return db.selectFrom(objects.as('objects')).select(db.asJson.finished(list).as('json'));
 }

@@ -14,14 +14,7 @@ class Compiler extends SqliteQueryCompiler {
 }
 
 const asJson = {
-  // One format call takes two thirds of the time of `json_object`.
-  object(fields) {
-    const pattern = fields.map(({ name, isPlain }) => `"${name}":${isPlain ? '"%s"' : '%s'}`);
-    const values = fields.map(({ value, isPlain }) =>
-      isPlain ? value : sql`json_quote(${value})`,
-    );
-    return sql`format(${sql.lit(`{${pattern}}`)}, ${sql.join(values)})`;
-  },
+  quoted: (value) => sql`json_quote(${value})`,
   // As bytes, the list goes to the socket without being decoded and encoded again.
   finished: (text) => sql`cast(${text} as blob)`,
 };

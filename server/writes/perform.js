@@ -61,11 +61,13 @@ export function performWrite(db, { userId, now, id, companyId, kind, params, bod
     if (first) return { status: first.status, json: first.body };
 
     const { status, json } = await outcomeOf(async () => {
-      const input = {
+      const result = await kind.apply({
+        db,
+        now,
         body: kind.body && valid(kind.body, kind.method === 'DELETE' ? (body ?? {}) : body),
         params: checkedParams(params),
-      };
-      const result = await kind.apply({ ...member, ...input, db, now });
+        ...member,
+      });
       return { status: kind.status ?? 200, json: JSON.stringify(result) };
     });
     const expiresAt = later(now, OUTCOME_KEPT_MS);

@@ -13,10 +13,10 @@ export function serveWrites(app, kinds) {
       url: kind.path,
       schema: describe(kind, WRITER),
       onRequest: WRITER.guard,
-      async handler({ caller, headers, params, body }, reply) {
-        const write = { id: headers['idempotency-key'], companyId: headers['x-company-id'] };
+      async handler({ caller: { userId }, headers, params, body }, reply) {
+        const { 'idempotency-key': id, 'x-company-id': companyId } = headers;
         const { status, json } = await app.database.write((db) =>
-          performWrite(db, { ...caller, ...write, now: app.now(), kind, params, body }),
+          performWrite(db, { userId, id, companyId, now: app.now(), kind, params, body }),
         );
         return reply.code(status).type(JSON_TYPE).send(json);
       },
