@@ -1,4 +1,4 @@
-import { mixed, object, ValidationError } from 'yup';
+import { lazy, mixed, object, ValidationError } from 'yup';
 import { isDay } from './days.js';
 import { cleanText, textLength } from './text.js';
 
@@ -148,6 +148,13 @@ export function listOf(item, max) {
   );
 }
 
+/**
+ * A field, described as `usual` is, whose rule `pick` chooses from the whole input as it came.
+ * yup's `when` would copy the field at every check, which takes longer than the check.
+ */
+export const dependent = (usual, pick) =>
+  lazy((_, { context }) => pick(context)).meta(usual.meta());
+
 export const form = (fields) => object(fields);
 
 /**
@@ -161,7 +168,8 @@ export function check(schema, input) {
   const known = {};
   for (const name in schema.fields) if (input[name] !== undefined) known[name] = input[name];
   try {
-    return { value: schema.validateSync(known, { abortEarly: false, disableStackTrace: true }) };
+    const options = { context: known, abortEarly: false, disableStackTrace: true };
+    return { value: schema.validateSync(known, options) };
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     return { problems: error.inner.map(({ path, errors }) => ({ ...errors[0], field: path })) };

@@ -1,4 +1,4 @@
-import { form, instant, listOf, oneOf, required, text, uuid } from './fields.js';
+import { dependent, form, instant, listOf, oneOf, required, text, uuid } from './fields.js';
 
 export const JOB_TYPES = ['cleaning', 'maintenance'];
 export const JOB_STATUSES = [
@@ -27,11 +27,13 @@ const noReason = text({ max: REASON_MAX }).transform(() => null);
 
 export const declineForm = form({ declineReason: requiredReason });
 
+const stepStatus = oneOf(Object.keys(STEP_FROM));
+
 export const stepForm = form({
-  status: required(oneOf(Object.keys(STEP_FROM))),
+  status: required(stepStatus),
   updatedAt: required(instant()),
-  declineReason: reason.when('status', ([status]) =>
-    status === 'declined' ? requiredReason : noReason,
+  declineReason: dependent(reason, ({ status }) =>
+    stepStatus.cast(status) === 'declined' ? requiredReason : noReason,
   ),
   at: instant(),
   photoIds: listOf(uuid(), PROOF_IDS_MAX),

@@ -35,6 +35,17 @@ test('the form and the server judge each reason alike', () => {
   }
 });
 
+test('only a Decline needs a reason, however its status is spelt', () => {
+  const judged = (step) => check(stepForm, { updatedAt: '2030-01-01T00:00:00Z', ...step });
+  assert.equal(judged({ status: ' Declined ' }).problems[0].code, 'reason_required');
+  assert.equal(judged({ status: 'accepted', declineReason: 'no' }).value.declineReason, null);
+  for (const status of [undefined, null, 7, ['declined']])
+    assert.deepEqual(
+      judged({ status }).problems.map(({ field }) => field),
+      ['status'],
+    );
+});
+
 test('a reason keeps its markup, line breaks and emoji, and loses what cannot be seen', () => {
   assert.equal(cleanText('<b>sick</b> & "tired"'), '<b>sick</b> & "tired"');
   assert.equal(cleanText('\ufeff na\u0303o\r\nposso\u0007 ❤️\u200b '), 'não\nposso ❤️');

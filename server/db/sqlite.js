@@ -4,6 +4,7 @@ import { queriesOver } from './queries.js';
 
 const CACHED_STATEMENTS = 500;
 const CACHE_KIB = 48_000;
+const GROUP_WORTH_A_COMMIT = 64;
 const CHECKPOINT_PAGES = 10_000;
 
 class Compiler extends SqliteQueryCompiler {
@@ -92,9 +93,17 @@ export function openSqlite(file, onWake) {
     for (let rest = units; rest.length > 0;) rest = await commitGroup(rest);
   }
 
+  /** Waits while each turn of the event loop brings more writes. A lone write waits for one turn. */
+  async function gather() {
+    for (let seen = 0; seen < waiting.length && seen < GROUP_WORTH_A_COMMIT;) {
+      seen = waiting.length;
+      await new Promise(setImmediate);
+    }
+  }
+
   async function commitWaiting() {
     while (waiting.length > 0) {
-      await new Promise(setImmediate);
+      await gather();
       const group = waiting;
       waiting = [];
       await commitAll(group);

@@ -20,7 +20,9 @@ export const errorShape = {
 /** Describes a yup form. The form itself does the checking. */
 export function shapeOf(form) {
   const fields = Object.entries(form.fields);
-  const required = fields.filter(([, field]) => !field.spec.optional).map(([name]) => name);
+  const required = fields
+    .filter(([, field]) => field.describe().optional === false)
+    .map(([name]) => name);
   return {
     ...record(Object.fromEntries(fields.map(([name, field]) => [name, field.meta().shape]))),
     ...(required.length > 0 && { required }),
