@@ -1,7 +1,20 @@
 import { sql } from 'kysely';
 import { DAY, later } from '../db/expiry.js';
+import { prepared } from '../db/queries.js';
 
 const KEPT_MS = 7 * DAY;
+
+const nextPosition = prepared((db, { userId }) =>
+  db
+    .updateTable('users')
+    .set({ changeCount: sql`"changeCount" + 1` })
+    .where('id', '=', userId)
+    .returning('changeCount as position'),
+);
+
+const addChange = prepared((db, { userId, position, companyId, kind, title, expiresAt }) =>
+  db.insertInto('changes').values({ userId, position, companyId, kind, title, expiresAt }),
+);
 
 /**
  * Tells these workers' phones, once the transaction commits, that the office changed something.
@@ -9,19 +22,13 @@ const KEPT_MS = 7 * DAY;
  * cursor cannot skip a late commit.
  */
 export async function announce({ db, companyId, now }, userIds, kind, title = null) {
-  for (const userId of [...new Set(userIds)].sort()) {
-    const { changeCount: position } = await db
-      .updateTable('users')
-      .set({ changeCount: sql`"changeCount" + 1` })
-      .where('id', '=', userId)
-      .returning('changeCount')
-      .executeTakeFirst();
-    await db
-      .insertInto('changes')
-      .values({ userId, position, companyId, kind, title, expiresAt: later(now, KEPT_MS) })
-      .execute();
-    await db.wake(userId);
-  }
+  const change = { companyId, kind, title, expiresAt: later(now, KEPT_MS) };
+  await Promise.all(
+    [...new Set(userIds)].sort().map(async (userId) => {
+      const [{ position }] = await nextPosition(db, { userId });
+      await Promise.all([addChange(db, { userId, position, ...change }), db.wake(userId)]);
+    }),
+  );
 }
 
 /** For a change that any of the crew may have on screen. It prompts a refresh and no notice. */

@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import { TZDate } from '@date-fns/tz';
-import { lightFormat } from 'date-fns/lightFormat';
 import { dayOf, isDay } from '../../../rules/days.js';
 import { ERRORS } from '../../../rules/errors.js';
 import { readAmount } from '../../../rules/money.js';
@@ -35,8 +34,9 @@ export async function openDesk({ url, key }) {
   const company = await api.get('/office/company');
   const { timeZone, currency } = company;
   const money = new Intl.NumberFormat('en', { style: 'currency', currency });
-  const showTime = (instant) =>
-    instant && lightFormat(new TZDate(instant, timeZone), 'yyyy-MM-dd HH:mm');
+  // Swedish writes a time as 2030-01-31 09:00.
+  const times = new Intl.DateTimeFormat('sv', { timeZone, dateStyle: 'short', timeStyle: 'short' });
+  const showTime = (instant) => instant && times.format(new Date(instant));
 
   /** Fetches page after page, up to `filters.limit` rows if that is given. */
   async function list(path, { limit = Infinity, ...filters } = {}) {
