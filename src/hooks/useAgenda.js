@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { isCommitted } from '../../rules/jobs';
 import { byFields } from '../../rules/order';
 import { blockProblem } from '../../rules/unavailability';
+import { scheduleOf } from '../services/sync/schedule';
 import { queueWrite } from './attempt';
 import { useMembership } from './useCompanies';
 import { useFocusDay, useList } from './useList';
@@ -10,11 +10,12 @@ import { useRecords } from './useRecords';
 
 /** Accepting a job lifts that day's block, so one that waits in the outbox already hides it. */
 export function blocksInForce({ jobs, blockedDays }) {
-  const working = new Set(jobs.rows.filter(isCommitted).map(({ day }) => day));
+  const working = new Set(scheduleOf(jobs).committed.map(({ day }) => day));
   return blockedDays.rows.filter(({ date }) => !working.has(date));
 }
 
 const isInMonth = (day, month) => day.slice(0, 7) === month.slice(0, 7);
+const isOnTheAgenda = ({ status }) => status !== 'cancelled' && status !== 'declined';
 
 /** One month's jobs and blocked days. `toggle` gives the code of what stops her, if anything does. */
 export default function useAgenda(month) {
@@ -24,14 +25,11 @@ export default function useAgenda(month) {
   const { records } = useRecords('blockedDays', ({ date }) => isInMonth(date, month));
   useFocusDay(month);
 
+  const { byDay } = scheduleOf(jobs);
   const jobsByDay = useMemo(() => {
-    const days = new Map();
-    for (const job of jobs.rows) {
-      const counts = isInMonth(job.day, month) && !['cancelled', 'declined'].includes(job.status);
-      if (counts) days.set(job.day, [...(days.get(job.day) ?? []), job]);
-    }
-    return days;
-  }, [jobs.rows, month]);
+    const days = [...byDay].filter(([day]) => isInMonth(day, month));
+    return new Map(days.map(([day, all]) => [day, all.filter(isOnTheAgenda)]));
+  }, [byDay, month]);
   const blocks = blocksInForce({ jobs, blockedDays: { rows: records } }).sort(byFields('date'));
 
   // The day is the block's id, so that her two phones mean the same block.

@@ -1,5 +1,6 @@
 import { useContext } from 'react';
 import { CompanyContext } from '../core/CompanyContext';
+import { scheduleOf } from '../services/sync/schedule';
 import { activeMembershipOf, useSettingsStore } from '../stores/settingsStore';
 import { useSyncStore } from '../stores/syncStore';
 import { changeSettings } from '../stores/wiring';
@@ -12,7 +13,7 @@ export function useActiveMembership() {
 /** The membership that this screen belongs to. */
 export const useMembership = () => useContext(CompanyContext);
 
-const countUnanswered = ({ jobs }) => jobs.rows.filter(({ status }) => status === 'pending').length;
+const countUnanswered = ({ jobs }) => scheduleOf(jobs).unanswered;
 
 export function useUnansweredCount() {
   const { companyId } = useMembership();

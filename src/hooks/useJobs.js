@@ -1,8 +1,9 @@
 // Each hook follows as little of the store as it can, so that an answer redraws one card.
 import { useShallow } from 'zustand/react/shallow';
-import { isCommitted, isOverdue, overlaps } from '../../rules/jobs';
+import { isOverdue, overlaps } from '../../rules/jobs';
 import { byFields } from '../../rules/order';
 import { deliveryOf } from '../services/sync/delivery';
+import { scheduleOf } from '../services/sync/schedule';
 import { useSyncStore } from '../stores/syncStore';
 import { useMembership } from './useCompanies';
 import { useFocusDay, useFromList, useListState } from './useList';
@@ -12,7 +13,7 @@ import { useNow } from './useNow';
 const clashes = (job, lists) =>
   job.status === 'pending' &&
   Object.values(lists).some(({ jobs }) =>
-    jobs.rows.some((other) => isCommitted(other) && overlaps(job, other)),
+    scheduleOf(jobs).committed.some((other) => overlaps(job, other)),
   );
 
 /** A job with what its card says about her answer; `job` is undefined once it is no longer hers. */
@@ -31,19 +32,11 @@ export const useJob = (jobId) => ({ ...useAnswer(jobId), state: useListState('jo
 
 export function useSchedule(day) {
   useFocusDay(day);
-  const jobIds = useFromList('jobs', ({ rows }) =>
-    rows
-      .filter((job) => job.day === day)
-      .sort(byFields('start', 'id'))
-      .map(({ id }) => id),
+  const jobIds = useFromList('jobs', (jobs) =>
+    [...(scheduleOf(jobs).byDay.get(day) ?? [])].sort(byFields('start', 'id')).map(({ id }) => id),
   );
   return { jobIds, state: useListState('jobs', day) };
 }
 
 export const useUnansweredByDay = () =>
-  useFromList('jobs', ({ rows }) => {
-    const counts = new Map();
-    for (const { status, day } of rows)
-      if (status === 'pending') counts.set(day, (counts.get(day) ?? 0) + 1);
-    return counts;
-  });
+  useFromList('jobs', (jobs) => scheduleOf(jobs).unansweredByDay);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../core/theme';
 import useWords from '../../helpers/useWords';
@@ -8,7 +9,7 @@ import Touch from '../atoms/Touch';
 
 const MOST_DOTS = 3;
 
-export default function AgendaDay({ day, today, jobs = [], blocked, onPress }) {
+function AgendaDay({ day, today, jobs = [], blocked, onPress }) {
   const { t, format } = useWords();
   const label = [
     format.longDay(day),
@@ -37,6 +38,8 @@ export default function AgendaDay({ day, today, jobs = [], blocked, onPress }) {
     </Touch>
   );
 }
+
+export default memo(AgendaDay);
 
 const styles = StyleSheet.create({
   day: { minWidth: 0, width: '96%', alignItems: 'center', borderRadius: 8 },

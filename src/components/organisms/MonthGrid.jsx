@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Calendar } from 'react-native-calendars';
+import Calendar from 'react-native-calendars/src/calendar';
 import { monthStart, shiftDay } from '../../../rules/days';
 import { colors } from '../../core/theme';
 import useWords from '../../helpers/useWords';

@@ -1,4 +1,5 @@
 import { ACCESS_FIELDS } from '../../../../rules/properties';
+import Afterwards from '../../../components/atoms/Afterwards';
 import Copy from '../../../components/atoms/Copy';
 import TapButton from '../../../components/atoms/TapButton';
 import TitledSection from '../../../components/atoms/TitledSection';
@@ -32,7 +33,9 @@ export default function AccessSection({ job }) {
         <CopyableField key={name} label={t(`access.${name}`)} value={secrets[name]} onCopy={copy} />
       ))}
       {given.length === 0 && <Copy color="muted">{t(why || 'access.none')}</Copy>}
-      {property?.housePhotoUrls.length > 0 && <HouseCarousel urls={property.housePhotoUrls} />}
+      <Afterwards>
+        {property?.housePhotoUrls.length > 0 && <HouseCarousel urls={property.housePhotoUrls} />}
+      </Afterwards>
     </TitledSection>
   );
 }

@@ -1,4 +1,5 @@
 import { isCommitted } from '../../../../rules/jobs';
+import Afterwards from '../../../components/atoms/Afterwards';
 import Scroller from '../../../components/atoms/Scroller';
 import useWords from '../../../helpers/useWords';
 import { useMembership } from '../../../hooks/useCompanies';
@@ -35,14 +36,16 @@ export default function JobScreen({ route, navigation }) {
           {isCommitted(job) && <NextStep key={job.status} job={job} />}
         </JobHeader>
         <AccessSection job={job} />
-        <PhotosSection job={job} onAdd={opens('ProofCamera')} />
-        <NotesSection job={job} readOnly={job.status === 'cancelled'} />
-        <SuppliesSection job={job} onAdd={opens('Supplies')} />
-        <ExtrasSection job={job} onAdd={opens('ExtraPay')} />
-        <IncidentsSection job={job} onAdd={opens('IncidentReport')} />
-        {maintenanceEnabled && (
-          <RepairsSection job={job} onAdd={opens('NewRepair', { propertyId: job.propertyId })} />
-        )}
+        <Afterwards>
+          <PhotosSection job={job} onAdd={opens('ProofCamera')} />
+          <NotesSection job={job} readOnly={job.status === 'cancelled'} />
+          <SuppliesSection job={job} onAdd={opens('Supplies')} />
+          <ExtrasSection job={job} onAdd={opens('ExtraPay')} />
+          <IncidentsSection job={job} onAdd={opens('IncidentReport')} />
+          {maintenanceEnabled && (
+            <RepairsSection job={job} onAdd={opens('NewRepair', { propertyId: job.propertyId })} />
+          )}
+        </Afterwards>
       </Scroller>
     </Frame>
   );
