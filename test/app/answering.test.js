@@ -96,6 +96,12 @@ test('the background task drains the outbox with no screen, and tells of office 
   );
 });
 
+test('a phone that has never been asked for notifications is asked at sign-in', async () => {
+  device.permissions.notifications = 'unasked';
+  await signedIn();
+  await eventually(() => expect(device.permissions.notifications).toBe('granted'));
+});
+
 test('without notification permission, both push channels still refresh and tell her', async () => {
   device.permissions.notifications = 'denied';
   const { app, office, job } = await signedIn();

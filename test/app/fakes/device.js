@@ -11,6 +11,7 @@ export function factoryReset() {
     connectionListeners: new Set(),
     permissions: { notifications: 'granted', camera: 'granted', location: 'granted' },
     notifications: [],
+    hasNoticeChannel: false,
     files: new Map(),
     documents: 'file:///first/documents',
     uploaded: [],
@@ -20,7 +21,9 @@ export function factoryReset() {
   });
 }
 
+/** One that is `unasked` is reported as Android does: denied, though it can be asked for. */
 export function permission(name) {
-  const status = device.permissions[name];
-  return { status, granted: status === 'granted', canAskAgain: status !== 'denied' };
+  const state = device.permissions[name];
+  const granted = state === 'granted';
+  return { status: granted ? 'granted' : 'denied', granted, canAskAgain: state !== 'denied' };
 }

@@ -60,9 +60,15 @@ const webBrowser = () => ({
 const notifications = () => ({
   AndroidImportance: { HIGH: 6 },
   setNotificationHandler() {},
-  setNotificationChannelAsync: async () => {},
+  setNotificationChannelAsync: async () => void (device.hasNoticeChannel = true),
   getPermissionsAsync: async () => permission('notifications'),
-  requestPermissionsAsync: async () => permission('notifications'),
+  // She says yes, if she is asked. Android 13 asks nothing for an app with no channel.
+  async requestPermissionsAsync() {
+    const canAsk = require('react-native').Platform.OS === 'ios' || device.hasNoticeChannel;
+    if (canAsk && device.permissions.notifications === 'unasked')
+      device.permissions.notifications = 'granted';
+    return permission('notifications');
+  },
   scheduleNotificationAsync: async ({ content }) => void device.notifications.push(content),
   dismissAllNotificationsAsync: async () => void (device.notifications = []),
 });
