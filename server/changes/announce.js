@@ -23,11 +23,13 @@ const addChange = prepared((db, { userId, position, companyId, kind, title, expi
  */
 export async function announce({ db, companyId, now }, userIds, kind, title = null) {
   const change = { companyId, kind, title, expiresAt: later(now, KEPT_MS) };
+  const ids = [...new Set(userIds)].sort();
+  const raised = await Promise.all(ids.map((userId) => nextPosition(db, { userId })));
   await Promise.all(
-    [...new Set(userIds)].sort().map(async (userId) => {
-      const [{ position }] = await nextPosition(db, { userId });
-      await Promise.all([addChange(db, { userId, position, ...change }), db.wake(userId)]);
-    }),
+    ids.flatMap((userId, at) => [
+      addChange(db, { userId, position: raised[at][0].position, ...change }),
+      db.wake(userId),
+    ]),
   );
 }
 

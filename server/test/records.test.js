@@ -123,6 +123,24 @@ test('an invoice equals its lines: approving twice adds one, and others never ap
     assert.ok(news.includes(kind), kind);
 });
 
+test('an invoice lists its lines by day, with her words as typed', async () => {
+  const own = await office.hire();
+  const description = 'Janelas "grandes" \\ não\n%s, 😀';
+  const days = [];
+  for (const ahead of [5, 1, 9, 3]) {
+    const job = await office.underWay(own, { startsIn: ahead * DAY });
+    const { id } = await own.add('/extras', { jobId: job.id, description, amountCents: ahead });
+    await office.post(`/office/extras/${id}/approve`);
+    days[ahead] = job.day;
+  }
+  const [{ lines, periodStart, periodEnd, payments }] = await own.get('/invoices');
+  assert.deepEqual(
+    lines.map(({ day, label, amountCents }) => [day, label, amountCents]),
+    [1, 3, 5, 9].map((ahead) => [days[ahead], description, ahead]),
+  );
+  assert.deepEqual([periodStart, periodEnd, payments], [days[1], days[9], []]);
+});
+
 test('a day can be blocked unless it has passed or holds a job that she accepted', async () => {
   const own = await office.hire();
   const today = dayOf(server.clock(), TEST_COMPANY.timeZone);
