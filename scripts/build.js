@@ -7,7 +7,6 @@ const SOURCES = [
   'i18n.js',
   'app.config.js',
   'babel.config.js',
-  'metro.config.js',
   'package.json',
   'assets',
   'locales',

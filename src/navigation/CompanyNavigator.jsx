@@ -20,7 +20,7 @@ function Tabs() {
   return (
     <Tab.Navigator screenOptions={OWN_BARS} tabBar={(props) => <TabBar {...props} />}>
       {TABS.filter(({ needs }) => !needs || membership[needs]).map(({ name, screen }) => (
-        <Tab.Screen key={name} name={name} component={screen} />
+        <Tab.Screen key={name} name={name} getComponent={screen} />
       ))}
     </Tab.Navigator>
   );
@@ -32,7 +32,7 @@ export default function CompanyNavigator() {
       <Stack.Navigator screenOptions={OWN_BARS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.entries(PAGES).map(([name, screen]) => (
-          <Stack.Screen key={name} name={name} component={screen} />
+          <Stack.Screen key={name} name={name} getComponent={screen} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -2,27 +2,27 @@ import * as screens from '../screens/App';
 
 /** `key` names a tab's icon and its title, and `needs` a flag that her membership must have. */
 export const TABS = [
-  { name: 'Schedule', key: 'schedule', screen: screens.ScheduleScreen, countsUnanswered: true },
-  { name: 'Agenda', key: 'agenda', screen: screens.AgendaScreen },
+  { name: 'Schedule', key: 'schedule', screen: screens.schedule, countsUnanswered: true },
+  { name: 'Agenda', key: 'agenda', screen: screens.agenda },
   {
     name: 'Maintenance',
     key: 'maintenance',
-    screen: screens.MaintenanceListScreen,
+    screen: screens.maintenanceList,
     needs: 'maintenanceEnabled',
   },
-  { name: 'Invoices', key: 'invoices', screen: screens.InvoiceListScreen },
-  { name: 'Profile', key: 'profile', screen: screens.WorkerProfileScreen },
+  { name: 'Invoices', key: 'invoices', screen: screens.invoiceList },
+  { name: 'Profile', key: 'profile', screen: screens.workerProfile },
 ];
 
 /** The screens that open over the tabs. Each is given ids, and reads the rest from the stores. */
 export const PAGES = {
-  Job: screens.JobScreen,
-  ProofCamera: screens.ProofCameraScreen,
-  Supplies: screens.SuppliesScreen,
-  ExtraPay: screens.ExtraPayScreen,
-  IncidentReport: screens.IncidentReportScreen,
-  NewRepair: screens.NewRepairScreen,
-  Repair: screens.RepairScreen,
-  Invoice: screens.InvoiceScreen,
-  Outbox: screens.OutboxScreen,
+  Job: screens.job,
+  ProofCamera: screens.proofCamera,
+  Supplies: screens.supplies,
+  ExtraPay: screens.extraPay,
+  IncidentReport: screens.incidentReport,
+  NewRepair: screens.newRepair,
+  Repair: screens.repair,
+  Invoice: screens.invoice,
+  Outbox: screens.outbox,
 };

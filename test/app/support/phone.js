@@ -24,6 +24,7 @@ beforeAll(async () => {
 beforeAll(async () => {
   const app = await launch();
   await app.sees('Sign in');
+  Object.values(require('../../../src/screens/App')).forEach((loadScreen) => loadScreen());
   await kill();
 }, COLD_START_MS);
 afterEach(() => kill());
