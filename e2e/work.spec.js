@@ -23,15 +23,16 @@ test('queued photos outlive a restart', async ({ app, office, worker }) => {
   await expect(app.text('Kitchen')).toHaveCount(3);
   expect(await office.get(`/office/photos?jobId=${job.id}`)).toHaveLength(3);
 
-  // The fake camera films a green field.
-  const greenOf = (picture) => {
-    const canvas = new OffscreenCanvas(1, 1).getContext('2d');
-    canvas.drawImage(picture, 0, 0, 1, 1);
-    return canvas.getImageData(0, 0, 1, 1).data[1];
-  };
-  for (const picture of await app.page.getByAltText('Kitchen').all()) {
-    await expect.poll(() => picture.evaluate(greenOf)).toBeGreaterThan(100);
-  }
+  // The fake camera films a green field. A tile holds two pictures while it changes to the server's.
+  const areGreen = (pictures) =>
+    pictures.map((picture) => {
+      const canvas = new OffscreenCanvas(1, 1).getContext('2d');
+      canvas.drawImage(picture, 0, 0, 1, 1);
+      return canvas.getImageData(0, 0, 1, 1).data[1] > 100;
+    });
+  await expect
+    .poll(() => app.page.getByAltText('Kitchen').evaluateAll(areGreen))
+    .toEqual([true, true, true]);
 });
 
 test('a whole job done offline reaches the office in order over mobile data, and its photo on Wi-Fi', async ({
