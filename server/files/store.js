@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream, createWriteStream } from 'node:fs';
-import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { DAY } from '../db/expiry.js';
 
 const filesFolder = (dataDir) => path.join(dataDir, 'photos');
@@ -26,7 +25,8 @@ export async function storeFile(dataDir, chunks, extension) {
   const incoming = path.join(incomingFolder(dataDir), name);
   try {
     await mkdir(path.dirname(incoming), { recursive: true });
-    await pipeline(chunks, createWriteStream(incoming, { flush: true, mode: 0o600 }));
+    // A write stream could still be opening its file after a failure, and so undo the removal below.
+    await writeFile(incoming, chunks, { flush: true, mode: 0o600 });
     const file = `${name}.${extension()}`;
     const folder = path.dirname(pathOfFile(dataDir, file));
     const isNewFolder = await mkdir(folder, { recursive: true });
