@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import http from 'node:http';
-import net from 'node:net';
+import { openRelay } from '../../../server/test/support/relay';
 import { device } from '../fakes/device';
 
 let serverUrl;
@@ -16,39 +16,20 @@ export async function transport({ url, body, ...options }) {
   };
 }
 
-const sockets = new Set();
+let radio;
 
 /** The phone's radio: a relay to the server that carries nothing while there is no signal. */
 export async function openRadio(url) {
   serverUrl = url;
-  const relay = net.createServer((phone) => {
-    if (!device.connection.isConnected) return phone.destroy();
-    const server = net.connect(new URL(url).port, '127.0.0.1');
-    for (const [from, to] of [
-      [phone, server],
-      [server, phone],
-    ]) {
-      sockets.add(from);
-      from
-        .on('error', () => {})
-        .on('close', () => sockets.delete(from) && to.destroy())
-        .pipe(to);
-    }
-  });
-  await once(relay.listen(0, '127.0.0.1'), 'listening');
-  return {
-    url: `http://127.0.0.1:${relay.address().port}`,
-    close() {
-      sockets.forEach((socket) => socket.destroy());
-      relay.close();
-    },
-  };
+  const carry = (from, to) => from.on('close', () => to.destroy()).pipe(to);
+  radio = await openRelay(url, carry, () => device.connection.isConnected);
+  return radio;
 }
 
 /** `type` is NetInfo's: `wifi`, `cellular` or `none`. */
 export function connectBy(type) {
   device.connection = { type, isConnected: type !== 'none' };
-  if (type === 'none') sockets.forEach((socket) => socket.destroy());
+  if (type === 'none') radio.cut();
   device.connectionListeners.forEach((listener) => listener(device.connection));
 }
 
