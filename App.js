@@ -6,7 +6,8 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import './i18n';
 import Toasts from './src/components/atoms/Toasts';
 import RootNavigator from './src/navigation/RootNavigator';
-import './src/stores/wiring';
+import './src/stores/crashReports';
+import './src/stores/liveSync';
 import { layout } from './src/styles';
 
 export default function App() {

@@ -10,18 +10,36 @@ const LAYERS = [
   ['./src/services'],
   ['./rules'],
 ];
+const SERVER_LAYERS = [
+  ['./server/cli', './server/demo'],
+  ['./server/app.js', './server/start.js', './server/client'],
+  ['./server/pages'],
+  ['./server/resources'],
+  ['./server/files'],
+  ['./server/http'],
+  ['./server/db'],
+];
+const downwards = (layers) =>
+  layers.slice(1).map((target, at) => ({ target, from: layers.slice(0, at + 1).flat() }));
+
+// These run in plain Node too.
+const PORTABLE_SERVICES = 'access api photos push session storage sync tasks'.split(' ');
 const atomic = (level) => `./src/components/${level}`;
 
 const zones = [
-  ...LAYERS.slice(1).map((target, at) => ({ target, from: LAYERS.slice(0, at + 1).flat() })),
-  { target: './src/components', from: ['./src/hooks', './src/stores', './src/services'] },
+  ...downwards(LAYERS),
+  ...downwards(SERVER_LAYERS),
+  { target: './src/components', from: ['./src/stores', './src/services'] },
+  // A component may use the hooks that only word, time or check what it was given.
+  { target: './src/components', from: './src/hooks', except: ['./view'] },
+  { target: './src/hooks/view', from: ['./src/stores', './src/services'] },
   { target: './src/hooks', from: './src/components' },
   { target: './src/screens', from: ['./src/stores', './src/services'] },
   { target: atomic('atoms'), from: [atomic('molecules'), atomic('organisms'), './rules'] },
   { target: atomic('molecules'), from: atomic('organisms') },
   { target: ['./src/core', './src/helpers', './src/styles'], from: LAYERS.slice(0, -1).flat() },
   {
-    target: ['./src/services/sync', './src/services/api', './src/services/storage'],
+    target: PORTABLE_SERVICES.map((name) => `./src/services/${name}`),
     from: './src/services/device',
   },
   { target: ['./server', './rules'], from: './src' },
@@ -43,14 +61,14 @@ module.exports = [
   },
   { files: ['src/**', 'rules/**', 'App.js'], rules: { 'no-console': 'error' } },
   {
-    files: ['src/services/{api,storage,sync}/**', 'rules/**'],
+    files: [`src/services/{${PORTABLE_SERVICES}}/**`, 'src/stores/selectors/**', 'rules/**'],
     rules: {
       'no-restricted-imports': [
         'error',
         {
           patterns: [
             {
-              regex: '^(react|expo|@react-native|zustand)',
+              regex: '^(react|expo|@react-native|zustand(?!/vanilla))',
               message: 'This code also runs in plain Node.',
             },
           ],

@@ -4,14 +4,7 @@ import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { Platform } from 'react-native';
-import en from './locales/en.json';
-import pt from './locales/pt.json';
-import { ERRORS } from './rules/errors';
-
-// In English, a form shows the very message that the server sends.
-const serverMessages = Object.fromEntries(
-  Object.entries(ERRORS).map(([code, [, text]]) => [code, text]),
-);
+import { WORDS } from './locales';
 
 if (Platform.OS === 'web')
   i18next.on('languageChanged', (language) => (document.documentElement.lang = language));
@@ -19,10 +12,7 @@ if (Platform.OS === 'web')
 i18next.use(initReactI18next).init({
   lng: getLocales()[0].languageCode === 'pt' ? 'pt' : 'en',
   fallbackLng: 'en',
-  resources: {
-    en: { translation: { ...en, errors: { ...serverMessages, ...en.errors } } },
-    pt: { translation: pt },
-  },
+  resources: { en: { translation: WORDS.en }, pt: { translation: WORDS.pt } },
   // React Native draws text as text, so escaping would only show as entities.
   interpolation: { escapeValue: false },
   initAsync: false,

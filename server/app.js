@@ -2,15 +2,15 @@ import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
-import { AUDIENCES } from './http/audiences.js';
+import { AUDIENCES } from './resources/audiences.js';
 import { installPlumbing, sendError } from './http/plumbing.js';
 import { serve } from './http/routes.js';
 import { anything, record, string } from './http/shapes.js';
 import webApp from './http/webApp.js';
 import { manifest } from './manifest.js';
 import pages from './pages/routes.js';
-import { RESOURCES } from './resources.js';
-import { serveWrites } from './writes/routes.js';
+import { RESOURCES } from './resources/index.js';
+import { serveWrites } from './resources/writes/routes.js';
 
 const BODY_MAX_BYTES = 1024 * 1024;
 const SIGN_IN_CALLS_A_MINUTE = 600;

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { field, form, invalid, text, wholeNumber } from '../rules/fields.js';
-import { PASSWORD_COST } from './accounts/secrets.js';
+import { PASSWORD_COST } from './resources/accounts/secrets.js';
 import { valid } from './http/refusal.js';
 
 const address = (expected, accepts) =>

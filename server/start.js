@@ -1,8 +1,9 @@
 import { buildApp } from './app.js';
 import { addressesOf } from './config.js';
-import { DAY, deleteExpired } from './db/expiry.js';
+import { deleteExpired } from './db/expiry.js';
 import { openDatabase } from './db/open.js';
 import { sweepIncoming } from './files/store.js';
+import { DAY } from './time.js';
 
 const SHUTDOWN_GRACE_MS = 10_000;
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createClient } from '../src/services/api/client.js';
-import { createAccount } from '../src/services/sync/account.js';
-import { KINDS } from '../src/services/sync/kinds/index.js';
+import { createAccount } from '../src/services/session/account.js';
+import { KINDS } from '../src/services/sync/outbox/kinds/index.js';
 import { SOURCES } from '../src/services/sync/sources.js';
 import { createDisk } from './disk.js';
 import { createNetwork } from './network.js';

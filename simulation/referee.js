@@ -1,5 +1,5 @@
-import { deliveryOf } from '../src/services/sync/delivery.js';
-import { isWaiting, mayHaveArrived } from '../src/services/sync/items.js';
+import { deliveryOf } from '../src/stores/selectors/delivery.js';
+import { isWaiting, mayHaveArrived } from '../src/services/sync/outbox/items.js';
 import { tookEffect } from './model.js';
 
 const PROGRESS = { pending: 0, accepted: 1, declined: 1, in_progress: 2, completed: 3 };

@@ -1,4 +1,4 @@
-import { addCompany } from '../server/companies/queries.js';
+import { addCompany } from '../server/resources/companies/queries.js';
 import { staffOffice, TEST_COMPANY } from '../server/test/support/company.js';
 import { signIn } from '../server/client/worker.js';
 import { createPhone } from './phone.js';

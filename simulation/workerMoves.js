@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { canEdit, canUndo, isStuck, isWaiting } from '../src/services/sync/items.js';
+import { canEdit, canUndo, isStuck, isWaiting } from '../src/services/sync/outbox/items.js';
 
 const phone = fc.constantFrom(0, 0, 0, 1, 1, 2);
 const pick = fc.nat(3);

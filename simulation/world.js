@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { historyOf, HOUR } from '../server/test/support/company.js';
-import { isWaiting } from '../src/services/sync/items.js';
+import { isWaiting } from '../src/services/sync/outbox/items.js';
 import { createModel } from './model.js';
 import { createReferee } from './referee.js';
 import { createStage } from './stage.js';

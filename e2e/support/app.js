@@ -1,20 +1,11 @@
-import { readFileSync } from 'node:fs';
 import i18next from 'i18next';
-import { ERRORS } from '../../rules/errors.js';
-
-const wordsOf = (language) =>
-  JSON.parse(readFileSync(new URL(`../../locales/${language}.json`, import.meta.url)));
+import { WORDS } from '../../locales/index.js';
 
 function translator(lng) {
-  const translation = wordsOf(lng);
-  const fromServer = Object.fromEntries(
-    Object.entries(ERRORS).map(([code, [, text]]) => [code, text]),
-  );
-  translation.errors = { ...fromServer, ...translation.errors };
   const words = i18next.createInstance();
   words.init({
     lng,
-    resources: { [lng]: { translation } },
+    resources: { [lng]: { translation: WORDS[lng] } },
     initAsync: false,
     showSupportNotice: false,
     interpolation: { escapeValue: false },

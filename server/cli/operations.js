@@ -1,8 +1,8 @@
 import { emailForm } from '../../rules/accounts.js';
-import { issueLink } from '../accounts/links.js';
-import { hashPassword, newToken } from '../accounts/secrets.js';
-import { replacePassword, userByEmail } from '../accounts/users.js';
-import { addCompany, allCompanies, replaceOfficeKey } from '../companies/queries.js';
+import { issueLink } from '../resources/accounts/links.js';
+import { hashPassword, newToken } from '../resources/accounts/secrets.js';
+import { replacePassword, userByEmail } from '../resources/accounts/users.js';
+import { addCompany, allCompanies, replaceOfficeKey } from '../resources/companies/queries.js';
 import { readConfig } from '../config.js';
 import { valid } from '../http/refusal.js';
 import { openConfiguredDatabase, serveUntilStopped } from '../start.js';

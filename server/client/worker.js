@@ -1,7 +1,7 @@
 // What a worker does through the hosted pages and the API, for the demo, tests and benchmarks.
 import { randomUUID } from 'node:crypto';
 import { APP_REDIRECT_URI } from '../../rules/accounts.js';
-import { digest, newToken } from '../accounts/secrets.js';
+import { digest, newToken } from '../resources/accounts/secrets.js';
 import { bodyOf, createCaller } from './caller.js';
 
 export const submitPage = (transport, url, fields, headers) =>

@@ -3,9 +3,13 @@ import jobs from './migrations/2-jobs.js';
 import work from './migrations/3-work.js';
 import reports from './migrations/4-reports.js';
 import pay from './migrations/5-pay.js';
+import feed from './migrations/6-feed.js';
+import pictures from './migrations/7-pictures.js';
+import office from './migrations/8-office.js';
+import indexes from './migrations/9-indexes.js';
 
 // The format version is the number of migrations applied. A released migration never changes.
-export const MIGRATIONS = [accounts, jobs, work, reports, pay];
+export const MIGRATIONS = [accounts, jobs, work, reports, pay, feed, pictures, office, indexes];
 
 /** Brings the database to this release's format in one transaction, or leaves it untouched. */
 export function migrate(db, migrations = MIGRATIONS) {

@@ -88,6 +88,11 @@ export async function openPostgres(connectionString, onWake) {
     client.pipe = pipelined(client);
     client.tx = Object.assign(queriesOn(client.pipe), {
       wake: (userId) => client.query('SELECT pg_notify($1, $2)', [WAKE_CHANNEL, userId]),
+      /** Holds a name until the transaction ends. */
+      lock(name, { shared } = {}) {
+        const text = `SELECT pg_advisory_xact_lock${shared ? '_shared' : ''}(hashtextextended($1, 0))`;
+        return client.pipe.query({ text, values: [name], name: statementName(text) });
+      },
     });
   });
 

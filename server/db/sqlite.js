@@ -62,7 +62,10 @@ export function openSqlite(file, onWake) {
   let waiting = [];
   let committing = null;
   const woken = new Set();
-  const tx = Object.assign(writer.queries, { wake: async (userId) => void woken.add(userId) });
+  const tx = Object.assign(writer.queries, {
+    wake: async (userId) => void woken.add(userId),
+    lock: async () => {},
+  });
 
   /** Gives the units that are still to be run. */
   async function commitGroup(group) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { DAY } from '../db/expiry.js';
+import { DAY } from '../time.js';
 
 const filesFolder = (dataDir) => path.join(dataDir, 'photos');
 const incomingFolder = (dataDir) => path.join(dataDir, 'incoming');

@@ -1,5 +1,5 @@
 import fastifyStatic from '@fastify/static';
-import { securePages } from '../pages/security.js';
+import { securePages } from './security.js';
 
 /** Serves the app's browser build. Files named by their hash are cached for good. */
 export default async function webApp(app) {

@@ -1,8 +1,8 @@
 import { textLength } from '../../rules/text.js';
-import { passwordProblem } from '../accounts/guesses.js';
-import { readLink, redeemLink } from '../accounts/links.js';
-import { hashPassword } from '../accounts/secrets.js';
-import { announce } from '../changes/announce.js';
+import { passwordProblem } from '../resources/accounts/guesses.js';
+import { readLink, redeemLink } from '../resources/accounts/links.js';
+import { hashPassword } from '../resources/accounts/secrets.js';
+import { announce } from '../resources/changes/announce.js';
 import { showDeadEnd, showPage, typed } from './render.js';
 import { PASSWORD_LENGTH } from './words.js';
 

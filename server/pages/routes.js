@@ -1,7 +1,7 @@
 import formbody from '@fastify/formbody';
 import { APP_REDIRECT_URI } from '../../rules/accounts.js';
 import { linkPage } from './linkPage.js';
-import { securePages } from './security.js';
+import { securePages } from '../http/security.js';
 import { signInPage } from './signInPage.js';
 
 const FORM_MAX_BYTES = 8192;

@@ -1,6 +1,6 @@
-import { passwordProblem } from '../accounts/guesses.js';
-import { issueSignIn, readSignIn, takeSignIn } from '../accounts/signIns.js';
-import { passwordUnchanged, userById } from '../accounts/users.js';
+import { passwordProblem } from '../resources/accounts/guesses.js';
+import { issueSignIn, readSignIn, takeSignIn } from '../resources/accounts/signIns.js';
+import { passwordUnchanged, userById } from '../resources/accounts/users.js';
 import { showDeadEnd, showPage, typed } from './render.js';
 
 /** Asks for her password, then sends her back to the app with a one-use code. */

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { APP_REDIRECT_URI } from '../../rules/accounts.js';
-import { digest } from '../accounts/secrets.js';
+import { digest } from '../resources/accounts/secrets.js';
 import { signIn, startSignIn, submitPage } from '../client/worker.js';
-import { DAY, MINUTE } from '../db/expiry.js';
+import { DAY, MINUTE } from '../time.js';
 import { assertRefused } from './support/assertions.js';
 import { PASSWORD } from './support/company.js';
 import { runCli } from './support/process.js';

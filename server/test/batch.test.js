@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { stepKind } from '../jobs/step.js';
+import { stepKind } from '../resources/jobs/step.js';
 import { assertRefused } from './support/assertions.js';
 import { historyOf } from './support/company.js';
 import { testServer } from './support/server.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { later } from '../db/expiry.js';
+import { later } from '../time.js';
 import { assertRefused } from './support/assertions.js';
 import { HOUR } from './support/company.js';
 import { testServer } from './support/server.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { dayOf, shiftDay } from '../../rules/days.js';
-import { DAY, later, MINUTE } from '../db/expiry.js';
+import { DAY, later, MINUTE } from '../time.js';
 import { assertRefused } from './support/assertions.js';
 import { JPEG, TEST_COMPANY } from './support/company.js';
 import { testServer } from './support/server.js';

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { workerCaller } from '../client/worker.js';
-import { DAY, deleteExpired, later } from '../db/expiry.js';
+import { deleteExpired } from '../db/expiry.js';
+import { DAY, later } from '../time.js';
 import { assertRefused } from './support/assertions.js';
 import { historyOf, HOUR } from './support/company.js';
 import { testServer } from './support/server.js';

@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 import { showFailure } from '../helpers/toast';
-import { TooLate } from '../services/sync/outbox';
+import { TooLate } from '../services/sync/outbox/outbox';
 import { useSessionStore } from '../stores/sessionStore';
 
 /** Runs a change on the signed-in services and tells whether it was stored. If not, she is told why. */

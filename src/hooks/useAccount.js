@@ -3,7 +3,9 @@ import { API_URL } from '../core/config';
 import { SignInRefused } from '../services/api/auth';
 import { authHeaders, Fault } from '../services/api/client';
 import { useSessionStore } from '../stores/sessionStore';
-import { goLive, signIn, signOut, startUp } from '../stores/wiring';
+import { signOut, startUp } from '../stores/account';
+import { goLive } from '../stores/liveSync';
+import { signIn } from '../stores/signIn';
 import { attempt } from './attempt';
 
 /** Starts the app once, and keeps whoever is signed in live. */

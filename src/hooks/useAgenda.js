@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { byFields } from '../../rules/order';
 import { blockProblem } from '../../rules/unavailability';
-import { scheduleOf } from '../services/sync/schedule';
+import { scheduleOf } from '../stores/selectors/schedule';
 import { queueWrite } from './attempt';
 import { useMembership } from './useCompanies';
 import { useFocusDay, useList } from './useList';

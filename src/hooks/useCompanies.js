@@ -1,9 +1,8 @@
 import { useContext } from 'react';
 import { CompanyContext } from '../core/CompanyContext';
-import { scheduleOf } from '../services/sync/schedule';
-import { activeMembershipOf, useSettingsStore } from '../stores/settingsStore';
+import { scheduleOf } from '../stores/selectors/schedule';
+import { activeMembershipOf, changeSettings, useSettingsStore } from '../stores/settingsStore';
 import { useSyncStore } from '../stores/syncStore';
-import { changeSettings } from '../stores/wiring';
 
 export function useActiveMembership() {
   const companyId = useSettingsStore((state) => state.companyId);

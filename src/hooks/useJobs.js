@@ -2,8 +2,8 @@
 import { useShallow } from 'zustand/react/shallow';
 import { isOverdue, overlaps } from '../../rules/jobs';
 import { byFields } from '../../rules/order';
-import { deliveryOf } from '../services/sync/delivery';
-import { scheduleOf } from '../services/sync/schedule';
+import { deliveryOf } from '../stores/selectors/delivery';
+import { scheduleOf } from '../stores/selectors/schedule';
 import { useSyncStore } from '../stores/syncStore';
 import { useMembership } from './useCompanies';
 import { useFocusDay, useFromList, useListState } from './useList';

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { covers } from '../services/sync/view';
+import { covers } from '../services/sync/cache/view';
 import { useSessionStore } from '../stores/sessionStore';
 import { useSyncStore } from '../stores/syncStore';
 import { useMembership } from './useCompanies';

@@ -1,9 +1,9 @@
 import { useEffect, useMemo, useState } from 'react';
-import { entryOf, noticesOf } from '../services/sync/entries';
-import { isWaiting } from '../services/sync/items';
+import { entryOf, noticesOf } from '../stores/selectors/entries';
+import { isWaiting } from '../services/sync/outbox/items';
 import { useSessionStore } from '../stores/sessionStore';
 import { useSyncStore } from '../stores/syncStore';
-import { dismissEndedNotice } from '../stores/wiring';
+import { dismissEndedNotice } from '../stores/account';
 import { attempt } from './attempt';
 import { useMembership } from './useCompanies';
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
-import { entryOf } from '../services/sync/entries';
-import { isWaiting } from '../services/sync/items';
-import { KINDS } from '../services/sync/kinds';
+import { entryOf } from '../stores/selectors/entries';
+import { isWaiting } from '../services/sync/outbox/items';
+import { KINDS } from '../services/sync/outbox/kinds';
 import { useSyncStore } from '../stores/syncStore';
 import { attempt, queueWrite, writeAbout } from './attempt';
 import { useMembership } from './useCompanies';

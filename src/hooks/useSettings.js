@@ -1,5 +1,4 @@
-import { useSettingsStore } from '../stores/settingsStore';
-import { changeSettings } from '../stores/wiring';
+import { changeSettings, useSettingsStore } from '../stores/settingsStore';
 
 export default function useSettings() {
   return { ...useSettingsStore(), change: changeSettings };

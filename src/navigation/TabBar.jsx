@@ -5,7 +5,7 @@ import CountBadge from '../components/atoms/CountBadge';
 import Glyph from '../components/atoms/Glyph';
 import Touch from '../components/atoms/Touch';
 import { colors } from '../core/theme';
-import useWords from '../helpers/useWords';
+import useWords from '../hooks/view/useWords';
 import { useUnansweredCount } from '../hooks/useCompanies';
 import { TABS } from './screenTables';
 

@@ -1,5 +1,5 @@
 import Choices from '../components/molecules/Choices';
-import useWords from '../helpers/useWords';
+import useWords from '../hooks/view/useWords';
 import useSettings from '../hooks/useSettings';
 
 // Each language is named in itself, so that she can find hers from the other.

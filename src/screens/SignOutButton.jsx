@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import TapButton from '../components/atoms/TapButton';
 import Question from '../components/organisms/Question';
-import useWords from '../helpers/useWords';
+import useWords from '../hooks/view/useWords';
 import { useAccount } from '../hooks/useAccount';
 import { useUnsentCount } from '../hooks/useOutbox';
 

@@ -5,3 +5,5 @@ import { create } from 'zustand';
  * `services`; signed out, `ended` may say why.
  */
 export const useSessionStore = create(() => ({ phase: 'starting' }));
+
+export const currentServices = () => useSessionStore.getState().services;

@@ -107,7 +107,7 @@ test('without notification permission, both push channels still refresh and tell
   const { app, office, job } = await signedIn();
   await office.cancel(job);
   await app.sees('Cancelled');
-  require('../../src/stores/wiring').localChannel.emit({ kind: 'job_assigned', title: 'a test' });
+  require('../../src/stores/account').localChannel.emit({ kind: 'job_assigned', title: 'a test' });
   await app.sees('New job: a test');
   expect(device.notifications).toEqual([]);
 });

@@ -6,8 +6,8 @@ import { signIn } from '../../server/client/worker.js';
 import { JPEG, PASSWORD } from '../../server/test/support/company.js';
 import { openServer } from '../../simulation/server.js';
 import { createStage } from '../../simulation/stage.js';
-import { fullEquipment } from '../../simulation/test/fullPhone.js';
-import { SUMMARIES } from '../../simulation/test/oneOfEach.js';
+import { fullEquipment } from '../sync/fullPhone.js';
+import { SUMMARIES } from '../sync/oneOfEach.js';
 import { recorded, RECORDED_RELEASES, restoring } from './recorded.js';
 
 for (const release of RECORDED_RELEASES) {

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { WORDS as APP_WORDS } from '../../locales/index.js';
 import { WORDS } from '../../server/pages/words.js';
-import { INVOICE_STATUSES } from '../../server/invoices/queries.js';
-import { KINDS } from '../../src/services/sync/kinds/index.js';
+import { INVOICE_STATUSES } from '../../server/resources/invoices/queries.js';
+import { KINDS } from '../../src/services/sync/outbox/kinds/index.js';
 import { ROLES } from '../../rules/accounts.js';
-import { ERRORS } from '../../rules/errors.js';
 import { EXTRA_STATUSES } from '../../rules/extras.js';
 import { INCIDENT_CATEGORIES } from '../../rules/incidents.js';
 import { JOB_STATUSES, JOB_TYPES } from '../../rules/jobs.js';
@@ -25,11 +25,8 @@ const codeIn = (folder) =>
     .join('\n');
 const captured = (text, pattern) => [...text.matchAll(pattern)].map(([, name]) => name);
 
-const english = new Map([
-  ...Object.entries(ERRORS).map(([code, [, text]]) => [`errors.${code}`, text]),
-  ...load('en'),
-]);
-const portuguese = load('pt');
+const english = new Map(flat(APP_WORDS.en));
+const portuguese = new Map(flat(APP_WORDS.pt));
 const missing = (keys) =>
   keys.filter((key) => ![key, `${key}_one`, `${key}.title`].some((it) => portuguese.get(it)));
 

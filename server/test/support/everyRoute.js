@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { APP_REDIRECT_URI } from '../../../rules/accounts.js';
 import { shiftDay } from '../../../rules/days.js';
-import { digest } from '../../accounts/secrets.js';
+import { digest } from '../../resources/accounts/secrets.js';
 import { startSignIn, submitPage } from '../../client/worker.js';
 import { JPEG, PASSWORD } from './company.js';
 

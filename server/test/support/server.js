@@ -1,7 +1,7 @@
 import { after } from 'node:test';
 import { createCaller } from '../../client/caller.js';
 import { inProcess } from '../../client/transport.js';
-import { addCompany } from '../../companies/queries.js';
+import { addCompany } from '../../resources/companies/queries.js';
 import { readConfig } from '../../config.js';
 import { startServer } from '../../start.js';
 import { CHEAP_PASSWORDS, staffOffice, TEST_COMPANY } from './company.js';

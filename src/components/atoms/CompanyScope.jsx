@@ -1,5 +1,5 @@
 import { CompanyContext } from '../../core/CompanyContext';
-import { useWordsOf, WordsContext } from '../../helpers/useWords';
+import { useWordsOf, WordsContext } from '../../hooks/view/useWords';
 
 /** What is inside belongs to this membership, if there is one, and is worded for its company. */
 export default function CompanyScope({ membership, children }) {

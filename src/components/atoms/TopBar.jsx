@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../core/theme';
-import useWords from '../../helpers/useWords';
+import useWords from '../../hooks/view/useWords';
 import { layout } from '../../styles';
 import Copy from './Copy';
 import GlyphButton from './GlyphButton';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../core/theme';
-import useWords from '../../helpers/useWords';
+import useWords from '../../hooks/view/useWords';
 import { paint } from '../../styles';
 import Copy from '../atoms/Copy';
 import Glyph from '../atoms/Glyph';

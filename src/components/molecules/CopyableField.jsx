@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import useWords from '../../helpers/useWords';
+import useWords from '../../hooks/view/useWords';
 import { layout } from '../../styles';
 import Copy from '../atoms/Copy';
 import GlyphButton from '../atoms/GlyphButton';

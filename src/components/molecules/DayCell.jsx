@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../core/theme';
-import useWords from '../../helpers/useWords';
+import useWords from '../../hooks/view/useWords';
 import Copy from '../atoms/Copy';
 import CountBadge from '../atoms/CountBadge';
 import Touch from '../atoms/Touch';

@@ -1,4 +1,4 @@
-import useWords from '../../helpers/useWords';
+import useWords from '../../hooks/view/useWords';
 import { layout } from '../../styles';
 import Remark from './Remark';
 

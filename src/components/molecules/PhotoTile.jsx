@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { areaName } from '../../helpers/areaName';
-import useWords from '../../helpers/useWords';
+import useWords from '../../hooks/view/useWords';
 import { layout } from '../../styles';
 import Copy from '../atoms/Copy';
 import Picture from '../atoms/Picture';

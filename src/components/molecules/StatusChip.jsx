@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import useWords from '../../helpers/useWords';
+import useWords from '../../hooks/view/useWords';
 import { paint } from '../../styles';
 import Copy from '../atoms/Copy';
 

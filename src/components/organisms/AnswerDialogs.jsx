@@ -1,4 +1,4 @@
-import useWords from '../../helpers/useWords';
+import useWords from '../../hooks/view/useWords';
 import DeclineDialog from './DeclineDialog';
 import Question from './Question';
 import TextPrompt from './TextPrompt';

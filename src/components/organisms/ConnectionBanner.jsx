@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import useWords from '../../helpers/useWords';
+import useWords from '../../hooks/view/useWords';
 import { layout, paint } from '../../styles';
 import Copy from '../atoms/Copy';
 import Glyph from '../atoms/Glyph';

@@ -1,5 +1,5 @@
 import { declineForm } from '../../../rules/jobs';
-import useWords from '../../helpers/useWords';
+import useWords from '../../hooks/view/useWords';
 import TextPrompt from './TextPrompt';
 
 const QUICK_REASONS = ['ill', 'otherJob', 'noTransport'];

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import useWords from '../../helpers/useWords';
+import useWords from '../../hooks/view/useWords';
 import { layout } from '../../styles';
 import Copy from '../atoms/Copy';
 import GlyphButton from '../atoms/GlyphButton';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_TARGET } from '../../core/theme';
-import useWords from '../../helpers/useWords';
+import useWords from '../../hooks/view/useWords';
 import { layout } from '../../styles';
 import TapButton from '../atoms/TapButton';
 import DeliveryLine from '../molecules/DeliveryLine';

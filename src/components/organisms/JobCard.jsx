@@ -1,4 +1,4 @@
-import useWords from '../../helpers/useWords';
+import useWords from '../../hooks/view/useWords';
 import Copy from '../atoms/Copy';
 import StripedCard from '../atoms/StripedCard';
 import CardFace from '../molecules/CardFace';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import { monthStart, shiftDay } from '../../../rules/days';
 import { colors } from '../../core/theme';
-import useWords from '../../helpers/useWords';
+import useWords from '../../hooks/view/useWords';
 import { layout } from '../../styles';
 import Copy from '../atoms/Copy';
 import GlyphButton from '../atoms/GlyphButton';

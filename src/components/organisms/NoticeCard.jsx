@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../core/theme';
-import useWords from '../../helpers/useWords';
+import useWords from '../../hooks/view/useWords';
 import CompanyScope from '../atoms/CompanyScope';
 import Copy from '../atoms/Copy';
 import TapButton from '../atoms/TapButton';

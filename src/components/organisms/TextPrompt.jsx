@@ -1,6 +1,6 @@
 import { cleanText, textLength } from '../../../rules/text';
-import useRuleForm from '../../helpers/useRuleForm';
-import useWords from '../../helpers/useWords';
+import useRuleForm from '../../hooks/view/useRuleForm';
+import useWords from '../../hooks/view/useWords';
 import Copy from '../atoms/Copy';
 import Prompt from '../atoms/Prompt';
 import TextField from '../atoms/TextField';

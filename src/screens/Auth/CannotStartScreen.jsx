@@ -1,6 +1,6 @@
 import Copy from '../../components/atoms/Copy';
 import TapButton from '../../components/atoms/TapButton';
-import useWords from '../../helpers/useWords';
+import useWords from '../../hooks/view/useWords';
 import { layout } from '../../styles';
 import EntryPage from './EntryPage';
 

@@ -1,6 +1,6 @@
 import ListState from '../../components/molecules/ListState';
 import CompanyList from '../../components/organisms/CompanyList';
-import useWords from '../../helpers/useWords';
+import useWords from '../../hooks/view/useWords';
 import { useCompanies } from '../../hooks/useCompanies';
 import { syncNow, useMissingState } from '../../hooks/useList';
 import SignOutButton from '../SignOutButton';

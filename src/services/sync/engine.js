@@ -1,15 +1,15 @@
 import { cacheRecords } from '../storage/cacheRecords.js';
 import { outboxRecords } from '../storage/outboxRecords.js';
-import { createCache } from './cache.js';
-import { createLink } from './link.js';
-import { createLock } from './lock.js';
+import { createCache } from './cache/cache.js';
+import { createLink } from '../session/connection.js';
+import { createLock } from '../tasks/lock.js';
 import { createObservable } from './observable.js';
-import { createOutbox } from './outbox.js';
-import { storeOutcomes } from './outcomes.js';
-import { createPump } from './pump.js';
+import { createOutbox } from './outbox/outbox.js';
+import { storeOutcomes } from './outbox/outcomes.js';
+import { createPump } from '../tasks/retryingTask.js';
 import { createRefresher } from './refresher.js';
-import { createSender } from './sender.js';
-import { createView } from './view.js';
+import { createSender } from './outbox/sender.js';
+import { createView } from './cache/view.js';
 
 /**
  * The outbox, the cache and their traffic, for one signed-in user. It is given all that it touches,

@@ -1,5 +1,5 @@
 import { monthEnd, monthStart, shiftDay } from '../../../rules/days.js';
-import { covers } from './view.js';
+import { covers } from './cache/view.js';
 
 const months = (day, first, last = first) => ({
   from: monthStart(day, first),

@@ -9,7 +9,7 @@ import RecordRow from '../../../components/molecules/RecordRow';
 import Remark from '../../../components/molecules/Remark';
 import MonthGrid from '../../../components/organisms/MonthGrid';
 import TextPrompt from '../../../components/organisms/TextPrompt';
-import useWords from '../../../helpers/useWords';
+import useWords from '../../../hooks/view/useWords';
 import useAgenda from '../../../hooks/useAgenda';
 import { useToday } from '../../../hooks/useNow';
 import Frame from '../shared/Frame';

@@ -1,5 +1,5 @@
 import InvoiceCard from '../../../components/organisms/InvoiceCard';
-import useWords from '../../../helpers/useWords';
+import useWords from '../../../hooks/view/useWords';
 import { useList } from '../../../hooks/useList';
 import CardList from '../shared/CardList';
 import Frame from '../shared/Frame';

@@ -2,7 +2,7 @@ import Copy from '../../../components/atoms/Copy';
 import TitledSection from '../../../components/atoms/TitledSection';
 import FactRow from '../../../components/molecules/FactRow';
 import InvoiceCard from '../../../components/organisms/InvoiceCard';
-import useWords from '../../../helpers/useWords';
+import useWords from '../../../hooks/view/useWords';
 import { useList } from '../../../hooks/useList';
 import CardList from '../shared/CardList';
 import Frame from '../shared/Frame';

@@ -6,7 +6,7 @@ import TitledSection from '../../../components/atoms/TitledSection';
 import CopyableField from '../../../components/molecules/CopyableField';
 import PropertyMap from '../../../components/molecules/PropertyMap';
 import HouseCarousel from '../../../components/organisms/HouseCarousel';
-import useWords from '../../../helpers/useWords';
+import useWords from '../../../hooks/view/useWords';
 import useAccess from '../../../hooks/useAccess';
 
 export default function AccessSection({ job }) {

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { typedExtraForm } from '../../../../rules/extras';
 import TextField from '../../../components/atoms/TextField';
-import useRuleForm from '../../../helpers/useRuleForm';
-import useWords from '../../../helpers/useWords';
+import useRuleForm from '../../../hooks/view/useRuleForm';
+import useWords from '../../../hooks/view/useWords';
 import { useMembership } from '../../../hooks/useCompanies';
 import { queueWithPhotos } from '../../../hooks/useRecords';
 import FormPage from '../shared/FormPage';

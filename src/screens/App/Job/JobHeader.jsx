@@ -3,7 +3,7 @@ import CardFace from '../../../components/molecules/CardFace';
 import FactRow from '../../../components/molecules/FactRow';
 import AnswerDialogs from '../../../components/organisms/AnswerDialogs';
 import JobAnswer from '../../../components/organisms/JobAnswer';
-import useWords from '../../../helpers/useWords';
+import useWords from '../../../hooks/view/useWords';
 import useAnswering from '../../../hooks/useAnswering';
 
 export default function JobHeader({ answer, children }) {

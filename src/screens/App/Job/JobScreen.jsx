@@ -1,7 +1,7 @@
 import { isCommitted } from '../../../../rules/jobs';
 import Afterwards from '../../../components/atoms/Afterwards';
 import Scroller from '../../../components/atoms/Scroller';
-import useWords from '../../../helpers/useWords';
+import useWords from '../../../hooks/view/useWords';
 import { useMembership } from '../../../hooks/useCompanies';
 import { useJob } from '../../../hooks/useJobs';
 import Frame from '../shared/Frame';

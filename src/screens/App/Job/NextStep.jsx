@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { PROOF_IDS_MAX } from '../../../../rules/jobs';
 import TapButton from '../../../components/atoms/TapButton';
 import Remark from '../../../components/molecules/Remark';
-import useWords from '../../../helpers/useWords';
+import useWords from '../../../hooks/view/useWords';
 import { queueStep } from '../../../hooks/useAnswering';
 import { usePhotos } from '../../../hooks/usePhotos';
 

@@ -5,7 +5,7 @@ import TapButton from '../../../components/atoms/TapButton';
 import RecordRow from '../../../components/molecules/RecordRow';
 import Question from '../../../components/organisms/Question';
 import TextPrompt from '../../../components/organisms/TextPrompt';
-import useWords from '../../../helpers/useWords';
+import useWords from '../../../hooks/view/useWords';
 import { useMembership } from '../../../hooks/useCompanies';
 import { useNow } from '../../../hooks/useNow';
 import { queueRecord, useJobRecords } from '../../../hooks/useRecords';

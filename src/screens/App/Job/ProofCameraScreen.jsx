@@ -7,7 +7,7 @@ import TextField from '../../../components/atoms/TextField';
 import Choices from '../../../components/molecules/Choices';
 import Viewfinder from '../../../components/organisms/Viewfinder';
 import { areaName } from '../../../helpers/areaName';
-import useWords from '../../../helpers/useWords';
+import useWords from '../../../hooks/view/useWords';
 import { useList } from '../../../hooks/useList';
 import {
   captureFromCamera,

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Copy from '../../../components/atoms/Copy';
 import Picture from '../../../components/atoms/Picture';
 import Touch from '../../../components/atoms/Touch';
-import useWords from '../../../helpers/useWords';
+import useWords from '../../../hooks/view/useWords';
 import { useList } from '../../../hooks/useList';
 import { layout } from '../../../styles';
 import CardList from '../shared/CardList';

@@ -2,8 +2,8 @@ import { SUPPLY_ACTIONS, supplyForm } from '../../../../rules/supplies';
 import Prompt from '../../../components/atoms/Prompt';
 import TextField from '../../../components/atoms/TextField';
 import Choices from '../../../components/molecules/Choices';
-import useRuleForm from '../../../helpers/useRuleForm';
-import useWords from '../../../helpers/useWords';
+import useRuleForm from '../../../hooks/view/useRuleForm';
+import useWords from '../../../hooks/view/useWords';
 import { queueWithPhotos } from '../../../hooks/useRecords';
 import PhotoField from '../shared/PhotoField';
 

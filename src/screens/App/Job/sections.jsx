@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { EXTRA_STATUSES } from '../../../../rules/extras';
 import RecordRow from '../../../components/molecules/RecordRow';
-import useWords from '../../../helpers/useWords';
+import useWords from '../../../hooks/view/useWords';
 import { useList } from '../../../hooks/useList';
 import { usePhotos } from '../../../hooks/usePhotos';
 import { useJobRecords, useRecords } from '../../../hooks/useRecords';

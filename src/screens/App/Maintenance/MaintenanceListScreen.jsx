@@ -7,7 +7,7 @@ import TapButton from '../../../components/atoms/TapButton';
 import CardFace from '../../../components/molecules/CardFace';
 import Choices from '../../../components/molecules/Choices';
 import DeliveryLine from '../../../components/molecules/DeliveryLine';
-import useWords from '../../../helpers/useWords';
+import useWords from '../../../hooks/view/useWords';
 import useTickets from '../../../hooks/useTickets';
 import { layout } from '../../../styles';
 import CardList from '../shared/CardList';

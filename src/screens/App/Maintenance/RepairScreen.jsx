@@ -10,7 +10,7 @@ import CardFace from '../../../components/molecules/CardFace';
 import DeliveryLine from '../../../components/molecules/DeliveryLine';
 import RecordRow from '../../../components/molecules/RecordRow';
 import TextPrompt from '../../../components/organisms/TextPrompt';
-import useWords from '../../../helpers/useWords';
+import useWords from '../../../hooks/view/useWords';
 import { queueWrite } from '../../../hooks/attempt';
 import { queuePhoto, usePhotos } from '../../../hooks/usePhotos';
 import { queueRecord } from '../../../hooks/useRecords';

@@ -8,7 +8,7 @@ import AnswerDialogs from '../../../components/organisms/AnswerDialogs';
 import NoticeCard from '../../../components/organisms/NoticeCard';
 import OutboxEntry from '../../../components/organisms/OutboxEntry';
 import PhotoGrid from '../../../components/organisms/PhotoGrid';
-import useWords from '../../../helpers/useWords';
+import useWords from '../../../hooks/view/useWords';
 import useAnswering from '../../../hooks/useAnswering';
 import { usePullToRefresh } from '../../../hooks/useList';
 import { useNotices, useWaitingEntries } from '../../../hooks/useOutbox';

@@ -4,7 +4,7 @@ import TitledSection from '../../../components/atoms/TitledSection';
 import Toggle from '../../../components/atoms/Toggle';
 import FactRow from '../../../components/molecules/FactRow';
 import CompanyList from '../../../components/organisms/CompanyList';
-import useWords from '../../../helpers/useWords';
+import useWords from '../../../hooks/view/useWords';
 import { useAccount } from '../../../hooks/useAccount';
 import { useCompanies, useMembership } from '../../../hooks/useCompanies';
 import useSettings from '../../../hooks/useSettings';

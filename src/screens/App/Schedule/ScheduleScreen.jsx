@@ -2,7 +2,7 @@ import { memo, useCallback, useDeferredValue, useState } from 'react';
 import AnswerDialogs from '../../../components/organisms/AnswerDialogs';
 import DayStrip from '../../../components/organisms/DayStrip';
 import JobCard from '../../../components/organisms/JobCard';
-import useWords from '../../../helpers/useWords';
+import useWords from '../../../hooks/view/useWords';
 import useAnswering from '../../../hooks/useAnswering';
 import { useAnswer, useSchedule, useUnansweredByDay } from '../../../hooks/useJobs';
 import { useToday } from '../../../hooks/useNow';

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import Scroller from '../../../components/atoms/Scroller';
 import TapButton from '../../../components/atoms/TapButton';
 import Question from '../../../components/organisms/Question';
-import useWords from '../../../helpers/useWords';
+import useWords from '../../../hooks/view/useWords';
 import Frame from './Frame';
 
 /** A page with one form. It closes once the form is `saved`, and asks before losing what she typed. */

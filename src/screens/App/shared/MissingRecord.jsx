@@ -1,5 +1,5 @@
 import ListState from '../../../components/molecules/ListState';
-import useWords from '../../../helpers/useWords';
+import useWords from '../../../hooks/view/useWords';
 import { syncNow } from '../../../hooks/useList';
 import Frame from './Frame';
 

@@ -6,7 +6,7 @@ import TapButton from '../../../components/atoms/TapButton';
 import TopBar from '../../../components/atoms/TopBar';
 import Viewfinder from '../../../components/organisms/Viewfinder';
 import { colors } from '../../../core/theme';
-import useWords from '../../../helpers/useWords';
+import useWords from '../../../hooks/view/useWords';
 import { captureFromCamera, captureFromLibrary, useCameraAccess } from '../../../hooks/usePhotos';
 import { layout } from '../../../styles';
 

@@ -4,7 +4,7 @@ import Copy from '../../../components/atoms/Copy';
 import Picture from '../../../components/atoms/Picture';
 import TapButton from '../../../components/atoms/TapButton';
 import Remark from '../../../components/molecules/Remark';
-import useWords from '../../../helpers/useWords';
+import useWords from '../../../hooks/view/useWords';
 import { layout } from '../../../styles';
 import PhotoButtons from './PhotoButtons';
 

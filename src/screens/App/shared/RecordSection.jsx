@@ -1,7 +1,7 @@
 import Copy from '../../../components/atoms/Copy';
 import TapButton from '../../../components/atoms/TapButton';
 import TitledSection from '../../../components/atoms/TitledSection';
-import useWords from '../../../helpers/useWords';
+import useWords from '../../../hooks/view/useWords';
 
 /** A section of rows, with why there are none, and the button that adds one. `name` keys its words and icon. */
 export default function RecordSection({ name, icon = name, state, isEmpty, onAdd, children }) {

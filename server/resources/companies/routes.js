@@ -1,0 +1,50 @@
+import { uploading } from '../../files/upload.js';
+import { maybe, record, string } from '../../http/shapes.js';
+import { pictureUrl, takePicture } from '../pictures/queries.js';
+import { allCompanies, replaceOfficeKey } from './queries.js';
+
+const companyShape = record({
+  id: string,
+  name: string,
+  timeZone: string,
+  currency: string,
+  logoUrl: maybe(string),
+});
+
+async function ownCompany({ db, companyId, config }) {
+  const company = await allCompanies(db).where('id', '=', companyId).executeTakeFirst();
+  return { ...company, logoUrl: pictureUrl(config, company.logoId) };
+}
+
+export const office = [
+  {
+    method: 'GET',
+    path: '/office/company',
+    summary: 'The company that this key belongs to',
+    reply: companyShape,
+    handle: ownCompany,
+  },
+  {
+    method: 'PUT',
+    path: '/office/logo',
+    summary: 'Set the company’s logo',
+    ...uploading(),
+    reply: companyShape,
+    handle: (context) =>
+      takePicture(context, async (inside, logoId) => {
+        await inside.db
+          .updateTable('companies')
+          .set({ logoId })
+          .where('id', '=', inside.companyId)
+          .execute();
+        return ownCompany(inside);
+      }),
+  },
+  {
+    method: 'POST',
+    path: '/office/key',
+    summary: 'Replace the office key',
+    reply: record({ id: string, officeKey: string }),
+    handle: ({ db, companyId }) => replaceOfficeKey(db, companyId),
+  },
+];

@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import { editOf, form, oneOf, required, text } from '../../../rules/fields.js';
+import { ITEM_KINDS } from '../../../rules/supplies.js';
+import { announceToCrew } from '../changes/announce.js';
+import { uploading } from '../../files/upload.js';
+import { paged, pageFields } from '../../http/lists.js';
+import { found } from '../../http/refusal.js';
+import { choice, list, maybe, record, string } from '../../http/shapes.js';
+import { pictureUrl, takePicture } from '../pictures/queries.js';
+
+const itemShape = record({
+  id: string,
+  companyId: string,
+  name: string,
+  imageUrl: maybe(string),
+  kind: choice(ITEM_KINDS),
+});
+const itemFields = { name: required(text({ max: 80 })), kind: required(oneOf(ITEM_KINDS)) };
+
+const asItem = ({ config }, row) => ({ ...row, imageUrl: pictureUrl(config, row.imageId) });
+
+async function updateItem(context, values) {
+  const { db, companyId, params } = context;
+  const row = await db
+    .updateTable('catalog_items')
+    .set({ companyId, ...values })
+    .where('id', '=', params.id)
+    .where('companyId', '=', companyId)
+    .returningAll()
+    .executeTakeFirst();
+  return asItem(context, found(row));
+}
+
+const announcing = (handle) => async (context) => {
+  const item = await handle(context);
+  await announceToCrew(context);
+  return item;
+};
+
+const listing = (path) => ({
+  method: 'GET',
+  path,
+  summary: 'The catalogue',
+  query: form(pageFields),
+  reply: list(itemShape),
+  async handle(context) {
+    const items = context.db
+      .selectFrom('catalog_items')
+      .selectAll()
+      .where('companyId', '=', context.companyId)
+      .where('retired', '=', 0);
+    return (await paged(items.orderBy('kind').orderBy('name').orderBy('id'), context.query)).map(
+      (row) => asItem(context, row),
+    );
+  },
+});
+
+export const worker = [listing('/catalog-items')];
+
+export const office = [
+  listing('/office/catalog-items'),
+  {
+    method: 'POST',
+    path: '/office/catalog-items',
+    summary: 'Add an item to the catalogue',
+    body: form(itemFields),
+    status: 201,
+    reply: itemShape,
+    handle: announcing(async ({ db, companyId, body }) => {
+      const item = { ...body, id: randomUUID(), companyId, retired: 0 };
+      await db.insertInto('catalog_items').values(item).execute();
+      return { ...item, imageUrl: null };
+    }),
+  },
+  {
+    method: 'PATCH',
+    path: '/office/catalog-items/:id',
+    summary: 'Rename an item, or change its kind',
+    body: editOf(itemFields),
+    reply: itemShape,
+    handle: announcing((context) => updateItem(context, context.body)),
+  },
+  {
+    method: 'DELETE',
+    path: '/office/catalog-items/:id',
+    summary: 'Take an item out of the catalogue; lines that name it stay',
+    reply: itemShape,
+    handle: announcing((context) => updateItem(context, { retired: 1 })),
+  },
+  {
+    method: 'PUT',
+    path: '/office/catalog-items/:id/picture',
+    summary: 'Set an item’s picture',
+    ...uploading(),
+    reply: itemShape,
+    handle: (context) => takePicture(context, (inside, imageId) => updateItem(inside, { imageId })),
+  },
+];

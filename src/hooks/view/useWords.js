@@ -1,0 +1,33 @@
+import { createContext, useContext, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createFormat } from '../../helpers/format';
+
+export const WordsContext = createContext();
+
+/** Made once for all that lies under a company: `useTranslation` is too slow to call in every card. */
+export function useWordsOf({ timeZone, currency } = {}) {
+  const { t, i18n } = useTranslation();
+  const { language } = i18n;
+  return useMemo(
+    () => ({
+      t,
+      language,
+      format: createFormat(language, { timeZone, currency }),
+      /** Words a coded problem. */
+      explain: ({ code, field, params }) =>
+        t([`errors.${code}`, 'errors.unknown'], {
+          ...params,
+          field: field && t(`fields.${field}`, field),
+        }),
+      /** Adds a badge's count to its control's label, for screen readers. */
+      withUnanswered: (label, count) =>
+        count ? `${label}, ${t('schedule.unanswered', { count })}` : label,
+    }),
+    [t, language, timeZone, currency],
+  );
+}
+
+/** Her language's words, with the time zone and currency of the company on screen. */
+export default function useWords() {
+  return useContext(WordsContext);
+}

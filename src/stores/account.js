@@ -1,0 +1,88 @@
+// Gives the services this device, and the stores their state.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { Image } from 'expo-image';
+import i18next from 'i18next';
+import { API_URL, IS_INSECURE_PAGE } from '../core/config';
+import { createClient } from '../services/api/client';
+import { afterDrawing } from '../services/device/afterDrawing';
+import { cipher } from '../services/device/cipher';
+import { clock } from '../services/device/clock';
+import { report } from '../services/device/crashReports';
+import { keychain } from '../services/device/keychain';
+import { clearNotifications } from '../services/device/notifications';
+import { photoFiles } from '../services/device/photoFiles';
+import { isSignInWindow } from '../services/device/signInBrowser';
+import { becomeSoleInstance } from '../services/device/soleInstance';
+import { NewerFormat } from '../services/storage/format';
+import { loadSettings } from '../services/storage/settings';
+import { createAccount } from '../services/session/account';
+import { COMPANIONS } from '../services/sync/companions';
+import { KINDS } from '../services/sync/outbox/kinds';
+import { createLocalChannel } from '../services/push/localChannel';
+import { SOURCES } from '../services/sync/sources';
+import { tellOfficeNews } from './officeNews';
+import { useSessionStore } from './sessionStore';
+import { useSettingsStore } from './settingsStore';
+import { NOTHING_SYNCED, useSyncStore } from './syncStore';
+
+export const call = createClient({ baseUrl: API_URL, clock });
+
+/** Test messages emitted here take the same path as the office's. */
+export const localChannel = createLocalChannel();
+
+function showAccount(account) {
+  const { user, services: opened } = account;
+  useSyncStore.setState({ ...NOTHING_SYNCED, ...opened?.snapshot() }, true);
+  opened?.subscribe(useSyncStore.setState);
+  useSessionStore.setState({ ...account, phase: 'ready' }, true);
+  if (!user)
+    Promise.all([clearNotifications(), Image.clearDiskCache(), Image.clearMemoryCache()]).catch(
+      report,
+    );
+}
+
+export const account = createAccount({
+  storage: AsyncStorage,
+  keychain,
+  call,
+  clock,
+  afterDrawing,
+  newId: randomUUID,
+  kinds: KINDS,
+  sources: SOURCES,
+  companions: COMPANIONS,
+  baseUrl: API_URL,
+  files: photoFiles,
+  cipher,
+  extraChannels: [localChannel],
+  onMessage: tellOfficeNews,
+  onBug: report,
+  onChange: showAccount,
+});
+
+async function openStorage() {
+  const settings = await loadSettings(AsyncStorage);
+  useSettingsStore.setState(settings, true);
+  if (settings.language) await i18next.changeLanguage(settings.language);
+  await account.start();
+}
+
+let soleInstance;
+
+/** Opens the phone's storage, with no request made. It can be called again after a failure. */
+export async function startUp() {
+  if (isSignInWindow) return;
+  if (!API_URL) return useSessionStore.setState({ phase: 'noServer' });
+  if (IS_INSECURE_PAGE) return useSessionStore.setState({ phase: 'insecure' });
+  await (soleInstance ??= becomeSoleInstance(() =>
+    useSessionStore.setState({ phase: 'otherTab' }),
+  ));
+  await openStorage().catch((error) => {
+    useSessionStore.setState({
+      phase: error instanceof NewerFormat ? 'newerFormat' : 'unreadable',
+    });
+  });
+}
+
+export const { signOut, dismiss: dismissEndedNotice } = account;

@@ -1,0 +1,39 @@
+// Tells the services of the connection, the foreground and the background task.
+import i18next from 'i18next';
+import { defineBackgroundWork, scheduleBackgroundWork } from '../services/device/background';
+import { currentConnection, watchConnection, watchForeground } from '../services/device/connection';
+import { report } from '../services/device/crashReports';
+import { askForNotifications } from '../services/device/notifications';
+import { startUp } from './account';
+import { currentServices as services, useSessionStore } from './sessionStore';
+import { useSettingsStore } from './settingsStore';
+
+let connection = { online: true };
+
+function passOnConnection() {
+  services()?.photos.waitForWifi(
+    Boolean(useSettingsStore.getState().wifiOnly && connection.mobileData),
+  );
+  services()?.hintOnline(connection.online);
+}
+[useSettingsStore, useSessionStore].forEach((store) => store.subscribe(passOnConnection));
+
+function hearConnection(next) {
+  connection = next;
+  passOnConnection();
+}
+
+/** Keeps a session's services in step with the office while its screens are up. */
+export function goLive(live) {
+  const stopWatching = [watchConnection(hearConnection), watchForeground(live.wake)];
+  live.wake();
+  askForNotifications(i18next.t('news.channel')).catch(report);
+  scheduleBackgroundWork().catch(report);
+  return () => stopWatching.forEach((stop) => stop());
+}
+
+defineBackgroundWork(async () => {
+  hearConnection(await currentConnection());
+  await startUp();
+  await services()?.catchUp();
+});
