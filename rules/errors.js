@@ -34,6 +34,7 @@ export const ERRORS = {
   access_hidden: [404, 'Access details show only while the job is accepted or in progress.'],
   feature_disabled: [404, 'Your company has not turned this on for you.'],
   ticket_closed: [409, 'The office closed this ticket.'],
+  ticket_changed: [409, 'The office changed this ticket’s status in the meantime.'],
   id_taken: [422, 'Another record already has this id.'],
 
   job_reassigned: [409, 'The office gave this job to someone else.'],

@@ -1,3 +1,4 @@
+import { dayOf } from './days.js';
 import { dependent, form, instant, listOf, oneOf, required, text, uuid } from './fields.js';
 
 export const JOB_TYPES = ['cleaning', 'maintenance'];
@@ -27,6 +28,9 @@ const noReason = text({ max: REASON_MAX }).transform(() => null);
 
 export const declineForm = form({ declineReason: requiredReason });
 
+/** "I can't make it", on a job that she has accepted. */
+export const releaseForm = form({ reason: requiredReason });
+
 const stepStatus = oneOf(Object.keys(STEP_FROM));
 
 export const stepForm = form({
@@ -50,14 +54,26 @@ export const isOverdue = (job, now) => job.status === 'pending' && Date.parse(jo
 
 export const overlaps = (one, other) => one.start < other.end && other.start < one.end;
 
+/** The last of the company's days that a job touches. One that ends at midnight stays off the next. */
+export const lastDayOf = (job, timeZone) => dayOf(Date.parse(job.end) - 1, timeZone);
+
+/** A job from the first release's cache has no `lastDay`. */
+export const touchesDay = (job, day) => job.day <= day && day <= (job.lastDay ?? job.day);
+
+/** Why nothing that she sends about this version of the job can count. */
+function officeObjection(job, { updatedAt }, userId) {
+  if (job.assigneeId !== userId) return 'job_reassigned';
+  if (job.status === 'cancelled') return 'job_cancelled';
+  if (updatedAt < job.offeredAt || updatedAt > job.updatedAt) return 'job_changed';
+}
+
 /**
  * Who wins when a worker's step meets the job as it now stands. Gives `apply`, `unchanged`, or the
  * code of the refusal. Only versions are compared: no clock decides anything.
  */
 export function judgeStep(job, step, { userId, hasProof }) {
-  if (job.assigneeId !== userId) return 'job_reassigned';
-  if (job.status === 'cancelled') return 'job_cancelled';
-  if (step.updatedAt < job.offeredAt || step.updatedAt > job.updatedAt) return 'job_changed';
+  const objection = officeObjection(job, step, userId);
+  if (objection) return objection;
   if (job.status === step.status) {
     const sameReason = step.status !== 'declined' || step.declineReason === job.declineReason;
     return sameReason ? 'unchanged' : 'status_conflict';
@@ -66,12 +82,21 @@ export function judgeStep(job, step, { userId, hasProof }) {
   return step.status === 'completed' && !hasProof ? 'photo_required' : 'apply';
 }
 
+/** The same verdicts, for her request to be released. A new reason replaces the last. */
+export function judgeRelease(job, request, { userId }) {
+  const objection = officeObjection(job, request, userId);
+  if (objection) return objection;
+  if (job.status !== 'accepted') return 'status_conflict';
+  return request.reason === job.releaseReason ? 'unchanged' : 'apply';
+}
+
 /** The job after a step that `judgeStep` allows. Its version is the server's to raise. */
 export function takeStep(job, { status, declineReason }, at) {
   return {
     ...job,
     status,
     declineReason: status === 'declined' ? declineReason : null,
+    releaseReason: null,
     startedAt: status === 'in_progress' ? at : job.startedAt,
     completedAt: status === 'completed' ? at : null,
   };

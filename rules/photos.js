@@ -13,7 +13,19 @@ export const photoForm = form({
   area: text({ max: AREA_MAX }),
   phase: oneOf(PHASES),
   takenAt: instant(),
+  propertyId: id(),
 });
+
+/**
+ * Proof is a photo that the present assignee took for this job at its present property. One from
+ * the first release's cache or queue names no property.
+ */
+export const isProofOf = (photo, job) =>
+  photo.parentType === 'job' &&
+  photo.parentId === job.id &&
+  photo.phase === 'proof' &&
+  photo.userId === job.assigneeId &&
+  (photo.propertyId ?? job.propertyId) === job.propertyId;
 
 const photoId = uuid();
 

@@ -2,7 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { check } from '../fields.js';
-import { declineForm, JOB_STATUSES, judgeStep, stepForm } from '../jobs.js';
+import {
+  declineForm,
+  JOB_STATUSES,
+  judgeRelease,
+  judgeStep,
+  lastDayOf,
+  stepForm,
+} from '../jobs.js';
 import { cleanText } from '../text.js';
 
 const REASONS = [
@@ -92,4 +99,26 @@ test('the first case that fits wins', () => {
   const otherReason = { status: 'declined', declineReason: 'bus' };
   assert.equal(judge({ status: 'declined' }, otherReason), 'status_conflict');
   assert.equal(judge({ status: 'in_progress' }, { status: 'completed' }, false), 'photo_required');
+});
+
+test('only an accepted job can be given back, on the terms that she saw', () => {
+  const job = { assigneeId: 'her', status: 'accepted', offeredAt: '2', updatedAt: '4' };
+  const ask = (changed, request) =>
+    judgeRelease(
+      { ...job, ...changed },
+      { updatedAt: '3', reason: 'ill', ...request },
+      { userId: 'her' },
+    );
+  assert.equal(ask(), 'apply');
+  assert.equal(ask({ releaseReason: 'ill' }), 'unchanged');
+  assert.equal(ask({}, { updatedAt: '1' }), 'job_changed');
+  assert.equal(ask({ status: 'cancelled' }), 'job_cancelled');
+  assert.equal(ask({ assigneeId: 'other' }), 'job_reassigned');
+  assert.equal(ask({ status: 'in_progress' }), 'status_conflict');
+});
+
+test('a job touches the company’s days up to its end, but not a day that only begins then', () => {
+  const lastDay = (end) => lastDayOf({ end }, 'America/Sao_Paulo');
+  assert.equal(lastDay('2030-01-02T03:00:00.000Z'), '2030-01-01');
+  assert.equal(lastDay('2030-01-02T03:01:00.000Z'), '2030-01-02');
 });
