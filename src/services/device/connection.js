@@ -11,15 +11,30 @@ const connectionOf = ({ isConnected, type }) => ({
   mobileData: type === 'cellular',
 });
 
-export const currentConnection = () => NetInfo.fetch().then(connectionOf);
+/** Asks the system, since NetInfo's own copy misses what changed while the app was suspended. */
+export const currentConnection = () => NetInfo.refresh().then(connectionOf);
 
-export const watchConnection = (listener) =>
-  NetInfo.addEventListener((state) => listener(connectionOf(state)));
+export const isInForeground = () => AppState.currentState !== 'background';
 
-export function watchForeground(listener) {
-  const subscription = AppState.addEventListener(
-    'change',
-    (state) => state === 'active' && listener(),
-  );
+/** Gives true on a return to the foreground, and false on leaving it. iOS's `inactive` is neither. */
+export function watchAppState(listener) {
+  let inForeground = isInForeground();
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state !== (inForeground ? 'background' : 'active')) return;
+    inForeground = !inForeground;
+    listener(inForeground);
+  });
   return () => subscription.remove();
+}
+
+export const watchForeground = (listener) =>
+  watchAppState((inForeground) => inForeground && listener());
+
+export function watchConnection(listener) {
+  const stops = [
+    NetInfo.addEventListener((state) => listener(connectionOf(state))),
+    // A refresh tells every listener of its result.
+    watchAppState((inForeground) => inForeground && NetInfo.refresh()),
+  ];
+  return () => stops.forEach((stop) => stop());
 }

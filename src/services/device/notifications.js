@@ -27,13 +27,27 @@ export async function askForNotifications(channelName) {
 }
 
 /** Shows a local notification, and tells whether that was allowed. */
-export async function showNotification(content) {
+export async function showNotification({ title, body, data = {} }) {
   if (!(await Notifications.getPermissionsAsync()).granted) return false;
   await Notifications.scheduleNotificationAsync({
-    content,
+    content: { title, body, data },
     trigger: Platform.OS === 'android' ? { channelId: CHANNEL } : null,
   });
   return true;
+}
+
+/** Gives the `data` of each notification that she taps, once, from the tap that launched the app on. */
+export function watchNotificationTaps(listener) {
+  // The library keeps the last tap until it is cleared, and may also send it as an event.
+  function takeTap() {
+    const response = Notifications.getLastNotificationResponse();
+    if (!response) return;
+    Notifications.clearLastNotificationResponse();
+    listener(response.notification.request.content.data ?? {});
+  }
+  const subscription = Notifications.addNotificationResponseReceivedListener(takeTap);
+  takeTap();
+  return () => subscription.remove();
 }
 
 export const clearNotifications = () => Notifications.dismissAllNotificationsAsync();

@@ -38,6 +38,7 @@ function netInfo() {
   const named = {
     configure() {},
     fetch: async () => device.connection,
+    refresh: async () => device.connection,
     addEventListener(listener) {
       device.connectionListeners.add(listener);
       listener(device.connection);
@@ -70,6 +71,8 @@ const notifications = () => ({
     return permission('notifications');
   },
   scheduleNotificationAsync: async ({ content }) => void device.notifications.push(content),
+  getLastNotificationResponse: () => null,
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
   dismissAllNotificationsAsync: async () => void (device.notifications = []),
 });
 
