@@ -4,6 +4,7 @@ import { useFonts } from 'expo-font';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import './i18n';
+import DoubleTapShield from './src/components/atoms/DoubleTapShield';
 import Toasts from './src/components/atoms/Toasts';
 import RootNavigator from './src/navigation/RootNavigator';
 import './src/stores/crashReports';
@@ -17,6 +18,7 @@ export default function App() {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         {(fontsLoaded || fontError) && <RootNavigator />}
         <Toasts />
+        <DoubleTapShield />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

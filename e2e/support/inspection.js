@@ -39,7 +39,7 @@ function layoutFaults() {
   )) {
     const { width, height } = control.getBoundingClientRect();
     // Seven days across a narrow phone cannot each be 48 wide.
-    if (control.checkVisibility() && (height < 47.5 || width < 39))
+    if (control.checkVisibility() && !control.closest('[inert]') && (height < 47.5 || width < 39))
       faults.push(`small: ${control.outerHTML.slice(0, 120)}`);
   }
   return faults;

@@ -13,6 +13,8 @@ export const colors = {
   background: '#F7F8FA',
   surface: '#FFFFFF',
   onDark: '#FFFFFF',
+  ripple: 'rgba(0, 63, 117, 0.2)',
+  rippleOnDark: 'rgba(255, 255, 255, 0.3)',
   shade: '#D9DDE3',
   viewfinder: '#000000',
 };
@@ -56,7 +58,12 @@ export const paperTheme = {
   ...MD3LightTheme,
   roundness: 2,
   fonts: configureFonts({
-    config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 },
+    config: {
+      fontFamily: fonts.regular,
+      fontWeight: 'normal',
+      letterSpacing: 0,
+      lineHeight: undefined,
+    },
   }),
   colors: {
     ...MD3LightTheme.colors,

@@ -52,3 +52,7 @@ export function useCameraAccess() {
       openSettings().catch(() => showFailure(i18next.t('camera.allowInBrowser'))),
   };
 }
+
+export const retryPhoto = ({ id }) => attempt(({ photos }) => photos.retry(id));
+
+export const discardPhoto = ({ id }) => attempt(({ photos }) => photos.discard(id));

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { PaperProvider } from 'react-native-paper';
-import CompanyScope from '../components/atoms/CompanyScope';
+import CompanyProvider from '../components/atoms/CompanyProvider';
 import { PictureContext } from '../core/PictureContext';
 import { paperTheme } from '../core/theme';
 import { usePictureSource, useStartUp } from '../hooks/useAccount';
@@ -22,11 +22,11 @@ export default function RootNavigator() {
   const pictureSource = usePictureSource();
   // Dialogs are drawn by Paper's provider, so these contexts must be outside it.
   return (
-    <CompanyScope membership={membership}>
+    <CompanyProvider membership={membership}>
       <StatusBar style={membership ? 'light' : 'dark'} />
       <PictureContext value={pictureSource}>
         <PaperProvider theme={paperTheme}>{screenFor(start, membership)}</PaperProvider>
       </PictureContext>
-    </CompanyScope>
+    </CompanyProvider>
   );
 }

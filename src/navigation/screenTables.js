@@ -21,8 +21,8 @@ export const PAGES = {
   Supplies: screens.supplies,
   ExtraPay: screens.extraPay,
   IncidentReport: screens.incidentReport,
-  NewRepair: screens.newRepair,
-  Repair: screens.repair,
+  NewTicket: screens.newTicket,
+  Ticket: screens.ticket,
   Invoice: screens.invoice,
   Outbox: screens.outbox,
 };

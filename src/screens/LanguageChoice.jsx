@@ -1,6 +1,6 @@
-import Choices from '../components/molecules/Choices';
-import useWords from '../hooks/view/useWords';
+import RadioGroup from '../components/molecules/RadioGroup';
 import useSettings from '../hooks/useSettings';
+import useI18n from '../hooks/view/useI18n';
 
 // Each language is named in itself, so that she can find hers from the other.
 const LANGUAGES = [
@@ -9,10 +9,10 @@ const LANGUAGES = [
 ];
 
 export default function LanguageChoice() {
-  const { t, language } = useWords();
+  const { t, language } = useI18n();
   const { change } = useSettings();
   return (
-    <Choices
+    <RadioGroup
       hideLabel
       label={t('profile.language')}
       options={LANGUAGES}

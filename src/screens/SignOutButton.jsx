@@ -1,26 +1,26 @@
 import { useState } from 'react';
-import TapButton from '../components/atoms/TapButton';
-import Question from '../components/organisms/Question';
-import useWords from '../hooks/view/useWords';
+import AppButton from '../components/atoms/AppButton';
+import ConfirmDialog from '../components/organisms/ConfirmDialog';
 import { useAccount } from '../hooks/useAccount';
 import { useUnsentCount } from '../hooks/useOutbox';
+import useI18n from '../hooks/view/useI18n';
 
 export default function SignOutButton() {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { signOut } = useAccount();
   const count = useUnsentCount();
   const [asking, setAsking] = useState(false);
   const label = t('profile.signOut');
   return (
     <>
-      <TapButton
+      <AppButton
         mode="outlined"
         color="danger"
         label={label}
         onPress={count > 0 ? () => setAsking(true) : signOut}
       />
       {asking && (
-        <Question
+        <ConfirmDialog
           title={t('profile.signOutTitle')}
           text={t('signIn.unsent', { count })}
           label={label}

@@ -1,2 +1,1 @@
 export { default as layout } from './layout';
-export { default as paint } from './paint';

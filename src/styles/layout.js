@@ -11,5 +11,4 @@ export default StyleSheet.create({
   tile: { width: '48%', gap: 4 },
   picture: { width: '100%', aspectRatio: 4 / 3, borderRadius: 8 },
   centredText: { textAlign: 'center' },
-  pressed: { opacity: 0.6 },
 });

@@ -1,28 +1,17 @@
-import { StyleSheet, View } from 'react-native';
-import { colors } from '../../core/theme';
-import Copy from './Copy';
+import { StyleSheet } from 'react-native';
+import { Badge } from 'react-native-paper';
+import { fonts } from '../../core/theme';
 
-/** Its control's label says what is counted. */
+/** Screen readers skip it: its control's label says what is counted. */
 export default function CountBadge({ count }) {
   if (!count) return null;
   return (
-    <View aria-hidden style={styles.badge}>
-      <Copy kind="smallStrong" color="onDark" maxFontSizeMultiplier={1.2} style={styles.count}>
-        {count}
-      </Copy>
-    </View>
+    <Badge aria-hidden size={18} maxFontSizeMultiplier={1.2} style={styles.badge}>
+      {count}
+    </Badge>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    minWidth: 18,
-    paddingHorizontal: 4,
-    borderRadius: 10,
-    backgroundColor: colors.danger,
-  },
-  count: { fontSize: 12, lineHeight: 18, textAlign: 'center' },
+  badge: { position: 'absolute', top: 0, right: 0, fontFamily: fonts.bold, fontSize: 12 },
 });

@@ -3,14 +3,14 @@ import { memo, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PictureContext } from '../../core/PictureContext';
 import { colors } from '../../core/theme';
-import Glyph from './Glyph';
+import Icon from './Icon';
 
 /** The icon shows until the picture has loaded, and stays if there is none. */
 function Picture({ url, label = '', icon = 'picture', style }) {
   const sourceOf = useContext(PictureContext);
   return (
     <View style={[styles.frame, style]}>
-      <Glyph name={icon} size={24} color="muted" />
+      <Icon name={icon} size={24} color="muted" />
       {url && (
         <Image
           source={sourceOf(url)}

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { CARD_SHADOW } from '../../core/theme';
-import { paint } from '../../styles';
+import { CARD_SHADOW, STATUS_TONES } from '../../core/theme';
 
 export default function StripedCard({ status, children, ...props }) {
+  const { tint, stripe } = STATUS_TONES[status];
   return (
-    <View style={[styles.card, paint.tint[status]]} {...props}>
-      <View style={[styles.stripe, paint.stripe[status]]} />
+    <View style={[styles.card, { backgroundColor: tint }]} {...props}>
+      <View style={[styles.stripe, { backgroundColor: stripe }]} />
       <View style={styles.body}>{children}</View>
     </View>
   );

@@ -1,15 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { colors } from '../../core/theme';
+import useAnnouncement from '../../hooks/view/useAnnouncement';
 import { layout } from '../../styles';
-import Copy from './Copy';
+import AppText from './AppText';
 
 export default function TextField({ label, error, counter, onChange, multiline, ...props }) {
+  const announcement = useAnnouncement(error);
   return (
     <View style={styles.field}>
-      <Copy kind="strong" aria-hidden>
+      <AppText variant="strong" aria-hidden>
         {label}
-      </Copy>
+      </AppText>
       <TextInput
         mode="outlined"
         aria-label={label}
@@ -23,10 +25,10 @@ export default function TextField({ label, error, counter, onChange, multiline, 
       />
       {Boolean(error || counter) && (
         <View style={styles.below}>
-          <Copy kind="small" color="danger" role={error ? 'alert' : undefined} style={layout.fill}>
+          <AppText variant="small" color="danger" {...announcement} style={layout.fill}>
             {error}
-          </Copy>
-          <Copy kind="small">{counter}</Copy>
+          </AppText>
+          <AppText variant="small">{counter}</AppText>
         </View>
       )}
     </View>

@@ -1,17 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { CARD_SHADOW, colors } from '../../core/theme';
 import { layout } from '../../styles';
-import Copy from './Copy';
-import Glyph from './Glyph';
+import AppText from './AppText';
+import Icon from './Icon';
 
 export default function TitledSection({ title, icon, children }) {
   return (
     <View role="group" aria-label={title} style={styles.section}>
       <View style={[layout.row, styles.bar]}>
-        <Copy kind="title" color="onDark" role="heading" style={layout.fill}>
+        <AppText variant="title" color="onDark" role="heading" style={layout.fill}>
           {title}
-        </Copy>
-        <Glyph name={icon} color="onDark" />
+        </AppText>
+        <Icon name={icon} color="onDark" />
       </View>
       {children}
     </View>

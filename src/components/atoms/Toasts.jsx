@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { paint } from '../../styles';
-import Copy from './Copy';
+import { colors } from '../../core/theme';
+import AppText from './AppText';
 
 const ABOVE_TABS = 72;
 
@@ -10,8 +10,8 @@ const looks = (color) =>
   function ToastBody({ text1, isVisible }) {
     return (
       isVisible && (
-        <View role="alert" style={[styles.toast, paint.fill[color]]}>
-          <Copy color="onDark">{text1}</Copy>
+        <View role="alert" style={[styles.toast, { backgroundColor: colors[color] }]}>
+          <AppText color="onDark">{text1}</AppText>
         </View>
       )
     );

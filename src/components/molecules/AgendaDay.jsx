@@ -1,41 +1,40 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../../core/theme';
-import useWords from '../../hooks/view/useWords';
-import { paint } from '../../styles';
-import Copy from '../atoms/Copy';
-import Glyph from '../atoms/Glyph';
-import Touch from '../atoms/Touch';
+import { colors, STATUS_TONES } from '../../core/theme';
+import useI18n from '../../hooks/view/useI18n';
+import AppText from '../atoms/AppText';
+import Icon from '../atoms/Icon';
+import Touchable from '../atoms/Touchable';
 
 const MOST_DOTS = 3;
 
 function AgendaDay({ day, today, jobs = [], blocked, onPress }) {
-  const { t, format } = useWords();
+  const { t, format } = useI18n();
   const label = [
     format.longDay(day),
     jobs.length > 0 && t('agenda.jobs', { count: jobs.length }),
     blocked && t('agenda.blocked'),
   ];
   return (
-    <Touch
+    <Touchable
       aria-label={label.filter(Boolean).join(', ')}
       onPress={() => onPress(day)}
       style={[styles.day, day === today && styles.today, blocked && styles.blocked]}
     >
-      <Copy
-        kind={day < today ? 'body' : 'strong'}
+      <AppText
+        variant={day < today ? 'body' : 'strong'}
         color={day < today ? 'muted' : 'text'}
         maxFontSizeMultiplier={1.3}
       >
         {Number(day.slice(8))}
-      </Copy>
+      </AppText>
       <View style={styles.marks}>
-        {blocked && <Glyph name="blocked" size={11} color="secondary" />}
+        {blocked && <Icon name="blocked" size={11} color="secondary" />}
         {jobs.slice(0, MOST_DOTS).map(({ id, status }) => (
-          <View key={id} style={[styles.dot, paint.chip[status]]} />
+          <View key={id} style={[styles.dot, { backgroundColor: STATUS_TONES[status].chip }]} />
         ))}
       </View>
-    </Touch>
+    </Touchable>
   );
 }
 

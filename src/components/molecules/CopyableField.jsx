@@ -1,18 +1,18 @@
 import { View } from 'react-native';
-import useWords from '../../hooks/view/useWords';
+import useI18n from '../../hooks/view/useI18n';
 import { layout } from '../../styles';
-import Copy from '../atoms/Copy';
-import GlyphButton from '../atoms/GlyphButton';
+import AppText from '../atoms/AppText';
+import IconButton from '../atoms/IconButton';
 
 export default function CopyableField({ label, value, onCopy }) {
-  const { t } = useWords();
+  const { t } = useI18n();
   return (
     <View style={layout.row}>
       <View style={layout.fill}>
-        <Copy kind="strong">{label}</Copy>
-        <Copy selectable>{value}</Copy>
+        <AppText variant="strong">{label}</AppText>
+        <AppText selectable>{value}</AppText>
       </View>
-      <GlyphButton icon="copy" label={t('access.copy', { label })} onPress={() => onCopy(value)} />
+      <IconButton icon="copy" label={t('access.copy', { label })} onPress={() => onCopy(value)} />
     </View>
   );
 }

@@ -1,30 +1,32 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../core/theme';
-import useWords from '../../hooks/view/useWords';
-import Copy from '../atoms/Copy';
+import useI18n from '../../hooks/view/useI18n';
+import AppText from '../atoms/AppText';
 import CountBadge from '../atoms/CountBadge';
-import Touch from '../atoms/Touch';
+import Touchable from '../atoms/Touchable';
 
 function DayCell({ day, selected, isToday, unanswered, onPress }) {
-  const { format, withUnanswered } = useWords();
-  const ink = selected ? 'onDark' : 'text';
+  const { format, withUnanswered } = useI18n();
+  const color = selected ? 'onDark' : 'text';
   return (
-    <Touch
+    <Touchable
+      repeatable
+      onDark={selected}
       role="tab"
       aria-selected={selected}
       aria-label={withUnanswered(format.longDay(day), unanswered)}
       onPress={() => onPress(day)}
       style={[styles.cell, isToday && styles.today, selected && styles.selected]}
     >
-      <Copy kind="small" color={ink} maxFontSizeMultiplier={1.3}>
+      <AppText variant="small" color={color} maxFontSizeMultiplier={1.3}>
         {format.weekday(day)}
-      </Copy>
-      <Copy kind="title" color={ink} maxFontSizeMultiplier={1.3}>
+      </AppText>
+      <AppText variant="title" color={color} maxFontSizeMultiplier={1.3}>
         {Number(day.slice(8))}
-      </Copy>
+      </AppText>
       <CountBadge count={unanswered} />
-    </Touch>
+    </Touchable>
   );
 }
 

@@ -1,6 +1,6 @@
-import useWords from '../../hooks/view/useWords';
+import useI18n from '../../hooks/view/useI18n';
 import { layout } from '../../styles';
-import Remark from './Remark';
+import StatusLine from './StatusLine';
 
 const LOOKS = {
   sent: { icon: 'sent', color: 'success' },
@@ -10,10 +10,10 @@ const LOOKS = {
 
 /** Whether the office has something that she did: a `standing` and, for a refusal, its `cause`. */
 export default function DeliveryLine({ standing, cause, hint }) {
-  const { t, explain } = useWords();
+  const { t, explain } = useI18n();
   const detail = [cause && explain(cause), hint].filter(Boolean).join(' ');
   return (
-    <Remark
+    <StatusLine
       {...LOOKS[standing]}
       text={t(`delivery.${standing}`)}
       detail={detail}

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { areaName } from '../../helpers/areaName';
-import useWords from '../../hooks/view/useWords';
+import useI18n from '../../hooks/view/useI18n';
 import { layout } from '../../styles';
-import Copy from '../atoms/Copy';
+import AppButton from '../atoms/AppButton';
+import AppText from '../atoms/AppText';
 import Picture from '../atoms/Picture';
-import TapButton from '../atoms/TapButton';
-import Remark from './Remark';
+import StatusLine from './StatusLine';
 
 const WAITING = { icon: 'waiting', color: 'secondary' };
 const LOOKS = {
@@ -18,7 +18,7 @@ const LOOKS = {
 
 /** A photo with its area and where its upload stands. One that failed takes a row, to say why. */
 export default function PhotoTile({ photo, actions }) {
-  const { t, explain } = useWords();
+  const { t, explain } = useI18n();
   const { uri, area, uploadState, failure } = photo;
   const name = area && areaName(t, area);
   return (
@@ -29,20 +29,20 @@ export default function PhotoTile({ photo, actions }) {
         style={[layout.picture, failure && styles.small]}
       />
       <View style={[styles.words, failure && layout.fill]}>
-        {Boolean(name) && <Copy kind="smallStrong">{name}</Copy>}
-        <Remark
+        {Boolean(name) && <AppText variant="smallStrong">{name}</AppText>}
+        <StatusLine
           {...LOOKS[uploadState]}
           text={t(`upload.${uploadState}`)}
           detail={failure && explain(failure)}
         />
         {failure && (
           <View style={layout.wrap}>
-            <TapButton
+            <AppButton
               mode="outlined"
               label={t('common.retry')}
               onPress={() => actions.retryPhoto(photo)}
             />
-            <TapButton
+            <AppButton
               mode="plain"
               color="danger"
               label={t('common.discard')}

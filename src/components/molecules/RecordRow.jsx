@@ -1,24 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../core/theme';
 import { layout } from '../../styles';
-import Copy from '../atoms/Copy';
-import Touch from '../atoms/Touch';
+import AppText from '../atoms/AppText';
+import Touchable from '../atoms/Touchable';
 import DeliveryLine from './DeliveryLine';
 import StatusChip from './StatusChip';
 
 /** One record in a section: a note, a supply line, an extra, an incident, a step of a ticket. */
 export default function RecordRow({ title, detail, text, status, standing, onPress, children }) {
-  const Row = onPress ? Touch : View;
+  const Row = onPress ? Touchable : View;
   return (
     <Row onPress={onPress} style={styles.row}>
       <View style={layout.wrap}>
         <View style={styles.lead}>
-          <Copy kind="strong">{title}</Copy>
-          {Boolean(detail) && <Copy kind="small">{detail}</Copy>}
+          <AppText variant="strong">{title}</AppText>
+          {Boolean(detail) && <AppText variant="small">{detail}</AppText>}
         </View>
         {status && <StatusChip status={status} />}
       </View>
-      {Boolean(text) && <Copy selectable>{text}</Copy>}
+      {Boolean(text) && <AppText selectable>{text}</AppText>}
       {standing && <DeliveryLine standing={standing} />}
       {children}
     </Row>

@@ -1,19 +1,8 @@
-import { StyleSheet, View } from 'react-native';
-import useWords from '../../hooks/view/useWords';
-import { paint } from '../../styles';
-import Copy from '../atoms/Copy';
+import { STATUS_TONES } from '../../core/theme';
+import useI18n from '../../hooks/view/useI18n';
+import AppChip from '../atoms/AppChip';
 
 export default function StatusChip({ status }) {
-  const { t } = useWords();
-  return (
-    <View style={[styles.chip, paint.chip[status]]}>
-      <Copy kind="smallStrong" color="onDark">
-        {t(`status.${status}`)}
-      </Copy>
-    </View>
-  );
+  const { t } = useI18n();
+  return <AppChip label={t(`status.${status}`)} color={STATUS_TONES[status].chip} />;
 }
-
-const styles = StyleSheet.create({
-  chip: { alignSelf: 'flex-start', paddingHorizontal: 10, paddingVertical: 4, borderRadius: 14 },
-});

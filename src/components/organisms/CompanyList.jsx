@@ -1,19 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../core/theme';
-import useWords from '../../hooks/view/useWords';
+import useI18n from '../../hooks/view/useI18n';
 import { layout } from '../../styles';
-import Copy from '../atoms/Copy';
-import Glyph from '../atoms/Glyph';
+import AppText from '../atoms/AppText';
+import Icon from '../atoms/Icon';
 import Picture from '../atoms/Picture';
-import Touch from '../atoms/Touch';
+import Touchable from '../atoms/Touchable';
 
 /** Her companies, each with the number of its jobs that wait for her answer. */
 export default function CompanyList({ companies, activeId, onChoose }) {
-  const { t } = useWords();
+  const { t } = useI18n();
   return (
     <View role="radiogroup" aria-label={t('company.label')} style={layout.stack}>
       {companies.map(({ companyId, companyName, logoUrl, unanswered }) => (
-        <Touch
+        <Touchable
           key={companyId}
           role="radio"
           aria-checked={companyId === activeId}
@@ -22,15 +22,15 @@ export default function CompanyList({ companies, activeId, onChoose }) {
         >
           <Picture url={logoUrl} icon="company" style={styles.logo} />
           <View style={layout.fill}>
-            <Copy kind="strong">{companyName}</Copy>
+            <AppText variant="strong">{companyName}</AppText>
             {unanswered > 0 && (
-              <Copy kind="small" color="danger">
+              <AppText variant="small" color="danger">
                 {t('schedule.unanswered', { count: unanswered })}
-              </Copy>
+              </AppText>
             )}
           </View>
-          {companyId === activeId && <Glyph name="check" />}
-        </Touch>
+          {companyId === activeId && <Icon name="check" />}
+        </Touchable>
       ))}
     </View>
   );

@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
-import useWords from '../../hooks/view/useWords';
-import { layout, paint } from '../../styles';
-import Copy from '../atoms/Copy';
-import Glyph from '../atoms/Glyph';
-import Touch from '../atoms/Touch';
+import { colors } from '../../core/theme';
+import useI18n from '../../hooks/view/useI18n';
+import { layout } from '../../styles';
+import AppText from '../atoms/AppText';
+import Icon from '../atoms/Icon';
+import Touchable from '../atoms/Touchable';
 
 const LOOKS = {
   offline: { color: 'danger', icon: 'offline' },
@@ -13,7 +14,7 @@ const LOOKS = {
 };
 
 export default function ConnectionBanner({ mood, queued, notices, onPress }) {
-  const { t } = useWords();
+  const { t } = useI18n();
   if (!mood) return null;
   const words = [
     mood === 'offline' && t('banner.offline'),
@@ -22,13 +23,17 @@ export default function ConnectionBanner({ mood, queued, notices, onPress }) {
     notices > 0 && t('banner.notices', { count: notices }),
   ];
   return (
-    <Touch onPress={onPress} style={[layout.row, styles.banner, paint.fill[LOOKS[mood].color]]}>
-      <Glyph name={LOOKS[mood].icon} color="onDark" />
-      <Copy kind="strong" color="onDark" aria-live="polite" style={layout.fill}>
+    <Touchable
+      onDark
+      onPress={onPress}
+      style={[layout.row, styles.banner, { backgroundColor: colors[LOOKS[mood].color] }]}
+    >
+      <Icon name={LOOKS[mood].icon} color="onDark" />
+      <AppText variant="strong" color="onDark" aria-live="polite" style={layout.fill}>
         {words.filter(Boolean).join(' · ')}
-      </Copy>
-      <Glyph name="next" size={14} color="onDark" />
-    </Touch>
+      </AppText>
+      <Icon name="next" size={14} color="onDark" />
+    </Touchable>
   );
 }
 

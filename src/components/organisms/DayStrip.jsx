@@ -2,33 +2,34 @@ import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { daysBetween, shiftDay } from '../../../rules/days';
 import { colors } from '../../core/theme';
-import useWords from '../../hooks/view/useWords';
+import useI18n from '../../hooks/view/useI18n';
 import { layout } from '../../styles';
-import Copy from '../atoms/Copy';
+import AppButton from '../atoms/AppButton';
+import AppText from '../atoms/AppText';
 import CountBadge from '../atoms/CountBadge';
-import GlyphButton from '../atoms/GlyphButton';
-import TapButton from '../atoms/TapButton';
+import IconButton from '../atoms/IconButton';
 import DayCell from '../molecules/DayCell';
 
 const WEEK = 7;
 const STEPS = { previous: -WEEK, next: WEEK };
 
 const WeekArrow = memo(function WeekArrow({ way, from, count, onPick }) {
-  const { t, withUnanswered } = useWords();
+  const { t, withUnanswered } = useI18n();
   return (
-    <GlyphButton
+    <IconButton
+      repeatable
       icon={way}
       label={withUnanswered(t(`schedule.${way}Week`), count)}
       onPress={() => onPick(shiftDay(from, STEPS[way]))}
     >
       <CountBadge count={count} />
-    </GlyphButton>
+    </IconButton>
   );
 });
 
 /** Seven days at a time, counted from today. The arrows count the unanswered jobs beyond them. */
 function DayStrip({ day, today, unansweredByDay, onPick }) {
-  const { t, format } = useWords();
+  const { t, format } = useI18n();
   const offset = Math.floor(daysBetween(today, day) / WEEK) * WEEK;
   const days = useMemo(
     () => Array.from({ length: WEEK }, (_, at) => shiftDay(today, offset + at)),
@@ -48,11 +49,11 @@ function DayStrip({ day, today, unansweredByDay, onPick }) {
           count={countOn((it) => it < first)}
           onPick={onPick}
         />
-        <Copy kind="strong" style={[layout.fill, layout.centredText]}>
+        <AppText variant="strong" style={[layout.fill, layout.centredText]}>
           {day === today ? format.longDay(day) : format.shortDay(day)}
-        </Copy>
+        </AppText>
         {day !== today && (
-          <TapButton mode="plain" label={t('schedule.today')} onPress={() => onPick(today)} />
+          <AppButton mode="plain" label={t('schedule.today')} onPress={() => onPick(today)} />
         )}
         <WeekArrow
           way="next"

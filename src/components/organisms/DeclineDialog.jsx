@@ -1,13 +1,13 @@
 import { declineForm } from '../../../rules/jobs';
-import useWords from '../../hooks/view/useWords';
-import TextPrompt from './TextPrompt';
+import useI18n from '../../hooks/view/useI18n';
+import TextDialog from './TextDialog';
 
 const QUICK_REASONS = ['ill', 'otherJob', 'noTransport'];
 
 export default function DeclineDialog({ job, ...props }) {
-  const { t, format } = useWords();
+  const { t, format } = useI18n();
   return (
-    <TextPrompt
+    <TextDialog
       title={t('answer.declineTitle')}
       about={`${job.propertyName} · ${format.moment(job.start)}`}
       schema={declineForm}

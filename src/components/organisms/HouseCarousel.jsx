@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import useWords from '../../hooks/view/useWords';
+import useI18n from '../../hooks/view/useI18n';
 import { layout } from '../../styles';
-import Copy from '../atoms/Copy';
-import GlyphButton from '../atoms/GlyphButton';
+import AppText from '../atoms/AppText';
+import IconButton from '../atoms/IconButton';
 import Picture from '../atoms/Picture';
 
 const SWIPE_POINTS = 40;
@@ -13,7 +13,7 @@ const SIDEWAYS_POINTS = 12;
 
 /** House photos, turned by a swipe or by the arrows. */
 export default function HouseCarousel({ urls }) {
-  const { t } = useWords();
+  const { t } = useI18n();
   const [wanted, setWanted] = useState(0);
   const [width, setWidth] = useState(0);
   const shown = Math.min(wanted, urls.length - 1);
@@ -54,12 +54,22 @@ export default function HouseCarousel({ urls }) {
       </GestureDetector>
       {urls.length > 1 && (
         <View style={layout.row}>
-          <GlyphButton icon="previous" label={t('access.previousPhoto')} onPress={() => turn(-1)} />
-          <Copy
-            kind="small"
+          <IconButton
+            repeatable
+            icon="previous"
+            label={t('access.previousPhoto')}
+            onPress={() => turn(-1)}
+          />
+          <AppText
+            variant="small"
             style={[layout.fill, layout.centredText]}
-          >{`${shown + 1} / ${urls.length}`}</Copy>
-          <GlyphButton icon="next" label={t('access.nextPhoto')} onPress={() => turn(1)} />
+          >{`${shown + 1} / ${urls.length}`}</AppText>
+          <IconButton
+            repeatable
+            icon="next"
+            label={t('access.nextPhoto')}
+            onPress={() => turn(1)}
+          />
         </View>
       )}
     </View>

@@ -1,15 +1,15 @@
-import useWords from '../../hooks/view/useWords';
+import useI18n from '../../hooks/view/useI18n';
 import StripedCard from '../atoms/StripedCard';
-import CardFace from '../molecules/CardFace';
+import CardSummary from '../molecules/CardSummary';
 
 export default function InvoiceCard({ invoice, onPress, children }) {
-  const { format } = useWords();
+  const { format } = useI18n();
   const period = [...new Set([invoice.periodStart, invoice.periodEnd])]
     .map(format.date)
     .join(' – ');
   return (
     <StripedCard status={invoice.status}>
-      <CardFace
+      <CardSummary
         title={format.money(invoice.totalCents)}
         status={invoice.status}
         detail={period}

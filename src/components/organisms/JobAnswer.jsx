@@ -1,58 +1,58 @@
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_TARGET } from '../../core/theme';
-import useWords from '../../hooks/view/useWords';
+import useI18n from '../../hooks/view/useI18n';
 import { layout } from '../../styles';
-import TapButton from '../atoms/TapButton';
+import AppButton from '../atoms/AppButton';
 import DeliveryLine from '../molecules/DeliveryLine';
-import Remark from '../molecules/Remark';
+import StatusLine from '../molecules/StatusLine';
 
 /**
  * Her answer to a job and where it stands. The row that replaces the buttons is as tall as they
  * were and has nothing where Accept was, so the second tap of a double tap lands on nothing.
  */
-export default function JobAnswer({ job, overdue, clashes, delivery, actions }) {
-  const { t } = useWords();
+export default function JobAnswer({ job, overdue, clashes, delivery, jobActions, outboxActions }) {
+  const { t } = useI18n();
   const isPending = job.status === 'pending';
   const hint =
     (delivery?.standing === 'unconfirmed' && t('delivery.contactOffice')) ||
     (delivery?.cause?.code === 'job_changed' && isPending && t('delivery.answerAgain'));
   return (
     <>
-      {overdue && <Remark text={t('schedule.overdue')} />}
-      {clashes && <Remark text={t('schedule.overlap')} />}
+      {overdue && <StatusLine text={t('schedule.overdue')} />}
+      {clashes && <StatusLine text={t('schedule.overlap')} />}
       {delivery && (
         <View style={[layout.wrap, styles.answered]}>
           {delivery.canUndo && (
-            <TapButton
+            <AppButton
               mode="outlined"
               label={t('common.undo')}
-              onPress={() => actions.undo(delivery)}
+              onPress={() => outboxActions.undo(delivery)}
             />
           )}
           <View style={styles.line}>
             <DeliveryLine standing={delivery.standing} cause={delivery.cause} hint={hint} />
           </View>
           {delivery.canEdit && (
-            <TapButton
+            <AppButton
               mode="plain"
               label={t('common.edit')}
-              onPress={() => actions.edit(delivery)}
+              onPress={() => outboxActions.edit(delivery)}
             />
           )}
         </View>
       )}
       {isPending && (
         <View style={layout.wrap}>
-          <TapButton
+          <AppButton
             mode="outlined"
             color="danger"
             label={t('answer.decline')}
-            onPress={() => actions.decline(job)}
+            onPress={() => jobActions.decline(job)}
             style={styles.half}
           />
-          <TapButton
+          <AppButton
             label={t('answer.accept')}
-            onPress={() => actions.accept(job)}
+            onPress={() => jobActions.accept(job)}
             style={styles.half}
           />
         </View>

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import { monthStart, shiftDay } from '../../../rules/days';
 import { colors } from '../../core/theme';
-import useWords from '../../hooks/view/useWords';
+import useI18n from '../../hooks/view/useI18n';
 import { layout } from '../../styles';
-import Copy from '../atoms/Copy';
-import GlyphButton from '../atoms/GlyphButton';
+import AppText from '../atoms/AppText';
+import IconButton from '../atoms/IconButton';
 import AgendaDay from '../molecules/AgendaDay';
 
 const A_SUNDAY = '2023-01-01';
@@ -30,20 +30,22 @@ function Day({ date: { dateString: day } }) {
 
 /** In place of the calendar's own header, whose names and arrows' labels are English. */
 function Heading() {
-  const { t, format } = useWords();
+  const { t, format } = useI18n();
   const { month, onTurn } = useContext(Month);
   return (
     <>
       <View style={layout.row}>
-        <GlyphButton
+        <IconButton
+          repeatable
           icon="previous"
           label={t('agenda.previousMonth')}
           onPress={() => onTurn(monthStart(month, -1))}
         />
-        <Copy kind="title" role="heading" style={[layout.fill, layout.centredText]}>
+        <AppText variant="title" role="heading" style={[layout.fill, layout.centredText]}>
           {format.month(month)}
-        </Copy>
-        <GlyphButton
+        </AppText>
+        <IconButton
+          repeatable
           icon="next"
           label={t('agenda.nextMonth')}
           onPress={() => onTurn(monthStart(month, 1))}
@@ -51,14 +53,14 @@ function Heading() {
       </View>
       <View aria-hidden style={styles.weekdays}>
         {Array.from({ length: 7 }, (_, at) => (
-          <Copy
+          <AppText
             key={at}
-            kind="small"
+            variant="small"
             maxFontSizeMultiplier={1.3}
             style={[layout.fill, layout.centredText]}
           >
             {format.weekday(shiftDay(A_SUNDAY, at))}
-          </Copy>
+          </AppText>
         ))}
       </View>
     </>

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../core/theme';
-import useWords from '../../hooks/view/useWords';
-import CompanyScope from '../atoms/CompanyScope';
-import Copy from '../atoms/Copy';
-import TapButton from '../atoms/TapButton';
+import useI18n from '../../hooks/view/useI18n';
+import AppButton from '../atoms/AppButton';
+import AppText from '../atoms/AppText';
+import CompanyProvider from '../atoms/CompanyProvider';
 import OutboxEntry from './OutboxEntry';
 
 const termsOf = (job, format) =>
@@ -17,25 +17,25 @@ const termsOf = (job, format) =>
     .join(' · ');
 
 function Body({ notice, actions, onDismiss }) {
-  const { t, format } = useWords();
+  const { t, format } = useI18n();
   const { companyLost, title, when, entries, offer } = notice;
   const lost = title ? t('notice.companyLost', { name: title }) : t('errors.membership_revoked');
   const heading = companyLost ? lost : (title ?? t('notice.untitled'));
   return (
     <View role="group" aria-label={t('notice.label', { title: heading })} style={styles.notice}>
       <View>
-        <Copy kind="title">{heading}</Copy>
-        {when && <Copy kind="small">{format.moment(when)}</Copy>}
+        <AppText variant="title">{heading}</AppText>
+        {when && <AppText variant="small">{format.moment(when)}</AppText>}
       </View>
       {entries.map((entry) => (
         <OutboxEntry key={entry.slot} entry={entry} showSubject={companyLost} actions={actions} />
       ))}
       {offer && (
-        <Copy>
+        <AppText>
           {t('notice.newTerms', { terms: termsOf(offer, format) })} {t('delivery.answerAgain')}
-        </Copy>
+        </AppText>
       )}
-      <TapButton mode="outlined" label={t('common.dismiss')} onPress={() => onDismiss(notice)} />
+      <AppButton mode="outlined" label={t('common.dismiss')} onPress={() => onDismiss(notice)} />
     </View>
   );
 }
@@ -43,9 +43,9 @@ function Body({ notice, actions, onDismiss }) {
 /** What did not get through for one job or one lost company, in that company's time zone. */
 export default function NoticeCard(props) {
   return (
-    <CompanyScope membership={props.notice.membership}>
+    <CompanyProvider membership={props.notice.membership}>
       <Body {...props} />
-    </CompanyScope>
+    </CompanyProvider>
   );
 }
 

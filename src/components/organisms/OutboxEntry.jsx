@@ -1,13 +1,13 @@
 import { View } from 'react-native';
-import useWords from '../../hooks/view/useWords';
+import useI18n from '../../hooks/view/useI18n';
 import { layout } from '../../styles';
-import Copy from '../atoms/Copy';
-import TapButton from '../atoms/TapButton';
+import AppButton from '../atoms/AppButton';
+import AppText from '../atoms/AppText';
 import DeliveryLine from '../molecules/DeliveryLine';
 
 /** One write: what it was, what she typed, where it stands, and what she can still do about it. */
 export default function OutboxEntry({ entry, showSubject, actions }) {
-  const { t, format } = useWords();
+  const { t, format } = useI18n();
   const subject = showSubject && [entry.title, entry.when && format.moment(entry.when)];
   const offered = [
     entry.canEdit && 'edit',
@@ -16,15 +16,15 @@ export default function OutboxEntry({ entry, showSubject, actions }) {
   ].filter((action) => action && actions);
   return (
     <View style={layout.stack}>
-      <Copy kind="strong">
+      <AppText variant="strong">
         {[t(`writes.${entry.action}`), ...(subject || [])].filter(Boolean).join(' · ')}
-      </Copy>
-      {Boolean(entry.text) && <Copy selectable>{entry.text}</Copy>}
+      </AppText>
+      {Boolean(entry.text) && <AppText selectable>{entry.text}</AppText>}
       <DeliveryLine standing={entry.standing} cause={entry.cause} />
       {offered.length > 0 && (
         <View style={layout.wrap}>
           {offered.map((action) => (
-            <TapButton
+            <AppButton
               key={action}
               mode="outlined"
               label={t(`common.${action}`)}

@@ -2,23 +2,23 @@ import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../core/theme';
-import useWords from '../../hooks/view/useWords';
-import Copy from '../atoms/Copy';
-import TapButton from '../atoms/TapButton';
+import useI18n from '../../hooks/view/useI18n';
+import AppButton from '../atoms/AppButton';
+import AppText from '../atoms/AppText';
+import ErrorLine from '../molecules/ErrorLine';
 import ListState from '../molecules/ListState';
-import Remark from '../molecules/Remark';
 
 /** The camera and its shutter, or why there is none. `onShutter` gets the camera. */
 export default function Viewfinder({ granted, onOpenSettings, onShutter, children }) {
-  const { t } = useWords();
+  const { t } = useI18n();
   const camera = useRef();
   const [stage, setStage] = useState('starting');
   if (granted === undefined) return <ListState state="loading" />;
   if (!granted) {
     return (
       <>
-        <Copy>{t('camera.denied')}</Copy>
-        <TapButton label={t('camera.openSettings')} onPress={onOpenSettings} />
+        <AppText>{t('camera.denied')}</AppText>
+        <AppButton label={t('camera.openSettings')} onPress={onOpenSettings} />
       </>
     );
   }
@@ -41,9 +41,9 @@ export default function Viewfinder({ granted, onOpenSettings, onShutter, childre
       </View>
       {children}
       {stage === 'broken' ? (
-        <Remark text={t('camera.broken')} />
+        <ErrorLine text={t('camera.broken')} />
       ) : (
-        <TapButton
+        <AppButton
           icon="camera"
           label={t('camera.shoot')}
           busy={stage !== 'ready'}

@@ -1,14 +1,14 @@
 import { useFormik } from 'formik';
 import { useRef } from 'react';
 import { check } from '../../../rules/fields';
-import useWords from './useWords';
+import useI18n from './useI18n';
 
 /**
  * A formik form checked by a schema from `rules/`. `onSubmit` gets the clean values, and gives
  * back true once they are saved, or a problem to show beside its field. What she typed is never changed.
  */
 export default function useRuleForm({ schema, initialValues, onSubmit }) {
-  const { explain } = useWords();
+  const { explain } = useI18n();
   const submitting = useRef(false);
   const formik = useFormik({
     initialValues,

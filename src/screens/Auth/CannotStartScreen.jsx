@@ -1,15 +1,15 @@
-import Copy from '../../components/atoms/Copy';
-import TapButton from '../../components/atoms/TapButton';
-import useWords from '../../hooks/view/useWords';
+import AppButton from '../../components/atoms/AppButton';
+import AppText from '../../components/atoms/AppText';
+import useI18n from '../../hooks/view/useI18n';
 import { layout } from '../../styles';
-import EntryPage from './EntryPage';
+import AuthLayout from './AuthLayout';
 
 export default function CannotStartScreen({ reason, onRetry }) {
-  const { t } = useWords();
+  const { t } = useI18n();
   return (
-    <EntryPage heading={t('signIn.heading')}>
-      <Copy style={layout.centredText}>{t(`cannotStart.${reason}`)}</Copy>
-      {reason === 'unreadable' && <TapButton label={t('common.retry')} onPress={onRetry} />}
-    </EntryPage>
+    <AuthLayout heading={t('signIn.heading')}>
+      <AppText style={layout.centredText}>{t(`cannotStart.${reason}`)}</AppText>
+      {reason === 'unreadable' && <AppButton label={t('common.retry')} onPress={onRetry} />}
+    </AuthLayout>
   );
 }

@@ -1,30 +1,30 @@
 import { StyleSheet, View } from 'react-native';
 import { emailForm } from '../../../rules/accounts';
-import Copy from '../../components/atoms/Copy';
-import TapButton from '../../components/atoms/TapButton';
+import AppButton from '../../components/atoms/AppButton';
+import AppText from '../../components/atoms/AppText';
 import TextField from '../../components/atoms/TextField';
-import Remark from '../../components/molecules/Remark';
+import ErrorLine from '../../components/molecules/ErrorLine';
 import NoticeCard from '../../components/organisms/NoticeCard';
-import useRuleForm from '../../hooks/view/useRuleForm';
-import useWords from '../../hooks/view/useWords';
 import { useAccount } from '../../hooks/useAccount';
 import { useEndedSession } from '../../hooks/useOutbox';
+import useI18n from '../../hooks/view/useI18n';
+import useRuleForm from '../../hooks/view/useRuleForm';
 import { layout } from '../../styles';
 import LanguageChoice from '../LanguageChoice';
-import EntryPage from './EntryPage';
+import AuthLayout from './AuthLayout';
 
 export default function SignInScreen() {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { signIn } = useAccount();
   const { expired, unsent, notices, dismiss } = useEndedSession();
   const form = useRuleForm({ schema: emailForm, initialValues: { email: '' }, onSubmit: signIn });
   return (
-    <EntryPage heading={t('signIn.heading')}>
-      <Copy color="muted" style={layout.centredText}>
+    <AuthLayout heading={t('signIn.heading')}>
+      <AppText color="muted" style={layout.centredText}>
         {t('signIn.lead')}
-      </Copy>
+      </AppText>
       {expired && (
-        <Remark
+        <ErrorLine
           text={t('errors.unauthenticated')}
           detail={unsent > 0 && t('signIn.unsent', { count: unsent })}
         />
@@ -42,11 +42,11 @@ export default function SignInScreen() {
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
-      <TapButton label={t('signIn.continue')} busy={form.busy} onPress={form.submit} />
+      <AppButton label={t('signIn.continue')} busy={form.busy} onPress={form.submit} />
       <View style={styles.language}>
         <LanguageChoice />
       </View>
-    </EntryPage>
+    </AuthLayout>
   );
 }
 

@@ -2,21 +2,21 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { monthStart } from '../../../../rules/days';
 import { blockForm } from '../../../../rules/unavailability';
-import Copy from '../../../components/atoms/Copy';
-import Scroller from '../../../components/atoms/Scroller';
-import TapButton from '../../../components/atoms/TapButton';
+import AppButton from '../../../components/atoms/AppButton';
+import AppText from '../../../components/atoms/AppText';
+import PageScrollView from '../../../components/atoms/PageScrollView';
+import ErrorLine from '../../../components/molecules/ErrorLine';
 import RecordRow from '../../../components/molecules/RecordRow';
-import Remark from '../../../components/molecules/Remark';
 import MonthGrid from '../../../components/organisms/MonthGrid';
-import TextPrompt from '../../../components/organisms/TextPrompt';
-import useWords from '../../../hooks/view/useWords';
+import TextDialog from '../../../components/organisms/TextDialog';
 import useAgenda from '../../../hooks/useAgenda';
 import { useToday } from '../../../hooks/useNow';
-import Frame from '../shared/Frame';
+import useI18n from '../../../hooks/view/useI18n';
 import RecordSection from '../shared/RecordSection';
+import ScreenLayout from '../shared/ScreenLayout';
 
 export default function AgendaScreen() {
-  const { t, format, explain } = useWords();
+  const { t, format, explain } = useI18n();
   const today = useToday();
   const [month, setMonth] = useState(monthStart(today));
   const { jobsByDay, blocks, state, toggle, block } = useAgenda(month);
@@ -29,13 +29,13 @@ export default function AgendaScreen() {
   }
 
   return (
-    <Frame isTab title={t('tabs.agenda')}>
-      <Scroller>
+    <ScreenLayout isTab title={t('tabs.agenda')}>
+      <PageScrollView>
         <View style={styles.message}>
           {problem ? (
-            <Remark text={explain({ code: problem })} />
+            <ErrorLine text={explain({ code: problem })} />
           ) : (
-            <Copy kind="small">{t('agenda.hint')}</Copy>
+            <AppText variant="small">{t('agenda.hint')}</AppText>
           )}
         </View>
         <MonthGrid
@@ -60,7 +60,7 @@ export default function AgendaScreen() {
               standing={it.standing}
             >
               {it.date >= today && (
-                <TapButton
+                <AppButton
                   mode="plain"
                   label={t(it.reason ? 'common.edit' : 'agenda.addReason')}
                   onPress={() => setExplaining(it)}
@@ -69,9 +69,9 @@ export default function AgendaScreen() {
             </RecordRow>
           ))}
         </RecordSection>
-      </Scroller>
+      </PageScrollView>
       {explaining && (
-        <TextPrompt
+        <TextDialog
           title={format.longDay(explaining.date)}
           schema={blockForm}
           initialText={explaining.reason ?? ''}
@@ -80,7 +80,7 @@ export default function AgendaScreen() {
           onClose={() => setExplaining()}
         />
       )}
-    </Frame>
+    </ScreenLayout>
   );
 }
 

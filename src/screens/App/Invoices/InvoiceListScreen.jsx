@@ -1,14 +1,14 @@
 import InvoiceCard from '../../../components/organisms/InvoiceCard';
-import useWords from '../../../hooks/view/useWords';
 import { useList } from '../../../hooks/useList';
+import useI18n from '../../../hooks/view/useI18n';
 import CardList from '../shared/CardList';
-import Frame from '../shared/Frame';
+import ScreenLayout from '../shared/ScreenLayout';
 
 export default function InvoiceListScreen({ navigation }) {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { rows, state } = useList('invoices');
   return (
-    <Frame isTab title={t('tabs.invoices')}>
+    <ScreenLayout isTab title={t('tabs.invoices')}>
       <CardList
         data={rows}
         renderItem={({ item }) => (
@@ -21,6 +21,6 @@ export default function InvoiceListScreen({ navigation }) {
         icon="invoices"
         empty={t('invoice.none')}
       />
-    </Frame>
+    </ScreenLayout>
   );
 }

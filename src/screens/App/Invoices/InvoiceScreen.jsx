@@ -1,15 +1,15 @@
-import Copy from '../../../components/atoms/Copy';
+import AppText from '../../../components/atoms/AppText';
 import TitledSection from '../../../components/atoms/TitledSection';
-import FactRow from '../../../components/molecules/FactRow';
+import DetailRow from '../../../components/molecules/DetailRow';
 import InvoiceCard from '../../../components/organisms/InvoiceCard';
-import useWords from '../../../hooks/view/useWords';
 import { useList } from '../../../hooks/useList';
+import useI18n from '../../../hooks/view/useI18n';
 import CardList from '../shared/CardList';
-import Frame from '../shared/Frame';
 import MissingRecord from '../shared/MissingRecord';
+import ScreenLayout from '../shared/ScreenLayout';
 
 export default function InvoiceScreen({ route }) {
-  const { t, format } = useWords();
+  const { t, format } = useI18n();
   const { byId, state } = useList('invoices');
   const invoice = byId.get(route.params.invoiceId);
   if (!invoice) return <MissingRecord name="invoice" state={state} />;
@@ -28,15 +28,15 @@ export default function InvoiceScreen({ route }) {
     },
   ];
   return (
-    <Frame title={t('invoice.title')}>
+    <ScreenLayout title={t('invoice.title')}>
       <CardList
         // Nothing in it takes focus, so a keyboard needs the list itself to scroll it.
         tabIndex={0}
         data={sections}
         header={
           <InvoiceCard invoice={invoice}>
-            <FactRow label={t('invoice.paid')} value={format.money(invoice.paidCents)} />
-            <FactRow
+            <DetailRow label={t('invoice.paid')} value={format.money(invoice.paidCents)} />
+            <DetailRow
               label={t('invoice.owed')}
               value={format.money(invoice.totalCents - invoice.paidCents)}
             />
@@ -45,12 +45,12 @@ export default function InvoiceScreen({ route }) {
         renderItem={({ item: { key, icon, rows } }) => (
           <TitledSection title={t(`invoice.${key}`)} icon={icon}>
             {rows.map(([id, label, cents]) => (
-              <FactRow key={id} label={label} value={format.money(cents)} />
+              <DetailRow key={id} label={label} value={format.money(cents)} />
             ))}
-            {rows.length === 0 && <Copy color="muted">{t('invoice.nothing')}</Copy>}
+            {rows.length === 0 && <AppText color="muted">{t('invoice.nothing')}</AppText>}
           </TitledSection>
         )}
       />
-    </Frame>
+    </ScreenLayout>
   );
 }

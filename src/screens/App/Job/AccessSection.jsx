@@ -1,25 +1,24 @@
 import { ACCESS_FIELDS } from '../../../../rules/properties';
-import Afterwards from '../../../components/atoms/Afterwards';
-import Copy from '../../../components/atoms/Copy';
-import TapButton from '../../../components/atoms/TapButton';
+import AppButton from '../../../components/atoms/AppButton';
+import AppText from '../../../components/atoms/AppText';
 import TitledSection from '../../../components/atoms/TitledSection';
 import CopyableField from '../../../components/molecules/CopyableField';
 import PropertyMap from '../../../components/molecules/PropertyMap';
 import HouseCarousel from '../../../components/organisms/HouseCarousel';
-import useWords from '../../../hooks/view/useWords';
 import useAccess from '../../../hooks/useAccess';
+import useI18n from '../../../hooks/view/useI18n';
 
 export default function AccessSection({ job }) {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { property, state, secrets, why, showWay, copy } = useAccess(job);
   const given = ACCESS_FIELDS.filter((name) => secrets?.[name]);
   return (
     <TitledSection title={t('access.title')} icon="access">
       {property ? (
         <>
-          <Copy selectable>{property.address}</Copy>
+          <AppText selectable>{property.address}</AppText>
           <PropertyMap lat={property.lat} lng={property.lng} />
-          <TapButton
+          <AppButton
             mode="outlined"
             icon="directions"
             label={t('access.directions')}
@@ -27,15 +26,13 @@ export default function AccessSection({ job }) {
           />
         </>
       ) : (
-        <Copy color="muted">{t(`list.${state}`)}</Copy>
+        <AppText color="muted">{t(`list.${state}`)}</AppText>
       )}
       {given.map((name) => (
         <CopyableField key={name} label={t(`access.${name}`)} value={secrets[name]} onCopy={copy} />
       ))}
-      {given.length === 0 && <Copy color="muted">{t(why || 'access.none')}</Copy>}
-      <Afterwards>
-        {property?.housePhotoUrls.length > 0 && <HouseCarousel urls={property.housePhotoUrls} />}
-      </Afterwards>
+      {given.length === 0 && <AppText color="muted">{t(why || 'access.none')}</AppText>}
+      {property?.housePhotoUrls.length > 0 && <HouseCarousel urls={property.housePhotoUrls} />}
     </TitledSection>
   );
 }

@@ -1,16 +1,16 @@
 import { useMemo } from 'react';
 import { typedExtraForm } from '../../../../rules/extras';
 import TextField from '../../../components/atoms/TextField';
-import useRuleForm from '../../../hooks/view/useRuleForm';
-import useWords from '../../../hooks/view/useWords';
 import { useMembership } from '../../../hooks/useCompanies';
 import { queueWithPhotos } from '../../../hooks/useRecords';
+import useI18n from '../../../hooks/view/useI18n';
+import useRuleForm from '../../../hooks/view/useRuleForm';
 import FormPage from '../shared/FormPage';
 import PhotoField from '../shared/PhotoField';
-import aboutJob from './aboutJob';
+import withJob from './withJob';
 
 function ExtraPay({ job }) {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { currency } = useMembership();
   const form = useRuleForm({
     schema: useMemo(() => typedExtraForm(currency), [currency]),
@@ -31,4 +31,4 @@ function ExtraPay({ job }) {
   );
 }
 
-export default aboutJob(ExtraPay);
+export default withJob(ExtraPay);

@@ -1,16 +1,16 @@
 import { INCIDENT_CATEGORIES, incidentForm } from '../../../../rules/incidents';
 import { RECORD_PHOTOS_MAX } from '../../../../rules/photos';
 import TextField from '../../../components/atoms/TextField';
-import Choices from '../../../components/molecules/Choices';
-import useRuleForm from '../../../hooks/view/useRuleForm';
-import useWords from '../../../hooks/view/useWords';
+import RadioGroup from '../../../components/molecules/RadioGroup';
 import { queueWithPhotos } from '../../../hooks/useRecords';
+import useI18n from '../../../hooks/view/useI18n';
+import useRuleForm from '../../../hooks/view/useRuleForm';
 import FormPage from '../shared/FormPage';
 import PhotoField from '../shared/PhotoField';
-import aboutJob from './aboutJob';
+import withJob from './withJob';
 
 function IncidentReport({ job }) {
-  const { t } = useWords();
+  const { t } = useI18n();
   const form = useRuleForm({
     schema: incidentForm,
     initialValues: { category: INCIDENT_CATEGORIES[0], description: '', photoIds: [] },
@@ -18,7 +18,7 @@ function IncidentReport({ job }) {
   });
   return (
     <FormPage title={t('incidents.add')} form={form}>
-      <Choices
+      <RadioGroup
         {...form.field('category')}
         label={t('labels.category')}
         options={INCIDENT_CATEGORIES.map((it) => [it, t(`category.${it}`)])}
@@ -33,4 +33,4 @@ function IncidentReport({ job }) {
   );
 }
 
-export default aboutJob(IncidentReport);
+export default withJob(IncidentReport);

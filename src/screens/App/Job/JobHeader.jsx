@@ -1,34 +1,38 @@
 import StripedCard from '../../../components/atoms/StripedCard';
-import CardFace from '../../../components/molecules/CardFace';
-import FactRow from '../../../components/molecules/FactRow';
-import AnswerDialogs from '../../../components/organisms/AnswerDialogs';
+import CardSummary from '../../../components/molecules/CardSummary';
+import DetailRow from '../../../components/molecules/DetailRow';
 import JobAnswer from '../../../components/organisms/JobAnswer';
-import useWords from '../../../hooks/view/useWords';
-import useAnswering from '../../../hooks/useAnswering';
+import JobDialog from '../../../components/organisms/JobDialog';
+import OutboxDialog from '../../../components/organisms/OutboxDialog';
+import useJobActions from '../../../hooks/useJobActions';
+import useOutboxActions from '../../../hooks/useOutboxActions';
+import useI18n from '../../../hooks/view/useI18n';
 
 export default function JobHeader({ answer, children }) {
-  const { t, format } = useWords();
-  const { actions, dialog } = useAnswering();
+  const { t, format } = useI18n();
+  const jobs = useJobActions();
+  const outbox = useOutboxActions();
   const { job } = answer;
   return (
     <StripedCard status={job.status} role="group" aria-label={t('job.title')}>
-      <CardFace
+      <CardSummary
         title={job.propertyName}
         status={job.status}
         detail={format.shortDay(job.day)}
         corner={format.span(job)}
       />
-      <FactRow label={t('job.type')} value={t(`jobType.${job.type}`)} />
-      <FactRow label={t('job.pay')} value={job.payCents && format.money(job.payCents)} />
-      <FactRow label={t('labels.declineReason')} value={job.declineReason} />
-      <FactRow label={t('job.started')} value={job.startedAt && format.moment(job.startedAt)} />
-      <FactRow
+      <DetailRow label={t('job.type')} value={t(`jobType.${job.type}`)} />
+      <DetailRow label={t('job.pay')} value={job.payCents && format.money(job.payCents)} />
+      <DetailRow label={t('labels.declineReason')} value={job.declineReason} />
+      <DetailRow label={t('job.started')} value={job.startedAt && format.moment(job.startedAt)} />
+      <DetailRow
         label={t('job.completed')}
         value={job.completedAt && format.moment(job.completedAt)}
       />
-      <JobAnswer {...answer} actions={actions} />
+      <JobAnswer {...answer} jobActions={jobs.actions} outboxActions={outbox.actions} />
       {children}
-      <AnswerDialogs {...dialog} />
+      {jobs.dialog && <JobDialog {...jobs.dialog} />}
+      {outbox.dialog && <OutboxDialog {...outbox.dialog} />}
     </StripedCard>
   );
 }

@@ -1,11 +1,10 @@
 import { isCommitted } from '../../../../rules/jobs';
-import Afterwards from '../../../components/atoms/Afterwards';
-import Scroller from '../../../components/atoms/Scroller';
-import useWords from '../../../hooks/view/useWords';
+import PageScrollView from '../../../components/atoms/PageScrollView';
 import { useMembership } from '../../../hooks/useCompanies';
 import { useJob } from '../../../hooks/useJobs';
-import Frame from '../shared/Frame';
+import useI18n from '../../../hooks/view/useI18n';
 import MissingRecord from '../shared/MissingRecord';
+import ScreenLayout from '../shared/ScreenLayout';
 import AccessSection from './AccessSection';
 import JobHeader from './JobHeader';
 import NextStep from './NextStep';
@@ -14,12 +13,12 @@ import {
   ExtrasSection,
   IncidentsSection,
   PhotosSection,
-  RepairsSection,
+  TicketsSection,
   SuppliesSection,
 } from './sections';
 
 export default function JobScreen({ route, navigation }) {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { maintenanceEnabled } = useMembership();
   const { state, ...answer } = useJob(route.params.jobId);
   const { job } = answer;
@@ -30,23 +29,21 @@ export default function JobScreen({ route, navigation }) {
   const opens = (page, params = { jobId: job.id }) =>
     isHers && (() => navigation.navigate(page, params));
   return (
-    <Frame title={t('job.title')}>
-      <Scroller>
+    <ScreenLayout title={t('job.title')}>
+      <PageScrollView>
         <JobHeader answer={answer}>
           {isCommitted(job) && <NextStep key={job.status} job={job} />}
         </JobHeader>
         <AccessSection job={job} />
-        <Afterwards>
-          <PhotosSection job={job} onAdd={opens('ProofCamera')} />
-          <NotesSection job={job} readOnly={job.status === 'cancelled'} />
-          <SuppliesSection job={job} onAdd={opens('Supplies')} />
-          <ExtrasSection job={job} onAdd={opens('ExtraPay')} />
-          <IncidentsSection job={job} onAdd={opens('IncidentReport')} />
-          {maintenanceEnabled && (
-            <RepairsSection job={job} onAdd={opens('NewRepair', { propertyId: job.propertyId })} />
-          )}
-        </Afterwards>
-      </Scroller>
-    </Frame>
+        <PhotosSection job={job} onAdd={opens('ProofCamera')} />
+        <NotesSection job={job} readOnly={job.status === 'cancelled'} />
+        <SuppliesSection job={job} onAdd={opens('Supplies')} />
+        <ExtrasSection job={job} onAdd={opens('ExtraPay')} />
+        <IncidentsSection job={job} onAdd={opens('IncidentReport')} />
+        {maintenanceEnabled && (
+          <TicketsSection job={job} onAdd={opens('NewTicket', { propertyId: job.propertyId })} />
+        )}
+      </PageScrollView>
+    </ScreenLayout>
   );
 }

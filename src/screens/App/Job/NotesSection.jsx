@@ -1,19 +1,19 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { canChangeNote, noteForm } from '../../../../rules/notes';
-import TapButton from '../../../components/atoms/TapButton';
+import AppButton from '../../../components/atoms/AppButton';
 import RecordRow from '../../../components/molecules/RecordRow';
-import Question from '../../../components/organisms/Question';
-import TextPrompt from '../../../components/organisms/TextPrompt';
-import useWords from '../../../hooks/view/useWords';
+import ConfirmDialog from '../../../components/organisms/ConfirmDialog';
+import TextDialog from '../../../components/organisms/TextDialog';
 import { useMembership } from '../../../hooks/useCompanies';
 import { useNow } from '../../../hooks/useNow';
 import { queueRecord, useJobRecords } from '../../../hooks/useRecords';
+import useI18n from '../../../hooks/view/useI18n';
 import { layout } from '../../../styles';
 import RecordSection from '../shared/RecordSection';
 
 export default function NotesSection({ job, readOnly }) {
-  const { t, format } = useWords();
+  const { t, format } = useI18n();
   const { userId } = useMembership();
   const { records, state } = useJobRecords('notes', job);
   const changeable = useNow((now) =>
@@ -44,15 +44,15 @@ export default function NotesSection({ job, readOnly }) {
         >
           {!readOnly && changeable.includes(it.id) && (
             <View style={layout.wrap}>
-              <TapButton
+              <AppButton
                 mode="plain"
                 label={t('common.edit')}
                 onPress={() => setAsking({ kind: 'noteEdit', note: it })}
               />
-              <TapButton
+              <AppButton
                 mode="plain"
                 color="danger"
-                label={t('ask.deleteNote.label')}
+                label={t('confirm.deleteNote.label')}
                 onPress={() => setAsking({ kind: 'noteDelete', note: it })}
               />
             </View>
@@ -60,14 +60,14 @@ export default function NotesSection({ job, readOnly }) {
         </RecordRow>
       ))}
       {kind === 'noteDelete' && (
-        <Question
-          {...t('ask.deleteNote', { returnObjects: true })}
+        <ConfirmDialog
+          {...t('confirm.deleteNote', { returnObjects: true })}
           onConfirm={() => queue()}
           onClose={close}
         />
       )}
       {kind && kind !== 'noteDelete' && (
-        <TextPrompt
+        <TextDialog
           title={t(note ? 'common.edit' : 'notes.add')}
           schema={noteForm}
           initialText={note?.text}

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { AREA_MAX, OTHER_AREA, STANDARD_AREAS } from '../../../../rules/properties';
 import { cleanText } from '../../../../rules/text';
-import Copy from '../../../components/atoms/Copy';
-import Scroller from '../../../components/atoms/Scroller';
+import AppText from '../../../components/atoms/AppText';
+import PageScrollView from '../../../components/atoms/PageScrollView';
 import TextField from '../../../components/atoms/TextField';
-import Choices from '../../../components/molecules/Choices';
+import RadioGroup from '../../../components/molecules/RadioGroup';
 import Viewfinder from '../../../components/organisms/Viewfinder';
 import { areaName } from '../../../helpers/areaName';
-import useWords from '../../../hooks/view/useWords';
 import { useList } from '../../../hooks/useList';
 import {
   captureFromCamera,
@@ -15,12 +14,13 @@ import {
   useCameraAccess,
   usePhotos,
 } from '../../../hooks/usePhotos';
+import useI18n from '../../../hooks/view/useI18n';
 import { layout } from '../../../styles';
-import Frame from '../shared/Frame';
-import aboutJob from './aboutJob';
+import ScreenLayout from '../shared/ScreenLayout';
+import withJob from './withJob';
 
 function ProofCamera({ job }) {
-  const { t } = useWords();
+  const { t } = useI18n();
   const property = useList('properties').byId.get(job.propertyId);
   const { photos } = usePhotos(job.id);
   const areas = [...new Set([...STANDARD_AREAS, ...(property?.areas ?? []), OTHER_AREA])];
@@ -35,13 +35,13 @@ function ProofCamera({ job }) {
     area,
   };
   return (
-    <Frame title={t('photos.title')}>
-      <Scroller>
+    <ScreenLayout title={t('photos.title')}>
+      <PageScrollView>
         <Viewfinder
           {...useCameraAccess()}
           onShutter={(camera) => captureFromCamera(camera, (photo) => queuePhoto(photo, details))}
         >
-          <Choices
+          <RadioGroup
             hideLabel
             label={t('labels.area')}
             options={areas.map((it) => [it, areaName(t, it)])}
@@ -57,12 +57,12 @@ function ProofCamera({ job }) {
             />
           )}
         </Viewfinder>
-        <Copy kind="small" aria-live="polite" style={layout.centredText}>
+        <AppText variant="small" aria-live="polite" style={layout.centredText}>
           {photos.length > 0 ? t('photos.taken', { count: photos.length }) : t('photos.empty')}
-        </Copy>
-      </Scroller>
-    </Frame>
+        </AppText>
+      </PageScrollView>
+    </ScreenLayout>
   );
 }
 
-export default aboutJob(ProofCamera);
+export default withJob(ProofCamera);

@@ -1,23 +1,23 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import Copy from '../../../components/atoms/Copy';
+import AppText from '../../../components/atoms/AppText';
 import Picture from '../../../components/atoms/Picture';
-import Touch from '../../../components/atoms/Touch';
-import useWords from '../../../hooks/view/useWords';
+import Touchable from '../../../components/atoms/Touchable';
 import { useList } from '../../../hooks/useList';
+import useI18n from '../../../hooks/view/useI18n';
 import { layout } from '../../../styles';
 import CardList from '../shared/CardList';
-import Frame from '../shared/Frame';
-import aboutJob from './aboutJob';
+import ScreenLayout from '../shared/ScreenLayout';
 import { SuppliesSection } from './sections';
 import SupplyDialog from './SupplyDialog';
+import withJob from './withJob';
 
 function Supplies({ job }) {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { rows, state } = useList('catalog');
   const [chosen, setChosen] = useState();
   return (
-    <Frame title={t('supplies.add')}>
+    <ScreenLayout title={t('supplies.add')}>
       <CardList
         data={rows}
         state={state}
@@ -26,21 +26,21 @@ function Supplies({ job }) {
         numColumns={2}
         columnWrapperStyle={styles.pair}
         renderItem={({ item }) => (
-          <Touch onPress={() => setChosen(item)} style={[layout.tile, styles.item]}>
+          <Touchable onPress={() => setChosen(item)} style={[layout.tile, styles.item]}>
             <Picture url={item.imageUrl} icon="supplies" style={layout.picture} />
-            <Copy kind="strong" style={layout.centredText}>
+            <AppText variant="strong" style={layout.centredText}>
               {item.name}
-            </Copy>
-          </Touch>
+            </AppText>
+          </Touchable>
         )}
         ListFooterComponent={<SuppliesSection job={job} />}
       />
       {chosen && <SupplyDialog job={job} item={chosen} onClose={() => setChosen()} />}
-    </Frame>
+    </ScreenLayout>
   );
 }
 
-export default aboutJob(Supplies);
+export default withJob(Supplies);
 
 const styles = StyleSheet.create({
   pair: { justifyContent: 'space-between' },

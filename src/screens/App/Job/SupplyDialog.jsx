@@ -1,14 +1,14 @@
 import { SUPPLY_ACTIONS, supplyForm } from '../../../../rules/supplies';
-import Prompt from '../../../components/atoms/Prompt';
+import AppDialog from '../../../components/atoms/AppDialog';
 import TextField from '../../../components/atoms/TextField';
-import Choices from '../../../components/molecules/Choices';
-import useRuleForm from '../../../hooks/view/useRuleForm';
-import useWords from '../../../hooks/view/useWords';
+import RadioGroup from '../../../components/molecules/RadioGroup';
 import { queueWithPhotos } from '../../../hooks/useRecords';
+import useI18n from '../../../hooks/view/useI18n';
+import useRuleForm from '../../../hooks/view/useRuleForm';
 import PhotoField from '../shared/PhotoField';
 
 export default function SupplyDialog({ job, item, onClose }) {
-  const { t } = useWords();
+  const { t } = useI18n();
   const form = useRuleForm({
     schema: supplyForm,
     initialValues: { itemId: item.id, action: 'request', quantity: '1', photoIds: [] },
@@ -17,13 +17,13 @@ export default function SupplyDialog({ job, item, onClose }) {
   });
   const { action, photoIds } = form.values;
   return (
-    <Prompt
+    <AppDialog
       title={item.name}
       holdsInput={form.dirty}
       onCancel={onClose}
       confirm={{ label: t('common.submit'), busy: form.busy, onPress: form.submit }}
     >
-      <Choices
+      <RadioGroup
         {...form.field('action')}
         hideLabel
         label={t('labels.action')}
@@ -33,6 +33,6 @@ export default function SupplyDialog({ job, item, onClose }) {
       {(action !== 'request' || photoIds.length > 0) && (
         <PhotoField {...form.field('photoIds')} label={t('labels.optionalPhoto')} max={1} />
       )}
-    </Prompt>
+    </AppDialog>
   );
 }

@@ -2,10 +2,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { EXTRA_STATUSES } from '../../../../rules/extras';
 import RecordRow from '../../../components/molecules/RecordRow';
-import useWords from '../../../hooks/view/useWords';
 import { useList } from '../../../hooks/useList';
 import { usePhotos } from '../../../hooks/usePhotos';
 import { useJobRecords, useRecords } from '../../../hooks/useRecords';
+import useI18n from '../../../hooks/view/useI18n';
 import ParentPhotos from '../shared/ParentPhotos';
 import RecordSection from '../shared/RecordSection';
 
@@ -38,7 +38,7 @@ export function PhotosSection({ job, onAdd }) {
 }
 
 export function SuppliesSection({ job, onAdd }) {
-  const { t } = useWords();
+  const { t } = useI18n();
   const catalog = useList('catalog');
   const describe = ({ itemId, itemName, action, quantity }) => ({
     title: `${quantity} × ${itemName ?? catalog.byId.get(itemId)?.name ?? ''}`,
@@ -55,7 +55,7 @@ export function SuppliesSection({ job, onAdd }) {
 }
 
 export function ExtrasSection({ job, onAdd }) {
-  const { t, format } = useWords();
+  const { t, format } = useI18n();
   const { records, state } = useJobRecords('extras', job);
   const byStatus = EXTRA_STATUSES.flatMap((status) => records.filter((it) => it.status === status));
   const describe = ({ amountCents, minutes, description }) => ({
@@ -67,7 +67,7 @@ export function ExtrasSection({ job, onAdd }) {
 }
 
 export function IncidentsSection({ job, onAdd }) {
-  const { t, format } = useWords();
+  const { t, format } = useI18n();
   const describe = ({ category, createdAt, description }) => ({
     title: t(`category.${category}`),
     detail: format.moment(createdAt),
@@ -84,14 +84,14 @@ export function IncidentsSection({ job, onAdd }) {
   );
 }
 
-export function RepairsSection({ job, onAdd }) {
-  const { t } = useWords();
+export function TicketsSection({ job, onAdd }) {
+  const { t } = useI18n();
   const navigation = useNavigation();
   const tickets = useRecords('tickets', ({ propertyId }) => propertyId === job.propertyId);
   const describe = ({ id, title, priority }) => ({
     title,
     detail: t(`priority.${priority}`),
-    onPress: () => navigation.navigate('Repair', { ticketId: id }),
+    onPress: () => navigation.navigate('Ticket', { ticketId: id }),
   });
   return (
     <Rows name="maintenance" {...tickets} describe={describe} withPhotos={false} onAdd={onAdd} />

@@ -1,24 +1,24 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { TICKET_STATUSES } from '../../../../rules/tickets';
-import Copy from '../../../components/atoms/Copy';
+import AppButton from '../../../components/atoms/AppButton';
+import AppText from '../../../components/atoms/AppText';
 import StripedCard from '../../../components/atoms/StripedCard';
-import TapButton from '../../../components/atoms/TapButton';
-import CardFace from '../../../components/molecules/CardFace';
-import Choices from '../../../components/molecules/Choices';
+import CardSummary from '../../../components/molecules/CardSummary';
 import DeliveryLine from '../../../components/molecules/DeliveryLine';
-import useWords from '../../../hooks/view/useWords';
+import RadioGroup from '../../../components/molecules/RadioGroup';
 import useTickets from '../../../hooks/useTickets';
+import useI18n from '../../../hooks/view/useI18n';
 import { layout } from '../../../styles';
 import CardList from '../shared/CardList';
-import Frame from '../shared/Frame';
+import ScreenLayout from '../shared/ScreenLayout';
 
 const byPropertyThenStatus = (a, b) =>
   a.propertyName.localeCompare(b.propertyName) ||
   TICKET_STATUSES.indexOf(a.status) - TICKET_STATUSES.indexOf(b.status);
 
 export default function MaintenanceListScreen({ navigation }) {
-  const { t, format } = useWords();
+  const { t, format } = useI18n();
   const [status, setStatus] = useState('all');
   const { tickets, state } = useTickets((ticket) => status === 'all' || ticket.status === status);
   tickets.sort(byPropertyThenStatus);
@@ -26,17 +26,17 @@ export default function MaintenanceListScreen({ navigation }) {
   const renderItem = ({ item, index }) => (
     <View style={layout.stack}>
       {item.propertyId !== tickets[index - 1]?.propertyId && (
-        <Copy kind="strong" color="primary" role="heading">
+        <AppText variant="strong" color="primary" role="heading">
           {item.propertyName}
-        </Copy>
+        </AppText>
       )}
       <StripedCard status={item.status}>
-        <CardFace
+        <CardSummary
           title={item.title}
           status={item.status}
           detail={t(`priority.${item.priority}`)}
           corner={format.moment(item.createdAt)}
-          onPress={() => navigation.navigate('Repair', { ticketId: item.id })}
+          onPress={() => navigation.navigate('Ticket', { ticketId: item.id })}
         />
         {item.standing && <DeliveryLine standing={item.standing} />}
       </StripedCard>
@@ -44,7 +44,7 @@ export default function MaintenanceListScreen({ navigation }) {
   );
 
   return (
-    <Frame isTab title={t('tabs.maintenance')}>
+    <ScreenLayout isTab title={t('tabs.maintenance')}>
       <CardList
         data={tickets}
         renderItem={renderItem}
@@ -53,12 +53,12 @@ export default function MaintenanceListScreen({ navigation }) {
         empty={t('maintenance.empty')}
         header={
           <>
-            <TapButton
+            <AppButton
               icon="add"
               label={t('maintenance.add')}
-              onPress={() => navigation.navigate('NewRepair', {})}
+              onPress={() => navigation.navigate('NewTicket', {})}
             />
-            <Choices
+            <RadioGroup
               hideLabel
               label={t('labels.status')}
               options={['all', ...TICKET_STATUSES].map((it) => [it, t(`status.${it}`)])}
@@ -68,6 +68,6 @@ export default function MaintenanceListScreen({ navigation }) {
           </>
         }
       />
-    </Frame>
+    </ScreenLayout>
   );
 }

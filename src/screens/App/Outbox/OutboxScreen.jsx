@@ -1,40 +1,40 @@
 import { FlatList, View } from 'react-native';
-import CompanyScope from '../../../components/atoms/CompanyScope';
-import Copy from '../../../components/atoms/Copy';
+import AppButton from '../../../components/atoms/AppButton';
+import AppText from '../../../components/atoms/AppText';
+import CompanyProvider from '../../../components/atoms/CompanyProvider';
 import StripedCard from '../../../components/atoms/StripedCard';
-import TapButton from '../../../components/atoms/TapButton';
 import ListState from '../../../components/molecules/ListState';
-import AnswerDialogs from '../../../components/organisms/AnswerDialogs';
 import NoticeCard from '../../../components/organisms/NoticeCard';
+import OutboxDialog from '../../../components/organisms/OutboxDialog';
 import OutboxEntry from '../../../components/organisms/OutboxEntry';
-import PhotoGrid from '../../../components/organisms/PhotoGrid';
-import useWords from '../../../hooks/view/useWords';
-import useAnswering from '../../../hooks/useAnswering';
 import { usePullToRefresh } from '../../../hooks/useList';
 import { useNotices, useWaitingEntries } from '../../../hooks/useOutbox';
+import useOutboxActions from '../../../hooks/useOutboxActions';
+import useI18n from '../../../hooks/view/useI18n';
 import { layout } from '../../../styles';
-import Frame from '../shared/Frame';
+import PhotoList from '../shared/PhotoList';
+import ScreenLayout from '../shared/ScreenLayout';
 
 export default function OutboxScreen() {
-  const { t, format } = useWords();
+  const { t, format } = useI18n();
   const { entries, photos, lastSyncAt } = useWaitingEntries();
   const notices = useNotices().map((notice) => ({ notice }));
-  const { actions, dialog } = useAnswering();
+  const { actions, dialog } = useOutboxActions();
   const { refreshing, onRefresh } = usePullToRefresh();
 
   const renderItem = ({ item: { notice, entry, membership } }) =>
     notice ? (
       <NoticeCard notice={notice} actions={actions} onDismiss={actions.dismiss} />
     ) : (
-      <CompanyScope membership={membership}>
+      <CompanyProvider membership={membership}>
         <StripedCard status="pending">
           <OutboxEntry showSubject entry={entry} actions={actions} />
         </StripedCard>
-      </CompanyScope>
+      </CompanyProvider>
     );
 
   return (
-    <Frame title={t('outbox.title')}>
+    <ScreenLayout title={t('outbox.title')}>
       <FlatList
         data={[...notices, ...entries]}
         keyExtractor={({ notice, entry }) => (notice ? `notice ${notice.key}` : entry.slot)}
@@ -42,12 +42,12 @@ export default function OutboxScreen() {
         contentContainerStyle={layout.content}
         ListHeaderComponent={
           <View style={layout.stack}>
-            <Copy color="muted">
+            <AppText color="muted">
               {lastSyncAt
                 ? t('outbox.lastSync', { when: format.moment(lastSyncAt) })
                 : t('outbox.neverSynced')}
-            </Copy>
-            <TapButton
+            </AppText>
+            <AppButton
               icon="outbox"
               label={t('outbox.sendNow')}
               busy={refreshing}
@@ -58,9 +58,9 @@ export default function OutboxScreen() {
         ListEmptyComponent={
           photos.length === 0 && <ListState state="ready" icon="sent" empty={t('outbox.empty')} />
         }
-        ListFooterComponent={<PhotoGrid photos={photos} actions={actions} />}
+        ListFooterComponent={<PhotoList photos={photos} />}
       />
-      <AnswerDialogs {...dialog} />
-    </Frame>
+      {dialog && <OutboxDialog {...dialog} />}
+    </ScreenLayout>
   );
 }

@@ -1,29 +1,29 @@
-import Scroller from '../../../components/atoms/Scroller';
-import TapButton from '../../../components/atoms/TapButton';
+import AppButton from '../../../components/atoms/AppButton';
+import PageScrollView from '../../../components/atoms/PageScrollView';
+import SwitchRow from '../../../components/atoms/SwitchRow';
 import TitledSection from '../../../components/atoms/TitledSection';
-import Toggle from '../../../components/atoms/Toggle';
-import FactRow from '../../../components/molecules/FactRow';
+import DetailRow from '../../../components/molecules/DetailRow';
 import CompanyList from '../../../components/organisms/CompanyList';
-import useWords from '../../../hooks/view/useWords';
 import { useAccount } from '../../../hooks/useAccount';
 import { useCompanies, useMembership } from '../../../hooks/useCompanies';
 import useSettings from '../../../hooks/useSettings';
+import useI18n from '../../../hooks/view/useI18n';
 import LanguageChoice from '../../LanguageChoice';
 import SignOutButton from '../../SignOutButton';
-import Frame from '../shared/Frame';
+import ScreenLayout from '../shared/ScreenLayout';
 
 export default function WorkerProfileScreen({ navigation }) {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { wifiOnly, change } = useSettings();
   const { user } = useAccount();
   const membership = useMembership();
   const { companies = [], choose } = useCompanies();
   return (
-    <Frame isTab title={t('tabs.profile')}>
-      <Scroller>
+    <ScreenLayout isTab title={t('tabs.profile')}>
+      <PageScrollView>
         <TitledSection title={membership.displayName} icon="profile">
-          <FactRow label={t('labels.email')} value={user?.email} />
-          <FactRow label={t('profile.role')} value={t(`role.${membership.role}`)} />
+          <DetailRow label={t('labels.email')} value={user?.email} />
+          <DetailRow label={t('profile.role')} value={t(`role.${membership.role}`)} />
         </TitledSection>
         <TitledSection title={t('company.label')} icon="company">
           <CompanyList companies={companies} activeId={membership.companyId} onChoose={choose} />
@@ -32,19 +32,19 @@ export default function WorkerProfileScreen({ navigation }) {
           <LanguageChoice />
         </TitledSection>
         <TitledSection title={t('profile.sending')} icon="outbox">
-          <Toggle
+          <SwitchRow
             label={t('profile.wifiOnly')}
             value={Boolean(wifiOnly)}
             onChange={(on) => change({ wifiOnly: on })}
           />
-          <TapButton
+          <AppButton
             mode="outlined"
             label={t('outbox.title')}
             onPress={() => navigation.navigate('Outbox')}
           />
         </TitledSection>
         <SignOutButton />
-      </Scroller>
-    </Frame>
+      </PageScrollView>
+    </ScreenLayout>
   );
 }

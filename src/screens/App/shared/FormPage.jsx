@@ -1,14 +1,14 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import Scroller from '../../../components/atoms/Scroller';
-import TapButton from '../../../components/atoms/TapButton';
-import Question from '../../../components/organisms/Question';
-import useWords from '../../../hooks/view/useWords';
-import Frame from './Frame';
+import AppButton from '../../../components/atoms/AppButton';
+import PageScrollView from '../../../components/atoms/PageScrollView';
+import ConfirmDialog from '../../../components/organisms/ConfirmDialog';
+import useI18n from '../../../hooks/view/useI18n';
+import ScreenLayout from './ScreenLayout';
 
 /** A page with one form. It closes once the form is `saved`, and asks before losing what she typed. */
 export default function FormPage({ title, form, children }) {
-  const { t } = useWords();
+  const { t } = useI18n();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState();
   usePreventRemove(form.dirty && !form.saved, ({ data }) => setLeaving(data.action));
@@ -16,22 +16,22 @@ export default function FormPage({ title, form, children }) {
     if (form.saved) navigation.goBack();
   }, [form.saved, navigation]);
   return (
-    <Frame title={title}>
-      <Scroller>
+    <ScreenLayout title={title}>
+      <PageScrollView>
         {children}
-        <TapButton
+        <AppButton
           label={t('common.submit')}
           busy={form.busy || form.saved}
           onPress={form.submit}
         />
-      </Scroller>
+      </PageScrollView>
       {leaving && (
-        <Question
-          {...t('ask.leave', { returnObjects: true })}
+        <ConfirmDialog
+          {...t('confirm.leave', { returnObjects: true })}
           onConfirm={() => navigation.dispatch(leaving)}
           onClose={() => setLeaving()}
         />
       )}
-    </Frame>
+    </ScreenLayout>
   );
 }

@@ -1,55 +1,57 @@
 import { useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import Scroller from '../../../components/atoms/Scroller';
-import TapButton from '../../../components/atoms/TapButton';
-import TopBar from '../../../components/atoms/TopBar';
+import AppBar from '../../../components/atoms/AppBar';
+import AppButton from '../../../components/atoms/AppButton';
+import DoubleTapShield from '../../../components/atoms/DoubleTapShield';
+import PageScrollView from '../../../components/atoms/PageScrollView';
 import Viewfinder from '../../../components/organisms/Viewfinder';
 import { colors } from '../../../core/theme';
-import useWords from '../../../hooks/view/useWords';
 import { captureFromCamera, captureFromLibrary, useCameraAccess } from '../../../hooks/usePhotos';
+import useI18n from '../../../hooks/view/useI18n';
 import { layout } from '../../../styles';
 
-function OneShot({ onPhoto, onClose }) {
-  const { t } = useWords();
+function CameraModal({ onPhoto, onClose }) {
+  const { t } = useI18n();
   return (
     <Modal statusBarTranslucent aria-label={t('camera.title')} onRequestClose={onClose}>
       <SafeAreaProvider>
         <SafeAreaView edges={['bottom']} style={styles.sheet}>
-          <TopBar title={t('camera.title')} onBack={onClose} />
-          <Scroller>
+          <AppBar title={t('camera.title')} onBack={onClose} />
+          <PageScrollView>
             <Viewfinder
               {...useCameraAccess()}
               onShutter={(camera) => captureFromCamera(camera, onPhoto).then(onClose)}
             />
-          </Scroller>
+          </PageScrollView>
         </SafeAreaView>
       </SafeAreaProvider>
+      <DoubleTapShield />
     </Modal>
   );
 }
 
 /** Gets one photo, from the camera or the library, without leaving the screen. */
 export default function PhotoButtons({ onPhoto }) {
-  const { t } = useWords();
+  const { t } = useI18n();
   const [shooting, setShooting] = useState(false);
   return (
     <View style={layout.wrap}>
-      <TapButton
+      <AppButton
         mode="outlined"
         icon="camera"
         label={t('camera.title')}
         onPress={() => setShooting(true)}
         style={styles.half}
       />
-      <TapButton
+      <AppButton
         mode="outlined"
         icon="library"
         label={t('camera.library')}
         onPress={() => captureFromLibrary(onPhoto)}
         style={styles.half}
       />
-      {shooting && <OneShot onPhoto={onPhoto} onClose={() => setShooting(false)} />}
+      {shooting && <CameraModal onPhoto={onPhoto} onClose={() => setShooting(false)} />}
     </View>
   );
 }

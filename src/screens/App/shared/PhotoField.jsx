@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import Copy from '../../../components/atoms/Copy';
+import AppButton from '../../../components/atoms/AppButton';
+import AppText from '../../../components/atoms/AppText';
 import Picture from '../../../components/atoms/Picture';
-import TapButton from '../../../components/atoms/TapButton';
-import Remark from '../../../components/molecules/Remark';
-import useWords from '../../../hooks/view/useWords';
+import ErrorLine from '../../../components/molecules/ErrorLine';
+import useI18n from '../../../hooks/view/useI18n';
 import { layout } from '../../../styles';
 import PhotoButtons from './PhotoButtons';
 
 /** A form's photos. Its value is their ids; they join the queue when the form is sent. */
 export default function PhotoField({ label, max, value, onChange, error }) {
-  const { t } = useWords();
+  const { t } = useI18n();
   const [uris, setUris] = useState({});
   function add({ id, uri }) {
     setUris((known) => ({ ...known, [id]: uri }));
@@ -18,13 +18,13 @@ export default function PhotoField({ label, max, value, onChange, error }) {
   }
   return (
     <View style={layout.stack}>
-      <Copy kind="strong">{label}</Copy>
+      <AppText variant="strong">{label}</AppText>
       {value.length > 0 && (
         <View style={layout.tiles}>
           {value.map((id) => (
             <View key={id} style={layout.tile}>
               <Picture url={uris[id]} label={t('photos.one')} style={layout.picture} />
-              <TapButton
+              <AppButton
                 mode="plain"
                 color="danger"
                 icon="remove"
@@ -36,7 +36,7 @@ export default function PhotoField({ label, max, value, onChange, error }) {
         </View>
       )}
       {value.length < max && <PhotoButtons onPhoto={add} />}
-      {error && <Remark text={error} />}
+      {error && <ErrorLine text={error} />}
     </View>
   );
 }

@@ -1,18 +1,18 @@
-import Copy from '../../../components/atoms/Copy';
-import TapButton from '../../../components/atoms/TapButton';
+import AppButton from '../../../components/atoms/AppButton';
+import AppText from '../../../components/atoms/AppText';
 import TitledSection from '../../../components/atoms/TitledSection';
-import useWords from '../../../hooks/view/useWords';
+import useI18n from '../../../hooks/view/useI18n';
 
 /** A section of rows, with why there are none, and the button that adds one. `name` keys its words and icon. */
 export default function RecordSection({ name, icon = name, state, isEmpty, onAdd, children }) {
-  const { t } = useWords();
+  const { t } = useI18n();
   return (
     <TitledSection title={t(`${name}.title`)} icon={icon}>
       {children}
       {(isEmpty || state !== 'ready') && (
-        <Copy color="muted">{t(state === 'ready' ? `${name}.empty` : `list.${state}`)}</Copy>
+        <AppText color="muted">{t(state === 'ready' ? `${name}.empty` : `list.${state}`)}</AppText>
       )}
-      {onAdd && <TapButton mode="outlined" icon="add" label={t(`${name}.add`)} onPress={onAdd} />}
+      {onAdd && <AppButton mode="outlined" icon="add" label={t(`${name}.add`)} onPress={onAdd} />}
     </TitledSection>
   );
 }

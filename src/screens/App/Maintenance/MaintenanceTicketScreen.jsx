@@ -1,28 +1,28 @@
 import { useState } from 'react';
 import { noteForm } from '../../../../rules/notes';
 import { UNFINISHED } from '../../../../rules/tickets';
-import Copy from '../../../components/atoms/Copy';
-import Scroller from '../../../components/atoms/Scroller';
+import AppButton from '../../../components/atoms/AppButton';
+import AppText from '../../../components/atoms/AppText';
+import PageScrollView from '../../../components/atoms/PageScrollView';
 import StripedCard from '../../../components/atoms/StripedCard';
-import TapButton from '../../../components/atoms/TapButton';
 import TitledSection from '../../../components/atoms/TitledSection';
-import CardFace from '../../../components/molecules/CardFace';
+import CardSummary from '../../../components/molecules/CardSummary';
 import DeliveryLine from '../../../components/molecules/DeliveryLine';
 import RecordRow from '../../../components/molecules/RecordRow';
-import TextPrompt from '../../../components/organisms/TextPrompt';
-import useWords from '../../../hooks/view/useWords';
+import TextDialog from '../../../components/organisms/TextDialog';
 import { queueWrite } from '../../../hooks/attempt';
 import { queuePhoto, usePhotos } from '../../../hooks/usePhotos';
 import { queueRecord } from '../../../hooks/useRecords';
 import useTickets from '../../../hooks/useTickets';
-import Frame from '../shared/Frame';
+import useI18n from '../../../hooks/view/useI18n';
 import MissingRecord from '../shared/MissingRecord';
 import ParentPhotos from '../shared/ParentPhotos';
 import PhotoButtons from '../shared/PhotoButtons';
 import RecordSection from '../shared/RecordSection';
+import ScreenLayout from '../shared/ScreenLayout';
 
-export default function RepairScreen({ route }) {
-  const { t, format } = useWords();
+export default function MaintenanceTicketScreen({ route }) {
+  const { t, format } = useI18n();
   const { ticketId } = route.params;
   const {
     tickets: [ticket],
@@ -30,7 +30,7 @@ export default function RepairScreen({ route }) {
   } = useTickets(({ id }) => id === ticketId);
   const { photos } = usePhotos(ticketId);
   const [commenting, setCommenting] = useState(false);
-  if (!ticket) return <MissingRecord name="repair" state={state} />;
+  if (!ticket) return <MissingRecord name="ticket" state={state} />;
 
   const after = {
     companyId: ticket.companyId,
@@ -39,31 +39,31 @@ export default function RepairScreen({ route }) {
     phase: 'after',
   };
   return (
-    <Frame title={t('repair.title')}>
-      <Scroller>
+    <ScreenLayout title={t('ticket.title')}>
+      <PageScrollView>
         <StripedCard status={ticket.status}>
-          <CardFace
+          <CardSummary
             title={ticket.title}
             status={ticket.status}
             detail={ticket.propertyName}
             corner={t(`priority.${ticket.priority}`)}
           />
-          <Copy selectable>{ticket.description}</Copy>
+          <AppText selectable>{ticket.description}</AppText>
           {ticket.standing && <DeliveryLine standing={ticket.standing} />}
           {UNFINISHED.includes(ticket.status) && (
-            <TapButton
+            <AppButton
               color="success"
-              label={t('repair.markDone')}
+              label={t('ticket.markDone')}
               onPress={() => queueWrite(ticket, 'ticketDone', { ticketId })}
             />
           )}
         </StripedCard>
         {photos.some(({ phase }) => phase === 'before') && (
-          <TitledSection title={t('repair.before')} icon="camera">
+          <TitledSection title={t('ticket.before')} icon="camera">
             <ParentPhotos parentId={ticketId} phase="before" />
           </TitledSection>
         )}
-        <TitledSection title={t('repair.after')} icon="camera">
+        <TitledSection title={t('ticket.after')} icon="camera">
           <ParentPhotos parentId={ticketId} phase="after" />
           <PhotoButtons onPhoto={(photo) => queuePhoto(photo, after)} />
         </TitledSection>
@@ -78,9 +78,9 @@ export default function RepairScreen({ route }) {
             />
           ))}
         </RecordSection>
-      </Scroller>
+      </PageScrollView>
       {commenting && (
-        <TextPrompt
+        <TextDialog
           title={t('timeline.add')}
           schema={noteForm}
           confirm={{ label: t('common.save') }}
@@ -88,6 +88,6 @@ export default function RepairScreen({ route }) {
           onClose={() => setCommenting(false)}
         />
       )}
-    </Frame>
+    </ScreenLayout>
   );
 }

@@ -2,10 +2,10 @@ import { createContext, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createFormat } from '../../helpers/format';
 
-export const WordsContext = createContext();
+export const I18nContext = createContext();
 
 /** Made once for all that lies under a company: `useTranslation` is too slow to call in every card. */
-export function useWordsOf({ timeZone, currency } = {}) {
+export function useI18nFor({ timeZone, currency } = {}) {
   const { t, i18n } = useTranslation();
   const { language } = i18n;
   return useMemo(
@@ -28,6 +28,6 @@ export function useWordsOf({ timeZone, currency } = {}) {
 }
 
 /** Her language's words, with the time zone and currency of the company on screen. */
-export default function useWords() {
-  return useContext(WordsContext);
+export default function useI18n() {
+  return useContext(I18nContext);
 }

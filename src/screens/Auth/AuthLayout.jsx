@@ -2,22 +2,22 @@ import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import appIcon from '../../../assets/icon.png';
-import Copy from '../../components/atoms/Copy';
-import Scroller from '../../components/atoms/Scroller';
+import AppText from '../../components/atoms/AppText';
+import PageScrollView from '../../components/atoms/PageScrollView';
 import { colors } from '../../core/theme';
 import { layout } from '../../styles';
 
 /** The centred page that comes before a company is open: logo, heading, then its own content. */
-export default function EntryPage({ heading, children }) {
+export default function AuthLayout({ heading, children }) {
   return (
     <SafeAreaView style={styles.page}>
-      <Scroller style={styles.content}>
+      <PageScrollView style={styles.content}>
         <Image source={appIcon} alt="" accessibilityLabel="" style={styles.logo} />
-        <Copy kind="heading" role="heading" style={layout.centredText}>
+        <AppText variant="heading" role="heading" style={layout.centredText}>
           {heading}
-        </Copy>
+        </AppText>
         {children}
-      </Scroller>
+      </PageScrollView>
     </SafeAreaView>
   );
 }

@@ -1,11 +1,11 @@
 import { CompanyContext } from '../../core/CompanyContext';
-import { useWordsOf, WordsContext } from '../../hooks/view/useWords';
+import { useI18nFor, I18nContext } from '../../hooks/view/useI18n';
 
 /** What is inside belongs to this membership, if there is one, and is worded for its company. */
-export default function CompanyScope({ membership, children }) {
+export default function CompanyProvider({ membership, children }) {
   return (
     <CompanyContext value={membership}>
-      <WordsContext value={useWordsOf(membership)}>{children}</WordsContext>
+      <I18nContext value={useI18nFor(membership)}>{children}</I18nContext>
     </CompanyContext>
   );
 }

@@ -1,18 +1,18 @@
 import { RECORD_PHOTOS_MAX } from '../../../../rules/photos';
 import { PRIORITIES, ticketForm } from '../../../../rules/tickets';
-import Copy from '../../../components/atoms/Copy';
+import AppText from '../../../components/atoms/AppText';
 import TextField from '../../../components/atoms/TextField';
-import Choices from '../../../components/molecules/Choices';
-import useRuleForm from '../../../hooks/view/useRuleForm';
-import useWords from '../../../hooks/view/useWords';
+import RadioGroup from '../../../components/molecules/RadioGroup';
 import { useMembership } from '../../../hooks/useCompanies';
 import { useList } from '../../../hooks/useList';
 import { queueWithPhotos } from '../../../hooks/useRecords';
+import useI18n from '../../../hooks/view/useI18n';
+import useRuleForm from '../../../hooks/view/useRuleForm';
 import FormPage from '../shared/FormPage';
 import PhotoField from '../shared/PhotoField';
 
-export default function NewRepairScreen({ route: { params } }) {
-  const { t } = useWords();
+export default function NewTicketScreen({ route: { params } }) {
+  const { t } = useI18n();
   const { companyId } = useMembership();
   const { rows, state } = useList('properties');
   const properties = rows.filter(({ id }) => !params.propertyId || id === params.propertyId);
@@ -30,24 +30,24 @@ export default function NewRepairScreen({ route: { params } }) {
   });
   return (
     <FormPage title={t('maintenance.add')} form={form}>
-      <Choices
+      <RadioGroup
         {...form.field('propertyId')}
         label={t('labels.property')}
         options={properties.map(({ id, name }) => [id, name])}
       />
       {properties.length === 0 && (
-        <Copy color="muted">
+        <AppText color="muted">
           {t(state === 'ready' ? 'maintenance.noProperty' : `list.${state}`)}
-        </Copy>
+        </AppText>
       )}
       <TextField {...form.field('title')} label={t('labels.title')} />
       <TextField {...form.field('description')} label={t('labels.description')} multiline />
-      <Choices
+      <RadioGroup
         {...form.field('priority')}
         label={t('labels.priority')}
         options={PRIORITIES.map((it) => [it, t(`priority.${it}`)])}
       />
-      <PhotoField {...form.field('photoIds')} label={t('repair.before')} max={RECORD_PHOTOS_MAX} />
+      <PhotoField {...form.field('photoIds')} label={t('ticket.before')} max={RECORD_PHOTOS_MAX} />
     </FormPage>
   );
 }

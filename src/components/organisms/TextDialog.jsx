@@ -1,13 +1,13 @@
 import { cleanText, textLength } from '../../../rules/text';
+import useI18n from '../../hooks/view/useI18n';
 import useRuleForm from '../../hooks/view/useRuleForm';
-import useWords from '../../hooks/view/useWords';
-import Copy from '../atoms/Copy';
-import Prompt from '../atoms/Prompt';
+import AppDialog from '../atoms/AppDialog';
+import AppText from '../atoms/AppText';
 import TextField from '../atoms/TextField';
-import Choices from '../molecules/Choices';
+import RadioGroup from '../molecules/RadioGroup';
 
 /** Asks for the one text field of `schema`, with a live counter. It closes once `onSave` succeeds. */
-export default function TextPrompt({
+export default function TextDialog({
   title,
   about,
   schema,
@@ -17,7 +17,7 @@ export default function TextPrompt({
   onSave,
   onClose,
 }) {
-  const { t } = useWords();
+  const { t } = useI18n();
   const [[name, rule]] = Object.entries(schema.fields);
   const form = useRuleForm({
     schema,
@@ -26,13 +26,13 @@ export default function TextPrompt({
   });
   const text = form.field(name);
   return (
-    <Prompt
+    <AppDialog
       title={title}
       holdsInput={form.dirty}
       onCancel={onClose}
       confirm={{ ...confirm, busy: form.busy, onPress: form.submit }}
     >
-      {about && <Copy color="muted">{about}</Copy>}
+      {about && <AppText color="muted">{about}</AppText>}
       <TextField
         {...text}
         multiline
@@ -41,7 +41,7 @@ export default function TextPrompt({
         counter={`${textLength(cleanText(text.value))}/${rule.meta().shape.maxLength}`}
       />
       {suggestions && (
-        <Choices
+        <RadioGroup
           hideLabel
           label={t('common.suggestions')}
           options={suggestions.map((it) => [it, it])}
@@ -49,6 +49,6 @@ export default function TextPrompt({
           onChange={text.onChange}
         />
       )}
-    </Prompt>
+    </AppDialog>
   );
 }

@@ -1,33 +1,33 @@
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../core/theme';
 import { layout } from '../../styles';
-import Copy from '../atoms/Copy';
-import Glyph from '../atoms/Glyph';
-import Touch from '../atoms/Touch';
-import Remark from './Remark';
+import AppText from '../atoms/AppText';
+import Icon from '../atoms/Icon';
+import Touchable from '../atoms/Touchable';
+import ErrorLine from './ErrorLine';
 
 /** One of a few `[value, words]` options, all in view. */
-export default function Choices({ label, options, value, onChange, error, hideLabel }) {
+export default function RadioGroup({ label, options, value, onChange, error, hideLabel }) {
   return (
     <View style={styles.field}>
-      {!hideLabel && <Copy kind="strong">{label}</Copy>}
+      {!hideLabel && <AppText variant="strong">{label}</AppText>}
       <View role="radiogroup" aria-label={label} style={layout.wrap}>
         {options.map(([option, words]) => (
-          <Touch
+          <Touchable
             key={option}
             role="radio"
             aria-checked={option === value}
             onPress={() => onChange(option)}
             style={[styles.option, option === value && styles.chosen]}
           >
-            {option === value && <Glyph name="check" size={14} />}
-            <Copy color="primary" style={layout.shrink}>
+            {option === value && <Icon name="check" size={14} />}
+            <AppText color="primary" style={layout.shrink}>
               {words}
-            </Copy>
-          </Touch>
+            </AppText>
+          </Touchable>
         ))}
       </View>
-      {error && <Remark text={error} />}
+      {error && <ErrorLine text={error} />}
     </View>
   );
 }

@@ -5,7 +5,7 @@ import * as icons from '../../core/icons';
 import { colors } from '../../core/theme';
 
 /** An icon is decoration: the words or the label beside it carry the meaning. */
-function Glyph({ name, size = 18, color = 'primary' }) {
+function Icon({ name, size = 18, color = 'primary' }) {
   return (
     <View aria-hidden>
       <FontAwesomeIcon icon={icons[name]} size={size} color={colors[color]} />
@@ -13,4 +13,4 @@ function Glyph({ name, size = 18, color = 'primary' }) {
   );
 }
 
-export default memo(Glyph);
+export default memo(Icon);

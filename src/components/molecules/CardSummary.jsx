@@ -1,25 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles';
-import Copy from '../atoms/Copy';
-import Touch from '../atoms/Touch';
+import AppText from '../atoms/AppText';
+import Touchable from '../atoms/Touchable';
 import StatusChip from './StatusChip';
 
 /** The front of a list card: title and details left, the chip top right, a time or sum bottom right. */
-export default function CardFace({ title, status, detail, corner, onPress }) {
-  const Face = onPress ? Touch : View;
+export default function CardSummary({ title, status, detail, corner, onPress }) {
+  const Face = onPress ? Touchable : View;
   return (
     <Face onPress={onPress} style={styles.face}>
       <View style={styles.line}>
-        <Copy kind="title" style={styles.lead}>
+        <AppText variant="title" style={styles.lead}>
           {title}
-        </Copy>
+        </AppText>
         <StatusChip status={status} />
       </View>
       <View style={styles.line}>
-        <Copy style={styles.lead}>{detail}</Copy>
-        <Copy kind="strong" style={layout.shrink}>
+        <AppText style={styles.lead}>{detail}</AppText>
+        <AppText variant="strong" style={layout.shrink}>
           {corner}
-        </Copy>
+        </AppText>
       </View>
     </Face>
   );

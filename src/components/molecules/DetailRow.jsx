@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import Copy from '../atoms/Copy';
+import AppText from '../atoms/AppText';
 
 /** A bold label and its value. A row with no value is left out. */
-export default function FactRow({ label, value }) {
+export default function DetailRow({ label, value }) {
   if (!value) return null;
   return (
     <View style={styles.row}>
-      <Copy kind="strong" style={styles.label}>
+      <AppText variant="strong" style={styles.label}>
         {label}
-      </Copy>
-      <Copy style={styles.value}>{value}</Copy>
+      </AppText>
+      <AppText style={styles.value}>{value}</AppText>
     </View>
   );
 }

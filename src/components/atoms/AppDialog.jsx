@@ -1,0 +1,65 @@
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Dialog, Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, fonts } from '../../core/theme';
+import useBottomInset from '../../hooks/view/useBottomInset';
+import useI18n from '../../hooks/view/useI18n';
+import { layout } from '../../styles';
+import AppButton from './AppButton';
+
+const MARGIN = 12;
+
+/**
+ * A tap outside does not close it, and Back does only while it holds nothing to lose. It puts Paper's
+ * dialog parts in Paper's Modal, because Dialog itself names its backdrop in English only.
+ */
+export default function AppDialog({ title, confirm, onCancel, holdsInput, children }) {
+  const { t } = useI18n();
+  const bottom = useBottomInset();
+  // In points, since on iOS Paper gives a percentage to an inner view that has no height to share.
+  const maxHeight = useWindowDimensions().height - useSafeAreaInsets().top - bottom - 2 * MARGIN;
+  return (
+    <Portal>
+      <Modal
+        visible
+        dismissable={false}
+        dismissableBackButton={!holdsInput}
+        onDismiss={onCancel}
+        overlayAccessibilityLabel={t('common.behindDialog')}
+        style={{ marginBottom: bottom }}
+        contentContainerStyle={styles.sheet}
+      >
+        <View role="dialog" aria-modal aria-label={title} style={{ maxHeight }}>
+          <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
+            <Dialog.Title style={styles.title}>{title}</Dialog.Title>
+            {children}
+          </ScrollView>
+          <View style={[layout.wrap, styles.buttons]}>
+            <AppButton mode="plain" label={t('common.cancel')} onPress={onCancel} />
+            <AppButton {...confirm} />
+          </View>
+        </View>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    alignSelf: 'center',
+    width: '92%',
+    maxWidth: 480,
+    borderRadius: 10,
+    backgroundColor: colors.surface,
+  },
+  body: { padding: 16, paddingBottom: 4, gap: 12 },
+  title: {
+    marginTop: 0,
+    marginBottom: 0,
+    marginHorizontal: 0,
+    fontFamily: fonts.bold,
+    fontSize: 20,
+    color: colors.primary,
+  },
+  buttons: { justifyContent: 'flex-end', padding: 12 },
+});

@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { colors, TOUCH_TARGET } from '../../core/theme';
+import { isSecondTap, rememberTap } from '../../hooks/view/useLastTap';
+
+/**
+ * Anything that can be tapped: big enough for a glove, visibly pressed, and acting once on a double
+ * tap. A `repeatable` one, such as an arrow, is meant to be tapped in quick succession.
+ */
+export default function Touchable({ onPress, repeatable, onDark, style, children, ...props }) {
+  function press(event) {
+    // A busy phone can deliver the second tap before it has drawn DoubleTapShield.
+    if (isSecondTap(event)) return;
+    if (!repeatable) rememberTap(event);
+    onPress();
+  }
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      rippleColor={onDark ? colors.rippleOnDark : colors.ripple}
+      onPress={press}
+      style={[styles.target, style, props.disabled && styles.disabled]}
+      {...props}
+    >
+      <>{children}</>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+  disabled: { opacity: 0.6 },
+});

@@ -1,0 +1,22 @@
+import AppDialog from '../atoms/AppDialog';
+import AppText from '../atoms/AppText';
+
+/** Asks before something that cannot be taken back. */
+export default function ConfirmDialog({
+  title,
+  text,
+  label,
+  color = 'danger',
+  onConfirm,
+  onClose,
+}) {
+  function confirm() {
+    onClose();
+    onConfirm();
+  }
+  return (
+    <AppDialog title={title} onCancel={onClose} confirm={{ label, color, onPress: confirm }}>
+      <AppText>{text}</AppText>
+    </AppDialog>
+  );
+}
