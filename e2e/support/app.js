@@ -1,5 +1,8 @@
+import { createRequire } from 'node:module';
 import i18next from 'i18next';
-import { WORDS } from '../../locales/index.js';
+
+// Under Playwright's loader, Node 20 cannot `import` a CommonJS file that requires an ES module.
+const { WORDS } = createRequire(import.meta.url)('../../locales/index.js');
 
 function translator(lng) {
   const words = i18next.createInstance();

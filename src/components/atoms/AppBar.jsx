@@ -33,7 +33,8 @@ export default function AppBar({ title, detail, onBack }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 'auto', minHeight: 56, paddingRight: 16, backgroundColor: colors.primary },
+  // A null height clears Paper's fixed one, so that the bar grows with large text.
+  bar: { height: null, minHeight: 56, paddingRight: 16, backgroundColor: colors.primary },
   besideBack: { marginLeft: 4 },
   alone: { marginLeft: 12 },
 });
