@@ -39,6 +39,9 @@ module.exports = {
   plugins: [
     // Plugins finish in reverse order, so this one has the last word.
     './plugins/withoutPushEntitlement',
+    './plugins/withBackgroundLaunch',
+    // iOS 27 ends an app at launch unless it has the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: NAVY }],
     ['expo-localization', { supportedLocales: ['en', 'pt-BR'] }],
     ['expo-secure-store', { faceIDPermission: false }],
@@ -65,7 +68,8 @@ module.exports = {
         locationWhenInUsePermission: permissionTexts.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // Never asked for, but the App Store wants a text because expo-location links Core Motion.
+        motionUsagePermission: permissionTexts.NSMotionUsageDescription,
       },
     ],
     ['expo-notifications', { icon: './assets/mark.png', color: NAVY }],
