@@ -20,8 +20,10 @@ export const cipher = {
   async open(base64) {
     // On Android `fromCombined` takes only bytes.
     const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
-    return new TextDecoder().decode(
-      await aesDecryptAsync(AESSealedData.fromCombined(bytes), await secretKey()),
-    );
+    const sealed = AESSealedData.fromCombined(bytes);
+    const plain = await aesDecryptAsync(sealed, await secretKey());
+    // Android 7 to 9 gives back its whole buffer, which has room for the tag as well.
+    const length = sealed.combinedSize - sealed.ivSize - sealed.tagSize;
+    return new TextDecoder().decode(plain.subarray(0, length));
   },
 };
