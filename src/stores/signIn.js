@@ -1,11 +1,32 @@
 import i18next from 'i18next';
-import { signInWithBrowser } from '../services/device/signInBrowser';
+import {
+  openSignInPage,
+  sessionFromLink,
+  watchSignInLinks,
+} from '../services/device/signInBrowser';
 import { account, call } from './account';
 import { changeSettings } from './settingsStore';
 
-export async function signIn(email) {
-  const session = await signInWithBrowser(call, { email, locale: i18next.language });
+async function signInFrom(link) {
+  const session = await sessionFromLink(call, link);
   if (!session) return;
   await changeSettings({ companyId: undefined });
   await account.signIn(session);
 }
+
+let latest;
+
+/** Android gives one link both to the browser call and to the app, and its code works only once. */
+function finishSignIn(link) {
+  if (latest?.link !== link) latest = { link, outcome: signInFrom(link) };
+  return latest.outcome;
+}
+
+export async function signIn(email) {
+  const link = await openSignInPage(call, { email, locale: i18next.language });
+  if (link) await finishSignIn(link);
+}
+
+/** Finishes a sign-in whose page outlived the browser call. The listener gets each one's promise. */
+export const finishSignInsFromLinks = (listener) =>
+  watchSignInLinks((link) => listener(finishSignIn(link)));
