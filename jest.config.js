@@ -7,10 +7,10 @@ const onPlatform = (platform) => {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/app'],
     setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.js'],
-    // Without this axios picks a stub `fetch`, and a request would succeed with no server.
+    // The build that a phone gets, which goes through React Native's XMLHttpRequest.
     moduleNameMapper: {
       ...moduleNameMapper,
-      '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+      '^axios$': '<rootDir>/node_modules/axios/dist/browser/axios.cjs',
     },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', '(?!(@fortawesome/react-native-fontawesome|'),

@@ -1,6 +1,8 @@
 /** The made-up phone behind the faked device modules. It outlives a restart of the app. */
 export const device = (globalThis.fakeDevice ??= {});
 
+export const isIos = () => process.env.EXPO_OS === 'ios';
+
 export function factoryReset() {
   Object.assign(device, {
     extra: { ...device.extra, hasMapKey: false, bugsnag: {} },
@@ -8,18 +10,40 @@ export function factoryReset() {
     storage: {},
     keychain: new Map(),
     connection: { isConnected: true, type: 'wifi' },
-    connectionListeners: new Set(),
+    appState: 'active',
+    suspension: undefined,
+    listeners: new Set(),
     permissions: { notifications: 'granted', camera: 'granted', location: 'granted' },
     notifications: [],
-    hasNoticeChannel: false,
+    lastNotificationTap: null,
+    hasNotificationChannel: false,
     files: new Map(),
     documents: 'file:///first/documents',
+    requests: [],
+    uploads: [],
+    slowUploads: undefined,
     uploaded: [],
     opened: [],
     tasks: new Map(),
     password: undefined,
+    signInPage: undefined,
+    lastLink: null,
+    heldSideways: false,
   });
 }
+
+/** Subscribes the running app to an event of the system's. */
+export function listen(event, listener) {
+  const entry = { event, listener };
+  device.listeners.add(entry);
+  return { remove: () => void device.listeners.delete(entry) };
+}
+
+export const emit = (name, value) =>
+  [...device.listeners].forEach(({ event, listener }) => event === name && listener(value));
+
+/** Resolves once the app's JavaScript can hear from the system, which it cannot while suspended. */
+export const whenAwake = async () => device.suspension?.ended;
 
 /** One that is `unasked` is reported as Android does: denied, though it can be asked for. */
 export function permission(name) {

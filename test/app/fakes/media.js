@@ -1,8 +1,7 @@
 // Stand-ins for the camera, pictures, files and AES, following each library's own source.
 import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from 'node:crypto';
-import { JPEG } from '../../../server/test/support/company';
-import { radioUpload } from '../support/network';
-import { device, permission } from './device';
+import { device, isIos, permission } from './device';
+import { uploader } from './networking';
 
 const CACHE = 'file:///cache';
 
@@ -13,6 +12,7 @@ function cached(picture) {
 }
 
 export function fileSystem() {
+  const upload = uploader();
   class Entry {
     constructor(...parts) {
       this.uri = parts.map((part) => part.uri ?? part).join('/');
@@ -32,11 +32,8 @@ export function fileSystem() {
       device.files.set(uri, device.files.get(this.uri));
       this.delete();
     }
-    async upload(url, { uploadType, fieldName, parameters, headers }) {
-      if (uploadType !== 1 || Object.values(parameters).some((it) => typeof it !== 'string'))
-        throw new Error('Bad options');
-      device.uploaded.push(device.files.get(this.uri));
-      return radioUpload(url, headers, { ...parameters, [fieldName]: JPEG });
+    upload(url, options) {
+      return upload(device.files.get(this.uri), url, options);
     }
   }
   class Directory extends Entry {
@@ -81,9 +78,15 @@ export function camera() {
   const { useEffect, useImperativeHandle } = require('react');
   return {
     useCameraPermissions: () => [permission('camera'), null, async () => {}],
-    CameraView({ ref, onCameraReady }) {
+    // Rotation lock is on, so an iPhone's shot is upright only if the view follows the accelerometer.
+    CameraView({ ref, onCameraReady, responsiveOrientationWhenOrientationLocked }) {
+      const knowsItsSide = !isIos() || responsiveOrientationWhenOrientationLocked;
       useImperativeHandle(ref, () => ({
-        takePictureAsync: async () => ({ uri: cached({ width: 4096, height: 3072 }) }),
+        async takePictureAsync() {
+          const isLandscape = device.heldSideways && knowsItsSide;
+          const [width, height] = isLandscape ? [4096, 3072] : [3072, 4096];
+          return { uri: cached({ width, height }) };
+        },
       }));
       // eslint-disable-next-line react-hooks/exhaustive-deps -- the native view reports once
       useEffect(() => onCameraReady(), []);
@@ -106,7 +109,7 @@ export const aes = {
   AESSealedData: {
     fromCombined(bytes) {
       if (!ArrayBuffer.isView(bytes)) throw new Error('Android takes only bytes');
-      return bytes;
+      return { bytes, combinedSize: bytes.length, ivSize: 12, tagSize: 16 };
     },
   },
   async aesEncryptAsync(plain, key) {
@@ -120,12 +123,14 @@ export const aes = {
     ]);
     return { combined: async (encoding) => combined.toString(encoding) };
   },
-  async aesDecryptAsync(sealed, key) {
+  async aesDecryptAsync({ bytes: sealed }, key) {
     const decipher = createDecipheriv('aes-256-gcm', key.bytes, sealed.subarray(0, 12)).setAuthTag(
       sealed.subarray(-16),
     );
+    // Android 7 to 9 leaves room for the tag in its output, and the module returns all of it.
+    const padding = Buffer.alloc(isIos() ? 0 : 16);
     return Uint8Array.from(
-      Buffer.concat([decipher.update(sealed.subarray(12, -16)), decipher.final()]),
+      Buffer.concat([decipher.update(sealed.subarray(12, -16)), decipher.final(), padding]),
     );
   },
 };

@@ -1,9 +1,9 @@
 // Stand-ins for the modules that need a phone, each no wider than what the app calls.
 import { createHash, randomUUID } from 'node:crypto';
-import { submitPage } from '../../../server/client/worker';
-import { transport } from '../support/network';
-import { device, permission } from './device';
+import { leaveApp, openLink, submitSignInPage } from '../support/system';
+import { device, isIos, listen, permission } from './device';
 import { aes, camera, fileSystem, imageManipulator, imagePicker } from './media';
+import { networking } from './networking';
 
 const esModule = (exports) => ({ __esModule: true, ...exports });
 
@@ -34,49 +34,85 @@ const secureStore = () => ({
   },
 });
 
+/** `fetch` and a new listener get the last state that was heard of. Only `refresh` asks the system. */
 function netInfo() {
+  const listeners = new Set();
+  let heard = device.connection;
+  function hear() {
+    heard = device.connection;
+    listeners.forEach((listener) => listener(heard));
+    return heard;
+  }
+  listen('connection', hear);
   const named = {
     configure() {},
-    fetch: async () => device.connection,
-    refresh: async () => device.connection,
+    fetch: async () => heard,
+    refresh: () => Promise.resolve().then(hear),
     addEventListener(listener) {
-      device.connectionListeners.add(listener);
-      listener(device.connection);
-      return () => device.connectionListeners.delete(listener);
+      listeners.add(listener);
+      listener(heard);
+      return () => listeners.delete(listener);
     },
   };
   return esModule({ ...named, default: named });
 }
 
-/** She types her password into the real hosted page. */
+const appState = () => ({
+  get currentState() {
+    return device.appState;
+  },
+  addEventListener: (event, listener) => listen(event === 'change' ? 'appState' : event, listener),
+});
+
+/** Gives what the call gives on Android: a dismissal as soon as the app is back, though the page is still open. */
+function openCustomTab() {
+  return new Promise((resolve) => {
+    const settle = (result) => {
+      subscriptions.forEach(({ remove }) => remove());
+      resolve(result);
+    };
+    const subscriptions = [
+      listen('link', ({ url }) => settle({ type: 'success', url })),
+      listen('appState', (state) => state === 'active' && settle({ type: 'dismiss' })),
+    ];
+    leaveApp();
+    if (device.password) submitSignInPage(device.password).then(openLink);
+  });
+}
+
+/** With a `device.password` she finishes the page at once. Without one it stays open. */
 const webBrowser = () => ({
-  async openAuthSessionAsync(url, redirectUri) {
-    const { headers } = await submitPage(transport, url, { password: device.password });
-    return headers.location?.startsWith(redirectUri)
-      ? { type: 'success', url: headers.location }
-      : { type: 'cancel' };
+  async openAuthSessionAsync(url) {
+    device.signInPage = url;
+    if (!isIos()) return openCustomTab();
+    if (!device.password) return { type: 'cancel' };
+    return { type: 'success', url: await submitSignInPage(device.password) };
   },
 });
 
 const notifications = () => ({
   AndroidImportance: { HIGH: 6 },
   setNotificationHandler() {},
-  setNotificationChannelAsync: async () => void (device.hasNoticeChannel = true),
+  setNotificationChannelAsync: async () => void (device.hasNotificationChannel = true),
   getPermissionsAsync: async () => permission('notifications'),
   // She says yes, if she is asked. Android 13 asks nothing for an app with no channel.
   async requestPermissionsAsync() {
-    const canAsk = require('react-native').Platform.OS === 'ios' || device.hasNoticeChannel;
+    const canAsk = isIos() || device.hasNotificationChannel;
     if (canAsk && device.permissions.notifications === 'unasked')
       device.permissions.notifications = 'granted';
     return permission('notifications');
   },
   scheduleNotificationAsync: async ({ content }) => void device.notifications.push(content),
-  getLastNotificationResponse: () => null,
-  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+  getLastNotificationResponse: () => device.lastNotificationTap,
+  clearLastNotificationResponse: () => void (device.lastNotificationTap = null),
+  addNotificationResponseReceivedListener: (listener) => listen('notificationTap', listener),
   dismissAllNotificationsAsync: async () => void (device.notifications = []),
 });
 
 export const FAKES = {
+  'react-native/Libraries/AppState/AppState': () => esModule({ default: appState() }),
+  [`react-native/Libraries/Network/NativeNetworking${isIos() ? 'IOS' : 'Android'}`]: () =>
+    esModule({ default: networking() }),
   '@react-native-async-storage/async-storage': asyncStorage,
   '@react-native-community/netinfo': netInfo,
   'expo-secure-store': secureStore,
@@ -98,6 +134,9 @@ export const FAKES = {
     requestForegroundPermissionsAsync: async () => permission('location'),
   }),
   'expo-linking': () => ({
+    addEventListener: (_event, listener) => listen('link', listener),
+    getLinkingURL: () => device.lastLink,
+    clearInitialURL: () => void (device.lastLink = null),
     openURL: async (url) => void device.opened.push(url),
     openSettings: async () => void device.opened.push('settings'),
   }),

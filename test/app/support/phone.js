@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { middayZone, staffOffice } from '../../../server/test/support/company';
 import { scratchSettings } from '../../../server/test/support/database';
 import { addCompanyByCli, spawnServer } from '../../../server/test/support/process';
-import { device } from '../fakes/device';
+import { device, emit } from '../fakes/device';
 import { openRadio, transport } from './network';
 
 const PATIENCE_MS = 20_000;
@@ -50,21 +50,26 @@ export async function eventually(check) {
 export async function kill() {
   await running?.stop();
   running = undefined;
-  device.connectionListeners.clear();
+  emit('killed');
+  device.listeners.clear();
   jest.resetModules();
 }
 
-/** Loads the bundle with no screen, as the system does for the background task. */
-export async function launchHeadless() {
+async function loadBundle(appState) {
   await kill();
+  Object.assign(device, { appState, suspension: undefined });
+  globalThis.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpRequest').default;
   const App = require('../../../App').default;
   const { useSessionStore } = require('../../../src/stores/sessionStore');
   running = { stop: () => useSessionStore.getState().services?.stop() };
   return App;
 }
 
+/** Loads the bundle with no screen, as the system does for the background task. */
+export const launchHeadless = () => loadBundle('background');
+
 export async function launch() {
-  const App = await launchHeadless();
+  const App = await loadBundle('active');
   const { createElement } = require('react');
   const { fireEvent, render, within } = require('@testing-library/react-native/pure');
   const screen = render(createElement(App));

@@ -1,0 +1,65 @@
+// What she and the system do to the app from outside it.
+import { setTimeout as sleep } from 'node:timers/promises';
+import { submitPage } from '../../../server/client/worker';
+import { device, emit, isIos } from '../fakes/device';
+import { transport } from './network';
+
+// iOS allows about five seconds.
+const GRACE_MS = 500;
+
+function enterStates(states) {
+  for (const state of states) emit('appState', (device.appState = state));
+}
+
+export const leaveApp = () => enterStates(isIos() ? ['inactive', 'background'] : ['background']);
+
+/** The app's connections end, and it hears nothing until it is back. Its timers cannot be frozen here. */
+export async function suspendApp() {
+  leaveApp();
+  await sleep(GRACE_MS);
+  const suspension = {};
+  suspension.ended = new Promise((resolve) => (suspension.end = resolve));
+  device.suspension = suspension;
+  emit('suspended');
+}
+
+function wake() {
+  device.suspension?.end();
+  device.suspension = undefined;
+}
+
+export function returnToApp() {
+  wake();
+  enterStates(['active']);
+}
+
+/** Gives the task's result: 1 for success. */
+export function runBackgroundTask() {
+  wake();
+  return [...device.tasks.values()][0].run();
+}
+
+export function tapNotification(content) {
+  device.lastNotificationTap = { notification: { request: { content } } };
+  emit('notificationTap', device.lastNotificationTap);
+  returnToApp();
+}
+
+/** She types her password into the real hosted page. Gives the link that it ends on. */
+export const submitSignInPage = async (password) =>
+  (await submitPage(transport, device.signInPage, { password })).headers.location;
+
+export function openLink(url) {
+  device.lastLink = url;
+  emit('link', { url });
+  returnToApp();
+}
+
+/** Android's Back button. Tells whether it left the app. */
+export function pressBack() {
+  const { BackHandler, DeviceEventEmitter } = require('react-native');
+  const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
+  exitApp.mockClear();
+  DeviceEventEmitter.emit('hardwareBackPress');
+  return exitApp.mock.calls.length > 0;
+}
