@@ -1,20 +1,21 @@
-import { lazy, mixed, object, ValidationError } from 'yup';
+import { array, boolean, lazy, mixed, number, object, string, ValidationError } from 'yup';
 import { isDay } from './days.js';
-import { cleanText, textLength } from './text.js';
+import { cleanText, isFarTooLong, textLength } from './text.js';
 
-const REQUIRED = { code: 'field_required' };
 export const invalid = (expected) => ({ code: 'field_invalid', params: { expected } });
 const isString = (value) => typeof value === 'string';
 const onStrings = (change) => (value) => (isString(value) ? change(value) : value);
 
+/** Every field is optional and nullable until `required`, and has a `shape` for OpenAPI. */
+const described = (schema, shape) => schema.nullable().meta({ shape });
+
 /**
- * A yup field that coerces nothing. `read` gives the clean form, `fault` names the rule it breaks,
- * and `shape` describes it for OpenAPI. Every field is optional and nullable until `required`.
+ * A field that is tidied before it is judged: `read` gives the clean form, and `fault` names the rule
+ * it breaks. yup's own types cannot do this: when strict they skip every transform, and otherwise
+ * they take 42 for text and throw on `{"toString": 1}`.
  */
 export function field(shape, { read = (value) => value, fault }) {
-  return mixed()
-    .nullable()
-    .meta({ shape })
+  return described(mixed(), shape)
     .transform(read)
     .test('rule', (value, context) => {
       const message = value == null ? undefined : fault(value, context.parent);
@@ -22,7 +23,9 @@ export function field(shape, { read = (value) => value, fault }) {
     });
 }
 
-export const required = (schema, code) => schema.required(code ? { code } : REQUIRED);
+export function required(schema, code = 'field_required') {
+  return schema.nonNullable({ code }).defined({ code });
+}
 
 /** The form for editing what `fields` creates: each is optional, and a required one stays filled. */
 export const editOf = (fields) =>
@@ -33,10 +36,10 @@ export function text({ min = 1, max, codes = 'field' }) {
   return field(
     { type: 'string', minLength: min, maxLength: max },
     {
-      read: onStrings((value) => cleanText(value) || null),
+      read: onStrings((value) => (isFarTooLong(value, max) ? value : cleanText(value) || null)),
       fault(value) {
         if (!isString(value)) return invalid('text');
-        const length = textLength(value);
+        const length = isFarTooLong(value, max) ? Infinity : textLength(value);
         if (length < min) return { code: `${codes}_too_short`, params: { min } };
         return length > max && { code: `${codes}_too_long`, params: { max } };
       },
@@ -45,45 +48,47 @@ export function text({ min = 1, max, codes = 'field' }) {
 }
 
 export const matching = (pattern, expected) =>
-  field(
-    { type: 'string', pattern: pattern.source },
-    { fault: (value) => !(isString(value) && pattern.test(value)) && invalid(expected) },
-  );
+  described(string().strict(), { type: 'string', pattern: pattern.source })
+    .typeError(invalid(expected))
+    .matches(pattern, { message: invalid(expected) });
 
 export const ID = /^[\w-]{1,64}$/;
 export const id = () => matching(ID, 'an id');
 
+const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
+
 export const uuid = () =>
-  matching(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/, 'a UUID').transform(
-    onStrings((value) => value.toLowerCase()),
+  field(
+    { type: 'string', pattern: UUID.source },
+    {
+      read: onStrings((value) => value.toLowerCase()),
+      fault: (value) => !(isString(value) && UUID.test(value)) && invalid('a UUID'),
+    },
   );
+
+const EMAIL_MAX = 254;
+// yup's pattern refuses accented addresses.
+const EMAIL = /^[^\s@]+@[^\s@][^\s@.]*\.[^\s@]+$/;
+const isEmail = (value) => isString(value) && value.length <= EMAIL_MAX && EMAIL.test(value);
 
 export const email = () =>
   field(
     { type: 'string', format: 'email' },
     {
-      read: onStrings((value) => cleanText(value).toLowerCase() || null),
-      fault: (value) =>
-        !(isString(value) && value.length <= 254 && /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(value)) && {
-          code: 'email_invalid',
-        },
+      read: onStrings((value) =>
+        isFarTooLong(value, EMAIL_MAX) ? value : cleanText(value).toLowerCase() || null,
+      ),
+      fault: (value) => !isEmail(value) && { code: 'email_invalid' },
     },
   );
 
 export const oneOf = (values) =>
-  field(
-    { type: 'string', enum: values },
-    {
-      read: onStrings((value) => value.trim().toLowerCase()),
-      fault: (value) => !values.includes(value) && invalid(`one of ${values.join(', ')}`),
-    },
-  );
+  described(mixed(), { type: 'string', enum: values })
+    .transform(onStrings((value) => value.trim().toLowerCase()))
+    .oneOf(values, invalid(`one of ${values.join(', ')}`));
 
 export const flag = () =>
-  field(
-    { type: 'boolean' },
-    { fault: (value) => typeof value !== 'boolean' && invalid('true or false') },
-  );
+  described(boolean().strict(), { type: 'boolean' }).typeError(invalid('true or false'));
 
 export const wholeNumber = (min, max, code = 'field_out_of_range') =>
   field(
@@ -100,15 +105,13 @@ export const wholeNumber = (min, max, code = 'field_out_of_range') =>
     },
   );
 
-export const decimal = (min, max) =>
-  field(
-    { type: 'number', minimum: min, maximum: max },
-    {
-      fault: (value) =>
-        !(typeof value === 'number' && value >= min && value <= max) &&
-        invalid(`a number from ${min} to ${max}`),
-    },
-  );
+export function decimal(min, max) {
+  const problem = invalid(`a number from ${min} to ${max}`);
+  return described(number().strict(), { type: 'number', minimum: min, maximum: max })
+    .typeError(problem)
+    .min(min, problem)
+    .max(max, problem);
+}
 
 export const day = () =>
   field(
@@ -131,21 +134,24 @@ export const instant = () =>
     },
   );
 
-/** A list of `item`, whose first broken rule is reported for the list. */
-export function listOf(item, max) {
+/**
+ * A list of `item`, whose first broken rule is reported for the list. yup's `of` would read every
+ * item of a list that is far too long.
+ */
+export function listOf(item, max, tooMany = 'field_too_many') {
   const entry = form({ item: required(item) });
-  return field(
-    { type: 'array', items: item.meta().shape, maxItems: max },
-    {
-      read: (value) =>
-        Array.isArray(value) && value.length <= max ? value.map((one) => item.cast(one)) : value,
-      fault(value) {
-        if (!Array.isArray(value)) return invalid('a list');
-        if (value.length > max) return { code: 'field_too_many', params: { max } };
-        return value.map((one) => check(entry, { item: one }).problems?.[0]).find(Boolean);
-      },
-    },
-  );
+  const itemsOf = (list) => (Array.isArray(list) && list.length <= max ? list : undefined);
+  const read = (one) => (item.spec.strict ? one : item.cast(one, { assert: false }));
+  return described(array(), { type: 'array', items: item.meta().shape, maxItems: max })
+    .typeError(invalid('a list'))
+    .max(max, { code: tooMany, params: { max } })
+    .transform((list) => itemsOf(list)?.map(read) ?? list)
+    .test('items', (list, context) => {
+      const message = itemsOf(list)
+        ?.map((one) => check(entry, { item: one }).problems?.[0])
+        .find(Boolean);
+      return message ? context.createError({ message }) : true;
+    });
 }
 
 /**

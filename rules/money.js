@@ -1,3 +1,4 @@
+const TYPED_MAX = 100;
 const SYMBOL = '(?:[a-z]{0,2}\\$|[€£¥₹])';
 
 // Each way to write an amount, as its whole part and its cents.
@@ -13,15 +14,16 @@ const SPELLINGS = [
  * Gives `{cents}` or the `{code}` of the problem: `1.000` is a thousand to some and one to others.
  */
 export function readAmount(typed, currency) {
+  if (typed.length > TYPED_MAX) return { code: 'amount_unreadable' };
   const mark = `(?:${SYMBOL}|${currency})`;
   const amount = typed
-    .slice(0, 100)
     .normalize('NFKC')
     .trim()
-    .replace(new RegExp(`^${mark}\\s*|\\s*${mark}$`, 'gi'), '');
+    .replace(new RegExp(`^${mark}|${mark}$`, 'gi'), '')
+    .trim();
   if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(amount)) return { code: 'amount_ambiguous' };
   const match = /\d/.test(amount) && SPELLINGS.map((one) => one.exec(amount)).find(Boolean);
-  if (!match || typed.length > 100) return { code: 'amount_unreadable' };
+  if (!match) return { code: 'amount_unreadable' };
   const [, whole, cents = ''] = match;
   return { cents: Number(whole.replace(/\D/g, '') + cents.padEnd(2, '0')) };
 }
