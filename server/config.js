@@ -3,6 +3,9 @@ import { field, form, invalid, text, wholeNumber } from '../rules/fields.js';
 import { PASSWORD_COST } from './resources/accounts/secrets.js';
 import { valid } from './http/refusal.js';
 
+// With half of it again to get a connection, a 503 still comes within the phone's 20 s.
+const DATABASE_TIMEOUT_MS = 10_000;
+
 const address = (expected, accepts) =>
   field(
     {},
@@ -31,6 +34,7 @@ export function readConfig(env) {
     fixedUrl: values.PUBLIC_URL && new URL(values.PUBLIC_URL).origin,
     dataDir: path.resolve(values.DATA_DIR ?? 'data'),
     databaseUrl: values.DATABASE_URL,
+    databaseTimeoutMs: DATABASE_TIMEOUT_MS,
     trustProxy: values.TRUST_PROXY ?? 'loopback',
     webDir: path.resolve(import.meta.dirname, '../dist/web'),
     passwordCost: PASSWORD_COST,

@@ -11,12 +11,15 @@ import indexes from './migrations/9-indexes.js';
 // The format version is the number of migrations applied. A released migration never changes.
 export const MIGRATIONS = [accounts, jobs, work, reports, pay, feed, pictures, office, indexes];
 
-/** Brings the database to this release's format in one transaction, or leaves it untouched. */
-export function migrate(db, migrations = MIGRATIONS) {
-  return db.write(async (tx) => {
-    await db.lockSchema(tx);
+/**
+ * Brings the database to this release's format in one transaction, or leaves it untouched. With
+ * `mustExist`, an empty one is refused.
+ */
+export function migrate(db, migrations = MIGRATIONS, { mustExist } = {}) {
+  return db.changeSchema(async (tx) => {
     await tx.schema.createTable('format').ifNotExists().addColumn('version', 'integer').execute();
     const { version = 0 } = (await tx.selectFrom('format').selectAll().executeTakeFirst()) ?? {};
+    if (version === 0 && mustExist) throw new Error('no server has used this database.');
     if (version > migrations.length) {
       throw new Error(
         `The database has format ${version}, and this release reads up to ${migrations.length}. Install a newer release.`,

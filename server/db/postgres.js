@@ -1,17 +1,14 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { PostgresAdapter, PostgresQueryCompiler, sql } from 'kysely';
-import pg from 'pg';
+import { openPool } from './postgresPool.js';
+import { shareWakeUps } from './postgresWakeUps.js';
 import { queriesOver } from './queries.js';
 
-const WAKE_CHANNEL = 'crew_wake';
+const CONNECTIONS = 10;
+const READER_CONNECTIONS = 4;
 const SCHEMA_LOCK = 7_001;
 const ATTEMPTS = 4;
 // A deadlock, or two transactions inserting one key: the next attempt sees the winner's row.
 const LOST_RACE = new Set(['40P01', '23505']);
-
-const types = new pg.TypeOverrides();
-types.setTypeParser(pg.types.builtins.INT8, Number);
-types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 const statementNames = new Map();
 function statementName(text) {
@@ -24,103 +21,100 @@ const asJson = {
   finished: (text) => text,
 };
 
-/** Queries that are made without waiting for one another leave in one packet, and run in order. */
-function pipelined(client) {
-  const { stream } = client.connection;
-  return {
-    query(...query) {
-      stream.cork();
-      process.nextTick(() => stream.uncork());
-      return client.query(...query);
-    },
-  };
-}
-
-const queriesOn = (client) =>
+const queriesOn = (query) =>
   queriesOver(
     { Adapter: PostgresAdapter, Compiler: PostgresQueryCompiler, asJson },
     async ({ sql: text, parameters: values, hot }) => {
-      const { rows, rowCount } = await client.query({
-        text,
-        values,
-        name: hot && statementName(text),
-      });
+      const { rows, rowCount } = await query({ text, values, name: hot && statementName(text) });
       return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
     },
   );
 
-/** Hears every process's wake-ups. After a lost connection it wakes everyone, in case it missed one. */
-async function listen(settings, onWake) {
-  let client;
-  let closed = false;
-  async function connect() {
-    client = new pg.Client(settings);
-    client.on('error', () => {});
-    client.on('notification', ({ payload }) => onWake(payload));
-    client.once('end', reconnect);
-    await client.connect();
-    await client.query(`LISTEN ${WAKE_CHANNEL}`);
+// The database must give up too, or a transaction whose server is cut off would keep its locks.
+const beginWithin = (timeoutMs) =>
+  `BEGIN READ WRITE; SET LOCAL statement_timeout = ${Math.round(timeoutMs * 0.8)};
+  SET LOCAL idle_in_transaction_session_timeout = ${timeoutMs}`;
+
+/** Runs `work` between `begin` and a commit. Gives its result, and the names that it woke. */
+async function transact(query, begin, work) {
+  const begun = query(begin);
+  begun.catch(() => {});
+  let gate;
+  let hasEnded = false;
+  async function inside(statement) {
+    // Reads go out with BEGIN, which saves a round trip. A change must never run without it.
+    if (!statement.text.startsWith('select')) gate = begun;
+    await gate;
+    // After one branch of `work` has failed, another must not reach the connection's next borrower.
+    if (hasEnded) throw new Error('The transaction has ended.');
+    return query(statement);
   }
-  async function reconnect() {
-    await sleep(500, undefined, { ref: false });
-    if (!closed) connect().then(onWake, () => {});
-  }
-  const stop = () => {
-    closed = true;
-    return client.end();
-  };
-  await connect().catch(async (error) => {
-    await stop();
-    throw error;
+
+  const woken = new Set();
+  const tx = Object.assign(queriesOn(inside), {
+    wake: async (name) => void woken.add(name),
+    /** Holds a name until the transaction ends. */
+    lock(name, { shared } = {}) {
+      const text = `select pg_advisory_xact_lock${shared ? '_shared' : ''}(hashtextextended($1, 0))`;
+      return inside({ text, values: [name], name: statementName(text) });
+    },
   });
-  return stop;
+
+  try {
+    const result = await work(tx);
+    await begun;
+    hasEnded = true;
+    const { command } = await query('COMMIT');
+    if (command !== 'COMMIT') throw new Error('The transaction was rolled back.');
+    return { result, woken };
+  } catch (error) {
+    hasEnded = true;
+    await query('ROLLBACK').catch(() => {});
+    await begun;
+    throw error;
+  }
+}
+
+/** Connections that only read. */
+export function openPostgresReader({ databaseUrl, databaseTimeoutMs: timeoutMs }) {
+  const pool = openPool({ databaseUrl, size: READER_CONNECTIONS, timeoutMs });
+  return { read: queriesOn(pool.query), close: pool.close };
 }
 
 /** PostgreSQL, which several server processes can share. A write is one transaction. */
-export async function openPostgres(connectionString, onWake) {
-  const settings = { connectionString, types, keepAlive: true, connectionTimeoutMillis: 10_000 };
-  const stopListening = await listen(settings, onWake);
-  const pool = new pg.Pool({ ...settings, pipeline: true });
-  // A broken connection fails its own query, and the pool replaces it.
-  pool.on('error', () => {});
-  pool.on('connect', (client) => {
-    client.on('error', () => {});
-    client.pipe = pipelined(client);
-    client.tx = Object.assign(queriesOn(client.pipe), {
-      wake: (userId) => client.query('SELECT pg_notify($1, $2)', [WAKE_CHANNEL, userId]),
-      /** Holds a name until the transaction ends. */
-      lock(name, { shared } = {}) {
-        const text = `SELECT pg_advisory_xact_lock${shared ? '_shared' : ''}(hashtextextended($1, 0))`;
-        return client.pipe.query({ text, values: [name], name: statementName(text) });
-      },
-    });
-  });
+export function openPostgres({ databaseUrl, databaseTimeoutMs: timeoutMs }, onWake) {
+  const pool = openPool({ databaseUrl, size: CONNECTIONS, timeoutMs });
+  const wakeUps = shareWakeUps({ pool, databaseUrl, timeoutMs, onWake });
+  const begin = beginWithin(timeoutMs);
 
   async function write(work, attempt = 1) {
-    const client = await pool.connect();
     try {
-      // If BEGIN fails the connection is cut, so that nothing sent after it can run on its own.
-      client.pipe.query('BEGIN').catch(() => client.connection.stream.destroy());
-      const result = await work(client.tx);
-      const { command } = await client.query('COMMIT');
-      if (command !== 'COMMIT') throw new Error('The transaction was rolled back.');
-      client.release();
+      const { result, woken } = await pool.borrow((query) => transact(query, begin, work));
+      woken.forEach(wakeUps.wake);
       return result;
     } catch (error) {
-      await client.query('ROLLBACK').then(
-        () => client.release(),
-        (broken) => client.release(broken),
-      );
       if (!LOST_RACE.has(error.code) || attempt === ATTEMPTS) throw error;
       return write(work, attempt + 1);
     }
   }
 
+  /** A write that may take as long as it needs, in one process at a time. */
+  async function changeSchema(work) {
+    // A database that is silent from the start is still reported in time.
+    await pool.query('select 1');
+    const unhurried = openPool({ databaseUrl, size: 1, timeoutMs: 0 });
+    const locked = async (tx) => {
+      await sql`select pg_advisory_xact_lock(${sql.lit(SCHEMA_LOCK)})`.execute(tx);
+      return work(tx);
+    };
+    await unhurried.borrow((query) => transact(query, 'BEGIN', locked)).finally(unhurried.close);
+  }
+
   return {
-    read: queriesOn(pool),
+    read: queriesOn(pool.query),
     write,
+    changeSchema,
     serialType: 'bigserial',
-    lockSchema: (tx) => sql`select pg_advisory_xact_lock(${sql.lit(SCHEMA_LOCK)})`.execute(tx),
-    close: () => Promise.all([stopListening(), pool.end()]),
+    close: () => wakeUps.close().then(pool.close),
   };
 }

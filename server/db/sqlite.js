@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { sql, SqliteAdapter, SqliteQueryCompiler } from 'kysely';
 import { queriesOver } from './queries.js';
@@ -6,6 +7,7 @@ const CACHED_STATEMENTS = 500;
 const CACHE_KIB = 48_000;
 const GROUP_WORTH_A_COMMIT = 64;
 const CHECKPOINT_PAGES = 10_000;
+const BUSY_RETRY_MS = 2;
 
 class Compiler extends SqliteQueryCompiler {
   // There is one writer at a time, so `FOR UPDATE` and `FOR SHARE` have nothing to lock.
@@ -44,35 +46,55 @@ function connect(file, { writes } = {}) {
   return { handle, queries, run: (text) => statement(text).run() };
 }
 
+/** A connection that only reads, and so never sees an uncommitted row. */
+export function openSqliteReader(file) {
+  const { handle, queries } = connect(file);
+  handle.pragma('query_only = ON');
+  return { read: queries, close: async () => void handle.close() };
+}
+
 /**
  * SQLite with group commit: the writes that arrive together share one fsync, and none resolves
- * before that COMMIT returns. Reads use a second connection, so they never see an uncommitted row.
- * A write must wait on nothing but its own queries, and may be run more than once.
+ * before that COMMIT returns. A write must wait on nothing but its own queries, and may be run
+ * more than once.
  */
-export function openSqlite(file, onWake) {
+export function openSqlite(file, timeoutMs, onWake) {
   const writer = connect(file, { writes: true });
   writer.handle.pragma('journal_mode = WAL');
   // A reopened WAL file falls back to NORMAL, which can lose a commit in a power cut.
   writer.handle.pragma('synchronous = FULL');
   writer.handle.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   writer.handle.pragma('foreign_keys = ON');
-  const reader = connect(file);
-  reader.handle.pragma('query_only = ON');
+  // SQLite's own wait for another process's lock would stop the whole server.
+  writer.handle.pragma('busy_timeout = 0');
+  const reader = openSqliteReader(file);
 
   let waiting = [];
   let committing = null;
   const woken = new Set();
   const tx = Object.assign(writer.queries, {
-    wake: async (userId) => void woken.add(userId),
+    wake: async (name) => void woken.add(name),
     lock: async () => {},
   });
+
+  async function begin() {
+    const deadline = performance.now() + timeoutMs / 2;
+    for (;;) {
+      try {
+        return writer.run('BEGIN IMMEDIATE');
+      } catch (error) {
+        if (!error.code?.startsWith('SQLITE_BUSY') || performance.now() > deadline) throw error;
+        await sleep(BUSY_RETRY_MS);
+      }
+    }
+  }
 
   /** Gives the units that are still to be run. */
   async function commitGroup(group) {
     const results = [];
     let running;
     try {
-      writer.run('BEGIN IMMEDIATE');
+      await begin();
       for (running of group) results.push(await running.work(tx));
       running = undefined;
       writer.run('COMMIT');
@@ -87,7 +109,7 @@ export function openSqlite(file, onWake) {
       return running ? group.slice(results.length + 1) : [];
     }
     group.forEach(({ resolve }, at) => resolve(results[at]));
-    woken.forEach((userId) => onWake(userId));
+    woken.forEach((name) => onWake(name));
     woken.clear();
     return [];
   }
@@ -114,18 +136,20 @@ export function openSqlite(file, onWake) {
     committing = null;
   }
 
+  const write = (work) =>
+    new Promise((resolve, reject) => {
+      waiting.push({ work, resolve, reject });
+      committing ??= commitWaiting();
+    });
+
   return {
-    read: reader.queries,
-    write: (work) =>
-      new Promise((resolve, reject) => {
-        waiting.push({ work, resolve, reject });
-        committing ??= commitWaiting();
-      }),
+    read: reader.read,
+    write,
+    changeSchema: write,
     serialType: 'integer',
-    lockSchema: async () => {},
     async close() {
       await committing;
-      reader.handle.close();
+      await reader.close();
       writer.handle.close();
     },
   };
