@@ -1,11 +1,11 @@
 import { buildApp } from './app.js';
 import { addressesOf } from './config.js';
-import { deleteExpired } from './db/expiry.js';
 import { openDatabase } from './db/open.js';
-import { sweepIncoming } from './files/store.js';
-import { DAY } from './time.js';
+import { claimDataFolder } from './files/dataFolder.js';
+import { startUpkeep } from './upkeep.js';
 
 const SHUTDOWN_GRACE_MS = 10_000;
+const DATABASE_GRACE_MS = 2000;
 
 /** Puts the setting to look at in front of a start-up error. */
 async function blaming(setting, work) {
@@ -16,49 +16,52 @@ async function blaming(setting, work) {
   }
 }
 
-export const openConfiguredDatabase = (config) =>
-  blaming(config.databaseUrl ? 'DATABASE_URL and DATA_DIR' : 'DATA_DIR', () =>
-    openDatabase(config),
+export const openConfiguredDatabase = (config, { mustExist } = {}) =>
+  blaming(config.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR', () =>
+    openDatabase(config, { mustExist }),
   );
+
+async function closeAfterRequests(app) {
+  // A connection that goes idle after closing began would otherwise be kept alive.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
 
 /** Opens the database and listens. `stop` lets requests in progress finish, then closes both. */
 export async function startServer(config, { clock } = {}) {
-  const database = await openConfiguredDatabase(config);
+  const releaseFolder = await blaming('DATA_DIR', () => claimDataFolder(config));
+  let database;
   let app;
+  async function release() {
+    await database?.close();
+    releaseFolder();
+  }
   try {
+    database = await openConfiguredDatabase(config);
     app = await blaming('TRUST_PROXY', () => buildApp({ database, config, clock }));
     await blaming('HOST and PORT', () => app.listen({ port: config.port, host: config.host }));
   } catch (error) {
-    await database.close();
+    await release();
     throw error;
   }
   Object.assign(config, addressesOf(config, app.server.address().port));
+  const stopUpkeep = startUpkeep({ database, config, now: app.now, log: app.log });
 
-  const tidy = () =>
-    Promise.all([deleteExpired(database, app.now()), sweepIncoming(config.dataDir)]).catch(
-      (error) => app.log.error(error.message),
-    );
-  let tidying = tidy();
-  const daily = setInterval(() => (tidying = tidy()), DAY).unref();
-
-  async function stop() {
-    clearInterval(daily);
-    // A connection that goes idle after closing began would otherwise be kept alive.
-    const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
-    const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
-    await app.close();
-    clearInterval(sweep);
-    clearTimeout(deadline);
-    await tidying;
-    await database.close();
-  }
+  const stop = () => Promise.all([stopUpkeep(), closeAfterRequests(app)]).then(release);
   return { app, database, url: config.publicUrl, stop };
 }
 
 export async function serveUntilStopped(config) {
   const server = await startServer(config);
   let stopping;
-  for (const signal of ['SIGINT', 'SIGTERM'])
-    process.on(signal, () => (stopping ??= server.stop()));
+  function stop() {
+    // Every acknowledged write is durable already, so a silent database need not be waited for.
+    setTimeout(() => process.exit(), SHUTDOWN_GRACE_MS + DATABASE_GRACE_MS).unref();
+    return server.stop();
+  }
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop()));
   return server;
 }

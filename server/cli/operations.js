@@ -7,10 +7,12 @@ import { readConfig } from '../config.js';
 import { valid } from '../http/refusal.js';
 import { openConfiguredDatabase, serveUntilStopped } from '../start.js';
 import { backUp } from './backup.js';
+import { plain } from './output.js';
 
-async function inTransaction(work) {
+/** Only the first company may make a database: anywhere else, an empty one is a mistyped setting. */
+async function inTransaction(work, { mustExist = true } = {}) {
   const config = readConfig(process.env);
-  const database = await openConfiguredDatabase(config);
+  const database = await openConfiguredDatabase(config, { mustExist });
   try {
     return await database.write((db) => work({ db, config, now: new Date().toISOString() }));
   } finally {
@@ -23,7 +25,8 @@ export async function serve() {
   console.log(`Serving at ${url}`);
 }
 
-export const createCompany = (options) => inTransaction(({ db }) => addCompany(db, options));
+export const createCompany = (options) =>
+  inTransaction(({ db }) => addCompany(db, options), { mustExist: false });
 
 export const listCompanies = () =>
   inTransaction(({ db }) => allCompanies(db).orderBy('name').execute());
@@ -46,4 +49,15 @@ export async function resetAccount(options) {
   });
 }
 
-export const backup = ({ to }) => backUp(readConfig(process.env), to);
+export async function backup({ to }) {
+  const stopper = new AbortController();
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
+    process.once(signal, () =>
+      stopper.abort(new Error('The backup was interrupted, and removed.')),
+    );
+  const { folder, files, missing } = await backUp(readConfig(process.env), to, stopper.signal);
+  for (const file of missing)
+    console.error(`error: The backup lacks ${plain(file)}, which is missing or unreadable.`);
+  if (missing.length > 0) process.exitCode = 1;
+  return { folder, files };
+}

@@ -1,7 +1,24 @@
-const EXPIRING_TABLES = ['links', 'sign_ins', 'sessions', 'guesses', 'outcomes', 'changes'];
+import { setTimeout as sleep } from 'node:timers/promises';
 
-export async function deleteExpired(db, now) {
+export const EXPIRING_TABLES = ['links', 'sign_ins', 'sessions', 'guesses', 'outcomes', 'changes'];
+
+const ROWS_A_SLICE = 50;
+const PAUSE_MS = 10;
+
+function deleteOldest(tx, table, now) {
+  const oldest = tx
+    .selectFrom(table)
+    .select('expiresAt')
+    .where('expiresAt', '<', now)
+    .orderBy('expiresAt')
+    .limit(ROWS_A_SLICE);
+  return tx.deleteFrom(table).where('expiresAt', 'in', oldest).executeTakeFirst();
+}
+
+/** Deletes a few rows at a time, so that no write waits long behind it. `signal` stops it early. */
+export async function deleteExpired(database, now, signal) {
   for (const table of EXPIRING_TABLES) {
-    await db.write((tx) => tx.deleteFrom(table).where('expiresAt', '<', now).execute());
+    while ((await database.write((tx) => deleteOldest(tx, table, now))).numDeletedRows > 0)
+      await sleep(PAUSE_MS, undefined, { signal });
   }
 }

@@ -56,7 +56,10 @@ test(
     );
     for (const list of LISTS)
       assert.deepEqual(await copy.get(`/office/${list}`), await office.get(`/office/${list}`));
-    assert.deepEqual((await copy.call('GET', `/pictures/${records.pictures.id}`)).bytes, JPEG);
+    const [picture, original] = await Promise.all(
+      [copy, office].map((it) => it.call('GET', `/pictures/${records.pictures.id}`)),
+    );
+    assert.deepEqual([picture.status, picture.bytes], [200, original.bytes]);
     for (const { id } of await busyCopy.get('/office/photos'))
       assert.deepEqual((await busyCopy.call('GET', `/photos/${id}`)).bytes, JPEG);
     assert.match((await runCli(['backup', '--to', to], live.env)).stderr, /exists already/);

@@ -2,7 +2,7 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 
-const CLI = path.resolve('server/cli/main.js');
+export const CLI = path.resolve('server/cli/main.js');
 
 /** Runs the command line, and gives `{code, stdout, stderr}` however it ends. */
 export const runCli = (args, env = {}, cli = CLI) =>

@@ -7,8 +7,11 @@ import { startServer } from '../../start.js';
 import { CHEAP_PASSWORDS, staffOffice, TEST_COMPANY } from './company.js';
 import { scratchSettings } from './database.js';
 
-/** A real server in this process, on a clock that the test can move. It stops with the test file. */
-export async function testServer(settings = {}) {
+/**
+ * A real server in this process, on a clock that the test can move. It stops with the test, or at
+ * `stop`. `settings` are its environment, and `tuning` overrides what no setting reaches.
+ */
+export async function testServer(settings = {}, tuning = {}) {
   const { env, remove } = await scratchSettings();
   const log = [];
   const logger = { level: 'trace', stream: { write: (line) => log.push(line) } };
@@ -17,11 +20,14 @@ export async function testServer(settings = {}) {
     webDir: null,
     logger,
     passwordCost: CHEAP_PASSWORDS,
+    ...tuning,
   };
   let skew = 0;
   const clock = () => Date.now() + skew;
   const server = await startServer(config, { clock });
-  after(() => server.stop().then(remove));
+  let stopping;
+  const stop = () => (stopping ??= server.stop());
+  after(() => stop().then(remove));
 
   const transport = inProcess(server.app);
   const company = async (more) => {
@@ -31,6 +37,7 @@ export async function testServer(settings = {}) {
   const advance = (ms) => (skew += ms);
   return {
     ...server,
+    stop,
     env,
     config,
     log,
