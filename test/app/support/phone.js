@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { middayZone, staffOffice } from '../../../server/test/support/company';
 import { scratchSettings } from '../../../server/test/support/database';
 import { addCompanyByCli, spawnServer } from '../../../server/test/support/process';
-import { device, emit } from '../fakes/device';
+import { device, emit, isIos } from '../fakes/device';
 import { openRadio, transport } from './network';
 
 const PATIENCE_MS = 20_000;
@@ -68,6 +68,11 @@ async function loadBundle(appState) {
 /** Loads the bundle with no screen, as the system does for the background task. */
 export const launchHeadless = () => loadBundle('background');
 
+const textsOf = (node) =>
+  typeof node === 'string'
+    ? [node]
+    : (Array.isArray(node) ? node : (node?.children ?? [])).flatMap(textsOf);
+
 export async function launch() {
   const App = await loadBundle('active');
   const { createElement } = require('react');
@@ -76,10 +81,18 @@ export async function launch() {
   const { stop } = running;
   running.stop = () => Promise.all([screen.unmount(), stop()]);
 
-  const inside = (group) => (group ? within(screen.getByLabelText(group)) : screen);
+  // The library's own error prints the whole tree, at every try.
+  const find = (query, name, group) =>
+    eventually(() => {
+      const scope = group ? screen.queryByLabelText(group) : screen.root;
+      const found = scope && query(within(scope));
+      if (found) return found;
+      const shown = textsOf(screen.toJSON()).join(' | ');
+      throw new Error(`No ${name} in ${group ?? 'the app'}, which shows: ${shown}`);
+    });
   const press = (role) => async (name, group) => {
     const control = () =>
-      eventually(() => inside(group).getByRole(role, { name, disabled: false }));
+      find((it) => it.queryByRole(role, { name, disabled: false }), name, group);
     await control();
     // No thumb is quicker than the effects of the frame that it sees.
     await sleep(FRAME_MS);
@@ -88,13 +101,13 @@ export async function launch() {
   const app = {
     screen,
     fireEvent,
-    sees: (text, group) => eventually(() => inside(group).getByText(text)),
+    sees: (text, group) => find((it) => it.queryByText(text), text, group),
     misses: (text) => eventually(() => expect(screen.queryByText(text)).toBeNull()),
     tap: press('button'),
     choose: press('radio'),
-    openTab: press('tab'),
+    openTab: press(isIos() ? 'button' : 'tab'),
     type: async (label, text) =>
-      fireEvent.changeText(await eventually(() => screen.getByLabelText(label)), text),
+      fireEvent.changeText(await find((it) => it.queryByLabelText(label), label), text),
     async signIn({ email, password }) {
       device.password = password;
       await app.type(/^E-?mail$/, email);
