@@ -1,11 +1,11 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { API_URL } from '../core/config';
 import { SignInRefused } from '../services/api/auth';
 import { authHeaders, Fault } from '../services/api/client';
 import { useSessionStore } from '../stores/sessionStore';
 import { signOut, startUp } from '../stores/account';
 import { goLive } from '../stores/liveSync';
-import { signIn } from '../stores/signIn';
+import { finishSignInsFromLinks, signIn } from '../stores/signIn';
 import { attempt } from './attempt';
 
 /** Starts the app once, and keeps whoever is signed in live. */
@@ -32,6 +32,23 @@ function problemOf(error) {
   if (error instanceof SignInRefused) return error.problem;
   if (error instanceof Fault) return { code: 'no_connection' };
   return { code: error.code === 'ERR_WEB_BROWSER_BLOCKED' ? 'popup_blocked' : 'unknown' };
+}
+
+/** A sign-in that comes back by its link, after she left the page or the system ended the app. */
+export function useSignInFromLink() {
+  const [state, setState] = useState({});
+  useEffect(
+    () =>
+      finishSignInsFromLinks((outcome) => {
+        setState({ busy: true });
+        outcome.then(
+          () => setState({}),
+          (error) => setState({ problem: problemOf(error) }),
+        );
+      }),
+    [],
+  );
+  return { ...state, forget: () => setState({}) };
 }
 
 export function useAccount() {

@@ -34,6 +34,8 @@ export default function Viewfinder({ granted, onOpenSettings, onShutter, childre
       <View aria-hidden style={styles.view}>
         <CameraView
           ref={camera}
+          // With rotation lock on, an iPhone would save a landscape shot on its side.
+          responsiveOrientationWhenOrientationLocked
           style={StyleSheet.absoluteFill}
           onCameraReady={() => setStage('ready')}
           onMountError={() => setStage('broken')}

@@ -5,7 +5,7 @@ import AppText from '../../components/atoms/AppText';
 import TextField from '../../components/atoms/TextField';
 import ErrorLine from '../../components/molecules/ErrorLine';
 import NoticeCard from '../../components/organisms/NoticeCard';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount, useSignInFromLink } from '../../hooks/useAccount';
 import { useEndedSession } from '../../hooks/useOutbox';
 import useI18n from '../../hooks/view/useI18n';
 import useRuleForm from '../../hooks/view/useRuleForm';
@@ -14,10 +14,19 @@ import LanguageChoice from '../LanguageChoice';
 import AuthLayout from './AuthLayout';
 
 export default function SignInScreen() {
-  const { t } = useI18n();
+  const { t, explain } = useI18n();
   const { signIn } = useAccount();
   const { expired, unsent, notices, dismiss } = useEndedSession();
-  const form = useRuleForm({ schema: emailForm, initialValues: { email: '' }, onSubmit: signIn });
+  const fromLink = useSignInFromLink();
+  const form = useRuleForm({
+    schema: emailForm,
+    initialValues: { email: '' },
+    onSubmit(values) {
+      fromLink.forget();
+      return signIn(values);
+    },
+  });
+  const email = form.field('email');
   return (
     <AuthLayout heading={t('signIn.heading')}>
       <AppText color="muted" style={layout.centredText}>
@@ -33,7 +42,8 @@ export default function SignInScreen() {
         <NoticeCard key={notice.key} notice={notice} onDismiss={dismiss} />
       ))}
       <TextField
-        {...form.field('email')}
+        {...email}
+        error={fromLink.problem ? explain(fromLink.problem) : email.error}
         label={t('labels.email')}
         inputMode="email"
         autoComplete="email"
@@ -42,7 +52,11 @@ export default function SignInScreen() {
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
-      <AppButton label={t('signIn.continue')} busy={form.busy} onPress={form.submit} />
+      <AppButton
+        label={t('signIn.continue')}
+        busy={form.busy || fromLink.busy}
+        onPress={form.submit}
+      />
       <View style={styles.language}>
         <LanguageChoice />
       </View>
