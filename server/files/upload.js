@@ -1,16 +1,32 @@
 import { PHOTO_MAX_BYTES } from '../../rules/photos.js';
 import { Refusal } from '../http/refusal.js';
 import { record, shapeOf } from '../http/shapes.js';
-import { removeFile, storeFile } from './store.js';
+import { extensionOf, HEAD_BYTES } from './formats.js';
+import { shrinkUpload } from './images.js';
+import { keepFile, removeFile, withIncoming } from './store.js';
 
 const FORM_OVERHEAD_BYTES = 64 * 1024;
 const LIMITS = { fileSize: PHOTO_MAX_BYTES, files: 1, fields: 20, fieldSize: 2048, parts: 21 };
 
-const SIGNATURES = { jpg: Buffer.from('ffd8ff', 'hex'), png: Buffer.from('89504e47', 'hex') };
-const HEAD_BYTES = 4;
+/** A worker's photo is evidence: it is decoded to see that it is whole, and kept as she sent it. */
+export const JPEG = {
+  extensions: ['jpg'],
+  refusal: 'photo_not_jpeg',
+  async keep(dataDir, incoming) {
+    await shrinkUpload(incoming, 'thumb');
+    return keepFile(dataDir, incoming, 'jpg');
+  },
+};
 
-export const JPEG = { extensions: ['jpg'], refusal: 'photo_not_jpeg' };
-export const JPEG_OR_PNG = { extensions: ['jpg', 'png'], refusal: 'picture_unsupported' };
+/** The office's picture is kept only as a clean copy. */
+export const JPEG_OR_PNG = {
+  extensions: ['jpg', 'png', 'webp'],
+  refusal: 'picture_unsupported',
+  async keep(dataDir, incoming) {
+    const bytes = await shrinkUpload(incoming, 'full');
+    return withIncoming(dataDir, bytes, (clean) => keepFile(dataDir, clean, extensionOf(bytes)));
+  },
+};
 
 const aboutFile = (code) => new Refusal(code, { field: 'file' });
 
@@ -26,27 +42,24 @@ export const uploading = (form) => ({
   },
 });
 
-/** A file of the wrong type is refused on its first bytes, whatever its name says. */
-function storeChecked(dataDir, stream, { extensions, refusal }) {
+/** Passes a file's chunks on. One of the wrong type is refused on its first bytes. */
+async function* checked(stream, { extensions, refusal }) {
   let head = Buffer.alloc(0);
-  const extension = () => {
-    const known = extensions.find(
-      (it) => head.length >= HEAD_BYTES && head.indexOf(SIGNATURES[it]) === 0,
-    );
-    if (!known) throw aboutFile(refusal);
-    return known;
+  const checkType = () => {
+    if (!extensions.includes(extensionOf(head))) throw aboutFile(refusal);
   };
-  async function* checked() {
-    for await (const chunk of stream) {
-      if (head.length < HEAD_BYTES) head = Buffer.concat([head, chunk.subarray(0, HEAD_BYTES)]);
-      if (head.length >= HEAD_BYTES) extension();
-      if (stream.truncated) break;
-      yield chunk;
-    }
-    if (stream.truncated) throw aboutFile('photo_too_large');
+  for await (const chunk of stream) {
+    if (head.length < HEAD_BYTES) head = Buffer.concat([head, chunk.subarray(0, HEAD_BYTES)]);
+    if (head.length >= HEAD_BYTES) checkType();
+    if (stream.truncated) break;
+    yield chunk;
   }
-  return storeFile(dataDir, checked(), extension);
+  if (stream.truncated) throw aboutFile('photo_too_large');
+  checkType();
 }
+
+const storeChecked = (dataDir, stream, accepted) =>
+  withIncoming(dataDir, checked(stream, accepted), (incoming) => accepted.keep(dataDir, incoming));
 
 async function receive(request, dataDir, accepted, received) {
   if (!request.isMultipart()) throw aboutFile('field_required');
