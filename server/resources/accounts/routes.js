@@ -6,13 +6,33 @@ import { choice, record, string } from '../../http/shapes.js';
 import { activeMembershipsOf } from '../memberships/queries.js';
 import { digest } from './secrets.js';
 import { closeSession, openSession } from './sessions.js';
-import { issueSignIn, takeSignIn } from './signIns.js';
-import { userByEmail, userById } from './users.js';
+import { issueSignIn, readSignIn, takeSignIn } from './signIns.js';
+import { chooseLocale, lockAccount, userByEmail, userById } from './users.js';
 
 const limited = { rateLimit: {} };
 
 const isOurApp = (uri, { webOrigins }) =>
   uri === APP_REDIRECT_URI || webOrigins.includes(uri.replace(/\/$/, ''));
+
+/** Uses a code up, and gives `{token, user}` if it came with its verifier. */
+async function tradeCode(db, { code, codeVerifier }, now) {
+  const { userId } = (await readSignIn(db, 'code', code, now)) ?? {};
+  if (!userId) return undefined;
+  await lockAccount(db, userId);
+  const signIn = await takeSignIn(db, 'code', code, now);
+  if (signIn?.codeChallenge !== digest(codeVerifier)) return undefined;
+  const [membership] = await activeMembershipsOf(db, userId);
+  if (!membership) return undefined;
+
+  const account = await userById(db, userId);
+  const takesPhoneLocale = signIn.locale && !account.isLocaleChosen;
+  if (takesPhoneLocale) await chooseLocale(db, userId, signIn.locale);
+  const locale = takesPhoneLocale ? signIn.locale : account.locale;
+  return {
+    token: await openSession(db, userId, now),
+    user: { ...account, locale, displayName: membership.displayName },
+  };
+}
 
 export const anyone = [
   {
@@ -27,7 +47,7 @@ export const anyone = [
       locale: oneOf(LOCALES),
     }),
     reply: record({ url: string }),
-    async handle({ db, config, now, body: { email, locale, ...request } }) {
+    async handle({ db, config, now, body: { email, ...request } }) {
       if (!isOurApp(request.redirectUri, config)) {
         throw invalidField('redirectUri', `${APP_REDIRECT_URI} or ${config.publicUrl}/`);
       }
@@ -35,7 +55,7 @@ export const anyone = [
       if (!user || (await activeMembershipsOf(db, user.id)).length === 0) {
         throw new Refusal('no_account');
       }
-      const signIn = { ...request, userId: user.id, locale: locale ?? user.locale };
+      const signIn = { ...request, userId: user.id };
       return { url: `${config.publicUrl}/sign-in/${await issueSignIn(db, 'page', signIn, now)}` };
     },
   },
@@ -55,16 +75,7 @@ export const anyone = [
     // A wrong verifier must use the code up, so the refusal comes after the commit.
     unmanaged: true,
     async handle({ database, now, body }) {
-      const session = await database.write(async (db) => {
-        const signIn = await takeSignIn(db, 'code', body.code, now);
-        if (signIn?.codeChallenge !== digest(body.codeVerifier)) return undefined;
-        const { userId, locale } = signIn;
-        const [membership] = await activeMembershipsOf(db, userId);
-        if (!membership) return undefined;
-        await db.updateTable('users').set({ locale }).where('id', '=', userId).execute();
-        const user = { ...(await userById(db, userId)), displayName: membership.displayName };
-        return { token: await openSession(db, userId, now), user };
-      });
+      const session = await database.write((db) => tradeCode(db, body, now));
       if (!session) throw new Refusal('sign_in_failed', { field: 'code' });
       return session;
     },
@@ -72,6 +83,17 @@ export const anyone = [
 ];
 
 export const user = [
+  {
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Choose her language',
+    body: form({ locale: required(oneOf(LOCALES)) }),
+    reply: record({ id: string, email: string, locale: choice(LOCALES) }),
+    async handle({ db, userId, body }) {
+      await chooseLocale(db, userId, body.locale);
+      return userById(db, userId);
+    },
+  },
   {
     method: 'POST',
     path: '/auth/sign-out',

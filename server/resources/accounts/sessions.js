@@ -1,5 +1,6 @@
 import { DAY, later } from '../../time.js';
 import { prepared } from '../../db/queries.js';
+import { Refusal } from '../../http/refusal.js';
 import { digest, newToken } from './secrets.js';
 
 const IDLE_LIMIT_MS = 90 * DAY;
@@ -45,6 +46,12 @@ export async function callerOfToken(database, { token, companyId, now }) {
       .catch(() => {});
   }
   return session;
+}
+
+/** For a request that has waited, during which its session may have been ended. */
+export async function confirmSession(db, token) {
+  const [session] = await findSession(db, { hash: digest(token), companyId: null });
+  if (!session) throw new Refusal('unauthenticated');
 }
 
 export const closeSession = (db, token) =>

@@ -7,10 +7,16 @@ export const userByEmail = (db, email) => users(db).where('email', '=', email).e
 
 export const userById = (db, id) => users(db).where('id', '=', id).executeTakeFirst();
 
-/** Locks her row, and tells whether her password is still the one that was checked. */
+/**
+ * Puts everything that opens or ends her access in one order. It is taken before any row, and is
+ * not her own row, which the change feed locks last.
+ */
+export const lockAccount = (db, userId) => db.lock(`account ${userId}`);
+
+/** Locks her account, and tells whether her password is still the one that was checked. */
 export async function passwordUnchanged(db, { id, passwordHash }) {
-  const user = await users(db).where('id', '=', id).forUpdate().executeTakeFirst();
-  return user.passwordHash === passwordHash;
+  await lockAccount(db, id);
+  return (await userById(db, id)).passwordHash === passwordHash;
 }
 
 export async function userFor(db, email) {
@@ -22,15 +28,25 @@ export async function userFor(db, email) {
   return userByEmail(db, email);
 }
 
+export const chooseLocale = (db, userId, locale) =>
+  db.updateTable('users').set({ locale, isLocaleChosen: 1 }).where('id', '=', userId).execute();
+
 /** A new password ends whatever the old one had opened: sessions, sign-ins and reset links. */
 export async function replacePassword(db, userId, passwordHash) {
-  await db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
+  await lockAccount(db, userId);
   await db.deleteFrom('sessions').where('userId', '=', userId).execute();
   await db.deleteFrom('sign_ins').where('userId', '=', userId).execute();
   await db
     .deleteFrom('links')
     .where('userId', '=', userId)
     .where('purpose', '=', 'reset')
+    .where('usedAt', 'is', null)
     .execute();
   await forgetGuesses(db, userId);
+  await db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
+  // A phone that is waiting for changes learns now, and drops its door codes.
+  await db.wake(userId);
 }
+
+/** Nobody can use the account until a link sets a new password. */
+export const endPassword = (db, userId) => replacePassword(db, userId, null);
