@@ -26,16 +26,16 @@ export async function syncToDisk(fileOrFolder) {
 }
 
 /**
- * Writes `content`, bytes or a stream of them, to a file that lasts only while `use(location)` runs,
+ * Writes `content`, bytes or a stream of them, to a file that lasts only while `work(location)` runs,
  * unless that moves it away. A file that fails on the way leaves nothing.
  */
-export async function withIncoming(dataDir, content, use) {
+export async function withIncoming(dataDir, content, work) {
   const location = path.join(incomingFolder(dataDir), randomUUID());
   try {
     await mkdir(incomingFolder(dataDir), { recursive: true });
     // A write stream could still be opening its file after a failure, and so undo the removal below.
     await writeFile(location, content, { flush: true, mode: 0o600 });
-    return await use(location);
+    return await work(location);
   } finally {
     await rm(location, { force: true });
   }
