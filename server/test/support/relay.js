@@ -2,8 +2,9 @@ import { once } from 'node:events';
 import net from 'node:net';
 
 /**
- * A relay on loopback to the server at `url`. `carry(from, to)` passes on the bytes and the end of
- * each direction of a connection. While `isUp` says no, a new connection is refused.
+ * A relay on loopback to the server at `url`. `carry(from, to, direction)` passes on the bytes and
+ * the end of a connection, `up` to the server and `down` from it. While `isUp` says no, a new
+ * connection is refused.
  */
 export async function openRelay(url, carry, isUp = () => true) {
   const sockets = new Set();
@@ -14,8 +15,8 @@ export async function openRelay(url, carry, isUp = () => true) {
       sockets.add(socket);
       socket.on('error', () => {}).on('close', () => sockets.delete(socket));
     }
-    carry(near, far);
-    carry(far, near);
+    carry(near, far, 'up');
+    carry(far, near, 'down');
   });
   await once(relay.listen(0, '127.0.0.1'), 'listening');
   const cut = () => sockets.forEach((socket) => socket.destroy());
