@@ -1,72 +1,8 @@
 import { Platform } from 'react-native';
 import { device } from './fakes/device';
 import { connectBy } from './support/network';
-import { eventually, launch, launchHeadless, officeSees, signedIn } from './support/phone';
-import { runBackgroundTask } from './support/system';
-
-const SECRETS = { accessCode: '4821#door', wifiPassword: 'sênha-do-wifi' };
-const filesIn = (folder) =>
-  [...device.files.keys()].filter((uri) => uri.includes(folder) && uri.endsWith('.jpg'));
-
-async function onStartedJob() {
-  const scene = await signedIn(async ({ office, worker, job }) => {
-    await office.patch(`/office/properties/${job.propertyId}`, {
-      ...SECRETS,
-      lat: -23.5,
-      lng: -46.6,
-    });
-    await worker.step(await worker.step(job, 'accepted'), 'in_progress');
-  });
-  await scene.app.tap(/Test House/);
-  return scene;
-}
-
-async function takePhoto(app) {
-  await app.tap('Take photos');
-  await app.choose('Other');
-  await app.type('Which area?', ' Sótão ');
-  await app.tap('Take photo');
-  await app.sees('1 photo on this job');
-}
-
-test('a shot is shrunk, outlives an emptied cache and a moved documents folder, and uploads in the background', async () => {
-  const { app, office } = await onStartedJob();
-  connectBy('none');
-  await takePhoto(app);
-  expect([filesIn('cache'), filesIn('documents').length]).toEqual([[], 1]);
-
-  // An iOS update moves the app's folders.
-  device.files = new Map(
-    [...device.files]
-      .filter(([uri]) => !uri.includes('cache'))
-      .map(([uri, file]) => [uri.replace('first', 'second'), file]),
-  );
-  device.documents = 'file:///second/documents';
-  await launchHeadless();
-  connectBy('wifi');
-  await runBackgroundTask();
-  expect(await office.get('/office/photos')).toMatchObject([{ area: 'Sótão', phase: 'proof' }]);
-  expect(device.uploaded).toMatchObject([
-    { width: 1536, height: 2048, format: 'jpeg', compress: 0.7 },
-  ]);
-  expect(filesIn('documents')).toEqual([]);
-});
-
-test('with Wi-Fi only, Complete goes over mobile data and the photo follows on Wi-Fi', async () => {
-  device.storage.settings = '{"wifiOnly":true}';
-  connectBy('cellular');
-  const { app, office, job } = await onStartedJob();
-  await app.tap('Complete');
-  await app.sees('Add at least one photo.');
-  await takePhoto(app);
-  await app.tap('Back');
-  await app.tap('Complete');
-  await officeSees(office, job, { status: 'completed', photosToCome: 1 });
-  await app.sees('Waiting for Wi-Fi');
-  connectBy('wifi');
-  await app.sees('Uploaded');
-  await officeSees(office, job, { photosToCome: 0 });
-});
+import { eventually, launch } from './support/phone';
+import { onStartedJob, SECRETS } from './support/startedJob';
 
 test('secrets are encrypted with a key in the keychain, and open offline after a restart', async () => {
   const { app } = await onStartedJob();

@@ -26,19 +26,32 @@ export function fileSystem() {
     delete() {
       if (!device.files.delete(this.uri)) throw new Error('No such file');
     }
-    async move({ uri }) {
-      if (!this.exists || !device.files.has(uri.replace(/\/[^/]+$/, '')))
-        throw new Error('No such file or folder');
-      device.files.set(uri, device.files.get(this.uri));
+    get size() {
+      return device.files.get(this.uri)?.length ?? 0;
+    }
+    write(content) {
+      if (!device.files.has(this.uri.replace(/\/[^/]+$/, ''))) throw new Error('No such folder');
+      if (content instanceof ArrayBuffer) throw new Error('Only a string or a typed array');
+      device.files.set(this.uri, content);
+    }
+    async move(destination) {
+      if (!this.exists || destination.exists) throw new Error('No such file, or one in the way');
+      destination.write(device.files.get(this.uri));
       this.delete();
+      this.uri = destination.uri;
     }
     upload(url, options) {
       return upload(device.files.get(this.uri), url, options);
     }
   }
   class Directory extends Entry {
-    create() {
+    create({ idempotent } = {}) {
+      if (this.exists && !idempotent) throw new Error('The folder exists');
       device.files.set(this.uri, 'folder');
+    }
+    delete() {
+      this.list().forEach((file) => file.delete());
+      if (!device.files.delete(this.uri)) throw new Error('No such folder');
     }
     list() {
       return [...device.files.keys()]

@@ -75,7 +75,9 @@ export function networking() {
       nativeHeaders(reply.headers),
       request.url,
     ]);
-    events.emit('didReceiveNetworkData', [id, reply.text]);
+    const inPieces = request.incrementalUpdates && request.responseType === 'text';
+    const event = inPieces ? 'didReceiveNetworkIncrementalData' : 'didReceiveNetworkData';
+    events.emit(event, [id, reply.text, reply.text.length, -1]);
     events.emit('didCompleteNetworkResponse', [id, null, false]);
   }
 
@@ -85,8 +87,10 @@ export function networking() {
     send(lastId, request);
   }
 
-  const sendOnAndroid = (method, url, id, headers, data, responseType) =>
-    void send(id, { method, url, headers: Object.fromEntries(headers), data, responseType });
+  function sendOnAndroid(method, url, id, pairs, data, responseType, incrementalUpdates) {
+    const headers = Object.fromEntries(pairs);
+    send(id, { method, url, headers, data, responseType, incrementalUpdates });
+  }
 
   return {
     sendRequest: isIos() ? sendOnIos : sendOnAndroid,
