@@ -30,6 +30,8 @@ export const ERRORS = {
   day_in_past: [422, 'That day has passed.'],
   day_has_jobs: [422, 'You have jobs that day.'],
   photo_not_jpeg: [422, 'The photo must be a JPEG file.'],
+  photo_unreadable: [422, 'The picture is damaged or incomplete.'],
+  photo_too_many_pixels: [422, 'The picture can have at most {{max}} megapixels.'],
   photo_too_large: [413, 'The photo can be at most 15 MB.'],
   access_hidden: [404, 'Access details show only while the job is accepted or in progress.'],
   feature_disabled: [404, 'Your company has not turned this on for you.'],

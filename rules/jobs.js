@@ -43,8 +43,15 @@ export const stepForm = form({
   photoIds: listOf(uuid(), PROOF_IDS_MAX),
 });
 
-/** She has said yes and has not finished: the job holds her time and opens the property. */
+/** She has said yes and has not finished: the job holds her time. */
 export const isCommitted = (job) => job.status === 'accepted' || job.status === 'in_progress';
+
+const ACCESS_AFTER_END_MS = 7 * 86_400_000;
+
+/** Door codes are given for no more than a week after the job's end. In milliseconds. */
+export const accessEndsAt = (job) => Date.parse(job.end) + ACCESS_AFTER_END_MS;
+
+export const opensProperty = (job, now) => isCommitted(job) && now <= accessEndsAt(job);
 
 export const canBeOfferedAgain = (job) => ['pending', 'accepted', 'declined'].includes(job.status);
 

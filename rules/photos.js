@@ -1,4 +1,4 @@
-import { field, form, id, instant, invalid, oneOf, required, text, uuid } from './fields.js';
+import { form, id, instant, listOf, oneOf, required, text, uuid } from './fields.js';
 import { AREA_MAX } from './properties.js';
 
 export const PARENT_TYPES = ['job', 'incident', 'ticket', 'supply', 'extra'];
@@ -27,20 +27,8 @@ export const isProofOf = (photo, job) =>
   photo.userId === job.assigneeId &&
   (photo.propertyId ?? job.propertyId) === job.propertyId;
 
-const photoId = uuid();
-
 /** The photos that a new record names. They may still be on the phone. */
 export const photoIds = () =>
-  field(
-    { type: 'array', items: photoId.meta().shape, maxItems: RECORD_PHOTOS_MAX },
-    {
-      read: (ids) =>
-        Array.isArray(ids) ? (ids.length > 0 ? ids.map((it) => photoId.cast(it)) : null) : ids,
-      fault(ids) {
-        if (ids.length > RECORD_PHOTOS_MAX)
-          return { code: 'too_many_photos', params: { max: RECORD_PHOTOS_MAX } };
-        const areIds = Array.isArray(ids) && ids.every((it) => it && photoId.isValidSync(it));
-        return !areIds && invalid('a list of UUIDs');
-      },
-    },
+  listOf(uuid(), RECORD_PHOTOS_MAX, 'too_many_photos').transform((ids) =>
+    ids?.length === 0 ? null : ids,
   );

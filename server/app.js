@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
@@ -9,10 +10,13 @@ import { anything, record, string } from './http/shapes.js';
 import webApp from './http/webApp.js';
 import { manifest } from './manifest.js';
 import pages from './pages/routes.js';
+import { publishingChanges } from './resources/changes/publish.js';
 import { RESOURCES } from './resources/index.js';
 import { serveWrites } from './resources/writes/routes.js';
 
 const BODY_MAX_BYTES = 1024 * 1024;
+// Below this, as for one job, compressing saves less than a packet's headers.
+const COMPRESSED_FROM_BYTES = 700;
 const SIGN_IN_CALLS_A_MINUTE = 600;
 
 const tableOf = (name) => RESOURCES.flatMap((resource) => resource[name] ?? []);
@@ -49,9 +53,9 @@ export async function buildApp({ database, config, clock = Date.now }) {
     return503OnClosing: false,
     frameworkErrors: sendError,
   });
-  app.decorate('database', database);
   app.decorate('config', config);
   app.decorate('now', () => new Date(clock()).toISOString());
+  app.decorate('database', publishingChanges(database, app.now));
   installPlumbing(app);
 
   const bearer = { type: 'http', scheme: 'bearer' };
@@ -60,6 +64,12 @@ export async function buildApp({ database, config, clock = Date.now }) {
       info: { title: 'Cleaning Crew Field', version: manifest.version },
       components: { securitySchemes: { session: bearer, officeKey: bearer } },
     },
+  });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    requestEncodings: ['gzip', 'identity'],
+    threshold: COMPRESSED_FROM_BYTES,
+    globalDecompression: false,
   });
   await app.register(multipart);
   await app.register(rateLimit, { global: false, max: SIGN_IN_CALLS_A_MINUTE, timeWindow: 60_000 });

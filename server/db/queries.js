@@ -3,9 +3,8 @@ import { Kysely, sql } from 'kysely';
 /**
  * A Kysely instance over one function that runs compiled queries. Transactions and connections
  * stay with the database modules, which is what lets them group commits and cache statements.
- * `asJson` is how the dialect quotes a value as JSON, and hands over a finished list.
  */
-export function queriesOver({ Adapter, Compiler, asJson }, executeQuery) {
+export function queriesOver({ Adapter, Compiler }, executeQuery) {
   const connection = { executeQuery };
   const idle = async () => {};
   const queries = new Kysely({
@@ -20,7 +19,7 @@ export function queriesOver({ Adapter, Compiler, asJson }, executeQuery) {
       }),
     },
   });
-  return Object.assign(queries, { Compiler, asJson, runCompiled: executeQuery });
+  return Object.assign(queries, { Compiler, runCompiled: executeQuery });
 }
 
 class Slot {
@@ -43,23 +42,6 @@ export function prepared(build) {
     const filled = parameters.map((one) => (one instanceof Slot ? values[one.name] : one));
     return (await db.runCompiled({ sql: text, parameters: filled, hot: true })).rows;
   };
-}
-
-/**
- * The query for `rows` as one finished JSON list, in its column `json`. A field is `{name, value}`,
- * and `isPlain` if it is always text that needs no escaping, such as an id or an instant.
- */
-export function jsonList(db, rows, fields) {
-  // One `concat` takes little more than half the time of SQLite's `json_object`.
-  const mark = (field) => (field?.isPlain ? '"' : '');
-  const parts = fields.flatMap((field, at) => [
-    sql.lit(`${mark(fields[at - 1])}${at === 0 ? '{' : ','}"${field.name}":${mark(field)}`),
-    field.isPlain ? field.value : db.asJson.quoted(field.value),
-  ]);
-  const object = sql`concat(${sql.join(parts)}, ${sql.lit(`${mark(fields.at(-1))}}`)})`;
-  const objects = rows.clearSelect().select(object.as('object'));
-  const list = sql`concat('[', string_agg(object, ','), ']')`;
-  return db.selectFrom(objects.as('objects')).select(db.asJson.finished(list).as('json'));
 }
 
 /** Narrows a query to the rows that equal each filter that was given. */

@@ -6,8 +6,11 @@ const OFFICE_ERRORS = {
   invalid_office_key: [401, 'Send the office key as "Authorization: Bearer <key>".'],
   unknown_reference: [422, 'The {{field}} names nothing in this company.'],
   already_member: [409, 'This email already works for the company.'],
-  reset_not_allowed: [409, 'She does not work for this company alone: ask the server’s operator.'],
-  picture_unsupported: [422, 'The file must be a JPEG or PNG picture.'],
+  reset_not_allowed: [
+    409,
+    'Only a worker of this company alone can be reset. Invite a revoked one again; for anyone else, ask the server’s operator.',
+  ],
+  picture_unsupported: [422, 'The file must be a JPEG, PNG or WebP picture.'],
   overpayment: [422, 'The amountCents is more than the {{owed}} cents still owed.'],
   wrong_state: [409, 'This cannot be done to a record that is {{state}}.'],
 };

@@ -28,8 +28,7 @@ export function checkedParams(params) {
 
 /** A list is tagged by its content, so that no late commit can hide behind an unchanged tag. */
 function sendUnlessUnchanged(request, reply, result) {
-  const json =
-    typeof result === 'string' || Buffer.isBuffer(result) ? result : reply.serialize(result);
+  const json = reply.serialize(result);
   const etag = `"${hash('sha1', json, 'base64url')}"`;
   reply.header('etag', etag);
   // A compressing proxy may hand the tag back with `W/` in front.
@@ -51,6 +50,8 @@ export function serve(app, audience, table) {
       url: route.path,
       schema: { ...describe(route, audience), ...route.schema },
       config: route.config,
+      compress: route.compress,
+      decompress: route.decompress,
       onRequest: audience.guard,
       async handler(request, reply) {
         // Spreads come last: in Node 20, fields that follow a leading spread are slow to add.

@@ -12,6 +12,17 @@ export const list = (items) => ({ type: 'array', items });
 export const record = (properties) => ({ type: 'object', properties });
 export const extended = (shape, properties) => record({ ...shape.properties, ...properties });
 
+/** A value as its shape would be sent: only the fields that it names, in their order. */
+export function shaped(shape, value) {
+  if (value == null) return value;
+  if (shape.type === 'boolean') return Boolean(value);
+  if (shape.type === 'array') return value.map((item) => shaped(shape.items, item));
+  if (shape.type !== 'object') return value;
+  const fields = {};
+  for (const name in shape.properties) fields[name] = shaped(shape.properties[name], value[name]);
+  return fields;
+}
+
 export const errorShape = {
   ...record({ code: string, message: string, field: string }),
   additionalProperties: true,

@@ -2,7 +2,7 @@ import { textLength } from '../../rules/text.js';
 import { passwordProblem } from '../resources/accounts/guesses.js';
 import { readLink, redeemLink } from '../resources/accounts/links.js';
 import { hashPassword } from '../resources/accounts/secrets.js';
-import { announce } from '../resources/changes/announce.js';
+import { changingMembership } from '../resources/memberships/change.js';
 import { showDeadEnd, showPage, typed } from './render.js';
 import { PASSWORD_LENGTH } from './words.js';
 
@@ -58,11 +58,10 @@ export const linkPage = (purpose) => async (request, reply) => {
 
   const passwordHash =
     chosenName && (await hashPassword(typed(request, chosenName), config.passwordCost));
-  const redeemed = await database.write(async (db) => {
-    if (!(await redeemLink(db, { link, token, passwordHash, now }))) return false;
+  const redeemed = await database.write((db) => {
+    const redeem = () => redeemLink(db, { link, token, passwordHash, now });
     const { companyId, userId } = link;
-    if (purpose === 'invite') await announce({ db, companyId, now }, [userId], 'data_changed');
-    return true;
+    return purpose === 'invite' ? changingMembership({ db, companyId }, userId, redeem) : redeem();
   });
   if (!redeemed) return showDeadEnd(reply, 'deadLink');
   return showPage(reply, { title: 'doneTitle', text: 'done' });

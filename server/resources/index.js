@@ -7,6 +7,7 @@ import * as invoices from './invoices/routes.js';
 import * as jobs from './jobs/routes.js';
 import * as memberships from './memberships/routes.js';
 import * as notes from './notes/routes.js';
+import * as notices from './notices/routes.js';
 import * as photos from './photos/routes.js';
 import * as pictures from './pictures/routes.js';
 import * as properties from './properties/routes.js';
@@ -25,6 +26,7 @@ export const RESOURCES = [
   jobs,
   memberships,
   notes,
+  notices,
   photos,
   pictures,
   properties,

@@ -11,6 +11,7 @@ const outsider = await rival.hire();
 const HER_LISTS = [
   'properties',
   'notes',
+  'notices',
   'photos',
   'extras',
   'incidents',
@@ -63,8 +64,11 @@ for (const route of await describedRoutes(server)) {
         const { status, headers, bytes } = await send(caller, route, request);
         assert.ok(status < 500 && !/image/.test(headers['content-type']), `${who}: ${status}`);
         const isOwnCompanyName = caller === colleague && route.path === '/me/memberships';
+        const isEcho = (secret) =>
+          String(bytes) === JSON.stringify({ id: request.id }) && secret === request.id;
         const leaked = hers.filter(
-          (secret) => bytes.includes(secret) && !(isOwnCompanyName && secret === MARK),
+          (secret) =>
+            bytes.includes(secret) && !(isOwnCompanyName && secret === MARK) && !isEcho(secret),
         );
         assert.deepEqual(leaked, [], who);
       }

@@ -70,33 +70,52 @@ test('a date range is checked and limited', async () => {
   assert.equal((await list('from=2031-01-01&to=2032-12-31')).status, 200);
 });
 
-test('a change of time, property, assignee or pay is a new offer; another change is not', async () => {
+test('a change of time, property, assignee or type, or a cut in pay, is a new offer', async () => {
   const [worker, colleague] = [await office.hire(), await office.hire()];
-  const declined = async () =>
-    worker.step(await office.assign(worker), 'declined', { declineReason: 'ill' });
+  const accepted = async () =>
+    worker.step(await office.assign(worker, { payCents: 100 }), 'accepted');
   const changes = [
     { end: later(server.app.now(), 5 * HOUR) },
     { propertyId: (await office.addProperty()).id },
     { assigneeId: colleague.id },
-    { payCents: 100 },
+    { type: 'maintenance' },
+    { payCents: 99 },
+    { payCents: null },
   ];
   for (const change of changes) {
-    const offer = await office.change(await declined(), change);
-    assert.deepEqual(
-      [offer.status, offer.declineReason, offer.offeredAt],
-      ['pending', null, offer.updatedAt],
-    );
+    const offer = await office.change(await accepted(), change);
+    assert.deepEqual([offer.status, offer.offeredAt], ['pending', offer.updatedAt]);
   }
-  const job = await declined();
-  const retyped = await office.change(job, { type: 'maintenance', start: job.start });
-  assert.deepEqual([retyped.status, retyped.offeredAt], ['declined', job.offeredAt]);
+  const job = await accepted();
+  assert.equal((await office.change(job, { start: job.start })).updatedAt, job.updatedAt);
+});
+
+test('a raise keeps her Accept, sent or queued, and offers a declined job again', async () => {
+  const worker = await office.hire();
+  const offer = () => office.assign(worker, { payCents: 100 });
+  const raise = (job) => office.change(job, { payCents: 110 });
+
+  const sent = await raise(await worker.step(await offer(), 'accepted'));
+  assert.equal(sent.status, 'accepted');
+  assert.equal((await worker.call('GET', `/jobs/${sent.id}/access`)).status, 200);
+
+  const seen = await offer();
+  await raise(seen);
+  const queued = await worker.step(seen, 'accepted');
+  assert.deepEqual([queued.status, queued.payCents], ['accepted', 110]);
+
+  const again = await raise(await worker.step(await offer(), 'declined', { declineReason: 'pay' }));
+  assert.deepEqual(
+    [again.status, again.declineReason, again.offeredAt],
+    ['pending', null, again.updatedAt],
+  );
 });
 
 test('a started job cannot be offered again, nor a completed one cancelled', async () => {
   const worker = await office.hire();
   const job = await office.underWay(worker);
   await assertRefused(
-    office.call('PATCH', `/office/jobs/${job.id}`, { payCents: 1 }),
+    office.call('PATCH', `/office/jobs/${job.id}`, { type: 'maintenance' }),
     409,
     'wrong_state',
   );

@@ -8,6 +8,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { PHOTO_MAX_BYTES } from '../../rules/photos.js';
 import { overNetwork } from '../client/transport.js';
 import { workerCaller } from '../client/worker.js';
+import { DAY } from '../time.js';
 import { assertRefused } from './support/assertions.js';
 import { JPEG } from './support/company.js';
 import { testServer } from './support/server.js';
@@ -121,7 +122,10 @@ test('Complete takes a photo that is still to come, and the job is billed once i
 });
 
 test('photos, notes and extras that she made before she knew are still taken', async () => {
-  const [cancelled, moved] = [await office.assign(worker), await office.assign(worker)];
+  const [cancelled, moved] = [
+    await office.assign(worker),
+    await office.assign(worker, { startsIn: 9 * DAY }),
+  ];
   await office.cancel(cancelled);
   await office.change(moved, { assigneeId: colleague.id });
   for (const { id: jobId } of [cancelled, moved]) {

@@ -1,30 +1,49 @@
-import { form, wholeNumber } from '../../../rules/fields.js';
+import { CHECKED_MARKS_MAX, markOf, MESSAGE_BYTES, readFill } from '../../../rules/feed.js';
+import { form, matching, wholeNumber } from '../../../rules/fields.js';
 import { POLL_HOLD_MS } from '../../../rules/protocol.js';
-import { prepared } from '../../db/queries.js';
-import { integer, list, maybe, record, string } from '../../http/shapes.js';
+import { JSON_TYPE } from '../../http/routes.js';
+import { anything, boolean, integer, list, maybe, record, string } from '../../http/shapes.js';
+import { confirmSession } from '../accounts/sessions.js';
+import { bearer } from '../audiences.js';
+import { feedJson } from './feed.js';
+import { plainMessages } from './messages.js';
+import { headOf, isKnownMark, noteReceived } from './positions.js';
 
-const NEWEST_MESSAGES = 20;
+// Each byte of a change delays it on a slow link.
+const COMPRESSED_FROM_BYTES = 200;
 
-const cursorOf = prepared((db, by) =>
-  db.selectFrom('users').select('changeCount').where('id', '=', by.userId),
-);
+const MARK = String.raw`\d{1,15}\.\w{0,16}`;
+const MARKS = new RegExp(`^(${MARK}(,${MARK}){0,${CHECKED_MARKS_MAX - 1}})?$`);
 
-const messagesBetween = prepared((db, by) =>
-  db
-    .selectFrom('changes')
-    .innerJoin('memberships', (join) =>
-      join
-        .onRef('memberships.userId', '=', 'changes.userId')
-        .onRef('memberships.companyId', '=', 'changes.companyId'),
-    )
-    .select(['kind', 'changes.companyId', 'title'])
-    .where('changes.userId', '=', by.userId)
-    .where('position', '>', by.after)
-    .where('position', '<=', by.cursor)
-    .where('state', '=', 'active')
-    .orderBy('position', 'desc')
-    .limit(NEWEST_MESSAGES),
-);
+const feedQuery = form({
+  after: wholeNumber(0, 1e15),
+  wait: wholeNumber(0, POLL_HOLD_MS / 1000),
+  records: wholeNumber(0, 1),
+  stamp: matching(/^\w{0,16}$/, 'the stamp that came with the cursor'),
+  check: matching(MARKS, `up to ${CHECKED_MARKS_MAX} marks, with commas between`),
+  fill: matching(/^[\w:,~!/-]{0,8000}$/, 'lists, as in company:jobs,notes~key'),
+  size: wholeNumber(MESSAGE_BYTES.least, MESSAGE_BYTES.most),
+  digests: wholeNumber(0, 1),
+});
+
+const aboutList = { companyId: string, collection: string };
+
+const feedShape = record({
+  cursor: integer,
+  stamp: string,
+  head: string,
+  from: string,
+  reset: boolean,
+  memberships: list(anything),
+  digests: anything,
+  messages: list(
+    record({ kind: string, ...aboutList, title: maybe(string), day: string, recordId: string }),
+  ),
+  changes: list(record({ ...aboutList, records: list(anything), gone: list(string) })),
+  days: list(record({ companyId: string, day: string })),
+  stale: list(record(aboutList)),
+  parts: list(record({ ...aboutList, after: string, until: string, records: list(anything) })),
+});
 
 /** Resolves when she is woken, the hold runs out, or the phone hangs up. */
 function waitForNews(wakeUps, userId, response, holdMs) {
@@ -42,29 +61,76 @@ function waitForNews(wakeUps, userId, response, holdMs) {
   return wait;
 }
 
+// `afterNews(head)` gives her head, after holding the request if she is already there.
+async function withoutRecords({ database, userId, query }, head, afterNews) {
+  if (query.after == null) return { cursor: head.position, messages: [] };
+  const { after } = query;
+  await noteReceived(database, userId, head, after);
+  const { position: cursor } = await afterNews(head);
+  const range = { userId, after, cursor };
+  return { cursor, messages: after < cursor ? await plainMessages(database.read, range) : [] };
+}
+
+/** Each list once, however often it was named. */
+const listsToFill = (fill) => [
+  ...new Map(
+    (fill ? readFill(fill) : []).map((it) => [`${it.companyId} ${it.collection}`, it]),
+  ).values(),
+];
+
+async function withRecords({ database, config, userId, query, request, reply }, head, afterNews) {
+  const db = database.read;
+  const cursor = { position: query.after, stamp: query.stamp ?? '' };
+  const marks = [markOf(cursor.position, cursor.stamp), ...(query.check?.match(/[^,]+/g) ?? [])];
+  const isKnown =
+    query.after != null &&
+    (await Promise.all(marks.map((mark) => isKnownMark(db, userId, head, mark)))).every(Boolean);
+  const fill = listsToFill(query.fill);
+  const withDigests = Boolean(query.digests);
+  if (isKnown && !fill.some(({ collection }) => ['jobs', 'notices'].includes(collection)))
+    await noteReceived(database, userId, head, cursor.position);
+
+  const json = await feedJson({
+    db,
+    config,
+    userId,
+    head: isKnown && fill.length === 0 && !withDigests ? await afterNews(head) : head,
+    now: request.server.now(),
+    cursor: isKnown ? cursor : undefined,
+    fill,
+    size: query.size ?? MESSAGE_BYTES.most,
+    withDigests,
+  });
+  return reply.type(JSON_TYPE).send(json);
+}
+
 export const user = [
   {
     method: 'GET',
     path: '/me/changes',
-    summary: 'Wait for office changes after a cursor; without one, get the current cursor',
-    query: form({ after: wholeNumber(0, 1e15), wait: wholeNumber(0, POLL_HOLD_MS / 1000) }),
-    reply: record({
-      cursor: integer,
-      messages: list(record({ kind: string, companyId: string, title: maybe(string) })),
-    }),
+    summary: 'Wait for changes after a cursor, and with `records=1` get the changed records too',
+    query: feedQuery,
+    reply: feedShape,
+    compress: { threshold: COMPRESSED_FROM_BYTES },
     unmanaged: true,
-    async handle({ database, userId, query, reply }) {
-      const currentCursor = async () => (await cursorOf(database.read, { userId }))[0].changeCount;
+    async handle(context) {
+      const { database, userId, query, request, reply } = context;
       const holdMs = query.wait == null ? POLL_HOLD_MS : query.wait * 1000;
       // Listening starts before the first look, so a commit between the two still wakes her.
       const news = waitForNews(database.wakeUps, userId, reply.raw, holdMs);
+      const currentHead = () => headOf(database.read, userId);
+      async function afterNews(head) {
+        if (head.position !== query.after || holdMs === 0) return head;
+        await news.ended;
+        const [newHead] = await Promise.all([
+          currentHead(),
+          confirmSession(database.read, bearer(request)),
+        ]);
+        return newHead;
+      }
       try {
-        let cursor = await currentCursor();
-        if (cursor === query.after && holdMs > 0) cursor = await news.ended.then(currentCursor);
-        const after = query.after ?? cursor;
-        if (after >= cursor) return { cursor, messages: [] };
-        const newest = await messagesBetween(database.read, { userId, after, cursor });
-        return { cursor, messages: newest.reverse() };
+        const answer = query.records ? withRecords : withoutRecords;
+        return await answer(context, await currentHead(), afterNews);
       } finally {
         news.end();
       }

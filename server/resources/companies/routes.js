@@ -1,5 +1,6 @@
 import { uploading } from '../../files/upload.js';
 import { maybe, record, string } from '../../http/shapes.js';
+import { recordForCrew } from '../changes/journal.js';
 import { pictureUrl, takePicture } from '../pictures/queries.js';
 import { allCompanies, replaceOfficeKey } from './queries.js';
 
@@ -37,6 +38,7 @@ export const office = [
           .set({ logoId })
           .where('id', '=', inside.companyId)
           .execute();
+        recordForCrew(inside, 'memberships');
         return ownCompany(inside);
       }),
   },

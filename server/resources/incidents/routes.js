@@ -1,7 +1,10 @@
+import { id } from '../../../rules/fields.js';
 import { INCIDENT_CATEGORIES, incidentForm } from '../../../rules/incidents.js';
 import { choice, string } from '../../http/shapes.js';
+import { recordOnJob } from '../changes/record.js';
+import { propertyAtTap } from '../jobs/assignments.js';
 import { addingTo } from '../records/adding.js';
-import { officeList, recordShape, workerList } from '../records/lists.js';
+import { feedOf, officeList, recordShape, workerList } from '../records/lists.js';
 
 const INCIDENTS = {
   table: 'incidents',
@@ -14,13 +17,19 @@ const INCIDENTS = {
   }),
 };
 
+export const incidentsFeed = feedOf(INCIDENTS);
+
 export const worker = [workerList(INCIDENTS, 'The incidents on her jobs')];
 export const office = [officeList(INCIDENTS, 'List incidents, newest first')];
 
 export const writes = [
   addingTo(INCIDENTS, {
     summary: 'Report an incident',
-    form: incidentForm,
-    more: (_, { propertyId }) => ({ propertyId }),
+    form: incidentForm.shape({ propertyId: id() }),
+    async more(context, job, createdAt) {
+      const { propertyId, at } = context.body;
+      return { propertyId: await propertyAtTap(context, job, { propertyId, at: at && createdAt }) };
+    },
+    recordChange: (context, incident) => recordOnJob(context, 'incidents', incident),
   }),
 ];

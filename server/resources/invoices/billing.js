@@ -1,16 +1,17 @@
 import { randomUUID } from 'node:crypto';
+import { recordFor } from '../changes/journal.js';
 import { companyJob } from '../jobs/queries.js';
 import { proofHasArrived } from '../photos/named.js';
 
-/** Puts a line on her draft, which is opened when needed and locked against being issued meanwhile. */
-async function addLine({ db, companyId, currency, now }, userId, line) {
+/** Puts a line on her draft, which is opened when needed. The caller holds her membership's lock. */
+async function addLine(context, userId, line) {
+  const { db, companyId, currency, now } = context;
   const draft = await db
     .selectFrom('invoices')
     .select('id')
     .where('userId', '=', userId)
     .where('companyId', '=', companyId)
     .where('status', '=', 'draft')
-    .forUpdate()
     .executeTakeFirst();
   const invoiceId = draft?.id ?? randomUUID();
   if (!draft) {
@@ -23,6 +24,7 @@ async function addLine({ db, companyId, currency, now }, userId, line) {
     .insertInto('invoice_lines')
     .values({ ...line, invoiceId })
     .execute();
+  recordFor(context, userId, 'invoices', invoiceId);
   return invoiceId;
 }
 

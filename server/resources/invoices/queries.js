@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
-import { jsonList } from '../../db/queries.js';
+import { byFields } from '../../../rules/order.js';
+import { groupedBy } from '../../db/queries.js';
 import { found } from '../../http/refusal.js';
 import { choice, instant, integer, list, maybe, record, string } from '../../http/shapes.js';
 import { workerName } from '../memberships/queries.js';
@@ -39,36 +39,38 @@ export const invoicesOf = ({ db, companyId }) =>
 
 const sum = (rows) => rows.reduce((total, { amountCents }) => total + amountCents, 0);
 
-/** An invoice's list as one column of JSON, which is read several times faster than its rows. */
-function partsOf(db, table, list, [first, second]) {
-  const rows = db
-    .selectFrom(table)
+/** Hers. With `from`, an older one only if it is not fully paid, or had a payment since. */
+export function herInvoices(context, from) {
+  const hers = invoicesOf(context).where('userId', '=', context.userId);
+  if (!from) return hers;
+  const paidSince = context.db
+    .selectFrom('payments')
+    .select('payments.id')
     .whereRef('invoiceId', '=', 'invoices.id')
-    .orderBy(`${table}.${first}`)
-    .orderBy(`${table}.${second}`);
-  const names = Object.keys(invoiceShape.properties[list].items.properties);
-  const fields = names.map((name) => ({ name, value: sql.ref(`${table}.${name}`) }));
-  return jsonList(db, rows, fields).as(list);
+    .where('paidAt', '>=', from);
+  return hers.where((it) =>
+    it.or([it('createdAt', '>=', from), it('status', '!=', 'paid'), it.exists(paidSince)]),
+  );
 }
+
+export const invoicesFeed = {
+  table: 'invoices',
+  shape: invoiceShape,
+  queries: (context, { yearFrom }) => [herInvoices(context, yearFrom)],
+  present: ({ db }, rows) => withLines(db, rows),
+};
 
 /** Totals and periods are worked out from the lines on every read, so they cannot disagree with them. */
 export async function withLines(db, invoices) {
-  if (invoices.length === 0) return [];
-  const parts = await db
-    .selectFrom('invoices')
-    .select('id')
-    .select(partsOf(db, 'invoice_lines', 'lines', ['day', 'refId']))
-    .select(partsOf(db, 'payments', 'payments', ['paidAt', 'id']))
-    .where(
-      'id',
-      'in',
-      invoices.map(({ id }) => id),
-    )
-    .execute();
-  const partsById = new Map(parts.map((it) => [it.id, it]));
+  const ids = invoices.map(({ id }) => id);
+  const [linesOf, paymentsOf] = await Promise.all(
+    ['invoice_lines', 'payments'].map((table) =>
+      groupedBy(db.selectFrom(table).selectAll(), 'invoiceId', ids),
+    ),
+  );
   return invoices.map((invoice) => {
-    const own = partsById.get(invoice.id);
-    const [lines, payments] = [JSON.parse(own.lines), JSON.parse(own.payments)];
+    const lines = linesOf(invoice.id).sort(byFields('day', 'refId'));
+    const payments = paymentsOf(invoice.id).sort(byFields('paidAt', 'id'));
     const period = { periodStart: lines[0].day, periodEnd: lines.at(-1).day };
     return {
       ...invoice,

@@ -1,22 +1,33 @@
 import { randomUUID } from 'node:crypto';
 import { day, form, id, instant, oneOf, required, wholeNumber } from '../../../rules/fields.js';
-import { announce } from '../changes/announce.js';
+import { recordFor } from '../changes/journal.js';
 import { whereGiven } from '../../db/queries.js';
 import { paged, pageFields } from '../../http/lists.js';
 import { Refusal, wrongState } from '../../http/refusal.js';
 import { list } from '../../http/shapes.js';
-import { INVOICE_STATUSES, invoiceShape, invoicesOf, oneInvoice, withLines } from './queries.js';
-
-const hers = (context) => invoicesOf(context).where('userId', '=', context.userId);
+import { lockWorkers } from '../memberships/queries.js';
+import {
+  herInvoices,
+  INVOICE_STATUSES,
+  invoiceShape,
+  invoicesOf,
+  oneInvoice,
+  withLines,
+} from './queries.js';
 
 const listOf = async ({ db, query }, invoices) =>
   withLines(db, await paged(invoices.orderBy('createdAt', 'desc').orderBy('id'), query));
 
-const lockedInvoice = (context) => oneInvoice(context, invoicesOf(context).forUpdate());
+async function lockedInvoice(context) {
+  const read = () => oneInvoice(context, invoicesOf(context));
+  await lockWorkers(context, [(await read()).userId]);
+  return read();
+}
 
 async function moveOn(context, invoice, values) {
   await context.db.updateTable('invoices').set(values).where('id', '=', invoice.id).execute();
-  await announce(context, [invoice.userId], `invoice_${values.status}`);
+  const message = { kind: `invoice_${values.status}`, day: invoice.periodEnd };
+  recordFor(context, invoice.userId, 'invoices', invoice.id, { message });
   return oneInvoice(context, invoicesOf(context));
 }
 
@@ -24,25 +35,17 @@ export const worker = [
   {
     method: 'GET',
     path: '/invoices',
-    summary: 'Her invoices, newest first; with `from`, older ones only if not fully paid',
+    summary: 'Her invoices, newest first; with `from`, older ones only if not fully paid before it',
     query: form({ from: day(), ...pageFields }),
     reply: list(invoiceShape),
-    handle(context) {
-      const { from = '' } = context.query;
-      return listOf(
-        context,
-        hers(context).where((it) =>
-          it.or([it('createdAt', '>=', from), it('status', '!=', 'paid')]),
-        ),
-      );
-    },
+    handle: (context) => listOf(context, herInvoices(context, context.query.from)),
   },
   {
     method: 'GET',
     path: '/invoices/:id',
     summary: 'One of her invoices',
     reply: invoiceShape,
-    handle: (context) => oneInvoice(context, hers(context)),
+    handle: (context) => oneInvoice(context, herInvoices(context)),
   },
 ];
 

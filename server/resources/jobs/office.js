@@ -30,7 +30,7 @@ const offerShape = shape.extended(officeJobShape, {
 const historyShape = shape.record({
   at: shape.instant,
   arrivedAt: shape.instant,
-  status: shape.choice(JOB_STATUSES),
+  status: shape.choice([...JOB_STATUSES, 'release_requested']),
   outcome: shape.string,
   userId: shape.maybe(shape.string),
   declineReason: shape.maybe(shape.string),
@@ -63,7 +63,7 @@ export const office = [
   {
     method: 'PATCH',
     path: '/office/jobs/:id',
-    summary: 'Move, reassign or reprice a job, which offers it again',
+    summary: 'Change a job’s terms; anything but a raise offers it again',
     body: editOf(termFields),
     reply: offerShape,
     async handle(context) {

@@ -1,10 +1,9 @@
-import { sql } from 'kysely';
 import { JOB_STATUSES, JOB_TYPES } from '../../../rules/jobs.js';
-import { later } from '../../time.js';
-import { jsonList, prepared } from '../../db/queries.js';
+import { prepared } from '../../db/queries.js';
 import { found } from '../../http/refusal.js';
 import { choice, instant, integer, maybe, record, string } from '../../http/shapes.js';
-import { dayIsBlocked } from '../unavailability/queries.js';
+import { later } from '../../time.js';
+import { lockWorkers } from '../memberships/queries.js';
 
 export const jobShape = record({
   id: string,
@@ -14,25 +13,29 @@ export const jobShape = record({
   assigneeId: string,
   type: choice(JOB_TYPES),
   day: string,
+  lastDay: string,
   start: instant,
   end: instant,
   payCents: maybe(integer),
   status: choice(JOB_STATUSES),
   declineReason: maybe(string),
+  releaseReason: maybe(string),
   startedAt: maybe(instant),
   completedAt: maybe(instant),
   offeredAt: instant,
   updatedAt: instant,
 });
 
-const FREE_TEXT = ['propertyName', 'declineReason'];
-
-const jobFields = Object.entries(jobShape.properties).map(([name, { type, nullable }]) => ({
-  name,
-  value: sql.ref(`jobs.${name}`),
-  isPlain: type === 'string' && !nullable && !FREE_TEXT.includes(name),
-}));
-const jobColumns = jobFields.map(({ name, value }) => value.as(name));
+const jobColumns = Object.keys(jobShape.properties).map((name) =>
+  name === 'propertyName'
+    ? (it) =>
+        it
+          .selectFrom('properties')
+          .select('name')
+          .whereRef('properties.id', '=', 'jobs.propertyId')
+          .as(name)
+    : `jobs.${name}`,
+);
 
 export const jobsOf = (db, companyId) =>
   db.selectFrom('jobs').select(jobColumns).where('jobs.companyId', '=', companyId);
@@ -40,29 +43,40 @@ export const jobsOf = (db, companyId) =>
 export const inScheduleOrder = (jobs) =>
   jobs.orderBy('jobs.day').orderBy('jobs.start').orderBy('jobs.id');
 
-const onDays = (db, by) =>
-  jobsOf(db, by.companyId)
-    .where('assigneeId', '=', by.userId)
-    .where('day', '>=', by.from)
-    .where('day', '<=', by.to);
+export const herJobs = ({ db, userId, companyId }) =>
+  jobsOf(db, companyId).where('jobs.assigneeId', '=', userId);
 
-export const herJobs = prepared(onDays);
-
-/** The list that every phone asks for most. The database writes its JSON several times faster than we can. */
-export const herJobsAsJson = prepared((db, by) =>
-  jsonList(db, inScheduleOrder(onDays(db, by)), jobFields),
+export const herJobsBetween = prepared((db, { userId, companyId, from, to }) =>
+  inScheduleOrder(
+    herJobs({ db, userId, companyId }).where('day', '>=', from).where('day', '<=', to),
+  ),
 );
 
-const byId = (db, by) => jobsOf(db, by.companyId).select('createdAt').where('jobs.id', '=', by.id);
-const orNotFound = (query) => async (db, by) => found((await query(db, by))[0]);
+export const jobsFeed = {
+  table: 'jobs',
+  shape: jobShape,
+  queries: (context, { from }) => [herJobs(context).where('jobs.day', '>=', from)],
+};
 
-export const companyJob = orNotFound(prepared(byId));
+export const jobById = (db, by) =>
+  jobsOf(db, by.companyId).select('jobs.createdAt').where('jobs.id', '=', by.id);
 
-/** Also tells if its day is blocked, which saves most Accepts a statement. */
-export const lockedForStep = orNotFound(
-  prepared((db, by) => byId(db, by).select(dayIsBlocked).forUpdate()),
-);
-export const lockedJob = orNotFound(prepared((db, by) => byId(db, by).forUpdate()));
+const findJob = prepared(jobById);
+export const companyJob = async (db, by) => found((await findJob(db, by))[0]);
+
+/**
+ * A job, for the office to change. Its assignee's membership is what locks it, as in her own writes.
+ * Office edits queue first, so that the assignee is still the same once that lock is held.
+ */
+export async function lockedJob(context, id, nextAssigneeId) {
+  const { db, companyId } = context;
+  const [, { assigneeId }] = await Promise.all([
+    db.lock(`edit:${companyId}:${id}`),
+    companyJob(db, { companyId, id }),
+  ]);
+  await lockWorkers(context, [assigneeId, nextAssigneeId ?? assigneeId]);
+  return companyJob(db, { companyId, id });
+}
 
 /** Her own job. Anyone else's does not exist. */
 export async function ownJob(db, { companyId, userId, id }) {
@@ -70,27 +84,14 @@ export async function ownJob(db, { companyId, userId, id }) {
   return found(job.assigneeId === userId && job);
 }
 
-/** A job that is or once was hers. What she sends about it is still heard. */
-export async function requireOnceHers(db, job, userId) {
-  if (job.assigneeId === userId) return;
-  found(
-    await db
-      .selectFrom('former_assignees')
-      .select('jobId')
-      .where('jobId', '=', job.id)
-      .where('userId', '=', userId)
-      .executeTakeFirst(),
-  );
-}
-
-/** Strictly after the job's version, even if the server's clock has stepped back. */
+/** Strictly after the record's version, even if the server's clock has stepped back. */
 export const nextVersion = (job, now) => (now > job.updatedAt ? now : later(job.updatedAt, 1));
 
 export const saveStatus = prepared(
-  (db, { id, status, declineReason, startedAt, completedAt, updatedAt }) =>
+  (db, { id, status, declineReason, releaseReason, startedAt, completedAt, updatedAt }) =>
     db
       .updateTable('jobs')
-      .set({ status, declineReason, startedAt, completedAt, updatedAt })
+      .set({ status, declineReason, releaseReason, startedAt, completedAt, updatedAt })
       .where('id', '=', id),
 );
 

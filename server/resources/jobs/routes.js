@@ -1,8 +1,8 @@
 import { day, form, required } from '../../../rules/fields.js';
 import { checkRange } from '../../http/lists.js';
 import { list } from '../../http/shapes.js';
-import { herJobsAsJson, jobShape, ownJob } from './queries.js';
-import { stepKind } from './step.js';
+import { herJobsBetween, jobShape, ownJob } from './queries.js';
+import { releaseKind, stepKind } from './step.js';
 
 export { office } from './office.js';
 
@@ -13,9 +13,9 @@ export const worker = [
     summary: 'Her jobs on these days, both included',
     query: form({ from: required(day()), to: required(day()) }),
     reply: list(jobShape),
-    async handle({ db, userId, companyId, query }) {
+    handle({ db, userId, companyId, query }) {
       checkRange(query);
-      return (await herJobsAsJson(db, { userId, companyId, ...query }))[0].json;
+      return herJobsBetween(db, { userId, companyId, ...query });
     },
   },
   {
@@ -27,4 +27,4 @@ export const worker = [
   },
 ];
 
-export const writes = [stepKind];
+export const writes = [stepKind, releaseKind];

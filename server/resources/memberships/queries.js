@@ -1,6 +1,30 @@
 import { sql } from 'kysely';
+import { ROLES } from '../../../rules/accounts.js';
 import { prepared } from '../../db/queries.js';
-import { found, Refusal } from '../../http/refusal.js';
+import { found } from '../../http/refusal.js';
+import { boolean, choice, maybe, record, shaped, string } from '../../http/shapes.js';
+import { pictureUrl } from '../pictures/queries.js';
+
+export const terms = { displayName: string, role: choice(ROLES), maintenanceEnabled: boolean };
+
+export const membershipShape = record({
+  id: string,
+  userId: string,
+  companyId: string,
+  companyName: string,
+  logoUrl: maybe(string),
+  ...terms,
+  active: boolean,
+  timeZone: string,
+  currency: string,
+});
+
+export const shownMembership = (config, membership) =>
+  shaped(membershipShape, {
+    active: true,
+    logoUrl: pictureUrl(config, membership.logoId),
+    ...membership,
+  });
 
 const withCompany = (db) =>
   db
@@ -27,12 +51,24 @@ const lockMembership = prepared((db, by) =>
     .forUpdate('memberships'),
 );
 
-/** Who she is in a company, for the length of a write. */
-export async function lockedMembership(db, by) {
-  const [member] = await lockMembership(db, by);
-  if (!member) throw new Refusal('membership_revoked');
-  return member;
-}
+/** Who she is in a company, for the length of a write. Nothing if she does not work there. */
+export const lockedMembership = async (db, by) => (await lockMembership(db, by))[0];
+
+const lockWorker = prepared((db, by) =>
+  db
+    .selectFrom('memberships')
+    .select('id')
+    .where('userId', '=', by.userId)
+    .where('companyId', '=', by.companyId)
+    .forUpdate(),
+);
+
+/**
+ * A worker's membership is the lock on her jobs, pay, notices and blocked days. The office takes it
+ * before it changes any of them, for all the workers concerned at once.
+ */
+export const lockWorkers = ({ db, companyId }, userIds) =>
+  Promise.all([...new Set(userIds)].sort().map((userId) => lockWorker(db, { userId, companyId })));
 
 export const crewOf = (db, companyId) =>
   db

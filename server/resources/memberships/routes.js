@@ -3,15 +3,20 @@ import { ROLES } from '../../../rules/accounts.js';
 import { editOf, email, flag, form, oneOf, required, text } from '../../../rules/fields.js';
 import { endLinks, issueLink, worksOnlyFor } from '../accounts/links.js';
 import { userFor } from '../accounts/users.js';
-import { announce } from '../changes/announce.js';
 import { whereGiven } from '../../db/queries.js';
 import { paged, pageFields } from '../../http/lists.js';
 import { Refusal } from '../../http/refusal.js';
-import { boolean, choice, extended, list, maybe, record, string } from '../../http/shapes.js';
-import { pictureUrl } from '../pictures/queries.js';
-import { activeMembershipsOf, crewMember, crewOf } from './queries.js';
+import { choice, extended, list, record, string } from '../../http/shapes.js';
+import { changingMembership } from './change.js';
+import {
+  activeMembershipsOf,
+  crewMember,
+  crewOf,
+  membershipShape,
+  shownMembership,
+  terms,
+} from './queries.js';
 
-const terms = { displayName: string, role: choice(ROLES), maintenanceEnabled: boolean };
 const workerShape = record({
   id: string,
   membershipId: string,
@@ -25,14 +30,18 @@ const termFields = {
   maintenanceEnabled: flag(),
 };
 
-async function change({ db, companyId, params, now }, values, kind) {
+/** `more` runs under the same locks. */
+async function change(context, values, more) {
+  const { db, companyId, params } = context;
   const { id: userId } = await crewMember(db, companyId, params.id);
-  await db
-    .updateTable('memberships')
-    .set({ companyId, ...values })
-    .where('id', '=', params.id)
-    .execute();
-  await announce({ db, companyId, now }, [userId], kind);
+  await changingMembership(context, userId, async () => {
+    await db
+      .updateTable('memberships')
+      .set({ companyId, ...values })
+      .where('id', '=', params.id)
+      .execute();
+    await more?.(userId);
+  });
   return crewMember(db, companyId, params.id);
 }
 
@@ -41,25 +50,9 @@ export const user = [
     method: 'GET',
     path: '/me/memberships',
     summary: 'The companies that she works for',
-    reply: list(
-      record({
-        id: string,
-        userId: string,
-        companyId: string,
-        companyName: string,
-        logoUrl: maybe(string),
-        ...terms,
-        active: boolean,
-        timeZone: string,
-        currency: string,
-      }),
-    ),
+    reply: list(membershipShape),
     handle: async ({ db, userId, config }) =>
-      (await activeMembershipsOf(db, userId)).map((membership) => ({
-        ...membership,
-        active: true,
-        logoUrl: pictureUrl(config, membership.logoId),
-      })),
+      (await activeMembershipsOf(db, userId)).map((it) => shownMembership(config, it)),
   },
 ];
 
@@ -80,7 +73,7 @@ export const office = [
         maintenanceEnabled: Number(body.maintenanceEnabled ?? false),
         state: 'invited',
       };
-      const membership = await db
+      const invite = db
         .insertInto('memberships')
         .values({ id: randomUUID(), userId, companyId, ...values })
         .onConflict((it) =>
@@ -89,8 +82,8 @@ export const office = [
             .doUpdateSet(values)
             .where('memberships.state', '!=', 'active'),
         )
-        .returning('id')
-        .executeTakeFirst();
+        .returning('id');
+      const membership = await changingMembership(context, userId, () => invite.executeTakeFirst());
       if (!membership) throw new Refusal('already_member', { field: 'email' });
       const inviteUrl = await issueLink(context, { purpose: 'invite', userId, companyId });
       return { ...(await crewMember(db, companyId, membership.id)), inviteUrl };
@@ -119,7 +112,7 @@ export const office = [
     handle(context) {
       const { maintenanceEnabled, ...values } = context.body;
       if (maintenanceEnabled != null) values.maintenanceEnabled = Number(maintenanceEnabled);
-      return change(context, values, 'data_changed');
+      return change(context, values);
     },
   },
   {
@@ -127,11 +120,10 @@ export const office = [
     path: '/office/memberships/:id',
     summary: 'Revoke a worker',
     reply: workerShape,
-    async handle(context) {
-      const worker = await change(context, { state: 'revoked' }, 'membership_revoked');
-      await endLinks(context.db, { userId: worker.id, companyId: context.companyId });
-      return worker;
-    },
+    handle: (context) =>
+      change(context, { state: 'revoked' }, (userId) =>
+        endLinks(context.db, { userId, companyId: context.companyId }),
+      ),
   },
   {
     method: 'POST',

@@ -1,67 +1,21 @@
-import { form, id, oneOf } from '../../../rules/fields.js';
+import { POSITION_HEADER } from '../../../rules/feed.js';
+import { day, form, id, oneOf } from '../../../rules/fields.js';
 import { byFields } from '../../../rules/order.js';
-import { PARENT_TYPES, PHASES, photoForm } from '../../../rules/photos.js';
+import { PARENT_TYPES, photoForm } from '../../../rules/photos.js';
 import { whereGiven } from '../../db/queries.js';
-import { sendFile } from '../../files/store.js';
 import { JPEG, takeUpload, uploading } from '../../files/upload.js';
-import { viewerIn } from '../audiences.js';
 import { paged, pageFields, rangeFields } from '../../http/lists.js';
-import { found, Refusal, valid } from '../../http/refusal.js';
-import { choice, image, instant, list, maybe, record, string } from '../../http/shapes.js';
-import { billJob } from '../invoices/billing.js';
-import { lockedMembership } from '../memberships/queries.js';
-import { onHerJobs } from '../records/lists.js';
-import { herTickets } from '../tickets/queries.js';
-import { tapTime } from '../writes/tapTime.js';
-import { ownParent, requireSight } from './parents.js';
+import { list, record, string } from '../../http/shapes.js';
+import { restate } from '../changes/journal.js';
+import { forgetNamedPhoto } from './named.js';
+import { allPhotos, herPhotos, photoShape, withUrl } from './queries.js';
+import { savePhoto } from './saving.js';
 
-const photoShape = record({
-  id: string,
-  companyId: string,
-  userId: string,
-  parentType: choice(PARENT_TYPES),
-  parentId: string,
-  area: maybe(string),
-  phase: choice(PHASES),
-  takenAt: instant,
-  remoteUrl: string,
-});
-
-const photos = (db) => db.selectFrom('photos').selectAll('photos');
-const photoById = (db, photoId) => photos(db).where('id', '=', photoId).executeTakeFirst();
-const withUrl = ({ config }, photo) => ({
-  ...photo,
-  remoteUrl: `${config.publicUrl}/photos/${photo.id}`,
-});
+export { viewer } from './viewing.js';
 
 const filters = { parentType: oneOf(PARENT_TYPES), parentId: id(), jobId: id() };
-const matching = (db, { parentType, parentId, jobId }) =>
-  whereGiven(photos(db), { parentType, parentId, jobId });
-
-async function savePhoto(context, { file, fields }) {
-  const { db, userId, companyId, now } = context;
-  const member = await lockedMembership(db, context);
-  const sent = valid(photoForm, fields);
-  const first = await photoById(db, sent.id);
-  if (first?.userId === userId && first.companyId === companyId) return first;
-  const { job, jobId } = await ownParent(context, sent);
-  if (first) throw new Refusal('id_taken', { field: 'id' });
-
-  const takenAt = tapTime(sent.takenAt, job?.createdAt, now);
-  const photo = {
-    ...sent,
-    phase: sent.phase ?? 'proof',
-    takenAt,
-    companyId,
-    userId,
-    jobId,
-    file,
-    createdAt: now,
-  };
-  await db.insertInto('photos').values(photo).execute();
-  if (job) await billJob({ ...context, ...member }, job);
-  return { area: null, ...photo };
-}
+const matching = (photos, { parentType, parentId, jobId }) =>
+  whereGiven(photos, { parentType, parentId, jobId });
 
 export const worker = [
   {
@@ -73,46 +27,39 @@ export const worker = [
     reply: photoShape,
     async handle(context) {
       const save = (db, upload) => savePhoto({ ...context, db }, upload);
-      return withUrl(context, await takeUpload(context, { accepted: JPEG, table: 'photos' }, save));
+      const { photo, mark } = await takeUpload(context, { accepted: JPEG, table: 'photos' }, save);
+      context.reply.header(POSITION_HEADER, mark);
+      return withUrl(context, photo);
     },
   },
   {
     method: 'GET',
     path: '/photos',
     summary: 'The photos of her jobs on these days, and of her tickets',
-    query: form({ ...filters, ...rangeFields }),
+    query: form({ ...filters, ...rangeFields, ticketsFrom: day() }),
     reply: list(photoShape),
     async handle(context) {
-      const { db, userId, query, maintenanceEnabled } = context;
-      const rows = await onHerJobs(matching(db, query), 'photos', context)
-        .where((it) => it.or([it('parentType', '!=', 'extra'), it('photos.userId', '=', userId)]))
-        .execute();
-      if (maintenanceEnabled) {
-        const ticketIds = herTickets(context, query).select('tickets.id');
-        rows.push(
-          ...(await matching(db, query)
-            .where('parentType', '=', 'ticket')
-            .where('parentId', 'in', ticketIds)
-            .execute()),
-        );
-      }
-      return rows.sort(byFields('takenAt', 'id')).map((it) => withUrl(context, it));
+      const { from, to, ticketsFrom } = context.query;
+      const queries = herPhotos(context, { from, to, ticketsFrom: ticketsFrom ?? from });
+      const lists = await Promise.all(queries.map((it) => matching(it, context.query).execute()));
+      return lists
+        .flat()
+        .sort(byFields('takenAt', 'id'))
+        .map((it) => withUrl(context, it));
     },
   },
 ];
 
-export const viewer = [
+export const writes = [
   {
-    method: 'GET',
+    method: 'DELETE',
     path: '/photos/:id',
-    summary: 'A photo, for its office and for workers who can see its parent',
-    reply: image,
-    unmanaged: true,
-    async handle(context) {
-      const photo = found(await photoById(context.database.read, context.params.id));
-      const member = await viewerIn(context, photo.companyId);
-      if (member) await requireSight(member, photo);
-      return sendFile(context, photo.file);
+    summary: 'Say that a photo which she named will not come; one that has arrived stays',
+    reply: record({ id: string }),
+    async apply(context) {
+      await forgetNamedPhoto(context, context.params.id);
+      restate(context, 'photos', context.params.id);
+      return { id: context.params.id };
     },
   },
 ];
@@ -126,7 +73,7 @@ export const office = [
     reply: list(photoShape),
     async handle(context) {
       const { db, companyId, query } = context;
-      const newest = matching(db, query)
+      const newest = matching(allPhotos(db), query)
         .where('companyId', '=', companyId)
         .orderBy('createdAt', 'desc')
         .orderBy('id');

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { announceToCrew } from '../changes/announce.js';
 import { JPEG_OR_PNG, takeUpload } from '../../files/upload.js';
 
 // Pictures are the office's: the logo, house photos and the catalogue.
@@ -14,6 +13,5 @@ export const takePicture = (context, attach, propertyId = null) =>
       .insertInto('pictures')
       .values({ id, companyId: context.companyId, propertyId, file })
       .execute();
-    await announceToCrew({ ...context, db });
     return attach({ ...context, db }, id);
   });

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { decimal, editOf, form, listOf, required, text } from '../../../rules/fields.js';
 import { RECORD_PHOTOS_MAX } from '../../../rules/photos.js';
 import { ACCESS_FIELDS, AREA_MAX, STANDARD_AREAS } from '../../../rules/properties.js';
-import { announceToCrew } from '../changes/announce.js';
+import { recordProperty } from '../changes/record.js';
 import { uploading } from '../../files/upload.js';
 import { paged, pageFields } from '../../http/lists.js';
 import { found, Refusal } from '../../http/refusal.js';
@@ -30,16 +30,20 @@ const officeShape = extended(propertyShape, accessProperties);
 
 const storedAreas = (areas) => JSON.stringify(areas?.length ? [...new Set(areas)] : STANDARD_AREAS);
 
-async function changeHousePhotos(context, change) {
-  const { db, params } = context;
-  const row = found(
-    await propertiesOf(context).where('id', '=', params.id).forUpdate().executeTakeFirst(),
+const lockedProperty = async (context) =>
+  found(
+    await propertiesOf(context).where('id', '=', context.params.id).forUpdate().executeTakeFirst(),
   );
+
+async function changeHousePhotos(context, change) {
+  const { db } = context;
+  const row = await lockedProperty(context);
   const ids = change(JSON.parse(row.housePhotoIds));
   if (ids.length > RECORD_PHOTOS_MAX)
     throw new Refusal('too_many_photos', { field: 'file', params: { max: RECORD_PHOTOS_MAX } });
   const housePhotoIds = JSON.stringify(ids);
   await db.updateTable('properties').set({ housePhotoIds }).where('id', '=', row.id).execute();
+  recordProperty(context, row.id);
   return asProperty(context, { ...row, housePhotoIds });
 }
 
@@ -69,7 +73,8 @@ export const office = [
     body: editOf(propertyFields),
     reply: officeShape,
     async handle(context) {
-      const { db, companyId, params, body } = context;
+      const { db, params, body } = context;
+      const { name } = await lockedProperty(context);
       const accessChanged = Number(ACCESS_FIELDS.some((name) => name in body));
       await db
         .updateTable('properties')
@@ -79,17 +84,8 @@ export const office = [
           accessVersion: sql`"accessVersion" + ${accessChanged}`,
         })
         .where('id', '=', params.id)
-        .where('companyId', '=', companyId)
         .execute();
-      if (body.name) {
-        await db
-          .updateTable('jobs')
-          .set({ propertyName: body.name })
-          .where('companyId', '=', companyId)
-          .where('propertyId', '=', params.id)
-          .execute();
-      }
-      await announceToCrew(context);
+      recordProperty(context, params.id, { isRenamed: Boolean(body.name) && body.name !== name });
       return companyProperty(context, params.id);
     },
   },
@@ -126,7 +122,6 @@ export const office = [
     async handle(context) {
       const property = await changeHousePhotos(context, () => []);
       await context.db.deleteFrom('pictures').where('propertyId', '=', property.id).execute();
-      await announceToCrew(context);
       return property;
     },
   },

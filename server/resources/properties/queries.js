@@ -2,6 +2,7 @@ import { ACCESS_FIELDS } from '../../../rules/properties.js';
 import { found } from '../../http/refusal.js';
 import { integer, list, maybe, number, record, string } from '../../http/shapes.js';
 import { pictureUrl } from '../pictures/queries.js';
+import { herPropertyIds } from '../sight.js';
 
 export const propertyShape = record({
   id: string,
@@ -32,32 +33,12 @@ export const propertiesOf = ({ db, companyId }) =>
 export const companyProperty = async (context, id) =>
   asProperty(context, found(await propertiesOf(context).where('id', '=', id).executeTakeFirst()));
 
-export const propertyIdsOfHerJobs = ({ db, userId, companyId }) =>
-  db
-    .selectFrom('jobs')
-    .select('propertyId')
-    .where('assigneeId', '=', userId)
-    .where('jobs.companyId', '=', companyId);
+export const herProperties = (context) =>
+  context.db.selectFrom('properties').selectAll().where('id', 'in', herPropertyIds(context));
 
-export function herProperties(context) {
-  const { db, userId, companyId } = context;
-  const ofTickets = db
-    .selectFrom('tickets')
-    .select('propertyId')
-    .where('openedBy', '=', userId)
-    .where('tickets.companyId', '=', companyId);
-  return db
-    .selectFrom('properties')
-    .selectAll()
-    .where('id', 'in', propertyIdsOfHerJobs(context).union(ofTickets));
-}
-
-export const wasOnceHerProperty = ({ db, userId, companyId }, propertyId) =>
-  db
-    .selectFrom('former_assignees')
-    .innerJoin('jobs', 'jobs.id', 'jobId')
-    .select('jobId')
-    .where('userId', '=', userId)
-    .where('companyId', '=', companyId)
-    .where('propertyId', '=', propertyId)
-    .executeTakeFirst();
+export const propertiesFeed = {
+  table: 'properties',
+  shape: propertyShape,
+  queries: (context) => [herProperties(context)],
+  present: (context, rows) => rows.map((row) => asProperty(context, row)),
+};

@@ -1,4 +1,4 @@
-import { isCommitted } from '../../../rules/jobs.js';
+import { opensProperty } from '../../../rules/jobs.js';
 import { Refusal } from '../../http/refusal.js';
 import { integer, list, record, string } from '../../http/shapes.js';
 import { ownJob } from '../jobs/queries.js';
@@ -26,14 +26,15 @@ export const worker = [
   {
     method: 'GET',
     path: '/jobs/:id/access',
-    summary: 'The door code, key and Wi-Fi, only while her job is accepted or in progress',
+    summary:
+      'The door code, key and Wi-Fi, while her job is accepted or in progress, until a week after its end',
     reply: record({ propertyId: string, accessVersion: integer, ...accessProperties }),
     async handle(context) {
-      const { db, userId, companyId, params } = context;
+      const { db, userId, companyId, params, now } = context;
       const job = await ownJob(db, { companyId, userId, ...params }).catch((error) => {
         throw error instanceof Refusal ? new Refusal('access_hidden') : error;
       });
-      if (!isCommitted(job)) throw new Refusal('access_hidden');
+      if (!opensProperty(job, Date.parse(now))) throw new Refusal('access_hidden');
       return { ...(await companyProperty(context, job.propertyId)), propertyId: job.propertyId };
     },
   },

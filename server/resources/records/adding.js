@@ -1,6 +1,7 @@
 import { id, instant, required } from '../../../rules/fields.js';
 import { Refusal } from '../../http/refusal.js';
-import { companyJob, requireOnceHers } from '../jobs/queries.js';
+import { requireOnceHers } from '../jobs/assignments.js';
+import { companyJob } from '../jobs/queries.js';
 import { namePhotos } from '../photos/named.js';
 import { tapTime } from '../writes/tapTime.js';
 import { shownRecord } from './lists.js';
@@ -19,9 +20,10 @@ export async function insertNew(db, table, values) {
 
 /**
  * The kind of write that adds a record to a job. It is taken even if the office has since cancelled
- * or reassigned the job, since she may have made it before she knew. `more` gives further columns.
+ * or reassigned the job, since she may have made it before she knew. `more` gives further columns,
+ * and `recordChange(context, record, job)` tells the feed.
  */
-export const addingTo = (type, { summary, form, more }) => ({
+export const addingTo = (type, { summary, form, more, recordChange }) => ({
   method: 'POST',
   path: type.path,
   summary,
@@ -36,12 +38,14 @@ export const addingTo = (type, { summary, form, more }) => ({
     const createdAt = tapTime(at, job.createdAt, now);
     await insertNew(db, type.table, {
       ...fields,
-      ...(await more(context, job)),
+      ...(await more(context, job, createdAt)),
       companyId,
       userId,
       createdAt,
     });
-    await namePhotos(db, type.parentType, fields.id, photoIds);
-    return shownRecord(context, type, fields.id);
+    await namePhotos(context, type.parentType, fields.id, photoIds);
+    const added = await shownRecord(context, type, fields.id);
+    recordChange(context, added, job);
+    return added;
   },
 });

@@ -1,5 +1,6 @@
 // Notes, supply lines, extras and incidents are each a record that a worker adds to a job.
-// A record type is `{table, path, shape, parentType?, statuses?, columns?}`.
+// A record type is `{table, path, shape, parentType?, statuses?, columns?, hers?}`.
+// `hers(rows, context, days)` narrows to what she sees, where that is not just what is on her jobs.
 import { sql } from 'kysely';
 import { form, id, oneOf } from '../../../rules/fields.js';
 import { byFields } from '../../../rules/order.js';
@@ -9,6 +10,7 @@ import { found } from '../../http/refusal.js';
 import { extended, instant, integer, list, record, string } from '../../http/shapes.js';
 import { workerName } from '../memberships/queries.js';
 import { photosToCome } from '../photos/named.js';
+import { herJobIds } from '../sight.js';
 
 export const recordShape = (properties) =>
   record({ id: string, jobId: string, createdAt: instant, ...properties });
@@ -20,44 +22,48 @@ export function recordsOf({ db, companyId }, type) {
   return anyCompanys(db, type).where(`${type.table}.companyId`, '=', companyId);
 }
 
-/** Narrows rows to those of the jobs that are hers now, on the days that the query names. */
-export function onHerJobs(rows, table, { db, userId, companyId, query }) {
-  const hers = db
-    .selectFrom('jobs')
-    .select('jobs.id')
-    .where('assigneeId', '=', userId)
-    .where('jobs.companyId', '=', companyId);
-  return rows.where(`${table}.jobId`, 'in', withinDays(hers, 'day', query));
-}
-
-/** Only the fields of the record's shape, since a write's reply is stored and sent as it is. */
-export async function shownRecord(context, type, recordId) {
-  const row = found(
-    await recordsOf(context, type).where(`${type.table}.id`, '=', recordId).executeTakeFirst(),
+/** Narrows rows to those of the jobs that are hers now, on these days. */
+export const onHerJobs = (rows, table, context, days) =>
+  rows.where(
+    `${table}.jobId`,
+    'in',
+    herJobIds(context, (jobs) => withinDays(jobs, 'granting.day', days)),
   );
-  return Object.fromEntries(Object.keys(type.shape.properties).map((name) => [name, row[name]]));
+
+// Her grants keep to her company. Filtered or sorted by it here too, SQLite would walk all of its rows.
+function herRecords(context, type, days) {
+  const all = anyCompanys(context.db, type);
+  return type.hers?.(all, context, days) ?? onHerJobs(all, type.table, context, days);
 }
 
-export const workerList = (
-  type,
-  summary,
-  narrow = (rows, context) => onHerJobs(rows, type.table, context),
-) => ({
+/** The type's list in the change feed, from the start of one of the phone's windows. */
+export const feedOf = (type, window = 'from') => ({
+  table: type.table,
+  shape: type.shape,
+  queries: (context, windows) => [herRecords(context, type, { from: windows[window] })],
+});
+
+export const shownRecord = async (context, type, recordId) =>
+  found(await recordsOf(context, type).where(`${type.table}.id`, '=', recordId).executeTakeFirst());
+
+export const workerList = (type, summary) => ({
   method: 'GET',
   path: type.path,
   summary,
   query: form({ jobId: id(), ...rangeFields }),
   reply: list(type.shape),
   async handle(context) {
-    // `narrow` keeps to her company. Filtered or sorted by it here too, SQLite would walk all of the company's rows.
-    const all = whereGiven(anyCompanys(context.db, type), { jobId: context.query.jobId });
-    const rows = await narrow(all, context).execute();
+    const { jobId, from, to } = context.query;
+    const rows = await whereGiven(herRecords(context, type, { from, to }), { jobId }).execute();
     return rows.sort(byFields('createdAt', 'id'));
   },
 });
 
 const placeOf = (table) =>
-  sql`(select "propertyName" from jobs where jobs.id = ${sql.ref(`${table}.jobId`)})`;
+  table === 'incidents'
+    ? sql`(select name from properties where properties.id = incidents."propertyId")`
+    : sql`(select name from jobs join properties on properties.id = jobs."propertyId"
+        where jobs.id = ${sql.ref(`${table}.jobId`)})`;
 
 export function officeList(type, summary) {
   const { table, parentType, statuses } = type;

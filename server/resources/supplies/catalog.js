@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { editOf, form, oneOf, required, text } from '../../../rules/fields.js';
 import { ITEM_KINDS } from '../../../rules/supplies.js';
-import { announceToCrew } from '../changes/announce.js';
+import { recordForCrew } from '../changes/journal.js';
 import { uploading } from '../../files/upload.js';
 import { paged, pageFields } from '../../http/lists.js';
 import { found } from '../../http/refusal.js';
@@ -28,13 +28,24 @@ async function updateItem(context, values) {
     .where('companyId', '=', companyId)
     .returningAll()
     .executeTakeFirst();
-  return asItem(context, found(row));
+  recordForCrew(context, 'catalog', found(row).id);
+  // Supply lines carry their item's name.
+  if (values.name) recordForCrew(context, 'supplyLines');
+  return asItem(context, row);
 }
 
-const announcing = (handle) => async (context) => {
-  const item = await handle(context);
-  await announceToCrew(context);
-  return item;
+const itemsOf = ({ db, companyId }) =>
+  db
+    .selectFrom('catalog_items')
+    .selectAll()
+    .where('companyId', '=', companyId)
+    .where('retired', '=', 0);
+
+export const catalogFeed = {
+  table: 'catalog_items',
+  shape: itemShape,
+  queries: (context) => [itemsOf(context)],
+  present: (context, rows) => rows.map((row) => asItem(context, row)),
 };
 
 const listing = (path) => ({
@@ -44,11 +55,7 @@ const listing = (path) => ({
   query: form(pageFields),
   reply: list(itemShape),
   async handle(context) {
-    const items = context.db
-      .selectFrom('catalog_items')
-      .selectAll()
-      .where('companyId', '=', context.companyId)
-      .where('retired', '=', 0);
+    const items = itemsOf(context);
     return (await paged(items.orderBy('kind').orderBy('name').orderBy('id'), context.query)).map(
       (row) => asItem(context, row),
     );
@@ -66,11 +73,13 @@ export const office = [
     body: form(itemFields),
     status: 201,
     reply: itemShape,
-    handle: announcing(async ({ db, companyId, body }) => {
+    async handle(context) {
+      const { db, companyId, body } = context;
       const item = { ...body, id: randomUUID(), companyId, retired: 0 };
       await db.insertInto('catalog_items').values(item).execute();
+      recordForCrew(context, 'catalog', item.id);
       return { ...item, imageUrl: null };
-    }),
+    },
   },
   {
     method: 'PATCH',
@@ -78,14 +87,14 @@ export const office = [
     summary: 'Rename an item, or change its kind',
     body: editOf(itemFields),
     reply: itemShape,
-    handle: announcing((context) => updateItem(context, context.body)),
+    handle: (context) => updateItem(context, context.body),
   },
   {
     method: 'DELETE',
     path: '/office/catalog-items/:id',
     summary: 'Take an item out of the catalogue; lines that name it stay',
     reply: itemShape,
-    handle: announcing((context) => updateItem(context, { retired: 1 })),
+    handle: (context) => updateItem(context, { retired: 1 }),
   },
   {
     method: 'PUT',

@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
 import { form, oneOf, required } from '../../../rules/fields.js';
 import { SUPPLY_ACTIONS, SUPPLY_STATUSES, supplyForm } from '../../../rules/supplies.js';
-import { announce } from '../changes/announce.js';
+import { recordOnJob } from '../changes/record.js';
 import { found } from '../../http/refusal.js';
 import { choice, integer, string } from '../../http/shapes.js';
 import { companyJob } from '../jobs/queries.js';
 import { addingTo } from '../records/adding.js';
-import { officeList, recordShape, shownRecord, workerList } from '../records/lists.js';
+import { feedOf, officeList, recordShape, shownRecord, workerList } from '../records/lists.js';
 import * as catalog from './catalog.js';
 
 const LINES = {
@@ -23,6 +23,8 @@ const LINES = {
     status: choice(SUPPLY_STATUSES),
   }),
 };
+
+export const supplyLinesFeed = feedOf(LINES);
 
 export const worker = [...catalog.worker, workerList(LINES, 'The supply lines on her jobs')];
 
@@ -42,6 +44,7 @@ export const writes = [
       );
       return { status: 'open' };
     },
+    recordChange: (context, line) => recordOnJob(context, 'supplyLines', line),
   }),
 ];
 
@@ -57,9 +60,11 @@ export const office = [
     async handle(context) {
       const { db, companyId, params, body } = context;
       const line = await shownRecord(context, LINES, params.id);
+      if (line.status === body.status) return line;
       await db.updateTable('supply_lines').set(body).where('id', '=', line.id).execute();
-      const job = await companyJob(db, { companyId, id: line.jobId });
-      await announce(context, [job.assigneeId], 'data_changed');
+      const { day } = await companyJob(db, { companyId, id: line.jobId });
+      const message = { kind: `supply_${body.status}`, title: line.itemName, day };
+      recordOnJob(context, 'supplyLines', line, body.status === 'open' ? undefined : message);
       return { ...line, ...body };
     },
   },

@@ -1,13 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { PRIORITIES, TICKET_STATUSES, UNFINISHED } from '../../../rules/tickets.js';
 import { groupedBy } from '../../db/queries.js';
 import { found, Refusal } from '../../http/refusal.js';
 import { choice, instant, list, maybe, record, string } from '../../http/shapes.js';
-import { nextVersion } from '../jobs/queries.js';
 import { workerName } from '../memberships/queries.js';
-import { propertyIdsOfHerJobs } from '../properties/queries.js';
-import { insertNew } from '../records/adding.js';
+import { herTicketIds } from '../sight.js';
 
 const eventShape = record({
   id: string,
@@ -41,24 +38,15 @@ export function requireMaintenance({ maintenanceEnabled }) {
 export const ticketsOf = ({ db, companyId }) =>
   db.selectFrom('tickets').where('tickets.companyId', '=', companyId);
 
-/** Those that she opened, and those at her jobs' properties. `from` leaves out what was finished before it. */
-export function herTickets(context, { from } = {}) {
+/** Leaves out what was finished before `from`. */
+export const unfinishedSince = (tickets, from) =>
+  tickets.where((it) => it.or([it('status', 'in', UNFINISHED), it('updatedAt', '>=', from)]));
+
+/** Those that she opened, and those where she has work. */
+export function herTickets(context, from) {
   requireMaintenance(context);
-  const { db, userId, companyId } = context;
-  const ids = (column, ...test) =>
-    db
-      .selectFrom('tickets')
-      .select('id')
-      .where(column, ...test);
-  const hers = ids('openedBy', '=', userId)
-    .where('companyId', '=', companyId)
-    .union(ids('propertyId', 'in', propertyIdsOfHerJobs(context)));
-  return db
-    .selectFrom('tickets')
-    .where('tickets.id', 'in', hers)
-    .$if(Boolean(from), (tickets) =>
-      tickets.where((it) => it.or([it('status', 'in', UNFINISHED), it('updatedAt', '>=', from)])),
-    );
+  const hers = context.db.selectFrom('tickets').where('tickets.id', 'in', herTicketIds(context));
+  return from ? unfinishedSince(hers, from) : hers;
 }
 
 export const whole = (tickets) =>
@@ -73,45 +61,36 @@ export const ticketIn = async (tickets, id) =>
 
 export const herTicket = async (context, id) => ticketIn(herTickets(context), id);
 
+/** The office and several workers write to one ticket, so it has a lock of its own. */
+export const ticketLock = (companyId, id) => `ticket:${companyId}:${id}`;
+
+const withEvents = (ticket, timeline) => ({
+  ...ticket,
+  timeline,
+  comments: timeline.filter(({ text }) => text),
+});
+
 export async function withTimelines(db, tickets) {
   const events = db
     .selectFrom('ticket_events')
-    .select([
-      'ticketId',
-      'id',
-      'authorId',
-      'status',
-      'text',
-      'at',
-      workerName('ticket_events', 'authorId').as('authorName'),
-    ])
+    .selectAll()
+    .select(workerName('ticket_events', 'authorId').as('authorName'))
     .orderBy('position');
-  const eventsOf = await groupedBy(
-    events,
-    'ticketId',
-    tickets.map(({ id }) => id),
-  );
-  return tickets.map((ticket) => {
-    const timeline = eventsOf(ticket.id).map(({ ticketId, ...event }) => event);
-    const comments = timeline
-      .filter(({ text }) => text)
-      .map(({ authorId, text, at }) => ({ authorId, text, at }));
-    return { ...ticket, timeline, comments };
-  });
-}
-
-/** Adds a comment or a status to a locked ticket's timeline, and gives the ticket. The office has no `userId`. */
-export async function addEvent({ db, companyId, userId, now }, ticket, event) {
-  await insertNew(db, 'ticket_events', {
-    id: randomUUID(),
-    ...event,
-    companyId,
-    ticketId: ticket.id,
-    authorId: userId,
-  });
-  const changes = { status: event.status ?? ticket.status, updatedAt: nextVersion(ticket, now) };
-  await db.updateTable('tickets').set(changes).where('id', '=', ticket.id).execute();
-  return withTimeline(db, { ...ticket, ...changes });
+  const ids = tickets.map(({ id }) => id);
+  const eventsOf = await groupedBy(events, 'ticketId', ids);
+  return tickets.map((ticket) => withEvents(ticket, eventsOf(ticket.id)));
 }
 
 export const withTimeline = async (db, ticket) => (await withTimelines(db, [ticket]))[0];
+
+/** A ticket with only the first `eventCount` of its timeline. */
+export const withTimelineUpTo = async (db, ticket, eventCount) =>
+  withEvents(ticket, (await withTimeline(db, ticket)).timeline.slice(0, eventCount));
+
+export const ticketsFeed = {
+  table: 'tickets',
+  shape: ticketShape,
+  queries: (context, { yearFrom }) =>
+    context.maintenanceEnabled ? [whole(herTickets(context, yearFrom))] : [],
+  present: ({ db }, rows) => withTimelines(db, rows),
+};

@@ -1,16 +1,16 @@
 import { day, form, id, oneOf, required } from '../../../rules/fields.js';
 import { noteForm } from '../../../rules/notes.js';
 import { TICKET_STATUSES } from '../../../rules/tickets.js';
-import { announceToCrew } from '../changes/announce.js';
 import { whereGiven } from '../../db/queries.js';
 import { paged, pageFields } from '../../http/lists.js';
 import { extended, integer, list } from '../../http/shapes.js';
 import { photosToCome } from '../photos/named.js';
+import { addEvent } from './events.js';
 import {
-  addEvent,
   herTicket,
   herTickets,
   ticketIn,
+  ticketLock,
   ticketShape,
   ticketsOf,
   whole,
@@ -34,9 +34,9 @@ const officeShape = extended(ticketShape, { photosToCome: integer });
 const officeTickets = (context) => ticketsOf(context).select(photosToCome('tickets', 'ticket'));
 
 async function addOfficeEvent(context) {
-  const ticket = await ticketIn(officeTickets(context).forUpdate(), context.params.id);
+  await context.db.lock(ticketLock(context.companyId, context.params.id));
+  const ticket = await ticketIn(officeTickets(context), context.params.id);
   if (ticket.status === context.body.status) return withTimeline(context.db, ticket);
-  await announceToCrew(context);
   return addEvent(context, ticket, { ...context.body, at: context.now });
 }
 
@@ -44,10 +44,10 @@ export const worker = [
   {
     method: 'GET',
     path: '/tickets',
-    summary: 'The tickets that she opened or that are at her jobs’ properties',
+    summary: 'The tickets that she opened or that are where she has work',
     query: form({ from: day(), ...filters }),
     reply: list(ticketShape),
-    handle: (context) => listOf(context, herTickets(context, context.query)),
+    handle: (context) => listOf(context, herTickets(context, context.query.from)),
   },
   {
     method: 'GET',

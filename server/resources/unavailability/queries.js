@@ -1,32 +1,42 @@
 import { sql } from 'kysely';
-import { prepared } from '../../db/queries.js';
+import { recordFor } from '../changes/journal.js';
 
-/** A column for rows of `jobs`. */
+/** A column for rows of `jobs`: whether its assignee has blocked a day that it touches. */
 export const dayIsBlocked = sql`exists (select 1 from unavailability as block
-  where block."userId" = jobs."assigneeId" and block."companyId" = jobs."companyId" and block.date = jobs.day)`.as(
-  'isBlocked',
-);
+  where block."userId" = jobs."assigneeId" and block."companyId" = jobs."companyId"
+  and block.date between jobs.day and jobs."lastDay")`.as('isBlocked');
 
-/** Accepting a job on a day that she blocked lifts the block. */
-export const liftBlock = prepared((db, by) =>
-  db
+/** Removes those of her blocks that `which` picks. */
+export async function removeBlocks(context, which) {
+  const { db, userId, companyId } = context;
+  const removed = await db
     .deleteFrom('unavailability')
-    .where('userId', '=', by.userId)
-    .where('companyId', '=', by.companyId)
-    .where('date', '=', by.date),
-);
+    .where('userId', '=', userId)
+    .where('companyId', '=', companyId)
+    .where(which)
+    .returning('id')
+    .execute();
+  for (const { id } of removed) recordFor(context, userId, 'blockedDays', id);
+}
+
+/** Accepting a job lifts her blocks on the days that it touches. */
+export const liftBlocks = (context, { day, lastDay }) =>
+  removeBlocks(context, (it) => it.between('date', day, lastDay));
 
 export const blocksOf = ({ db, companyId }) =>
   db.selectFrom('unavailability').selectAll().where('companyId', '=', companyId);
 
+export const herBlocks = (context) => blocksOf(context).where('userId', '=', context.userId);
+
 /** What the office is told when it offers a job on a day that the worker has blocked. */
-export async function blockWarnings(context, { assigneeId, day }) {
+export async function blockWarnings(context, { assigneeId, day, lastDay }) {
   const blocks = await blocksOf(context)
     .where('userId', '=', assigneeId)
-    .where('date', '=', day)
+    .where((it) => it.between('date', day, lastDay))
+    .orderBy('date')
     .execute();
-  return blocks.map(({ reason }) => ({
+  return blocks.map(({ date, reason }) => ({
     code: 'day_blocked',
-    message: `She has blocked ${day}${reason ? `: ${reason}` : '.'}`,
+    message: `She has blocked ${date}${reason ? `: ${reason}` : '.'}`,
   }));
 }

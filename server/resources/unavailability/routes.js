@@ -4,9 +4,10 @@ import { blockForm, blockProblem } from '../../../rules/unavailability.js';
 import { paged, pageFields, rangeFields, withinDays } from '../../http/lists.js';
 import { Refusal } from '../../http/refusal.js';
 import { extended, list, maybe, record, string } from '../../http/shapes.js';
+import { recordFor, restate } from '../changes/journal.js';
 import { herJobs } from '../jobs/queries.js';
 import { workerName } from '../memberships/queries.js';
-import { blocksOf } from './queries.js';
+import { blocksOf, herBlocks, removeBlocks } from './queries.js';
 
 const blockShape = record({
   id: string,
@@ -15,6 +16,12 @@ const blockShape = record({
   date: string,
   reason: maybe(string),
 });
+
+export const blockedDaysFeed = {
+  table: 'unavailability',
+  shape: blockShape,
+  queries: (context, { from }) => [herBlocks(context).where('date', '>=', from)],
+};
 
 const listing = (path, summary, shape, narrow) => ({
   method: 'GET',
@@ -54,16 +61,22 @@ export const writes = [
     body: blockForm.shape({ id: required(id()), date: required(day()) }),
     status: 201,
     reply: blockShape,
-    async apply({ db, userId, companyId, timeZone, now, body }) {
-      const jobs = await herJobs(db, { userId, companyId, from: body.date, to: body.date });
-      const problem = blockProblem(body.date, { today: dayOf(now, timeZone), jobs });
-      if (problem) throw new Refusal(problem, { field: 'date' });
-      const block = { reason: null, ...body, userId, companyId };
-      await db
-        .insertInto('unavailability')
-        .values(block)
-        .onConflict((it) => it.columns(['userId', 'companyId', 'date']).doUpdateSet(block))
+    async apply(context) {
+      const { db, userId, companyId, timeZone, now, body } = context;
+      const { date } = body;
+      const jobs = await herJobs(context)
+        .where('day', '<=', date)
+        .where('lastDay', '>=', date)
         .execute();
+      const problem = blockProblem(date, { today: dayOf(now, timeZone), jobs });
+      if (problem) throw new Refusal(problem, { field: 'date' });
+      const namesake = herBlocks(context).where('id', '=', body.id).where('date', '!=', date);
+      if (await namesake.executeTakeFirst()) throw new Refusal('id_taken', { field: 'id' });
+
+      const block = { reason: null, ...body, userId, companyId };
+      await removeBlocks(context, (it) => it('date', '=', date));
+      await db.insertInto('unavailability').values(block).execute();
+      recordFor(context, userId, 'blockedDays', block.id);
       return block;
     },
   },
@@ -72,13 +85,9 @@ export const writes = [
     path: '/unavailability/:id',
     summary: 'Unblock a day; one that is already free stays free',
     reply: record({}),
-    async apply({ db, userId, companyId, params }) {
-      await db
-        .deleteFrom('unavailability')
-        .where('userId', '=', userId)
-        .where('companyId', '=', companyId)
-        .where('id', '=', params.id)
-        .execute();
+    async apply(context) {
+      await removeBlocks(context, (it) => it('id', '=', context.params.id));
+      restate(context, 'blockedDays', context.params.id);
       return {};
     },
   },

@@ -1,10 +1,12 @@
+import { MESSAGE_BYTES } from '../../../rules/feed.js';
 import { field, form, invalid, listOf, required } from '../../../rules/fields.js';
 import { BATCH_MAX } from '../../../rules/protocol.js';
 import { logFault } from '../../http/plumbing.js';
-import { asRefusal, Refusal } from '../../http/refusal.js';
+import { asRefusal } from '../../http/refusal.js';
 import { JSON_TYPE } from '../../http/routes.js';
 import { anything, integer, list, record, string } from '../../http/shapes.js';
-import { performWrite } from './perform.js';
+import { costOf } from '../changes/budget.js';
+import { performWrites } from './perform.js';
 
 const writeField = field(
   record({ id: string, companyId: string, method: string, path: string, body: anything }),
@@ -16,7 +18,18 @@ const writeField = field(
   },
 );
 
-const asOutcome = ({ status, body }) => ({ status, json: JSON.stringify(body) });
+/** Gives a function that takes each result in turn, and tells whether the reply has room for more. */
+function roomMeter() {
+  let text = '';
+  let measureAt = MESSAGE_BYTES.most;
+  return ({ json }) => {
+    text += json;
+    if (text.length <= measureAt) return true;
+    const room = MESSAGE_BYTES.most - costOf(text);
+    measureAt = text.length + room;
+    return room > 0;
+  };
+}
 
 function kindFinder(kinds) {
   const patterns = kinds.map((kind) => [
@@ -31,53 +44,60 @@ function kindFinder(kinds) {
   };
 }
 
+/**
+ * One transaction, so one fsync, for the lot. When a write meets a fault, those before it are run
+ * again without it, and those after it are left for the retry.
+ */
+async function performAll(context, writes) {
+  const { database, request, userId, now } = context;
+  if (writes.length === 0) return [];
+  let [done, hadRoom] = [0, true];
+  try {
+    return await database.write((db) => {
+      const hasRoom = roomMeter();
+      done = 0;
+      return performWrites(db, { userId, now }, writes, (result) => {
+        done += 1;
+        return (hadRoom = hasRoom(result));
+      });
+    });
+  } catch (error) {
+    if (done === writes.length || !hadRoom) throw error;
+    logFault(request, error);
+    const before = await performAll(context, writes.slice(0, done));
+    if (before.length < done || before.at(-1)?.status >= 500) return before;
+    const { status, body } = asRefusal(error);
+    return [...before, { status, json: JSON.stringify(body) }];
+  }
+}
+
+function resultJson(id, { status, json, mark }) {
+  const position = mark ? `"position":${JSON.stringify(mark)},` : '';
+  return `{"id":${JSON.stringify(id)},"status":${status},${position}"body":${json}}`;
+}
+
 export function batchRoute(kinds) {
   const findKind = kindFinder(kinds);
-
-  /**
-   * One transaction, so one fsync, for the lot. When a write meets a fault, those before it are run
-   * again without it, and those after it are left for the retry.
-   */
-  async function performAll(context, writes) {
-    const { database, request, userId, now } = context;
-    if (writes.length === 0) return [];
-    let outcomes = [];
-    try {
-      await database.write(async (db) => {
-        outcomes = [];
-        for (const { id, companyId, body, ...address } of writes) {
-          const target = findKind(address);
-          outcomes.push(
-            target
-              ? await performWrite(db, { ...target, id, companyId, body, userId, now })
-              : asOutcome(new Refusal('not_found')),
-          );
-        }
-      });
-      return outcomes;
-    } catch (error) {
-      if (outcomes.length === writes.length) throw error;
-      logFault(request, error);
-      const before = await performAll(context, writes.slice(0, outcomes.length));
-      const stoppedEarlier = before.at(-1)?.status >= 500;
-      return stoppedEarlier ? before : [...before, asOutcome(asRefusal(error))];
-    }
-  }
-
   return {
     method: 'POST',
     path: '/batch',
-    summary: 'Run several of her writes in order',
+    summary: 'Run several of her writes in order; those left unanswered were not run',
     body: form({ writes: required(listOf(writeField, BATCH_MAX)) }),
-    reply: record({ results: list(record({ id: string, status: integer, body: anything })) }),
+    decompress: {},
+    reply: record({
+      results: list(record({ id: string, status: integer, position: string, body: anything })),
+    }),
     unmanaged: true,
     async handle(context) {
-      const { writes } = context.body;
-      const results = (await performAll(context, writes)).map(
-        ({ status, json }, at) =>
-          `{"id":${JSON.stringify(writes[at].id)},"status":${status},"body":${json}}`,
-      );
-      return context.reply.type(JSON_TYPE).send(`{"results":[${results}]}`);
+      const writes = context.body.writes.map(({ id, companyId, method, path, body }) => ({
+        id,
+        companyId,
+        body,
+        ...findKind({ method, path }),
+      }));
+      const results = await performAll(context, writes);
+      const entries = results.map((result, at) => resultJson(writes[at].id, result));
+      return context.reply.type(JSON_TYPE).send(`{"results":[${entries}]}`);
     },
   };
 }

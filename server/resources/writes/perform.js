@@ -1,77 +1,125 @@
-import { hash } from 'node:crypto';
-import { DAY, later } from '../../time.js';
-import { prepared } from '../../db/queries.js';
-import { namedCompany } from '../audiences.js';
+import { ID } from '../../../rules/fields.js';
 import { invalidField, Refusal, valid } from '../../http/refusal.js';
 import { checkedParams } from '../../http/routes.js';
+import { shaped } from '../../http/shapes.js';
+import { namedCompany } from '../audiences.js';
+import { journalOf } from '../changes/journal.js';
+import { currentMark } from '../changes/positions.js';
+import { publishChanges } from '../changes/publish.js';
 import { lockedMembership } from '../memberships/queries.js';
+import { findOutcome, fingerprintOf, keepOutcome } from './outcomes.js';
 
-const OUTCOME_KEPT_MS = 180 * DAY;
 const WRITE_ID = /^[!-~]{1,128}$/;
-const DEEPEST_BODY = 4;
 
-const findOutcome = prepared((db, by) =>
-  db
-    .selectFrom('outcomes')
-    .select(['fingerprint', 'status', 'body'])
-    .where('userId', '=', by.userId)
-    .where('id', '=', by.id),
-);
+const isWriteId = (id) => typeof id === 'string' && WRITE_ID.test(id);
+const sortedOnce = (names) => [...new Set(names)].sort();
 
-const keepOutcome = prepared((db, { userId, id, fingerprint, status, body, expiresAt }) =>
-  db.insertInto('outcomes').values({ userId, id, fingerprint, status, body, expiresAt }),
-);
-
-/** The same text for the same request, in whatever order its keys came. */
-function canonical(value, depth = 0) {
-  if (value === null || typeof value !== 'object') return JSON.stringify(value ?? null);
-  if (depth > DEEPEST_BODY) return '';
-  const keys = Object.keys(value).sort();
-  return `{${keys.map((key) => `${JSON.stringify(key)}:${canonical(value[key], depth + 1)}`)}}`;
-}
-
-async function outcomeOf(work) {
-  try {
-    return await work();
-  } catch (error) {
-    if (error instanceof Refusal) return { status: error.status, json: JSON.stringify(error.body) };
-    throw error;
-  }
+function refused(error) {
+  if (!(error instanceof Refusal)) throw error;
+  return { status: error.status, reply: error.body };
 }
 
 /**
- * Runs one of a worker's writes inside a transaction, for its own route and for `/batch` alike, and
- * gives `{status, json}`. The membership's lock puts her writes, their duplicates and a revocation
- * in one order. The outcome commits with the change, so a kind must refuse before it changes
- * anything that the refusal should not keep.
+ * Takes every lock that the writes need, in the one order, and then finds the outcomes that they
+ * already have. Her membership's lock puts her writes, their duplicates, the office's changes to her
+ * work and a revocation in one order.
  */
-export function performWrite(db, { userId, now, id, companyId, kind, params, body }) {
-  return outcomeOf(async () => {
-    const isId = typeof id === 'string' && WRITE_ID.test(id);
-    const [member, [first]] = await Promise.all([
-      lockedMembership(db, { userId, companyId: namedCompany(companyId) }),
-      isId ? findOutcome(db, { userId, id }) : [],
-    ]);
-    if (id == null) throw new Refusal('field_required', { field: 'Idempotency-Key' });
-    if (!isId) throw invalidField('Idempotency-Key', '1 to 128 visible ASCII characters');
+async function prepare(db, userId, writes) {
+  const companyIds = sortedOnce(writes.map(({ companyId }) => companyId ?? '')).filter((id) =>
+    ID.test(id),
+  );
+  const locks = writes
+    .filter(({ kind, companyId, params }) => kind?.lock && ID.test(companyId) && ID.test(params.id))
+    .map(({ kind, companyId, params }) => kind.lock(companyId, params.id));
+  const ids = sortedOnce(writes.map(({ id }) => id).filter(isWriteId));
+  const [members, , outcomes] = await Promise.all([
+    Promise.all(companyIds.map((companyId) => lockedMembership(db, { userId, companyId }))),
+    Promise.all(sortedOnce(locks).map((name) => db.lock(name))),
+    Promise.all(ids.map((id) => findOutcome(db, userId, id))),
+  ]);
+  return {
+    members: new Map(companyIds.map((id, at) => [id, members[at]])),
+    outcomes: new Map(ids.map((id, at) => [id, outcomes[at]])),
+  };
+}
 
-    const request = [companyId, kind.method, kind.path, params.id, kind.body && canonical(body)];
-    const fingerprint = hash('sha256', JSON.stringify(request), 'base64url');
-    if (first && first.fingerprint !== fingerprint) throw new Refusal('key_reused');
-    if (first) return { status: first.status, json: first.body };
-
-    const { status, json } = await outcomeOf(async () => {
-      const result = await kind.apply({
-        db,
-        now,
-        body: kind.body && valid(kind.body, kind.method === 'DELETE' ? (body ?? {}) : body),
-        params: checkedParams(params),
-        ...member,
-      });
-      return { status: kind.status ?? 200, json: JSON.stringify(result) };
+/** A refusal commits like any outcome, so a kind must refuse before it changes anything. */
+async function apply(db, { now, member }, { kind, params, body }) {
+  const sent = kind.isBodyOptional ? (body ?? {}) : body;
+  try {
+    const result = await kind.apply({
+      db,
+      now,
+      body: kind.body && valid(kind.body, sent),
+      params: checkedParams(params),
+      ...member,
     });
-    const expiresAt = later(now, OUTCOME_KEPT_MS);
-    await keepOutcome(db, { userId, id, fingerprint, status, body: json, expiresAt });
-    return { status, json };
+    return { status: kind.status ?? 200, reply: shaped(kind.reply, result) };
+  } catch (error) {
+    return refused(error);
+  }
+}
+
+/** Gives `{status, json}` with the `outcome` that is kept for it, and `isNew` the first time. */
+async function performOne(db, { now, members, outcomes }, write) {
+  const { id, kind, companyId } = write;
+  if (!kind) throw new Refusal('not_found');
+  const member = members.get(namedCompany(companyId));
+  const first = outcomes.get(id);
+  if (!member) throw new Refusal('membership_revoked', first && { arrived: true });
+  if (id == null) throw new Refusal('field_required', { field: 'Idempotency-Key' });
+  if (!isWriteId(id)) throw invalidField('Idempotency-Key', '1 to 128 visible ASCII characters');
+
+  const fingerprint = fingerprintOf(write);
+  if (first && first.fingerprint !== fingerprint) throw new Refusal('key_reused');
+  if (first) {
+    const whole = kind.kept && (await kind.kept.restore(db, JSON.parse(first.body)));
+    return {
+      status: first.status,
+      json: whole ? JSON.stringify(whole) : first.body,
+      outcome: first,
+    };
+  }
+
+  const { status, reply } = await apply(db, { now, member }, write);
+  const json = JSON.stringify(reply);
+  const body = kind.kept ? JSON.stringify(kind.kept.shrink(reply)) : json;
+  const outcome = { fingerprint, status, body };
+  outcomes.set(id, outcome);
+  return { status, json, outcome, isNew: true };
+}
+
+/**
+ * Runs a worker's writes in order inside one transaction, for their own routes and `/batch` alike.
+ * A write is `{id, companyId, kind, params, body}`. Gives `{status, json, mark}` for each, as far as
+ * `goesOn(result)` allows. The outcomes commit with the changes. A write that never reached its kind
+ * has no outcome, and so no mark.
+ */
+export async function performWrites(db, { userId, now }, writes, goesOn = () => true) {
+  const { members, outcomes } = await prepare(db, userId, writes);
+  const results = [];
+  for (const write of writes) {
+    const result = await performOne(db, { now, members, outcomes }, write).catch((error) => {
+      const { status, reply } = refused(error);
+      return { status, json: JSON.stringify(reply) };
+    });
+    result.rowsSoFar = journalOf(db).rows.filter((row) => row.userId === userId).length;
+    results.push(result);
+    if (!goesOn(result)) break;
+  }
+
+  return publishChanges(db, now, async (marksOf) => {
+    const markAfter = marksOf(userId);
+    const unmoved = markAfter ? undefined : await currentMark(db, userId);
+    const kept = [];
+    const marked = results.map(({ status, json, outcome, isNew, rowsSoFar }, at) => {
+      if (isNew) {
+        outcome.mark = unmoved ?? markAfter(rowsSoFar);
+        kept.push(keepOutcome(db, { userId, now }, writes[at].id, outcome));
+      }
+      return { status, json, mark: outcome?.mark };
+    });
+    await Promise.all(kept);
+    return marked;
   });
 }

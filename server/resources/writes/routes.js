@@ -1,11 +1,18 @@
+import { POSITION_HEADER } from '../../../rules/feed.js';
 import { AUDIENCES, requiredHeaders } from '../audiences.js';
 import { describe, JSON_TYPE, serve } from '../../http/routes.js';
 import { batchRoute } from './batch.js';
-import { performWrite } from './perform.js';
+import { performWrites } from './perform.js';
 
 const WRITER = { ...AUDIENCES.user, headers: requiredHeaders('X-Company-Id', 'Idempotency-Key') };
 
-/** Gives each kind of write, `{method, path, summary, body, status, reply, apply}`, its own route and a place in `/batch`. */
+/**
+ * Gives each kind of write, `{method, path, summary, body, status, reply, apply}`, its own route and
+ * a place in `/batch`. A kind may also have:
+ * - `isBodyOptional`;
+ * - `lock(companyId, id)`: the name to lock, for a record that several workers write to;
+ * - `kept`: `{shrink(reply), restore(db, shrunk)}`, for a reply too large to keep whole.
+ */
 export function serveWrites(app, kinds) {
   for (const kind of kinds) {
     app.route({
@@ -15,9 +22,11 @@ export function serveWrites(app, kinds) {
       onRequest: WRITER.guard,
       async handler({ caller: { userId }, headers, params, body }, reply) {
         const { 'idempotency-key': id, 'x-company-id': companyId } = headers;
-        const { status, json } = await app.database.write((db) =>
-          performWrite(db, { userId, id, companyId, now: app.now(), kind, params, body }),
+        const write = { id, companyId, kind, params, body };
+        const [{ status, json, mark }] = await app.database.write((db) =>
+          performWrites(db, { userId, now: app.now() }, [write]),
         );
+        if (mark) reply.header(POSITION_HEADER, mark);
         return reply.code(status).type(JSON_TYPE).send(json);
       },
     });

@@ -24,7 +24,9 @@ export async function fill(server, office, worker) {
   await office.post(`/office/invoices/${invoiceId}/issue`);
   const house = (await office.upload('POST', `/office/properties/${property.id}/photos`, JPEG))
     .body;
+  const cancelled = await office.cancel(await office.underWay(worker));
   const records = {
+    notices: (await worker.get('/notices')).find(({ jobId }) => jobId === cancelled.id),
     jobs: job,
     properties: property,
     'catalog-items': item,
@@ -79,6 +81,11 @@ const REQUESTS = {
   'PATCH /jobs/{id}/status': ({ records }) => ({
     body: { status: 'completed', updatedAt: records.jobs.updatedAt },
   }),
+  'PATCH /me': () => ({ body: { locale: 'pt' } }),
+  async 'POST /jobs/{id}/release-request'({ office, worker }) {
+    const { id, updatedAt } = await worker.step(await office.assign(worker), 'accepted');
+    return { id, body: { reason: MARK, updatedAt } };
+  },
   'POST /batch': ({ office, records }) => ({
     body: {
       writes: [
@@ -124,7 +131,7 @@ const REQUESTS = {
   'PATCH /office/properties/{id}': () => ({ body: { address: 'New' } }),
   'POST /office/properties/{id}/photos': () => ({ file: {} }),
   'POST /office/jobs': ({ records }) => ({ body: records.jobs }),
-  'PATCH /office/jobs/{id}': () => ({ body: { type: 'maintenance' } }),
+  'PATCH /office/jobs/{id}': () => ({ body: { payCents: 600 } }),
   'POST /office/catalog-items': () => ({ body: { name: 'New', kind: 'supply' } }),
   'PATCH /office/catalog-items/{id}': () => ({ body: { name: 'New' } }),
   'PUT /office/catalog-items/{id}/picture': () => ({ file: {} }),

@@ -1,0 +1,45 @@
+// The first answer to each of her writes, kept so that sending it again changes nothing.
+import { hash } from 'node:crypto';
+import { prepared } from '../../db/queries.js';
+import { DAY, later } from '../../time.js';
+
+const OUTCOME_KEPT_MS = 180 * DAY;
+const DEEPEST_BODY = 4;
+
+const find = prepared((db, by) =>
+  db
+    .selectFrom('outcomes')
+    .select(['fingerprint', 'status', 'body', 'mark'])
+    .where('userId', '=', by.userId)
+    .where('id', '=', by.id),
+);
+
+const insert = prepared((db, { userId, id, fingerprint, status, body, mark, expiresAt }) =>
+  db.insertInto('outcomes').values({ userId, id, fingerprint, status, body, mark, expiresAt }),
+);
+
+export const findOutcome = async (db, userId, id) => (await find(db, { userId, id }))[0];
+
+export const keepOutcome = (db, { userId, now }, id, { fingerprint, status, body, mark }) =>
+  insert(db, {
+    userId,
+    id,
+    fingerprint,
+    status,
+    body,
+    mark,
+    expiresAt: later(now, OUTCOME_KEPT_MS),
+  });
+
+/** The same text for the same request, in whatever order its keys came. */
+function canonical(value, depth = 0) {
+  if (value === null || typeof value !== 'object') return JSON.stringify(value ?? null);
+  if (depth > DEEPEST_BODY) return '';
+  const keys = Object.keys(value).sort();
+  return `{${keys.map((key) => `${JSON.stringify(key)}:${canonical(value[key], depth + 1)}`)}}`;
+}
+
+export function fingerprintOf({ companyId, kind, params, body }) {
+  const request = [companyId, kind.method, kind.path, params.id, kind.body && canonical(body)];
+  return hash('sha256', JSON.stringify(request), 'base64url');
+}
