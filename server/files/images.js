@@ -1,59 +1,55 @@
+// Pictures are decoded one at a time, in a process of their own. In the server's, each of Node's
+// threads would keep the memory of the largest picture that it had met, and a decoder's crash would
+// take the server with it.
+import { fork } from 'node:child_process';
+import path from 'node:path';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
-import { invalidField, Refusal } from '../http/refusal.js';
+import { Refusal } from '../http/refusal.js';
 import { SIDES } from './formats.js';
-
-// An ordinary JPEG is decoded a few lines at a time. Any other kind can need memory for every pixel,
-// and a PNG or WebP for hundreds of whole lines while it is resized.
-const ORDINARY_JPEG_MEGAPIXELS = 120;
-const WIDTH_MAX = 10_000;
 
 // Many cameras write files that draw a warning and are whole.
 const UPLOADED = { failOn: 'error', decodedMegabytes: 104 };
 // What was stored before uploads were decoded cannot be refused, so whatever can be read is shown.
 const STORED = { failOn: 'none', decodedMegabytes: 320 };
 
-// No other decoder in libvips is ever given a stranger's bytes.
-sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({ operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp'] });
-// The cache would keep decoded pixels, and removed files open.
-sharp.cache(false);
-sharp.concurrency(1);
-
-// One at a time bounds the memory, and leaves a thread for files beside the two that hash passwords.
 const inTurn = pLimit(1);
+let decoder;
 
-function checkSize({ format, width, height, channels, depth, isProgressive }, decodedMegabytes) {
-  const isJpeg = format === 'jpeg';
-  const bytesAPixel = channels * (isJpeg || depth === 'ushort' ? 2 : 1);
-  const max =
-    isJpeg && !isProgressive
-      ? ORDINARY_JPEG_MEGAPIXELS
-      : Math.floor(decodedMegabytes / Math.max(bytesAPixel, 4));
-  if (width * height > max * 1e6) {
-    throw new Refusal('photo_too_many_pixels', { field: 'file', params: { max } });
-  }
-  if (!isJpeg && width > WIDTH_MAX) throw invalidField('file', `at most ${WIDTH_MAX} pixels wide`);
+/** It ends by itself when this process does. */
+const startDecoder = () =>
+  fork(path.join(import.meta.dirname, 'decoder.js'), {
+    // With one arena and a fixed threshold, glibc hands freed memory back to the system.
+    env: { ...process.env, MALLOC_ARENA_MAX: '1', MALLOC_MMAP_THRESHOLD_: '131072' },
+    execArgv: [],
+    serialization: 'advanced',
+    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+  });
+
+function decode(job) {
+  if (!decoder?.connected) decoder = startDecoder();
+  const child = decoder;
+  return new Promise((resolve, reject) => {
+    child.once('message', resolve).once('error', reject);
+    child.once('exit', (code, signal) => reject(new Error(`The decoder ended: ${signal ?? code}`)));
+    child.ref();
+    child.send(job);
+  }).finally(() => {
+    for (const event of ['message', 'error', 'exit']) child.removeAllListeners(event);
+    // While it is idle, it does not keep this process alive.
+    child.unref();
+    child.channel?.unref();
+  });
 }
 
-/** A picture upright, in sRGB, without metadata and within `size`: a JPEG, or a WebP if it has transparency. */
-async function shrink(location, size, { failOn, decodedMegabytes }) {
-  try {
-    const image = sharp(location, { failOn, limitInputPixels: false, autoOrient: true });
-    const header = await image.metadata();
-    checkSize(header, decodedMegabytes);
-    return await image
-      .resize(SIDES[size], SIDES[size], { fit: 'inside', withoutEnlargement: true })
-      .toFormat(header.hasAlpha ? 'webp' : 'jpeg')
-      .toBuffer();
-  } catch (error) {
-    throw error instanceof Refusal ? error : new Refusal('photo_unreadable', { field: 'file' });
-  }
-}
+const shrink = (location, size, { failOn, decodedMegabytes }) =>
+  inTurn(decode, { location, side: SIDES[size], failOn, decodedMegabytes });
 
 /** Gives the smaller picture's bytes, or refuses a file that is damaged or too large. */
-export const shrinkUpload = (location, size) => inTurn(shrink, location, size, UPLOADED);
+export async function shrinkUpload(location, size) {
+  const { bytes, problem } = await shrink(location, size, UPLOADED);
+  if (problem) throw new Refusal(problem.code, { field: 'file', params: problem.params });
+  return bytes;
+}
 
 /** Gives the smaller picture's bytes, or nothing if the file cannot be shown. */
-export const shrinkStored = (location, size) =>
-  inTurn(shrink, location, size, STORED).catch(() => undefined);
+export const shrinkStored = async (location, size) => (await shrink(location, size, STORED)).bytes;
