@@ -1,9 +1,24 @@
 import fc from 'fast-check';
-import { MISHAPS, OFFICE_MOVES } from './otherMoves.js';
-import { WORKER_MOVES } from './workerMoves.js';
-import { createWorld, settleAndJudge } from './world.js';
+import { settleAndJudge } from './checks/verdict.js';
+import { ANSWERS } from './moves/answers.js';
+import { CORRECTIONS } from './moves/corrections.js';
+import { MISHAPS } from './moves/mishaps.js';
+import { OFFICE_JOBS } from './moves/officeJobs.js';
+import { OFFICE_RECORDS } from './moves/officeRecords.js';
+import { RECORDS } from './moves/records.js';
+import { createWorld } from './world.js';
 
-const MOVES = { ...WORKER_MOVES, ...OFFICE_MOVES, ...MISHAPS };
+const MOVES = {
+  ...ANSWERS,
+  ...RECORDS,
+  ...CORRECTIONS,
+  ...OFFICE_JOBS,
+  ...OFFICE_RECORDS,
+  ...MISHAPS,
+};
+
+// No two moves share an instant, so that the model can tell by the time which came first.
+const BETWEEN_MOVES_MS = 10;
 
 const anyMove = fc.oneof(
   ...Object.entries(MOVES).map(([name, [weight, details]]) => ({
@@ -17,20 +32,22 @@ export async function simulate(server, { seed, runs }) {
   const fates = {};
   async function play(story) {
     const world = await createWorld(server);
-    for (const details of story)
+    for (const details of story) {
+      await world.timeline.advance(BETWEEN_MOVES_MS);
       await MOVES[details.move][2](world, world.phones[details.phone], details);
-    const [broken] = await settleAndJudge(world);
-    if (broken) throw new Error(broken);
-    for (const tap of world.referee.taps) {
+    }
+    await settleAndJudge(world);
+    if (world.broken.length > 0) throw new Error(world.broken[0]);
+    for (const tap of world.answers.taps) {
       const fate = tap.takenBack
         ? 'taken back'
         : tap.wasUnsure
           ? 'may have arrived'
-          : (tap.outcome ?? 'never sent');
+          : (world.model.outcomeOf(tap) ?? 'never sent');
       fates[fate] = (fates[fate] ?? 0) + 1;
     }
   }
-  const stories = fc.array(anyMove, { maxLength: 50, size: 'max' });
+  const stories = fc.array(anyMove, { maxLength: 70, size: 'max' });
   const settings = { seed, numRuns: runs, includeErrorInReport: true };
   await fc.assert(fc.asyncProperty(stories, play), settings);
   return fates;
