@@ -23,7 +23,9 @@ const downwards = (layers) =>
   layers.slice(1).map((target, at) => ({ target, from: layers.slice(0, at + 1).flat() }));
 
 // These run in plain Node too.
-const PORTABLE_SERVICES = 'access api photos push session storage sync tasks'.split(' ');
+const PORTABLE_SERVICES = 'access api drafts photos pictures push session storage sync tasks'.split(
+  ' ',
+);
 const atomic = (level) => `./src/components/${level}`;
 
 const zones = [
@@ -59,7 +61,20 @@ module.exports = [
       'import/no-named-as-default-member': 'off',
     },
   },
-  { files: ['src/**', 'rules/**', 'App.js'], rules: { 'no-console': 'error' } },
+  {
+    files: ['src/**', 'rules/**', 'App.js'],
+    rules: {
+      'no-console': 'error',
+      // Node and Chromium have these, so no test would tell.
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'groupBy', 'fromAsync', 'throwIfAborted'].map((property) => ({
+          property,
+          message: 'A phone does not have this.',
+        })),
+      ],
+    },
+  },
   {
     files: [`src/services/{${PORTABLE_SERVICES}}/**`, 'src/stores/selectors/**', 'rules/**'],
     rules: {

@@ -1,3 +1,5 @@
+import { gunzipSync } from 'node:zlib';
+import axios from 'axios';
 import { OWN_REPLY_HEADER, POLL_HOLD_MS } from '../rules/protocol.js';
 
 const ONE_WAY_MS = 40;
@@ -38,45 +40,56 @@ export const FAULTS = {
 };
 
 function trafficOf({ method, url }) {
-  if (url.startsWith('/me/changes')) return 'poll';
+  if (url.startsWith('/me/changes')) return 'feed';
   return method === 'GET' || url.startsWith('/auth/') ? 'read' : 'write';
 }
 
-/** One phone's connection, as an axios adapter. `faults` lists what befalls its next reads and writes. */
-export function createNetwork(timeline, server) {
+/** One phone's connection, as an axios adapter. `faults` lists what befalls its next requests of each sort. */
+export function createNetwork(timeline, server, userId) {
   const network = {
     online: true,
-    faults: { read: [], write: [], poll: [] },
+    faults: { read: [], write: [], feed: [] },
+    hasSafetyNet: true,
     log: [],
     mostWritesOut: 0,
   };
 
-  /** The server's hold happens in virtual time: the poll is asked again when there is news. */
+  /** The server's hold happens in virtual time: the poll is asked again when the server wakes her. */
   async function hold(request, respond) {
     const ask = () => server.receive({ ...request, url: `${request.url}&wait=0` });
     const first = await ask();
-    if (JSON.parse(first.data).cursor !== Number(/after=(\d+)/.exec(request.url)[1]))
-      return respond(first);
-    const end = async () => {
+    const { cursor, reset } = JSON.parse(first.data);
+    if (reset || cursor !== Number(/after=(\d+)/.exec(request.url)?.[1])) return respond(first);
+    const answerIn = (ms) =>
+      timeline.schedule(ms, async () => {
+        stopListening();
+        respond(await ask());
+      });
+    let timer = answerIn(POLL_HOLD_MS);
+    const stopListening = server.onWake(userId(), () => {
       timeline.cancel(timer);
-      server.heldPolls.delete(end);
-      respond(await ask());
-    };
-    const timer = timeline.schedule(POLL_HOLD_MS, end);
-    server.heldPolls.add(end);
+      timer = answerIn(0);
+    });
   }
 
   network.adapterFor = (run) => (config) =>
     new Promise((resolve, reject) => {
+      const { digests, ...params } = config.params ?? {};
+      const isPacked = config.headers['Content-Encoding'] === 'gzip';
       const request = {
         method: config.method.toUpperCase(),
-        url: config.url,
+        url: axios.getUri({
+          url: config.url,
+          params: network.hasSafetyNet ? config.params : params,
+        }),
         headers: { ...config.headers },
-        body: config.data,
+        body: isPacked ? Buffer.from(config.data) : config.data,
+        text: isPacked ? String(gunzipSync(config.data)) : config.data,
       };
       const traffic = trafficOf(request);
+      const isHeld = traffic === 'feed' && params.wait === undefined;
       if (!run.alive) return;
-      network.log.push({ ...request, traffic, at: timeline.now() });
+      network.log.push({ ...request, traffic, isHeld, at: timeline.now() });
       let out = traffic === 'write';
       if (out) network.mostWritesOut = Math.max(network.mostWritesOut, (run.writesOut += 1));
       const finish = (settle, value) => {
@@ -91,7 +104,6 @@ export function createNetwork(timeline, server) {
         timeline.schedule(ms, () =>
           network.online ? finish(resolve, { ...reply, config }) : drop(),
         );
-      const isHeld = /after=\d+$/.test(request.url);
       const deliver = (ms = ONE_WAY_MS) =>
         new Promise((respond) => {
           timeline.schedule(ms, async () =>

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createClient } from '../src/services/api/client.js';
 import { createAccount } from '../src/services/session/account.js';
-import { KINDS } from '../src/services/sync/outbox/kinds/index.js';
-import { SOURCES } from '../src/services/sync/sources.js';
 import { createDisk } from './disk.js';
+import { createCipher, createFiles } from './files.js';
 import { createNetwork } from './network.js';
 
 const RESTART_MS = 500;
@@ -13,13 +12,15 @@ export function createPhone({
   timeline,
   server,
   watch = () => {},
-  sources = SOURCES.slice(0, 1),
   stored,
-  ...more
+  online = true,
+  files = new Map(),
 }) {
   const disk = Object.assign(createDisk(timeline), stored);
-  const network = createNetwork(timeline, server);
-  const phone = { disk, network, skew: 0, state: {}, messages: [], bugs: [] };
+  const network = createNetwork(timeline, server, () => phone.state.user?.id);
+  network.online = online;
+  const device = { files, uploads: [], uploadFaults: [], cipherKey: 'first key' };
+  const phone = { disk, network, device, skew: 0, state: {}, messages: [], bugs: [] };
   let jitter = 0;
 
   phone.boot = () => {
@@ -49,16 +50,16 @@ export function createPhone({
       }),
       clock,
       newId: randomUUID,
-      kinds: KINDS,
-      sources,
-      ...more,
+      baseUrl: '',
+      files: createFiles({ timeline, server, network, device, run }),
+      cipher: createCipher(device),
       onMessage: (message) => phone.messages.push(message),
       onBug: (error) => !error.message.startsWith('disk ') && phone.bugs.push(error),
       onChange(state) {
         phone.state = state;
         if (!state.services) return;
         const { engine, hintOnline, wake } = state.services;
-        const show = (snapshot) => run.alive && watch(phone, state.user, snapshot);
+        const show = (snapshot) => phone.state === state && watch(phone, state.user, snapshot);
         engine.subscribe(show);
         show(engine.snapshot());
         hintOnline(network.online);
@@ -78,6 +79,8 @@ export function createPhone({
   };
 
   phone.engine = () => phone.state.services?.engine;
+  phone.services = () => phone.state.services;
+  phone.photos = () => phone.engine()?.snapshot().photos ?? [];
   phone.items = () => phone.engine()?.snapshot().items ?? [];
   phone.jobs = () =>
     Object.values(phone.engine()?.snapshot().lists ?? {}).flatMap(({ jobs }) => jobs.rows);

@@ -1,7 +1,9 @@
+import { rm, writeFile } from 'node:fs/promises';
+import Database from 'better-sqlite3';
 import { buildApp } from '../server/app.js';
 import { inProcess } from '../server/client/transport.js';
 import { readConfig } from '../server/config.js';
-import { openDatabase } from '../server/db/open.js';
+import { openDatabase, sqliteFile } from '../server/db/open.js';
 import { scratchSettings } from '../server/test/support/database.js';
 import { CHEAP_PASSWORDS } from '../server/test/support/company.js';
 
@@ -19,6 +21,12 @@ export async function openServer(prepare) {
   const app = await buildApp({ database, config, clock: () => clock() });
   const inject = inProcess(app);
 
+  async function restart(whileClosed) {
+    await database.close();
+    await whileClosed?.();
+    Object.assign(database, await openDatabase(config));
+  }
+
   return {
     database,
     dataDir: config.dataDir,
@@ -29,9 +37,17 @@ export async function openServer(prepare) {
       const remoteAddress = `127.1.${runs >> 8}.${runs & 255}`;
       return (request) => inject({ ...request, remoteAddress });
     },
-    async restart() {
-      await database.close();
-      Object.assign(database, await openDatabase(config));
+    restart,
+    async backUp() {
+      const file = sqliteFile(config.dataDir);
+      const live = new Database(file, { readonly: true });
+      const bytes = live.serialize();
+      live.close();
+      return () =>
+        restart(async () => {
+          await Promise.all(['-wal', '-shm'].map((end) => rm(file + end, { force: true })));
+          await writeFile(file, bytes);
+        });
     },
     async close() {
       await app.close();

@@ -1,10 +1,12 @@
 import { addCompany } from '../server/resources/companies/queries.js';
 import { staffOffice, TEST_COMPANY } from '../server/test/support/company.js';
+import { createCaller } from '../server/client/caller.js';
+import { deleteExpired } from '../server/db/expiry.js';
 import { signIn } from '../server/client/worker.js';
 import { createPhone } from './phone.js';
 import { createTimeline } from './timeline.js';
 
-/** Two days before a month ends, so that moved jobs cross from one cached window to the next. */
+/** Two days before a month ends, so that a story soon crosses from one window to the next. */
 const START = Date.parse('2030-01-29T11:00:00Z');
 
 /** One run's clock, and its way to the server. `onWrite` sees each write that arrives, with its reply. */
@@ -12,21 +14,29 @@ export function createStage(realServer, onWrite = () => {}) {
   const timeline = createTimeline(START);
   const transport = realServer.beginRun(timeline.now);
   const server = {
-    heldPolls: new Set(),
     connections: new Set(),
+    async receiveUpload({ url, headers, bytes, fields }) {
+      const caller = createCaller(transport, () => headers);
+      const answer = await caller.upload('POST', url, bytes, fields);
+      const reply = { status: answer.status, headers: answer.headers, data: String(answer.bytes) };
+      onWrite({ url, headers, text: JSON.stringify(fields) }, reply);
+      return reply;
+    },
+    onWake(userId, listener) {
+      const { wakeUps } = realServer.database;
+      wakeUps.on(userId, listener);
+      return () => wakeUps.off(userId, listener);
+    },
     async receive(request) {
-      const { status, headers, bytes } = await transport(request);
+      const { text, ...sent } = request;
+      const { status, headers, bytes } = await transport(sent);
       const reply = { status, headers, data: String(bytes) };
       if (request.method !== 'GET' && !request.url.startsWith('/auth/')) onWrite(request, reply);
       return reply;
     },
   };
 
-  async function officeTransport(request) {
-    const reply = await transport(request);
-    if (request.method !== 'GET') for (const end of [...server.heldPolls]) await end();
-    return reply;
-  }
+  const cutConnections = () => [...server.connections].forEach((drop) => drop());
 
   return {
     timeline,
@@ -35,11 +45,11 @@ export function createStage(realServer, onWrite = () => {}) {
       const keys = await realServer.database.write((db) =>
         addCompany(db, { ...TEST_COMPANY, name }),
       );
-      return staffOffice(officeTransport, keys, timeline.now);
+      return staffOffice(transport, keys, timeline.now);
     },
     async addPhone(options) {
       const phone = createPhone({ timeline, server, ...options });
-      await timeline.until(phone.boot());
+      await timeline.until(Promise.race([phone.boot(), phone.run.died]));
       return phone;
     },
     async signIn(phone, { email, password }) {
@@ -50,9 +60,18 @@ export function createStage(realServer, onWrite = () => {}) {
       realServer.database.write((db) =>
         db.deleteFrom('sessions').where('userId', '=', id).execute(),
       ),
+    tidyServer: () => deleteExpired(realServer.database, new Date(timeline.now()).toISOString()),
     async restartServer() {
-      [...server.connections].forEach((drop) => drop());
+      cutConnections();
       await realServer.restart();
+    },
+    /** Gives the function that puts the server back to how it is now. */
+    async backUp() {
+      const restore = await realServer.backUp();
+      return () => {
+        cutConnections();
+        return restore();
+      };
     },
   };
 }

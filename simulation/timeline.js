@@ -26,6 +26,12 @@ export function createTimeline(start) {
     cancel: (event) => void (events = events.filter((other) => other !== event)),
     sleep: (ms) => new Promise((resolve) => timeline.schedule(ms, resolve)),
 
+    /** Time passes with every device asleep, so no timer runs meanwhile. */
+    skip(ms) {
+      now += ms;
+      events.forEach((event) => (event.at += ms));
+    },
+
     async advance(ms) {
       const end = now + ms;
       while (await runNext(end));

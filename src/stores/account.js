@@ -5,7 +5,6 @@ import { Image } from 'expo-image';
 import i18next from 'i18next';
 import { API_URL, IS_INSECURE_PAGE } from '../core/config';
 import { createClient } from '../services/api/client';
-import { afterDrawing } from '../services/device/afterDrawing';
 import { cipher } from '../services/device/cipher';
 import { clock } from '../services/device/clock';
 import { report } from '../services/device/crashReports';
@@ -17,24 +16,25 @@ import { becomeSoleInstance } from '../services/device/soleInstance';
 import { NewerFormat } from '../services/storage/format';
 import { loadSettings } from '../services/storage/settings';
 import { createAccount } from '../services/session/account';
-import { COMPANIONS } from '../services/sync/companions';
-import { KINDS } from '../services/sync/outbox/kinds';
+import { NOTHING_SYNCED } from '../services/session/services';
 import { createLocalChannel } from '../services/push/localChannel';
-import { SOURCES } from '../services/sync/sources';
 import { tellOfficeNews } from './officeNews';
 import { useSessionStore } from './sessionStore';
 import { useSettingsStore } from './settingsStore';
-import { NOTHING_SYNCED, useSyncStore } from './syncStore';
+import { useSyncStore } from './syncStore';
 
 export const call = createClient({ baseUrl: API_URL, clock });
 
 /** Test messages emitted here take the same path as the office's. */
 export const localChannel = createLocalChannel();
 
+let stopFollowing;
+
 function showAccount(account) {
   const { user, services: opened } = account;
-  useSyncStore.setState({ ...NOTHING_SYNCED, ...opened?.snapshot() }, true);
-  opened?.subscribe(useSyncStore.setState);
+  stopFollowing?.();
+  useSyncStore.setState(opened?.snapshot() ?? NOTHING_SYNCED, true);
+  stopFollowing = opened?.subscribe((state) => useSyncStore.setState(state, true));
   useSessionStore.setState({ ...account, phase: 'ready' }, true);
   if (!user)
     Promise.all([clearNotifications(), Image.clearDiskCache(), Image.clearMemoryCache()]).catch(
@@ -47,15 +47,11 @@ export const account = createAccount({
   keychain,
   call,
   clock,
-  afterDrawing,
   newId: randomUUID,
-  kinds: KINDS,
-  sources: SOURCES,
-  companions: COMPANIONS,
   baseUrl: API_URL,
   files: photoFiles,
   cipher,
-  extraChannels: [localChannel],
+  pushChannels: [localChannel],
   onMessage: tellOfficeNews,
   onBug: report,
   onChange: showAccount,
@@ -85,4 +81,4 @@ export async function startUp() {
   });
 }
 
-export const { signOut, dismiss: dismissEndedNotice } = account;
+export const { signOut } = account;

@@ -1,7 +1,12 @@
 // Tells the services of the connection, the foreground and the background task.
 import i18next from 'i18next';
 import { defineBackgroundWork, scheduleBackgroundWork } from '../services/device/background';
-import { currentConnection, watchConnection, watchForeground } from '../services/device/connection';
+import {
+  currentConnection,
+  isInForeground,
+  watchAppState,
+  watchConnection,
+} from '../services/device/connection';
 import { report } from '../services/device/crashReports';
 import { askForNotifications } from '../services/device/notifications';
 import { startUp } from './account';
@@ -25,8 +30,10 @@ function hearConnection(next) {
 
 /** Keeps a session's services in step with the office while its screens are up. */
 export function goLive(live) {
-  const stopWatching = [watchConnection(hearConnection), watchForeground(live.wake)];
-  live.wake();
+  const follow = (isInFront) => (isInFront ? live.wake() : live.sleep());
+  const stopWatching = [watchConnection(hearConnection), watchAppState(follow)];
+  // On iOS the background task can mount the screens too.
+  if (isInForeground()) live.wake();
   askForNotifications(i18next.t('news.channel')).catch(report);
   scheduleBackgroundWork().catch(report);
   return () => stopWatching.forEach((stop) => stop());

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR } from '../../server/test/support/company.js';
-import { fullScene } from './fullPhone.js';
+import { scene } from './scene.js';
 
 async function withDoorCode() {
-  const built = await fullScene();
+  const built = await scene();
   const { office, phone, job, tap, wait, services } = built;
   const setCode = (accessCode) =>
     office.patch(`/office/properties/${job.propertyId}`, { accessCode });
@@ -68,4 +68,35 @@ test('with the encryption key gone, secrets are fetched again and the outbox is 
   phone.setOnline(true);
   await wait(2000);
   assert.deepEqual([code(), (await office.job(job)).status], ['first', 'in_progress']);
+});
+
+test('it goes a week after the end of a job that she never completed, with no signal too', async () => {
+  const { phone, wait, code, isOnDisk } = await withDoorCode();
+  phone.setOnline(false);
+  phone.services().sleep();
+  await wait(7 * 24 * HOUR);
+  assert.equal(code(), 'first');
+  await wait(2 * HOUR);
+  assert.deepEqual([code(), isOnDisk()], [undefined, false]);
+});
+
+test('while a changed code cannot be fetched, the store says so', async () => {
+  const { phone, setCode, code, wait, services } = await withDoorCode();
+  phone.network.faults.read.push('serverError', 'serverError');
+  await setCode('second');
+  await wait(500);
+  assert.deepEqual([code(), services().snapshot().accessFailing], ['first', true]);
+  await wait(5000);
+  assert.deepEqual([code(), services().snapshot().accessFailing], ['second', false]);
+});
+
+test('a restored server that reuses a version for another code is not believed to be unchanged', async () => {
+  const { setCode, code, wait, backUp } = await withDoorCode();
+  const restore = await backUp();
+  await setCode('lost');
+  await wait(1000);
+  await restore();
+  await setCode('third');
+  await wait(5000);
+  assert.equal(code(), 'third');
 });

@@ -2,14 +2,14 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { KINDS } from '../../src/services/sync/outbox/kinds/index.js';
-import { fullScene } from './fullPhone.js';
-import { oneOfEach, SUMMARIES } from './oneOfEach.js';
+import { scene } from './scene.js';
+import { oneOfEach, prepareOneOfEach, SUMMARIES } from './oneOfEach.js';
 
 test('each kind of write, made offline and followed by a restart and a lost reply, arrives once at its own company', async () => {
-  const { phone, office, worker, job, queue, wait, restart, addCompany, signIn } =
-    await fullScene();
+  const { phone, office, worker, job, queue, rows, wait, restart, addCompany, signIn } =
+    await scene();
   const second = await addCompany('Second Company');
-  const item = await office.post('/office/catalog-items', { name: 'Towel', kind: 'linen' });
+  const given = await prepareOneOfEach(office, worker);
   const secondJob = await second.assign(await second.hireAlso(worker));
   await signIn(phone, { ...worker, password: `${worker.password}!` });
   await wait(1000);
@@ -23,7 +23,7 @@ test('each kind of write, made offline and followed by a restart and a lost repl
     }
   };
   phone.setOnline(false);
-  const writes = oneOfEach(job, item.id);
+  const writes = oneOfEach(job, given);
   assert.deepEqual([...new Set(writes.map(([kind]) => kind))].sort(), Object.keys(KINDS).sort());
   for (const write of writes) await phone.do(() => queue(...write));
   const payload = { id: randomUUID(), jobId: secondJob.id, text: 'elsewhere' };
@@ -36,7 +36,8 @@ test('each kind of write, made offline and followed by a restart and a lost repl
   phone.setOnline(true);
   await wait(10_000);
   assertShown();
-  assert.deepEqual([phone.items(), phone.bugs], [[], []]);
+  assert.deepEqual([phone.items(), phone.bugs, rows('notices')], [[], [], []]);
+  assert.equal((await office.job(job)).releaseReason, 'I am ill');
   for (const [path, summary, expected] of Object.values(SUMMARIES)) {
     assert.deepEqual((await office.get(`/office/${path}`)).map(summary), expected);
   }

@@ -2,42 +2,41 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { historyOf, HOUR } from '../../server/test/support/company.js';
-import { scene } from './scene.js';
+import { ACCEPT_MS, scene } from './scene.js';
 
 const BOTH_STEPS = ['accepted applied', 'in_progress applied'];
 
 test('a reply is lost and then the session expires: after sign-in it is sent, applied once', async () => {
-  const { phone, job, tap, wait, office, worker, expireSessions, signIn, chip } = await scene();
+  const { phone, job, decline, wait, office, worker, expireSessions, signIn, chip } = await scene();
   phone.network.faults.write.push('lostReply');
-  await tap(job, 'accepted');
+  await decline(job);
   await wait(100);
   await expireSessions(worker);
   await wait(5000);
-  assert.deepEqual(
-    [phone.state.ended.reason, phone.state.ended.items.length],
-    ['unauthenticated', 1],
-  );
+  assert.deepEqual(phone.state.ended, { reason: 'unauthenticated', unsent: 1 });
 
   await signIn(phone, worker);
   await wait(1000);
-  assert.deepEqual([chip(job), phone.items()], ['accepted', []]);
-  assert.deepEqual(historyOf(await office.job(job)), ['accepted applied']);
+  assert.deepEqual([chip(job), phone.items()], ['declined', []]);
+  assert.deepEqual(historyOf(await office.job(job)), ['declined applied']);
 });
 
 test('killed in mid-request, the app resumes by itself', async () => {
-  const { phone, job, tap, wait, office, restart, writes } = await scene();
+  const { phone, job, decline, wait, office, restart, writes } = await scene();
   phone.network.faults.write.push('hang');
-  await tap(job, 'accepted');
+  await decline(job);
   await wait(100);
   await restart();
   assert.equal(new Set(writes().map(({ headers }) => headers['Idempotency-Key'])).size, 1);
   assert.deepEqual([writes().length, phone.items()], [2, []]);
-  assert.equal((await office.job(job)).status, 'accepted');
+  assert.equal((await office.job(job)).status, 'declined');
 });
 
-test('a refresh while Accept and Start drain never steps the chip back', async () => {
+test('a slow feed reply while Accept and Start drain never steps the chip back', async () => {
   const { phone, job, tap, wait, office, worker, screens } = await scene();
-  phone.network.faults.read.push('none', 'slowReply');
+  phone.network.faults.feed.push('slowReply');
+  await office.assign(worker);
+  await wait(200);
   await office.assign(worker);
   await wait(200);
   screens.length = 0;
@@ -49,7 +48,7 @@ test('a refresh while Accept and Start drain never steps the chip back', async (
     chips.filter((status, at) => status !== chips[at - 1]),
     ['accepted', 'in_progress'],
   );
-  assert.equal(phone.jobs().length, 2);
+  assert.equal(phone.jobs().length, 3);
 });
 
 test('reconnect and foreground at the same moment make one ordered drain', async () => {
@@ -82,7 +81,7 @@ test('writes queued in one millisecond keep their order across a restart', async
   phone.setOnline(true);
   await wait(500);
   assert.deepEqual(
-    JSON.parse(writes()[0].body).writes.map(({ path, body }) => [path, body.status]),
+    JSON.parse(writes()[0].text).writes.map(({ path, body }) => [path, body.status]),
     steps.map(([job, status]) => [`/jobs/${job.id}/status`, status]),
   );
 });
@@ -90,7 +89,7 @@ test('writes queued in one millisecond keep their order across a restart', async
 test('started at 09:00 offline and synced at 14:00, the job started at 09:00', async () => {
   const { phone, job, tap, wait, office } = await scene();
   await tap(job, 'accepted');
-  await wait(1000);
+  await wait(ACCEPT_MS);
   phone.setOnline(false);
   await wait(Date.parse('2030-01-29T09:00:00-03:00') - Date.parse(job.offeredAt));
   await tap(job, 'in_progress');
@@ -103,9 +102,9 @@ test('started at 09:00 offline and synced at 14:00, the job started at 09:00', a
 });
 
 test('a request that is never answered is aborted at 20 s, then retried', async () => {
-  const { phone, job, tap, wait, writes } = await scene();
+  const { phone, job, decline, wait, writes } = await scene();
   phone.network.faults.write.push('hang');
-  await tap(job, 'accepted');
+  await decline(job);
   await wait(19_900);
   assert.deepEqual([writes().length, phone.engine().snapshot().offline], [1, false]);
   await wait(1600);

@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 /** A write of every kind, as `[kind, payload]`. */
-export function oneOfEach({ id: jobId, propertyId, updatedAt }, itemId) {
+export function oneOfEach({ id: jobId, propertyId, updatedAt }, { itemId, notice }) {
   const [kept, deleted, ticketId] = [randomUUID(), randomUUID(), randomUUID()];
   const fresh = (fields) => ({ id: randomUUID(), jobId, ...fields });
   return [
     ['step', { jobId, status: 'accepted', updatedAt }],
+    ['release', { jobId, reason: 'I am ill', updatedAt }],
+    ['noticeSeen', { id: notice.id, updatedAt: notice.updatedAt }],
+    ['photoDiscard', { id: randomUUID(), parentType: 'job', parentId: jobId }],
     ['note', { id: kept, jobId, text: 'first' }],
     ['note', { id: deleted, jobId, text: 'mistake' }],
     ['noteEdit', { id: kept, jobId, text: 'edited' }],
@@ -24,7 +27,7 @@ export function oneOfEach({ id: jobId, propertyId, updatedAt }, itemId) {
 
 /** What those writes leave in each list: its office path, how a row is summed up, and the result. */
 export const SUMMARIES = {
-  jobs: ['jobs', ({ status }) => status, ['accepted']],
+  jobs: ['jobs?status=accepted', ({ status }) => status, ['accepted']],
   notes: ['notes', ({ text }) => text, ['edited']],
   supplyLines: ['supply-lines', ({ quantity }) => quantity, [2]],
   extras: ['extras', ({ amountCents, status }) => `${amountCents} ${status}`, ['2550 pending']],
@@ -36,3 +39,12 @@ export const SUMMARIES = {
   ],
   blockedDays: ['unavailability', ({ date }) => date, ['2030-02-15']],
 };
+
+/** Gives her a notice, about a job that then belongs to someone else, and the catalogue an item. */
+export async function prepareOneOfEach(office, worker) {
+  const item = await office.post('/office/catalog-items', { name: 'Towel', kind: 'linen' });
+  const taken = await worker.step(await office.assign(worker), 'accepted');
+  await office.change(taken, { assigneeId: (await office.invite()).id });
+  const [notice] = await worker.get('/notices');
+  return { itemId: item.id, notice };
+}

@@ -1,54 +1,48 @@
-import { isCommitted } from '../../../rules/jobs.js';
 import { byFields } from '../../../rules/order.js';
-import { fetchAccess } from '../api/reads.js';
-import { accessKey, parsed } from '../storage/keys.js';
+import { readAccess } from '../api/jobs.js';
+import { accessKey } from '../storage/keys.js';
+import { parsed } from '../storage/records.js';
 import { createLock } from '../tasks/lock.js';
-import { createObservable } from '../sync/observable.js';
-import { createPump } from '../tasks/retryingTask.js';
+import { createRetryingTask } from '../tasks/retryingTask.js';
+import { after } from '../tasks/turns.js';
+import { entitlements } from './entitlements.js';
 
-const KEPT_AFTER_COMPLETION_MS = 24 * 3_600_000;
+// A timer longer than 24 days would fire at once.
+const LONGEST_WAIT_MS = 24 * 3_600_000;
 
 /**
- * Each property whose secrets the phone may hold, soonest job first: with a `job` that the server
- * has confirmed, or else `until` a day after she completed one.
+ * Door codes by property, in `store` as `access`: fetched once an Accept is confirmed, kept encrypted,
+ * and purged. One whose `accessVersion` is not its property's is outdated. `accessFailing` is set while
+ * the last try to fetch one failed.
  */
-function entitlements(lists, now) {
-  const byProperty = new Map();
-  for (const { jobs, properties } of Object.values(lists)) {
-    for (const job of jobs.rows) {
-      const known = byProperty.get(job.propertyId);
-      if (isCommitted(job) && isCommitted(jobs.confirmed.get(job.id))) {
-        const version = properties.byId.get(job.propertyId)?.accessVersion;
-        if (!(known?.job?.start < job.start)) byProperty.set(job.propertyId, { job, version });
-      } else if (job.status === 'completed' && !known?.job) {
-        const until = Date.parse(job.completedAt) + KEPT_AFTER_COMPLETION_MS;
-        if (until > now && !(known?.until > until)) byProperty.set(job.propertyId, { until });
-      }
-    }
-  }
-  return byProperty;
-}
-
-/** Door codes by property: fetched once an Accept is confirmed, kept encrypted, and purged. */
-export async function openAccessVault({ engine, storage, cipher, clock, onBug }) {
-  const key = accessKey(engine.userId);
+export async function openAccessVault({
+  userId,
+  engine,
+  connection,
+  store,
+  storage,
+  cipher,
+  clock,
+  onBug,
+}) {
+  const key = accessKey(userId);
   const lock = createLock();
   const sealed = await storage.getItem(key);
   // If the key is gone, as after a reinstall, the secrets are simply fetched again.
   const opened = sealed && parsed(await cipher.open(sealed).catch(() => null));
-  const { publish, silence, ...observable } = createObservable({ access: opened || {} });
-  const held = () => observable.snapshot().access;
-  const entitled = () => entitlements(engine.snapshot().lists, clock.now());
+  store.setState({ access: opened || {} });
+  const held = () => store.getState().access;
+  const entitled = () => entitlements(store.getState().lists, clock.now());
   let unsaved = Boolean(sealed) && !opened;
 
   /** Stores `fresh`, and drops whatever she may no longer hold. */
-  const store = (fresh = {}) =>
+  const save = (fresh = {}) =>
     lock.run(async () => {
       const allowed = entitled();
       const all = Object.entries({ ...held(), ...fresh });
       const kept = all.filter(([propertyId]) => allowed.has(propertyId));
       if (!unsaved && kept.length === all.length && Object.keys(fresh).length === 0) return;
-      publish({ access: Object.fromEntries(kept) });
+      store.setState({ access: Object.fromEntries(kept) });
       unsaved = true;
       if (kept.length === 0) await storage.removeItem(key);
       else {
@@ -58,54 +52,58 @@ export async function openAccessVault({ engine, storage, cipher, clock, onBug })
       unsaved = false;
     });
 
-  // Apart from fetching, so that a purge never waits for the network.
-  const purging = createPump(
-    clock,
-    async () => {
-      await store();
-      const ends = [...entitled()]
-        .filter(([id, { until }]) => until && held()[id])
-        .map(([, { until }]) => until);
-      return ends.length > 0
-        ? Math.min(Math.min(...ends) - clock.now(), KEPT_AFTER_COMPLETION_MS)
-        : undefined;
-    },
-    onBug,
-  );
+  async function purge() {
+    await save();
+    const ends = [...entitled()].filter(([id]) => held()[id]).map(([, { until }]) => until);
+    if (ends.length > 0) return Math.min(Math.min(...ends) - clock.now(), LONGEST_WAIT_MS);
+  }
 
-  const fetching = createPump(
-    clock,
-    async () => {
-      const stale = [...entitled()]
-        .filter(
-          ([id, { job, version }]) => job && (!held()[id] || held()[id].accessVersion < version),
-        )
-        .map(([, { job }]) => job);
-      for (const job of stale.sort(byFields('start'))) {
-        const { status, body } = await fetchAccess(engine.link.request, job);
-        if (status === 200) await store({ [body.propertyId]: body });
+  const outdated = () =>
+    [...entitled()]
+      .filter(
+        ([id, { job, version }]) => job && (!held()[id] || held()[id].accessVersion < version),
+      )
+      .map(([, { job }]) => job)
+      .sort(byFields('start'));
+
+  async function fetchOutdated() {
+    try {
+      for (const { id, companyId } of outdated()) {
+        await engine.afterWritesAndFeed();
+        const { status, body } = await connection.request({ ...readAccess(id), companyId });
+        if (status === 200) await save({ [body.propertyId]: body }).finally(purging.run);
       }
-    },
-    onBug,
-  );
+    } finally {
+      const accessFailing = outdated().length > 0;
+      if (accessFailing !== Boolean(store.getState().accessFailing))
+        store.setState({ accessFailing });
+    }
+  }
+
+  // Two tasks, so that a purge never waits for the network.
+  const purging = createRetryingTask(clock, purge, onBug);
+  const fetching = createRetryingTask(clock, fetchOutdated, onBug);
 
   const watched = ({ lists }) =>
     Object.values(lists).flatMap(({ jobs, properties }) => [jobs, properties]);
-  let last = watched(engine.snapshot());
-  engine.subscribe((snapshot) => {
-    const now = watched(snapshot);
-    if (now.length === last.length && now.every((list, at) => list === last[at])) return;
-    last = now;
-    purging.nudge();
-    fetching.nudge();
+  store.subscribe((state, before) => {
+    const [now, last] = [watched(state), watched(before)];
+    const isSame = now.length === last.length && now.every((list, at) => list === last[at]);
+    if (!isSame) purging.run();
+    if (state.reachable && (!isSame || !before.reachable)) fetching.run();
   });
 
   return {
-    ...observable,
-    sync: () => Promise.all([purging.hurry(), fetching.hurry()]),
+    sync: () => Promise.all([purging.runNow(), connection.isReachable() && fetching.runNow()]),
+    afterFetching: () => after(clock, [fetching.idle()]),
+
+    /** A restored server can reuse a version for another code, so each is fetched again. */
+    distrust() {
+      const marked = Object.entries(held()).map(([id, it]) => [id, { ...it, accessVersion: 0 }]);
+      return save(Object.fromEntries(marked)).catch(() => {});
+    },
     stop() {
-      silence();
-      [purging, fetching].forEach((pump) => pump.stop());
+      [purging, fetching].forEach((task) => task.stop());
       return lock.close();
     },
   };

@@ -16,6 +16,9 @@ export const requestSignInPage = (call, request) => post(call, '/auth/start', re
 
 export const tradeCode = (call, grant) => post(call, '/auth/token', grant);
 
-/** Best effort: with no signal the token is still forgotten here, and runs out on the server. */
-export const revokeToken = (call, token) =>
-  call({ method: 'POST', path: '/auth/sign-out', body: {}, token }).catch(() => {});
+export const signOutRequest = (token) => ({
+  method: 'POST',
+  path: '/auth/sign-out',
+  body: {},
+  token,
+});

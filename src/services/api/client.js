@@ -34,9 +34,29 @@ export const authHeaders = ({ token, companyId }) => ({
   ...(companyId && { 'X-Company-Id': companyId }),
 });
 
+/** Aborts a request after `ms`, on the given clock, or as soon as `signal` does. */
+export function deadline(clock, ms, signal) {
+  const request = new AbortController();
+  const abort = () => request.abort();
+  let timer = clock.setTimeout(abort, ms);
+  signal?.addEventListener('abort', abort);
+  return {
+    signal: request.signal,
+    restart() {
+      clock.clearTimeout(timer);
+      timer = clock.setTimeout(abort, ms);
+    },
+    clear() {
+      clock.clearTimeout(timer);
+      signal?.removeEventListener('abort', abort);
+    },
+  };
+}
+
 /**
  * The one way to the server. A call gives our server's reply, whatever its status, or throws a
- * `Fault`. The timer is ours, so that it runs on the given clock and means the same everywhere.
+ * `Fault`. `holdMs` is how long the server may wait before answering. With `whileMoving`, the
+ * timeout counts from the last byte that arrived.
  */
 export function createClient({ baseUrl, clock, adapter }) {
   const http = axios.create({
@@ -45,31 +65,24 @@ export function createClient({ baseUrl, clock, adapter }) {
     ...(adapter && { adapter }),
   });
 
-  return async function call({
-    method = 'GET',
-    path,
-    body,
-    headers,
-    signal,
-    holdMs = 0,
-    ...caller
-  }) {
-    const request = new AbortController();
-    const abort = () => request.abort();
-    const timer = clock.setTimeout(abort, TIMEOUT_MS + holdMs);
-    signal?.addEventListener('abort', abort);
+  return async function call(request) {
+    const { method = 'GET', path, query, body, headers, token, companyId } = request;
+    const { signal, holdMs = 0, whileMoving, responseType } = request;
+    const timeout = deadline(clock, TIMEOUT_MS + holdMs, signal);
     const reply = await http
       .request({
         method,
         url: path,
+        params: query,
         data: body,
-        headers: { ...authHeaders(caller), ...headers },
-        signal: request.signal,
+        responseType,
+        headers: { ...authHeaders({ token, companyId }), ...headers },
+        signal: timeout.signal,
+        onDownloadProgress: whileMoving ? timeout.restart : undefined,
       })
       // Axios errors carry the request's headers, so they must not travel on into a crash report.
       .catch(() => null);
-    clock.clearTimeout(timer);
-    signal?.removeEventListener('abort', abort);
+    timeout.clear();
     if (!reply) throw new Fault('no reply');
     return ownReply({ status: reply.status, headers: reply.headers, body: reply.data });
   };

@@ -1,35 +1,50 @@
 import { byFields } from '../../../rules/order.js';
 import { photoRecords } from '../storage/photoRecords.js';
+import { isParentOf } from '../sync/outbox/dependents.js';
+import { hasTakenEffect, isWaiting } from '../sync/outbox/items.js';
 import { createLock } from '../tasks/lock.js';
-import { createObservable } from '../sync/observable.js';
+import { createRetryingTask } from '../tasks/retryingTask.js';
 import { createUploader } from './uploader.js';
-import { createPump } from '../tasks/retryingTask.js';
 
 /**
- * The photos that wait to be uploaded, apart from the outbox so that Wi-Fi-only never holds up an
- * answer. A photo's file is already kept when it is added, and is deleted only once the server has
- * it or she discards it. Each photo in the snapshot has an `uploadState`.
+ * The photos that wait to be uploaded, in `store` as `photos`, each with an `uploadState`. They are
+ * apart from the outbox so that Wi-Fi-only never holds up an answer. A photo's file is already kept
+ * when it is added, and is deleted only once the server has it, or she gives it or its parent up.
  */
-export async function openPhotoQueue({ engine, storage, files, clock, onBug, ...parts }) {
-  const records = photoRecords(storage, engine.userId);
+export async function openPhotoQueue({
+  userId,
+  engine,
+  connection,
+  store,
+  storage,
+  files,
+  baseUrl,
+  clock,
+  waitForTurn,
+  onBug,
+}) {
+  const records = photoRecords(storage, userId);
   const lock = createLock();
-  const { publish, silence, ...observable } = createObservable({ photos: [] });
   const queue = new Map();
   const uris = new Map();
   const unqueuedParents = new Set();
   let waitingForWifi = false;
 
+  const parentOf = (photo) => store.getState().items.find((item) => isParentOf(item, photo));
+
   function stateOf(photo) {
+    const { memberships, lists } = store.getState();
     if (photo.failure) return 'failed';
     if (uploader.isSending(photo)) return 'uploading';
-    const parent = engine.snapshot().items.find(({ payload }) => payload?.id === photo.parentId);
-    if (parent?.refusal) return 'parked';
-    if (parent || unqueuedParents.has(photo.parentId)) return 'held';
+    if (memberships?.every(({ companyId }) => companyId !== photo.companyId)) return 'parked';
+    const parent = parentOf(photo);
+    if (parent && !hasTakenEffect(parent, lists)) return isWaiting(parent) ? 'held' : 'parked';
+    if (unqueuedParents.has(photo.parentId)) return 'held';
     return waitingForWifi ? 'wifi' : 'queued';
   }
 
   const show = () =>
-    publish({
+    store.setState({
       photos: [...queue.values()].map((photo) => ({
         ...photo,
         uri: uris.get(photo.id),
@@ -39,16 +54,20 @@ export async function openPhotoQueue({ engine, storage, files, clock, onBug, ...
 
   const change = (work) => lock.run(work).finally(show);
 
-  async function save(photo) {
-    await engine.makingRoom(() => records.save(photo));
+  async function remember(photo) {
     if (!uris.has(photo.id)) uris.set(photo.id, await files.uriOf(photo.id));
     queue.set(photo.id, photo);
   }
 
-  async function forget(photo) {
-    await records.remove(photo);
-    queue.delete(photo.id);
-    uris.delete(photo.id);
+  async function save(photo) {
+    await engine.makingRoom(() => records.save(photo));
+    await remember(photo);
+  }
+
+  async function forget({ id }) {
+    await records.remove({ id });
+    queue.delete(id);
+    uris.delete(id);
   }
 
   const update = (id, changes) =>
@@ -56,30 +75,45 @@ export async function openPhotoQueue({ engine, storage, files, clock, onBug, ...
   const remove = (id) => change(() => forget({ id }).then(() => files.remove(id)));
   const ready = () => [...queue.values()].filter((photo) => stateOf(photo) === 'queued');
 
-  const uploader = createUploader({ ...parts, engine, files, clock, ready, update, remove, show });
-  const pump = createPump(clock, uploader.uploadWhatIsDue, onBug);
+  const uploader = createUploader({
+    engine,
+    connection,
+    files,
+    baseUrl,
+    clock,
+    waitForTurn,
+    ready,
+    update,
+    remove,
+    show,
+  });
+  const uploading = createRetryingTask(clock, uploader.uploadWhatIsDue, onBug);
 
-  const stored = (await records.load()).sort(byFields('takenAt'));
-  for (const photo of stored) {
-    uris.set(photo.id, await files.uriOf(photo.id));
-    queue.set(photo.id, photo);
+  async function retry(ids) {
+    for (const id of ids) await update(id, { attempts: 0, failure: undefined, wait: undefined });
+    uploading.runNow();
   }
+
+  /** The office counts on the photos that a record or a Complete has named. */
+  const isAwaited = ({ companyId, parentType, parentId }) => {
+    const jobs = store.getState().lists[companyId]?.jobs;
+    return jobs && (parentType !== 'job' || jobs.byId.get(parentId)?.status === 'completed');
+  };
+
+  for (const photo of (await records.load()).sort(byFields('takenAt'))) await remember(photo);
   // What remains of a form that was never sent, or of a kill just after an upload.
   await files.keepOnly(await records.everyId());
   show();
 
-  let { items } = engine.snapshot();
-  engine.subscribe((snapshot) => {
-    const parentsMayHaveMoved = snapshot.items !== items && queue.size > 0;
-    items = snapshot.items;
-    if (!parentsMayHaveMoved) return;
-    show();
-    pump.nudge();
+  store.subscribe((now, before) => {
+    const mayHaveMoved = ['items', 'lists', 'reachable'].some((name) => now[name] !== before[name]);
+    if (!mayHaveMoved || queue.size === 0) return;
+    if (now.photos.some((it) => !queue.has(it.id) || stateOf(queue.get(it.id)) !== it.uploadState))
+      show();
+    if (now.reachable) uploading.run();
   });
 
   return {
-    ...observable,
-
     /**
      * Queues photos of one parent, then runs `queueParent` if that is new too. The photos go first,
      * so that no write can name a photo that a kill has lost; if either fails, neither is queued.
@@ -90,6 +124,7 @@ export async function openPhotoQueue({ engine, storage, files, clock, onBug, ...
         id,
         takenAt: new Date(clock.now()).toISOString(),
         attempts: 0,
+        hasNewParent: Boolean(queueParent || parentOf(details)),
       }));
       await change(async () => {
         unqueuedParents.add(details.parentId);
@@ -103,28 +138,50 @@ export async function openPhotoQueue({ engine, storage, files, clock, onBug, ...
           unqueuedParents.delete(details.parentId);
         }
       });
-      pump.nudge();
+      uploading.run();
     },
 
-    retry: (id) => update(id, { attempts: 0, failure: undefined }).then(() => void pump.nudge()),
-    discard: remove,
+    retry: (id) => retry([id]),
+    /** Send now: every photo is tried at once, failed ones too. */
+    retryAll: () =>
+      retry([...queue.values()].filter((it) => it.failure || it.wait).map(({ id }) => id)),
+
+    /** Removes a photo, and tells the office if it is waiting for it. `label` names that write. */
+    async discard(id, label) {
+      const photo = queue.get(id);
+      if (!photo) return;
+      const { companyId, parentType, parentId } = photo;
+      if (isAwaited(photo) && stateOf(photo) !== 'parked')
+        await engine.enqueue({
+          kind: 'photoDiscard',
+          companyId,
+          payload: { id, parentType, parentId },
+          label,
+        });
+      await remove(id);
+      uploader.interrupt(id);
+    },
+
+    /** For photos whose parent she has just given up. They leave the queue at once, so that none is uploaded. */
+    drop(photos) {
+      for (const { id } of photos) {
+        queue.delete(id);
+        remove(id).catch(() => {});
+      }
+    },
 
     waitForWifi(wait) {
       if (wait === waitingForWifi) return;
       waitingForWifi = wait;
       if (wait) uploader.interrupt();
       show();
-      if (queue.size > 0) pump.nudge();
+      if (queue.size > 0) uploading.run();
     },
 
-    sync() {
-      uploader.forgetWaits();
-      return pump.hurry();
-    },
+    sync: uploading.runNow,
 
     stop() {
-      silence();
-      pump.stop();
+      uploading.stop();
       return lock.close();
     },
   };

@@ -1,33 +1,45 @@
+import { POSITION_HEADER } from '../../../rules/feed.js';
 import { Fault } from '../api/client.js';
-import { probe } from '../api/reads.js';
-import { uploadPhoto } from '../api/uploads.js';
+import { uploadPhoto } from '../api/photos.js';
 import { PHOTO_BACKOFF, retryDelay } from '../tasks/backoff.js';
 
 const ATTEMPTS = 10;
 
-/** Uploads the queue's `ready` photos one at a time, each on its own back-off. */
-export function createUploader({ engine, files, clock, baseUrl, ready, update, remove, show }) {
-  const { link } = engine;
-  const dueAt = new Map();
+/** Uploads the queue's `ready` photos one at a time. Each has its own back-off, which outlives the app. */
+export function createUploader({
+  engine,
+  connection,
+  files,
+  baseUrl,
+  clock,
+  waitForTurn,
+  ready,
+  update,
+  remove,
+  show,
+}) {
   let sending;
 
-  function waitOf({ id }) {
-    const { from = 0, to = 0 } = dueAt.get(id) ?? {};
+  function waitOf({ wait: { from = 0, to = 0 } = {} }) {
     const now = clock.now();
     // A clock that was set back must not stretch the wait.
     return now < from ? 0 : Math.max(to - now, 0);
   }
 
-  async function countFailure(photo, fault) {
-    const attempts = photo.attempts + 1;
-    if (attempts >= ATTEMPTS)
-      return update(photo.id, { attempts, failure: { code: 'upload_failed' } });
+  function countFailure({ id, attempts: before }, fault) {
+    const attempts = before + 1;
+    if (attempts >= ATTEMPTS) return update(id, { attempts, failure: { code: 'upload_failed' } });
     const from = clock.now();
-    dueAt.set(photo.id, {
-      from,
-      to: from + retryDelay(PHOTO_BACKOFF, attempts, { ...fault, random: clock.random() }),
-    });
-    return update(photo.id, { attempts });
+    const to = from + retryDelay(PHOTO_BACKOFF, attempts, { ...fault, random: clock.random() });
+    return update(id, { attempts, wait: { from, to } });
+  }
+
+  async function storeOutcome(photo, { status, headers, body }) {
+    if (status < 300) await engine.cachePhoto(body, headers[POSITION_HEADER]);
+    // A kill can come between a new parent and its photos, in adding them or in giving them up.
+    const isOrphan = body.code === 'not_found' && photo.hasNewParent;
+    if (status < 300 || isOrphan) return remove(photo.id);
+    return update(photo.id, { failure: { code: body.code, params: body.params } });
   }
 
   async function send(photo) {
@@ -35,19 +47,17 @@ export function createUploader({ engine, files, clock, baseUrl, ready, update, r
     sending = { id: photo.id, request };
     show();
     try {
-      const { status, body } = await link.exchange(
+      const reply = await connection.exchange(
         (own) => uploadPhoto({ files, clock, baseUrl }, photo, own),
         request,
       );
-      if (status >= 300)
-        return await update(photo.id, { failure: { code: body.code, params: body.params } });
-      await engine.confirm(photo.companyId, 'photos', body);
-      await remove(photo.id);
+      if (reply.status === 403) throw new Fault('company refused');
+      await storeOutcome(photo, reply);
     } catch (error) {
       if (!(error instanceof Fault)) throw error;
       if (request.signal.aborted) return;
       // Time offline costs no attempt, so one counts only if the server can be reached without it.
-      if (!error.status) await probe(link.request);
+      if (!error.status && !(await engine.feed.check())) throw error;
       await countFailure(photo, error);
     } finally {
       sending = undefined;
@@ -55,17 +65,20 @@ export function createUploader({ engine, files, clock, baseUrl, ready, update, r
     }
   }
 
+  const nextDue = () => ready().find((photo) => waitOf(photo) === 0);
+
   return {
     isSending: ({ id }) => sending?.id === id,
-    interrupt: () => sending?.request.abort(),
-    forgetWaits: () => dueAt.clear(),
+    /** Stops the upload of this photo, or of any. */
+    interrupt: (id = sending?.id) => sending?.id === id && sending?.request.abort(),
 
     /** Gives the time until the next photo is due, if any is left. */
     async uploadWhatIsDue() {
-      for (let photo; (photo = ready().find((it) => waitOf(it) === 0));) {
-        if (!link.proven) await probe(link.request);
-        // The probe took time, in which the photo may have been discarded or the link changed.
-        if (!ready().includes(photo)) continue;
+      while (nextDue()) {
+        if (!connection.isReachable()) return void engine.feed.probe();
+        await waitForTurn();
+        const photo = nextDue();
+        if (!photo) break;
         await ((await files.has(photo.id))
           ? send(photo)
           : update(photo.id, { failure: { code: 'photo_missing' } }));

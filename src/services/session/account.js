@@ -1,80 +1,106 @@
-import { revokeToken } from '../api/auth.js';
-import { clearCopies } from '../storage/cacheRecords.js';
 import { openFormat } from '../storage/format.js';
-import { LAST_SESSION_KEY, parsed } from '../storage/keys.js';
+import { LAST_SESSION_KEY, sentStepsKey } from '../storage/keys.js';
 import { outboxRecords } from '../storage/outboxRecords.js';
 import { photoRecords } from '../storage/photoRecords.js';
+import { clearCopies, jsonRecord, parsed } from '../storage/records.js';
+import { COMPANY_LOST, isOfLostCompany, isWaiting } from '../sync/outbox/items.js';
 import { createLock } from '../tasks/lock.js';
-import { createOutbox } from '../sync/outbox/outbox.js';
-import { openSignedIn } from './services.js';
+import { openServices } from './services.js';
+import { createSignOuts } from './signOuts.js';
 
 const SESSION = 'session';
 
+const isUnsent = (item) => item.kind !== COMPANY_LOST && (isWaiting(item) || isOfLostCompany(item));
+
 /**
- * Who is signed in on this phone. `onChange` gets `{user, token, services}`, or, with nobody signed in,
- * `{ended}`: why the last session ended by itself, and the items that it left behind.
+ * Who is signed in on this phone. `onChange` gets `{user, token, services}`, or, with nobody signed
+ * in, `{ended}`: the `reason` why the last session ended by itself, and how many items it left
+ * `unsent`. Anyone may be holding the phone by then, so it says no more.
  */
-export function createAccount({ keychain, onChange, ...parts }) {
-  const { storage, call } = parts;
+export function createAccount({
+  storage,
+  keychain,
+  files,
+  cipher,
+  call,
+  baseUrl,
+  clock,
+  newId,
+  pushChannels = [],
+  onMessage,
+  onChange,
+  onBug,
+}) {
   const lock = createLock();
+  const lastSession = jsonRecord(storage, LAST_SESSION_KEY);
+  const signOuts = createSignOuts({ keychain, call, clock, onBug });
   let current;
 
   async function open(session) {
     // A failure here leaves the session stored, and the next start ends it again.
-    const endIf = (reason, applies = () => true) =>
-      lock.run(() => current?.session === session && applies() && end(reason)).catch(() => {});
-    const hasNoCompany = () => services.engine.snapshot().memberships?.length === 0;
-    const onRevoked = () => endIf('membership_revoked', hasNoCompany);
-    const onUnauthenticated = () => endIf('unauthenticated');
-    const services = await openSignedIn({ ...parts, session, onUnauthenticated, onRevoked });
+    const endFor = (reason) =>
+      lock.run(() => current?.session === session && end(reason)).catch(() => {});
+    const services = await openServices({
+      session,
+      storage,
+      files,
+      cipher,
+      call,
+      baseUrl,
+      clock,
+      newId,
+      pushChannels,
+      onMessage,
+      onUnauthenticated: () => endFor('unauthenticated'),
+      onBug,
+    });
+    const endWithoutCompany = ({ memberships }) =>
+      memberships?.length === 0 && endFor('membership_revoked');
     current = { session, services };
     onChange({ ...session, services });
-    onRevoked();
+    services.subscribe(endWithoutCompany);
+    endWithoutCompany(services.snapshot());
   }
 
-  async function lastSession() {
-    const last = parsed(await storage.getItem(LAST_SESSION_KEY));
-    if (!last) return undefined;
-    const outbox = createOutbox({ ...parts, records: outboxRecords(storage, last.userId) });
-    await outbox.load();
-    const photos = await photoRecords(storage, last.userId).load();
-    return { reason: last.reason, outbox, photoCount: photos.length };
+  async function howItEnded() {
+    const { userId, reason } = (await lastSession.load()) ?? {};
+    if (!reason) return undefined;
+    const items = await outboxRecords(storage, userId).load();
+    const photos = await photoRecords(storage, userId).load();
+    return { reason, unsent: items.filter(isUnsent).length + photos.length };
   }
 
-  const showSignedOut = (last) =>
-    onChange({
-      ended: last && { reason: last.reason, items: last.outbox.all(), photoCount: last.photoCount },
-    });
-
-  /** Her queued items stay on the phone under her id. Everything else of hers goes. */
+  /** Her queued items stay on the phone under her id. The copies of what the server holds go. */
   async function end(reason) {
     const { session, services } = current;
+    const userId = session.user.id;
     await keychain.remove(SESSION);
     current = undefined;
     await services.stop();
-    if (reason !== 'unauthenticated') revokeToken(call, session.token);
     try {
       await clearCopies(storage);
-      if (reason)
-        await storage.setItem(
-          LAST_SESSION_KEY,
-          JSON.stringify({ userId: session.user.id, reason }),
-        );
+      // A restored server may have lost her session along with her last steps, so those outlive a 401.
+      if (reason !== 'unauthenticated') {
+        await storage.removeItem(sentStepsKey(userId));
+        await signOuts.add(session.token).catch(onBug);
+      }
+      if (reason) await lastSession.save({ userId, reason });
     } finally {
-      showSignedOut(await lastSession().catch(() => undefined));
+      onChange({ ended: await howItEnded().catch(() => undefined) });
     }
   }
 
   return {
-    /** Reads the disk only. It rejects if the disk cannot be read, or was written by a newer release. */
+    /** Waits for the disk only. It rejects if the disk cannot be read, or was written by a newer release. */
     start: () =>
       lock.run(async () => {
         if (current) return;
         await openFormat(storage, keychain.clear);
+        signOuts.sendNow();
         const session = parsed(await keychain.get(SESSION));
         if (session) return open(session);
         await clearCopies(storage);
-        showSignedOut(await lastSession());
+        onChange({ ended: await howItEnded() });
       }),
 
     signIn: (session) =>
@@ -82,20 +108,11 @@ export function createAccount({ keychain, onChange, ...parts }) {
         if (current) await end();
         // In case the last sign-out could not: a stale copy would be taken for the server's.
         await clearCopies(storage);
-        await storage.removeItem(LAST_SESSION_KEY);
+        await lastSession.remove();
         await keychain.set(SESSION, JSON.stringify(session));
         await open(session);
       }),
 
     signOut: () => lock.run(() => current && end()),
-
-    /** Dismisses notices of the session that ended. */
-    dismiss: (slots) =>
-      lock.run(async () => {
-        const last = await lastSession();
-        if (!last) return;
-        await last.outbox.dismiss(slots);
-        showSignedOut(last);
-      }),
   };
 }

@@ -2,18 +2,18 @@ import { isRetryable } from '../../../rules/protocol.js';
 import { Fault, retryAfterOf } from '../api/client.js';
 import { Stopped } from '../tasks/lock.js';
 
-/** One session's requests, and what they have shown about the connection. */
-export function createLink({ call, session, onChange, onUnauthenticated }) {
+/**
+ * One session's requests, and what they have shown, kept in `store`: `offline` after one got no
+ * reply, and `reachable` from a reply of our own server until anything puts that in doubt.
+ */
+export function createConnection({ call, token, store, onUnauthenticated }) {
   const inFlight = new Set();
   let closed = false;
-  let hint = true;
-  const link = { offline: false, proven: false };
+  let systemSaysOnline = true;
 
-  function learn(reachable) {
-    link.proven = reachable;
-    if (link.offline === !reachable) return;
-    link.offline = !reachable;
-    onChange();
+  function learn(news) {
+    const state = store.getState();
+    if (Object.keys(news).some((name) => news[name] !== state[name])) store.setState(news);
   }
 
   const abortAll = () => inFlight.forEach((request) => request.abort());
@@ -22,16 +22,17 @@ export function createLink({ call, session, onChange, onUnauthenticated }) {
   async function exchange(send, request = new AbortController()) {
     if (closed) throw new Stopped();
     inFlight.add(request);
-    const hintBefore = hint;
-    const reply = await send({ token: session.token, signal: request.signal })
+    const saidOnlineBefore = systemSaysOnline;
+    const reply = await send({ token, signal: request.signal })
       .catch((error) => {
-        if (!request.signal.aborted && error instanceof Fault) learn(false);
+        if (!request.signal.aborted && error instanceof Fault)
+          learn({ offline: true, reachable: false });
         throw error;
       })
       .finally(() => inFlight.delete(request));
     if (closed) throw new Stopped();
     // A reply that was already on its way does not disprove the news that the signal has gone.
-    if (hint || !hintBefore) learn(true);
+    if (systemSaysOnline || !saidOnlineBefore) learn({ offline: false, reachable: true });
     const { status, headers } = reply;
     if (isRetryable(status))
       throw new Fault('server fault', { status, retryAfterMs: retryAfterOf(headers) });
@@ -40,24 +41,24 @@ export function createLink({ call, session, onChange, onUnauthenticated }) {
     throw new Stopped();
   }
 
-  return Object.assign(link, {
+  return {
     exchange,
     request: (request, controller) => exchange((own) => call({ ...request, ...own }), controller),
-    /** The system's word is a hint, which any reply overrules. Tells whether it is news. */
+    isReachable: () => store.getState().reachable,
+    doubt: () => learn({ reachable: false }),
+
+    /** The system's word that the phone is online proves nothing. Tells whether the word is news. */
     hintOnline(online) {
-      if (online === hint) return false;
-      hint = online;
-      if (!online) learn(false);
-      else {
-        // What is still out was sent over the old connection, and would only run out its timer.
-        abortAll();
-        link.proven = true;
-      }
+      if (online === systemSaysOnline) return false;
+      systemSaysOnline = online;
+      // What is still out was sent over the old connection, and would only run out its timer.
+      if (online) abortAll();
+      else learn({ offline: true, reachable: false });
       return true;
     },
     close() {
       closed = true;
       abortAll();
     },
-  });
+  };
 }

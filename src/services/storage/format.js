@@ -1,6 +1,7 @@
 import { FORMAT_KEY } from './keys.js';
+import { upgradeFromFormat1 } from './upgrade.js';
 
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export class NewerFormat extends Error {}
 
@@ -11,7 +12,9 @@ export class NewerFormat extends Error {}
 export async function openFormat(storage, onFirstLaunch) {
   const version = await storage.getItem(FORMAT_KEY);
   if (Number(version) > FORMAT_VERSION) throw new NewerFormat();
-  if (version !== null) return;
+  if (Number(version) === FORMAT_VERSION) return;
+  const recordFormat = () => storage.setItem(FORMAT_KEY, String(FORMAT_VERSION));
+  if (version !== null) return upgradeFromFormat1(storage, recordFormat);
   await onFirstLaunch();
-  await storage.setItem(FORMAT_KEY, String(FORMAT_VERSION));
+  await recordFormat();
 }

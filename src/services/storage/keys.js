@@ -5,21 +5,13 @@ export const LAST_SESSION_KEY = 'last-session';
 
 export const outboxPrefix = (userId) => `outbox/${userId}/`;
 export const PHOTOS_PREFIX = 'photos/';
+export const sentStepsKey = (userId) => `sent/${userId}`;
+export const companiesKey = (userId) => `companies/${userId}`;
 
-/** Copies of what the server holds. They go at sign-out; the queues above stay. */
+/** Copies of what the server holds. They go when a session ends; the keys above stay. */
 export const COPIES_PREFIX = 'copy/';
-export const cachePrefix = (userId) => `${COPIES_PREFIX}${userId}/list/`;
+export const listsPrefix = (userId) => `${COPIES_PREFIX}${userId}/lists/`;
+export const membershipsKey = (userId) => `${COPIES_PREFIX}${userId}/memberships`;
+export const cursorKey = (userId) => `${COPIES_PREFIX}${userId}/feed`;
+export const archiveKey = (userId) => `${COPIES_PREFIX}${userId}/archive`;
 export const accessKey = (userId) => `${COPIES_PREFIX}${userId}/access`;
-export const cursorKey = (userId) => `${COPIES_PREFIX}${userId}/cursor`;
-
-export const keysUnder = async (storage, prefix) =>
-  (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
-
-/** The stored JSON, or undefined where it is missing or damaged. */
-export function parsed(text) {
-  try {
-    return JSON.parse(text) ?? undefined;
-  } catch {
-    return undefined;
-  }
-}

@@ -1,5 +1,7 @@
-import { FORMAT_VERSION } from './format.js';
-import { keysUnder, outboxPrefix, parsed } from './keys.js';
+import { outboxPrefix } from './keys.js';
+import { entriesUnder, parsed } from './records.js';
+
+const ITEM_FORMAT = 1;
 
 // An item is stored as [format, ...these], which takes half the bytes of an object.
 const FIELDS = [
@@ -17,12 +19,12 @@ const FIELDS = [
 function encode(item) {
   const values = FIELDS.map((name) => item[name] ?? null);
   while (values.at(-1) === null) values.pop();
-  return JSON.stringify([FORMAT_VERSION, ...values]);
+  return JSON.stringify([ITEM_FORMAT, ...values]);
 }
 
 function decode(text) {
   const stored = parsed(text);
-  if (!Array.isArray(stored) || stored[0] !== FORMAT_VERSION) return undefined;
+  if (!Array.isArray(stored) || stored[0] !== ITEM_FORMAT) return undefined;
   const item = Object.fromEntries(FIELDS.map((name, at) => [name, stored[at + 1] ?? undefined]));
   const whole =
     Number.isInteger(item.seq) &&
@@ -41,8 +43,8 @@ export function outboxRecords(storage, userId) {
   return {
     /** A failed read throws. An item that cannot be decoded comes back as its `slot` alone. */
     async load() {
-      const entries = await storage.multiGet(await keysUnder(storage, prefix));
-      return entries.map(([key, text]) => ({ ...decode(text), slot: key.slice(prefix.length) }));
+      const entries = await entriesUnder(storage, prefix);
+      return entries.map(([slot, text]) => ({ ...decode(text), slot }));
     },
     save: (items) => storage.multiSet(items.map((item) => [keyOf(item), encode(item)])),
     remove: (items) => storage.multiRemove(items.map(keyOf)),

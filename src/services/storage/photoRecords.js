@@ -1,5 +1,7 @@
-import { FORMAT_VERSION } from './format.js';
-import { keysUnder, parsed, PHOTOS_PREFIX } from './keys.js';
+import { PHOTOS_PREFIX } from './keys.js';
+import { entriesUnder, keysUnder, parsed } from './records.js';
+
+const PHOTO_FORMAT = 1;
 
 const idIn = (key) => key.slice(key.lastIndexOf('/') + 1);
 
@@ -9,16 +11,14 @@ export function photoRecords(storage, userId) {
   return {
     /** A failed read throws. A record that cannot be decoded is a failed photo, and keeps its file. */
     async load() {
-      const entries = await storage.multiGet(await keysUnder(storage, prefix));
-      return entries.map(([key, text]) => {
+      const entries = await entriesUnder(storage, prefix);
+      return entries.map(([id, text]) => {
         const photo = parsed(text);
-        return photo?.format === FORMAT_VERSION
-          ? photo
-          : { id: idIn(key), failure: { code: 'unreadable' } };
+        return photo?.format === PHOTO_FORMAT ? photo : { id, failure: { code: 'unreadable' } };
       });
     },
     save: (photo) =>
-      storage.setItem(prefix + photo.id, JSON.stringify({ ...photo, format: FORMAT_VERSION })),
+      storage.setItem(prefix + photo.id, JSON.stringify({ ...photo, format: PHOTO_FORMAT })),
     remove: ({ id }) => storage.removeItem(prefix + id),
     /** The photos that any user of this phone has queued. */
     everyId: async () => (await keysUnder(storage, PHOTOS_PREFIX)).map(idIn),

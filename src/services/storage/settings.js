@@ -1,4 +1,5 @@
-import { parsed, SETTINGS_KEY } from './keys.js';
+import { SETTINGS_KEY } from './keys.js';
+import { parsed } from './records.js';
 
 export const loadSettings = async (storage) => parsed(await storage.getItem(SETTINGS_KEY)) ?? {};
 

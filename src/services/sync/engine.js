@@ -1,184 +1,220 @@
-import { cacheRecords } from '../storage/cacheRecords.js';
+import {
+  archiveKey,
+  companiesKey,
+  cursorKey,
+  membershipsKey,
+  sentStepsKey,
+} from '../storage/keys.js';
+import { listRecords } from '../storage/listRecords.js';
 import { outboxRecords } from '../storage/outboxRecords.js';
-import { createCache } from './cache/cache.js';
-import { createLink } from '../session/connection.js';
+import { jsonRecord, NotSaved } from '../storage/records.js';
 import { createLock } from '../tasks/lock.js';
-import { createObservable } from './observable.js';
+import { after } from '../tasks/turns.js';
+import { createArchive } from './cache/archive.js';
+import { createCache } from './cache/cache.js';
+import { createCursor } from './cache/cursor.js';
+import { createFeed } from './cache/feed.js';
+import { createListStore } from './cache/listStore.js';
+import { createView } from './cache/view.js';
+import { createCompanyWatch } from './outbox/companies.js';
+import { createCorrections } from './outbox/corrections.js';
+import { isSameRecord } from './outbox/items.js';
+import { KINDS } from './outbox/kinds/index.js';
 import { createOutbox } from './outbox/outbox.js';
 import { storeOutcomes } from './outbox/outcomes.js';
-import { createPump } from '../tasks/retryingTask.js';
-import { createRefresher } from './refresher.js';
 import { createSender } from './outbox/sender.js';
-import { createView } from './cache/view.js';
+import { createSentSteps } from './outbox/sentSteps.js';
 
 /**
- * The outbox, the cache and their traffic, for one signed-in user. It is given all that it touches,
- * and learns what a write or a list is from `kinds` and `sources`. It resolves once the disk has
- * been read, before any request, and rejects if that read fails.
+ * Joins one user's outbox and cache to the server, and shows them in `store` as `items`, `lists` and
+ * `memberships`. It resolves once the disk has been read, before any request, and rejects if that fails.
  */
 export async function openEngine({
+  userId,
   storage,
-  call,
+  connection,
+  store,
   clock,
   newId,
-  session,
-  kinds,
-  sources,
-  onUnauthenticated,
-  onRevoked,
+  dropPhotos,
+  onReset,
+  onMessage,
   onBug,
-  afterDrawing = (work) => work(),
-  batchSize,
 }) {
-  const userId = session.user.id;
+  const recordAt = (keyOf) => jsonRecord(storage, keyOf(userId));
   const lock = createLock();
-  const { snapshot, subscribe, publish, silence } = createObservable({ offline: false });
-  const replies = { stored: 0 };
-  const cache = createCache(cacheRecords(storage, userId));
-  const { makingRoom } = cache;
+  let deliveredCount = 0;
+
+  /** Every change runs alone and is shown once, when its writes have returned. */
+  const change = (work) => lock.run(() => Promise.resolve().then(work).finally(show));
+  const show = () =>
+    store.setState({
+      memberships: cache.memberships(),
+      items: outbox.all(),
+      lists: derive(outbox.all()),
+      deliveredCount,
+    });
+
+  const lists = createListStore(listRecords(storage, userId));
+  const { makingRoom } = lists;
+  const cursor = createCursor(recordAt(cursorKey), clock);
+  const cache = createCache({ lists, membershipsRecord: recordAt(membershipsKey), cursor });
+  const archive = createArchive({
+    connection,
+    clock,
+    record: recordAt(archiveKey),
+    cache,
+    change,
+    onBug,
+  });
+  const derive = createView({ cache, archive, userId });
+
   const outbox = createOutbox({
     records: outboxRecords(storage, userId),
-    kinds,
     clock,
     newId,
     makingRoom,
   });
-  const derive = createView({ cache, kinds, sources, userId });
-  const link = createLink({
-    call,
-    session,
-    onUnauthenticated,
-    onChange: () => publish({ offline: link.offline }),
-  });
+  const sentSteps = createSentSteps({ record: recordAt(sentStepsKey), makingRoom });
+  const companies = createCompanyWatch({ outbox, record: recordAt(companiesKey) });
+  const corrections = createCorrections({ outbox, store, newId, dropPhotos });
 
-  const stored = () => ({
-    memberships: cache.memberships(),
-    items: outbox.all(),
-    lists: derive(outbox.all()),
-  });
-
-  /** Every change runs alone and is shown once, when its writes have returned. */
-  const change = (work) =>
-    lock.run(async () => {
-      try {
-        return await work();
-      } finally {
-        const before = snapshot().memberships;
-        publish(stored());
-        const { memberships } = snapshot();
-        if (memberships?.length < (before?.length ?? 1)) onRevoked();
-      }
-    });
-
-  const storeReply = (work) =>
-    change(() => {
-      replies.stored += 1;
-      return work();
-    });
-
-  async function loseCompany(companyId) {
-    const memberships = cache.memberships();
-    const lost = memberships?.find((it) => it.companyId === companyId);
-    await outbox.closeCompany(companyId, lost?.companyName);
-    if (lost)
-      await cache.replace(cache.OWN, [
-        { ...cache.OWN, rows: memberships.filter((it) => it !== lost) },
-      ]);
-    await cache.dropCompany(companyId);
+  async function cacheOutcomes(outcomes) {
+    await cache.takeOutcomes(outcomes);
+    await archive.takeOutcomes(outcomes);
+    deliveredCount += outcomes.filter(({ isDelivered }) => isDelivered).length;
   }
 
-  const onTried = (fresh) =>
-    publish({ failing: !fresh, ...(fresh && { lastSyncAt: clock.now() }) });
-  const refresher = createRefresher({
-    cache,
-    sources,
-    link,
+  async function storeReply(reply, asked) {
+    if (reply.reset) await Promise.all([sentSteps.queueAgain(outbox, reply), onReset()]);
+    else if (reply.changes || reply.parts || reply.memberships) await cursor.note([reply.head]);
+    if (reply.memberships) await cache.setMemberships(reply.memberships);
+    await cache.takeReply(reply);
+    await archive.dropOtherCompanies();
+    await cursor.advance(reply, asked);
+    // A full disk must not hold up the office's news. The next reply tries again.
+    await companies.follow(cache.memberships()).catch((error) => {
+      if (!(error instanceof NotSaved)) throw error;
+    });
+  }
+
+  const sender = createSender({
+    outbox,
+    connection,
     clock,
     change,
-    replies,
-    loseCompany,
-    onTried,
+    storeOutcomes: (outcomes, serverTime) =>
+      change(() => storeOutcomes({ outbox, cacheOutcomes, sentSteps }, outcomes, serverTime)),
+    onInDoubt: () => feed.probe(),
+    onTurnedAway: () => feed.check(),
+    onBug,
   });
-  const refreshing = createPump(clock, refresher.refresh, onBug);
-  const parts = { outbox, cache, kinds, loseCompany, want: refresher.want };
-  const drain = createSender({
-    ...parts,
-    link,
-    change,
-    storeOutcomes: (outcomes) => storeReply(() => storeOutcomes(parts, outcomes)),
-    batchSize,
-    onDrained: refreshing.nudge,
-  });
-  const sending = createPump(clock, drain, onBug);
 
-  // Such a write is stored with its mark, which saves a second write and a flash of Undo.
-  const leavesAtOnce = () => link.proven && !sending.isHeld() && outbox.waiting().length === 0;
+  const feed = createFeed({
+    connection,
+    clock,
+    cursor,
+    cache,
+    hasWrites: () => outbox.waiting().length > 0,
+    afterWrites: () => after(clock, [sender.idle()]),
+    async storeReply(reply, asked) {
+      await change(() => storeReply(reply, asked));
+      reply.messages.forEach(onMessage);
+      if (reply.reset || reply.memberships) sender.run();
+      // A change to an earlier month's record reaches the phone only as `gone`.
+      if (reply.reset || reply.changes?.some(({ gone }) => gone)) archive.refresh();
+    },
+    onTried(worked) {
+      store.setState({ failing: !worked, ...(worked && { lastSyncAt: clock.now() }) });
+      if (connection.isReachable()) sender.onProof();
+    },
+    onBug,
+  });
+  store.subscribe((now, before) => before.reachable && !now.reachable && feed.probe());
 
   const thenSend =
     (work) =>
     async (...input) => {
       const result = await change(() => work(...input));
-      afterDrawing(sending.nudge);
+      sender.run();
       return result;
     };
 
-  function refresh() {
-    refresher.wantEverything();
-    return refreshing.hurry();
+  const endHolds = (isMeant) =>
+    outbox
+      .waiting()
+      .filter((it) => it.isHeld && isMeant(it))
+      .forEach(({ slot }) => outbox.note(slot, { isHeld: false }));
+  const sendHeld = (isMeant) => thenSend(endHolds)(isMeant).catch(() => {});
+
+  async function enqueue(write) {
+    const { collection, recordId, isRepeat, holdMs } = KINDS[write.kind];
+    const shown = store
+      .getState()
+      .lists[write.companyId]?.[collection].byId.get(recordId(write.payload));
+    if (isRepeat?.(shown, write.payload)) return undefined;
+    const ms = holdMs?.(write.payload) ?? 0;
+    const item = await sender.add({ ...write, isHeld: ms > 0 });
+    if (item.isHeld) clock.setTimeout(() => sendHeld(({ slot }) => slot === item.slot), ms);
+    endHolds((it) => it.seq < item.seq && isSameRecord(it, item));
+    return item;
   }
 
-  /** Sends and refreshes now, and resolves when both have been tried. It never rejects. */
-  async function sync() {
-    await Promise.all([sending.hurry(), refresh()]);
-    await refreshing.idle();
-  }
-
-  await Promise.all([cache.load(), outbox.load()]);
-  const fetchTimes = [cache.OWN.companyId, ...cache.companyIds()]
-    .flatMap((companyId) => cache.pagesOf({ companyId }))
-    .map(({ fetchedAt = 0 }) => fetchedAt);
-  publish({ ...stored(), lastSyncAt: Math.max(0, ...fetchTimes) || undefined });
+  const [lastSyncAt] = await Promise.all([
+    cursor.load(),
+    cache.load().then(() => companies.load(cache.memberships())),
+    archive.load(),
+    sentSteps.load().then(outbox.load),
+  ]);
+  store.setState({ lastSyncAt });
+  show();
 
   return {
-    userId,
-    link,
+    snapshot: store.getState,
+    subscribe: store.subscribe,
     makingRoom,
-    snapshot,
-    subscribe,
+    feed,
 
-    /** Queues `{kind, companyId, payload, label}`. It rejects, and nothing changes, if the disk refuses. */
-    enqueue: thenSend((write) => {
-      const { collection, recordId, isRepeat } = kinds[write.kind];
-      const shown = snapshot().lists[write.companyId]?.[collection].byId.get(
-        recordId(write.payload),
-      );
-      if (isRepeat?.(shown, write.payload)) return undefined;
-      return outbox.add(leavesAtOnce() ? { ...write, handedOver: 1 } : write);
-    }),
-    edit: thenSend(outbox.edit),
-    discard: thenSend(outbox.discard),
-    undo: (slot) => change(() => outbox.undo(slot)),
-    dismiss: (slots) => change(() => outbox.dismiss(slots)),
+    /** Queues `{kind, companyId, payload, label}`. It rejects with `NotSaved`, and nothing changes, if the disk refuses. */
+    enqueue: thenSend(enqueue),
+    edit: thenSend(corrections.edit),
+    discard: thenSend(corrections.discard),
+    undo: thenSend(corrections.undo),
+    dismiss: (slots) => change(() => corrections.dismiss(slots)),
+    /** Ends every Undo that is only being waited out, for when the app may be about to be suspended. */
+    sendHeld: () => sendHeld(() => true),
 
-    /** Caches a record that the server confirmed outside the outbox. */
-    async confirm(companyId, collection, record) {
-      const change = (cached) => cached ?? record;
-      await storeReply(() => cache.amend([{ companyId, collection, id: record.id, change }]));
-    },
+    /** Caches a photo that the server has just acknowledged. */
+    cachePhoto: (photo, position) =>
+      change(() =>
+        cacheOutcomes([
+          {
+            ...photo,
+            collection: 'photos',
+            position,
+            isDelivered: true,
+            settle: (cached) => cached ?? photo,
+          },
+        ]),
+      ),
 
-    sync,
-    refresh,
-    /** Also keeps the lists for this day, where the usual windows do not reach it. */
-    focusOn(day) {
-      refresher.focusOn(day);
-      refreshing.nudge();
+    /** For less urgent traffic to wait on. */
+    afterWritesAndFeed: () => after(clock, [sender.idle(), feed.catchingUp()]),
+
+    /** Also fetches the lists for this day, where it lies before the feed's window. */
+    focusOn: archive.focusOn,
+
+    /** Asks the server and sends now. Tells whether the server answered, and never rejects. */
+    async sync(options) {
+      archive.refresh();
+      const [answered] = await Promise.all([feed.check(options), sender.runNow()]);
+      await sender.idle();
+      return answered;
     },
 
     /** Resolves when nothing more will be written. */
     stop() {
-      silence();
-      [sending, refreshing].forEach((pump) => pump.stop());
-      link.close();
+      [sender, feed, archive].forEach((task) => task.stop());
       return lock.close();
     },
   };

@@ -1,4 +1,5 @@
 import { Fault } from '../api/client.js';
+import { NotSaved } from '../storage/records.js';
 import { REQUEST_BACKOFF, retryDelay } from './backoff.js';
 import { Stopped } from './lock.js';
 
@@ -6,12 +7,12 @@ import { Stopped } from './lock.js';
  * Keeps one `task` going: never twice at once, again if it was asked for meanwhile, and without end
  * while it throws. A task may return the milliseconds after which it wants to run again.
  */
-export function createPump(clock, task, onBug) {
+export function createRetryingTask(clock, task, onBug) {
   let running = null;
   let timer = null;
   let failures = 0;
   let again = false;
-  let heldByServer = false;
+  let pausedByServer = false;
   let stopped = false;
 
   function runIn(ms) {
@@ -24,10 +25,10 @@ export function createPump(clock, task, onBug) {
       failures = 0;
       return nextIn;
     } catch (error) {
-      if (!(error instanceof Fault || error instanceof Stopped)) onBug?.(error);
+      if (![Fault, NotSaved, Stopped].some((expected) => error instanceof expected)) onBug(error);
       failures += 1;
-      heldByServer = error.retryAfterMs > 0;
-      if (heldByServer) again = false;
+      pausedByServer = error.retryAfterMs > 0;
+      if (pausedByServer) again = false;
       return retryDelay(REQUEST_BACKOFF, failures, { ...error, random: clock.random() });
     }
   }
@@ -36,7 +37,7 @@ export function createPump(clock, task, onBug) {
     let nextIn;
     do {
       again = false;
-      heldByServer = false;
+      pausedByServer = false;
       nextIn = await turn();
     } while (again && !stopped);
     running = null;
@@ -52,13 +53,13 @@ export function createPump(clock, task, onBug) {
 
   return {
     /** There is new work. It starts now, unless the server has asked for a pause. */
-    nudge: () => (heldByServer ? running : start()),
+    run: () => (pausedByServer ? running : start()),
     /** Starts now whatever was waited for, and resolves when this try is over. */
-    hurry() {
+    runNow() {
       failures = 0;
       return start();
     },
-    isHeld: () => heldByServer,
+    isPaused: () => pausedByServer,
     idle: () => running,
     stop() {
       stopped = true;

@@ -1,120 +1,133 @@
-import { pageName } from '../../storage/cacheRecords.js';
+import { COLLECTIONS, digestOf, positionOf, sortKeyOf } from '../../../../rules/feed.js';
+import { draftOf } from './draft.js';
 
-const OWN = { companyId: 'me', collection: 'memberships' };
+const recordName = ({ companyId, collection }, id) => `${companyId}/${collection}/${id}`;
 
-/** Rows that did not change stay the same objects, so that their cards are not drawn again. */
-function reusing(oldRows = [], rows) {
-  const known = new Map(oldRows.map((row) => [row.id, row]));
-  return rows.map((row) => {
-    const old = known.get(row.id);
-    return old && JSON.stringify(old) === JSON.stringify(row) ? old : row;
-  });
-}
+/** The server's last copy of her lists. It is never edited ahead of the server, and never goes back. */
+export function createCache({ lists, membershipsRecord, cursor }) {
+  let memberships;
+  // For records that an outcome gave, the position from which the feed may overwrite them.
+  const newerThanFeed = new Map();
 
-/** The server's last copy, as pages. It is never edited ahead of the server. */
-export function createCache(records) {
-  const pages = new Map();
-  const offDisk = new Set();
-
-  const pagesOf = ({ companyId, collection }) =>
-    [...pages.values()].filter(
-      (page) => page.companyId === companyId && (!collection || page.collection === collection),
+  const isHers = ({ companyId }) => memberships?.some((it) => it.companyId === companyId);
+  const everyList = () =>
+    COLLECTIONS.flatMap((collection) =>
+      (memberships ?? []).map(({ companyId }) => lists.get({ companyId, collection })),
     );
 
-  // A page that cannot be written is taken off the disk: an older copy there would step back.
-  async function put(page) {
-    const name = pageName(page);
-    try {
-      await records.save(page);
-      offDisk.delete(name);
-    } catch {
-      await records.remove(page);
-      offDisk.add(name);
-    }
-    pages.set(name, page);
+  /** Runs `edit` with a function from a list's name to its draft, then writes each changed list once. */
+  async function editing(edit) {
+    const drafts = new Map();
+    edit((name) => {
+      const list = lists.get(name);
+      if (!drafts.has(list)) drafts.set(list, draftOf(list));
+      return drafts.get(list);
+    });
+    for (const draft of drafts.values()) await draft.saveTo(lists);
   }
 
-  async function drop(page) {
-    await records.remove(page);
-    pages.delete(pageName(page));
+  function takePart(draft, { collection, after = '', until = null, records = [] }, set) {
+    const sent = new Set(records.map(({ id }) => id));
+    for (const held of draft.records()) {
+      const key = sortKeyOf(collection, held);
+      if (!sent.has(held.id) && key > after && (until === null || key <= until)) set(held.id);
+    }
+    records.forEach((record) => set(record.id, record));
+    // Otherwise the list went stale while this part was on its way, and starts over.
+    if (draft.progress().after === after)
+      draft.setProgress({ after: until, ...(until === null && { isKnown: true }) });
+  }
+
+  async function dropOtherCompanies() {
+    for (const list of lists.all()) if (!isHers(list)) await lists.drop(list);
   }
 
   return {
-    OWN,
-    pagesOf,
-    page: (window) => pages.get(pageName(window)),
-    memberships: () => pages.get(pageName(OWN))?.rows,
-    companyIds: () =>
-      [...new Set([...pages.values()].map(({ companyId }) => companyId))].filter(
-        (id) => id !== OWN.companyId,
-      ),
+    memberships: () => memberships,
+    isHers,
+    list: lists.get,
 
     async load() {
-      for (const page of await records.load()) pages.set(pageName(page), page);
+      [memberships] = await Promise.all([membershipsRecord.load(), lists.load()]);
     },
 
-    /** Makes `fresh` the whole of a collection. A page without `rows` is one that did not change. */
-    async replace(collection, fresh) {
-      for (const page of fresh) {
-        const old = pages.get(pageName(page));
-        if (page.rows) await put({ ...page, rows: reusing(old?.rows, page.rows) });
-        else if (old && offDisk.has(pageName(page))) await put(old);
-      }
-      const wanted = fresh.map(pageName);
-      for (const page of pagesOf(collection))
-        if (!wanted.includes(pageName(page))) await drop(page);
+    async setMemberships(next) {
+      if (JSON.stringify(next) === JSON.stringify(memberships)) return;
+      memberships = next;
+      await dropOtherCompanies();
+      await membershipsRecord.saveOrRemove(next);
+    },
+
+    /** The lists that are still to be fetched, most needed first. */
+    toFill: () =>
+      everyList()
+        .filter(({ progress }) => progress.after !== null)
+        .map(({ companyId, collection, progress }) => ({
+          companyId,
+          collection,
+          after: progress.after,
+        })),
+
+    /** Takes in a reply of the feed. Taking it twice is harmless. */
+    takeReply({
+      reset,
+      head,
+      cursor: reached,
+      from,
+      stale = [],
+      changes = [],
+      days = [],
+      parts = [],
+      digests,
+    }) {
+      for (const [name, position] of newerThanFeed)
+        if (reset || position <= positionOf(head)) newerThanFeed.delete(name);
+
+      return editing((draft) => {
+        const setterFor = (list) => (id, record) =>
+          newerThanFeed.has(recordName(list, id)) || draft(list).set(id, record);
+        const startOver = (list) => draft(list).setProgress({ after: '', from });
+
+        everyList()
+          .filter(({ progress }) => reset || progress.from !== from)
+          .forEach(startOver);
+        stale.filter(isHers).forEach(startOver);
+        for (const { records = [], gone = [], ...list } of changes.filter(isHers)) {
+          const set = setterFor(list);
+          gone.forEach((id) => set(id));
+          records.forEach((record) => set(record.id, record));
+        }
+        for (const { companyId, day } of days.filter(isHers))
+          draft({ companyId, collection: 'jobs' }).setProgress({ knownDay: day });
+        for (const part of parts.filter(isHers)) takePart(draft(part), part, setterFor(part));
+
+        if (!digests || reached < positionOf(head) || newerThanFeed.size > 0) return;
+        for (const list of everyList().filter((it) => draft(it).progress().after === null)) {
+          if (digestOf(draft(list).records()) !== digests[list.companyId]?.[list.collection])
+            startOver(list);
+        }
+      });
     },
 
     /**
-     * Takes in what replies say about single records, with one write per page. `change` gets the
-     * cached record or undefined, and gives what should be cached. A changed page loses its ETag.
+     * Takes in what the server answered to writes, each `{companyId, collection, id, parentId?,
+     * position, settle}`. `settle` gets the cached record, and gives what should be cached. Where
+     * the feed has already told of that position, its word stands.
      */
-    async amend(changes) {
-      const drafts = new Map();
-      const draftOf = (page) => {
-        const name = pageName(page);
-        if (!drafts.has(name))
-          drafts.set(name, { page, rows: new Map(page.rows.map((row) => [row.id, row])) });
-        return drafts.get(name);
-      };
-      for (const { companyId, collection, id, change } of changes) {
-        const known = pagesOf({ companyId, collection });
-        const all = (
-          known.length > 0 ? known : [{ companyId, collection, partial: true, rows: [] }]
-        ).map(draftOf);
-        const holders = all.filter(({ rows }) => rows.has(id));
-        for (const draft of holders.length > 0 ? holders : all.slice(0, 1)) {
-          const record = change(draft.rows.get(id));
-          if (record === draft.rows.get(id)) continue;
-          draft.changed = true;
-          if (record) draft.rows.set(id, record);
-          else draft.rows.delete(id);
+    async takeOutcomes(outcomes) {
+      await cursor.note(outcomes.map(({ position }) => position));
+      await editing((draft) => {
+        for (const outcome of outcomes.filter(isHers)) {
+          const { collection, id, position, settle } = outcome;
+          const list = draft(outcome);
+          const { after } = list.progress();
+          const isUnfetched = after !== null && sortKeyOf(collection, outcome) > after;
+          const isAhead = cursor.isAhead(position);
+          if (!isAhead && !isUnfetched) continue;
+          if (list.set(id, settle(list.get(id))) && isAhead)
+            newerThanFeed.set(recordName(outcome, id), positionOf(position));
         }
-      }
-      for (const { page, rows, changed } of drafts.values()) {
-        if (changed) await put({ ...page, etag: undefined, rows: [...rows.values()] });
-      }
-    },
-
-    async dropCompany(companyId) {
-      for (const page of pagesOf({ companyId })) await drop(page);
-    },
-
-    /** Runs a write that must not be lost, giving up cached pages on disk until it fits. */
-    async makingRoom(write) {
-      for (;;) {
-        try {
-          return await write();
-        } catch (error) {
-          const spare = [...pages].filter(
-            ([name, page]) => !offDisk.has(name) && page.companyId !== OWN.companyId,
-          );
-          if (spare.length === 0) throw error;
-          const [name, page] = spare.reduce((a, b) => (b[1].rank >= a[1].rank ? b : a));
-          await records.remove(page);
-          offDisk.add(name);
-        }
-      }
+      });
     },
   };
 }

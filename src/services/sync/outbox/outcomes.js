@@ -1,40 +1,57 @@
-const refusalOf = ({ status, body: { code, field, params } }, seen) => ({
+import { isOfLostCompany, isSameRecord, isWaiting } from './items.js';
+import { KINDS } from './kinds/index.js';
+
+const refusalOf = ({ item, status, body }) => ({
   status,
-  code,
-  field,
-  params,
-  seen,
+  code: body.code,
+  field: body.field,
+  params: body.params,
+  seen: KINDS[item.kind].versionIn?.({ status, body }),
 });
 
+function recordChangeOf(outcome) {
+  const { kind, companyId, payload } = outcome.item;
+  const { collection, recordId, settle } = KINDS[kind];
+  return {
+    companyId,
+    collection,
+    id: recordId(payload),
+    position: outcome.position,
+    isDelivered: outcome.status < 300,
+    settle: (cached) => settle(cached, outcome, payload),
+  };
+}
+
+/** Once the office has her new answer, a refusal of what she said before is old news. */
+const supersedes = (sent, item) =>
+  KINDS[sent.kind].isAnswer?.(sent.payload) &&
+  !isWaiting(item) &&
+  item.seq < sent.seq &&
+  isSameRecord(sent, item);
+
 /**
- * Stores the server's answers. The cache is written before an item is parked or removed, so a kill
- * in between only repeats a request whose outcome the server remembers.
+ * Stores the server's answers, each `{item, status, body, position}`. The cache is written before an
+ * item is parked or removed, so a kill in between only repeats a request whose outcome the server remembers.
  */
-export async function storeOutcomes({ outbox, cache, kinds, loseCompany, want }, outcomes) {
-  const own = outcomes.filter(({ status }) => status !== 403);
-  await cache.amend(
-    own.map(({ item: { kind, companyId, payload }, ...outcome }) => ({
-      companyId,
-      collection: kinds[kind].collection,
-      id: kinds[kind].recordId(payload),
-      change: (cached) => kinds[kind].settle(cached, outcome, payload),
-    })),
-  );
+export async function storeOutcomes({ outbox, cacheOutcomes, sentSteps }, outcomes, serverTime) {
+  await cacheOutcomes(outcomes.filter(({ status }) => status !== 403).map(recordChangeOf));
 
   const [sent, parked] = [[], []];
-  for (const outcome of own) {
-    const kind = kinds[outcome.item.kind];
-    const refused = outcome.status >= 300;
-    want(refused ? [kind.collection] : (kind.alsoChanges?.(outcome.item.payload) ?? []));
+  for (const outcome of outcomes) {
     // She may have discarded it meanwhile; its real outcome replaces that. A dismissed one stays gone.
     const item = outbox.find(outcome.item.slot);
     if (item?.id !== outcome.item.id) continue;
-    if (refused) parked.push({ ...item, refusal: refusalOf(outcome, kind.versionIn?.(outcome)) });
-    else sent.push(item);
+    if (outcome.status < 300) sent.push(item);
+    else if (outcome.status !== 403) parked.push({ ...item, refusal: refusalOf(outcome) });
+    // The feed says whether the company is lost. This says that no earlier try can have arrived.
+    else if (item.handedOver === 1 && !outcome.body.arrived) {
+      if (isWaiting(item)) outbox.note(item.slot, { wasTurnedAway: true });
+      else if (isOfLostCompany(item)) parked.push({ ...item, refusal: refusalOf(outcome) });
+    }
   }
-  await outbox.remove(sent);
+  await sentSteps.keep(sent, serverTime);
+  await outbox.remove(
+    outbox.all().filter((item) => sent.some((it) => it === item || supersedes(it, item))),
+  );
   await outbox.save(parked);
-
-  const revoked = outcomes.filter(({ status }) => status === 403).map(({ item }) => item.companyId);
-  for (const companyId of new Set(revoked)) await loseCompany(companyId);
 }

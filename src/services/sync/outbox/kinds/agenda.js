@@ -1,14 +1,17 @@
 import { blockForm } from '../../../../../rules/unavailability.js';
-import { adding, removing, succeeded } from './shared.js';
-
-const BLOCKS = { collection: 'blockedDays', path: '/unavailability' };
+import { blockDay, unblockDay } from '../../../api/unavailability.js';
+import { removing, succeeded } from './shared.js';
 
 /** Blocking a day again replaces the block, which is how a reason is added. */
 export const block = {
-  ...adding({ ...BLOCKS, form: blockForm, text: 'reason' }),
+  collection: 'blockedDays',
+  recordId: ({ id }) => id,
+  request: blockDay,
+  textForm: () => blockForm,
+  replacesText: true,
   isRepeat: (shown, { reason }) => Boolean(shown) && (shown.reason ?? null) === (reason ?? null),
-  replay: (_, payload) => payload,
+  replay: (_, write) => write,
   settle: (cached, outcome) => (succeeded(outcome) ? outcome.body : cached),
 };
 
-export const unblock = removing(BLOCKS);
+export const unblock = removing({ collection: 'blockedDays', request: unblockDay });

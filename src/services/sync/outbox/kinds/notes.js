@@ -1,33 +1,33 @@
 import { noteForm } from '../../../../../rules/notes.js';
-import { adding, removing, succeeded, tapOf } from './shared.js';
+import { addNote, deleteNote, editNote } from '../../../api/notes.js';
+import { adding, recordKey, removing, succeeded } from './shared.js';
 
-const NOTES = { collection: 'notes', path: '/notes' };
+const needs = ({ id }) => recordKey('note', id);
 
 export const note = adding({
-  ...NOTES,
-  form: noteForm,
-  text: 'text',
-  draft: (item) => ({
-    authorId: item.userId,
-    authorName: item.membership.displayName,
-    tappedAt: tapOf(item),
+  type: 'note',
+  collection: 'notes',
+  request: addNote,
+  textForm: noteForm,
+  draft: ({ at }, { userId, displayName }) => ({
+    authorId: userId,
+    authorName: displayName,
+    tappedAt: at,
   }),
 });
 
 export const noteEdit = {
   collection: 'notes',
   recordId: ({ id }) => id,
-  request: ({ id, text }, item) => ({
-    method: 'PATCH',
-    path: `/notes/${id}`,
-    body: { text, at: tapOf(item) },
-  }),
+  request: editNote,
+  needs,
   textForm: () => noteForm,
-  replay: (known, { text }, item) => known && { ...known, text, editedAt: tapOf(item) },
+  replacesText: true,
+  replay: (known, { text, at }) => known && { ...known, text, editedAt: at },
   settle: (cached, outcome) =>
     cached && succeeded(outcome) && !(cached.editedAt > outcome.body.editedAt)
       ? outcome.body
       : cached,
 };
 
-export const noteDelete = removing(NOTES);
+export const noteDelete = { ...removing({ collection: 'notes', request: deleteNote }), needs };

@@ -1,24 +1,39 @@
 import { extraForm } from '../../../../../rules/extras.js';
 import { incidentForm } from '../../../../../rules/incidents.js';
-import { adding } from './shared.js';
+import { addExtra } from '../../../api/extras.js';
+import { addIncident } from '../../../api/incidents.js';
+import { discardPhoto } from '../../../api/photos.js';
+import { addSupplyLine } from '../../../api/supplies.js';
+import { adding, recordKey } from './shared.js';
 
 export const supply = adding({
+  type: 'supply',
   collection: 'supplyLines',
-  path: '/supply-lines',
+  request: addSupplyLine,
   draft: () => ({ status: 'open' }),
 });
 
 export const extra = adding({
+  type: 'extra',
   collection: 'extras',
-  path: '/extras',
-  form: extraForm,
-  text: 'description',
+  request: addExtra,
+  textForm: extraForm.pick(['description']),
   draft: () => ({ status: 'pending' }),
 });
 
 export const incident = adding({
+  type: 'incident',
   collection: 'incidents',
-  path: '/incidents',
-  form: incidentForm,
-  text: 'description',
+  request: addIncident,
+  textForm: incidentForm.pick(['description']),
 });
+
+/** A photo that a write has named will not come: `{id, parentType, parentId}`. */
+export const photoDiscard = {
+  collection: 'photos',
+  recordId: ({ id }) => id,
+  request: discardPhoto,
+  needs: ({ parentType, parentId }) => recordKey(parentType, parentId),
+  replay: (known) => known,
+  settle: (cached) => cached,
+};

@@ -1,29 +1,29 @@
-/** When she tapped. It is stored with the item, so every retry sends the same body. */
-export const tapOf = ({ createdAt }) => new Date(createdAt).toISOString();
-
 export const succeeded = ({ status }) => status < 300;
 
+/** How a write or a photo names a record that may so far exist only in the outbox. */
+export const recordKey = (type, id) => `${type}/${id}`;
+
 /**
- * The kind of write that adds a record. Its payload is the request's body, with the record's own
- * `id`. `draft` gives what the server will add, and `text` names the form's field that she can edit.
+ * The kind of write that adds a record of this `type`. Its payload is the request's body, with the
+ * record's own `id`. `draft` gives what the server will add, and `textForm` the field that she can edit.
  */
-export const adding = ({ collection, path, form, text, draft = () => ({}) }) => ({
+export const adding = ({ type, collection, request, textForm, draft = () => ({}) }) => ({
   collection,
   recordId: ({ id }) => id,
-  request: (payload, item) => ({ method: 'POST', path, body: { ...payload, at: tapOf(item) } }),
-  textForm: () => text && form.pick([text]),
-  replay: (known, payload, item) => known ?? { ...payload, createdAt: tapOf(item), ...draft(item) },
+  request,
+  addsRecord: true,
+  provides: ({ id }) => recordKey(type, id),
+  isShownBy: (record) => Boolean(record),
+  textForm: () => textForm,
+  replay: (known, write, author) =>
+    known ?? { ...write, createdAt: write.at, ...draft(write, author) },
   settle: (cached, outcome) => cached ?? (succeeded(outcome) ? outcome.body : undefined),
 });
 
-export const removing = ({ collection, path }) => ({
+export const removing = ({ collection, request }) => ({
   collection,
   recordId: ({ id }) => id,
-  request: ({ id }, item) => ({
-    method: 'DELETE',
-    path: `${path}/${id}`,
-    body: { at: tapOf(item) },
-  }),
+  request,
   isRepeat: (shown) => !shown,
   replay: () => undefined,
   settle: (cached, outcome) => (succeeded(outcome) ? undefined : cached),

@@ -1,58 +1,58 @@
 import { noteForm } from '../../../../../rules/notes.js';
 import { ticketForm, UNFINISHED } from '../../../../../rules/tickets.js';
-import { adding, succeeded, tapOf } from './shared.js';
+import { commentOnTicket, markTicketDone, openTicket } from '../../../api/tickets.js';
+import { adding, recordKey, succeeded } from './shared.js';
 
-const eventOf = (item, event) => ({
-  id: item.id,
-  authorId: item.userId,
-  authorName: item.membership.displayName,
-  at: tapOf(item),
+const eventBy = ({ userId, displayName }, event) => ({
+  id: `${event.status}/${event.at}`,
+  authorId: userId,
+  authorName: displayName,
   ...event,
 });
 
-const withEvent = (known, item, event) => ({
+const withEvent = (known, author, event) => ({
   ...known,
   status: event.status ?? known.status,
-  timeline: [...known.timeline, eventOf(item, event)],
+  timeline: [...known.timeline, eventBy(author, event)],
 });
 
 const onTicket = {
   collection: 'tickets',
   recordId: ({ ticketId }) => ticketId,
-  settle: (cached, outcome) =>
-    succeeded(outcome) && outcome.body.updatedAt > cached?.updatedAt ? outcome.body : cached,
+  needs: ({ ticketId }) => recordKey('ticket', ticketId),
+  settle(cached, outcome) {
+    const given = succeeded(outcome) ? outcome.body : outcome.body.ticket;
+    return given?.updatedAt > cached?.updatedAt ? given : cached;
+  },
 };
 
+const hasComment = (known, { id }) => Boolean(known?.timeline.some((event) => event.id === id));
+
 export const ticket = adding({
+  type: 'ticket',
   collection: 'tickets',
-  path: '/tickets',
-  form: ticketForm,
-  text: 'description',
-  draft: (item) => ({ status: 'open', timeline: [eventOf(item, { status: 'open' })] }),
+  request: openTicket,
+  textForm: ticketForm.pick(['description']),
+  draft: ({ at }, author) => ({
+    status: 'open',
+    timeline: [eventBy(author, { status: 'open', at })],
+  }),
 });
 
 export const ticketComment = {
   ...onTicket,
-  request: ({ ticketId, ...comment }, item) => ({
-    method: 'POST',
-    path: `/tickets/${ticketId}/comments`,
-    body: { ...comment, at: tapOf(item) },
-  }),
+  request: commentOnTicket,
   textForm: () => noteForm,
-  replay: (known, { id, text }, item) =>
-    known && !known.timeline.some((event) => event.id === id)
-      ? withEvent(known, item, { id, text })
-      : known,
+  isShownBy: hasComment,
+  replay: (known, { id, text, at }, author) =>
+    known && !hasComment(known, { id }) ? withEvent(known, author, { id, text, at }) : known,
 };
 
+/** `{ticketId, updatedAt?}`, with the version on her screen once the server has given one. */
 export const ticketDone = {
   ...onTicket,
-  request: ({ ticketId }, item) => ({
-    method: 'PATCH',
-    path: `/tickets/${ticketId}`,
-    body: { status: 'done', at: tapOf(item) },
-  }),
+  request: markTicketDone,
   isRepeat: (shown) => shown?.status === 'done',
-  replay: (known, _, item) =>
-    UNFINISHED.includes(known?.status) ? withEvent(known, item, { status: 'done' }) : known,
+  replay: (known, { at }, author) =>
+    UNFINISHED.includes(known?.status) ? withEvent(known, author, { status: 'done', at }) : known,
 };

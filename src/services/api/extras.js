@@ -1,0 +1,3 @@
+export const listExtras = ({ from, to }) => ({ path: '/extras', query: { from, to } });
+
+export const addExtra = (body) => ({ method: 'POST', path: '/extras', body });

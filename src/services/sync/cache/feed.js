@@ -1,0 +1,130 @@
+import { MESSAGE_BYTES, positionOf } from '../../../../rules/feed.js';
+import { readChanges } from '../../api/changes.js';
+import { Fault } from '../../api/client.js';
+import { createRetryingTask } from '../../tasks/retryingTask.js';
+import { createMessageSize } from '../messageSize.js';
+
+const endsMidList = ({ parts = [] }) => parts.some(({ until }) => until);
+const hasMoreChanges = ({ cursor, head }) => cursor < positionOf(head);
+
+/**
+ * Reads her change feed, one request at a time: until the cache has caught up, and then as a long
+ * poll while `listen` is on. Its request is also how the phone learns that the server is in reach.
+ */
+export function createFeed({
+  connection,
+  clock,
+  cursor,
+  cache,
+  hasWrites,
+  afterWrites,
+  storeReply,
+  onTried,
+  onBug,
+}) {
+  const size = createMessageSize(clock);
+  let isListening = false;
+  let isBehind = false;
+  let wantsDigests = false;
+  let heldPoll;
+  let checks = [];
+  let catchingUp;
+
+  function nextRequest(isCheck) {
+    // Her answers wait for this reply, so it is kept short.
+    const isProbe = !connection.isReachable() && hasWrites();
+    const fill = isProbe ? [] : cache.toFill();
+    const request = {
+      // Without memberships the cursor vouches for nothing, and the server starts her over.
+      ...(cache.memberships() ? cursor.current() : { marks: cursor.current().marks }),
+      fill,
+      bytes: isProbe ? MESSAGE_BYTES.least : size.bytes(),
+      wantsDigests: !isProbe && fill.length === 0 && (wantsDigests || cursor.isComparisonDue()),
+    };
+    const isUrgent = isCheck || isBehind || fill.length > 0 || request.wantsDigests;
+    return { ...request, isProbe, hold: isListening && connection.isReachable() && !isUrgent };
+  }
+
+  async function exchange(asked, controller) {
+    const request = readChanges(asked);
+    const { status, body, serverTime } = await size.learningFrom(
+      () => connection.request(request, controller),
+      {
+        holdMs: request.holdMs,
+        wasFull: (it) => !asked.isProbe && (hasMoreChanges(it.body) || endsMidList(it.body)),
+      },
+    );
+    heldPoll = undefined;
+    if (status !== 200) throw new Fault('feed refused', { status });
+    await storeReply({ ...body, serverTime }, asked);
+    isBehind = hasMoreChanges(body);
+    if (asked.wantsDigests) wantsDigests = false;
+  }
+
+  const hasMoreToFetch = () => isBehind || wantsDigests || cache.toFill().length > 0;
+  const isNeeded = () =>
+    isListening ||
+    checks.length > 0 ||
+    hasMoreToFetch() ||
+    (hasWrites() && !connection.isReachable());
+
+  async function readOnce() {
+    if (checks.length === 0) await afterWrites();
+    if (!isNeeded()) return;
+    const answering = checks;
+    checks = [];
+    const asked = nextRequest(answering.length > 0);
+    const controller = new AbortController();
+    const exchanged = exchange(asked, controller);
+    const worked = exchanged.then(
+      () => true,
+      () => false,
+    );
+    if (asked.hold) heldPoll = controller;
+    else catchingUp = worked;
+
+    const didWork = await worked;
+    heldPoll = catchingUp = undefined;
+    if (controller.signal.aborted) checks.push(...answering);
+    else {
+      onTried(didWork);
+      answering.forEach((answer) => answer(didWork));
+      await exchanged;
+    }
+    if (isNeeded()) task.run();
+  }
+
+  const task = createRetryingTask(clock, readOnce, onBug);
+
+  return {
+    /** Asks the server now, and tells whether it answered. `compare` adds the safety net. */
+    check({ compare } = {}) {
+      wantsDigests ||= Boolean(compare);
+      heldPoll?.abort();
+      task.runNow();
+      return new Promise((answer) => checks.push(answer));
+    },
+
+    /** The connection is in doubt. A held poll proves nothing, so it makes way for a short request. */
+    probe() {
+      heldPoll?.abort();
+      if (!task.idle()) task.run();
+    },
+
+    listen(on) {
+      isListening = on;
+      if (!on) heldPoll?.abort();
+    },
+
+    /** The request in flight, unless it is only waiting for news. */
+    catchingUp: () => catchingUp,
+    /** Resolves when the cache has caught up or a try has failed. A poll never ends, so it is not waited for. */
+    caughtUp: () => (isListening ? undefined : task.idle()),
+
+    stop() {
+      task.stop();
+      checks.forEach((answer) => answer(false));
+      isListening = false;
+    },
+  };
+}
