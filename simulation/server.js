@@ -7,52 +7,52 @@ import { openDatabase, sqliteFile } from '../server/db/open.js';
 import { scratchSettings } from '../server/test/support/database.js';
 import { CHEAP_PASSWORDS } from '../server/test/support/company.js';
 
-/**
- * The real server, shared by many runs, each with its own companies and its own clock. A restart
- * closes and reopens the database, which holds all of its state. `prepare` may fill it first.
- */
+/** The real server, shared by many runs, each with its own companies and its own clock. `prepare` may fill it first. */
 export async function openServer(prepare) {
   const { env, remove } = await scratchSettings();
   await prepare?.(env);
   const config = { ...readConfig(env), webDir: null, passwordCost: CHEAP_PASSWORDS };
-  const database = await openDatabase(config);
   let clock = Date.now;
   let runs = 0;
-  const app = await buildApp({ database, config, clock: () => clock() });
-  const inject = inProcess(app);
+  let database, app;
 
-  async function restart(whileClosed) {
-    await database.close();
-    await whileClosed?.();
-    Object.assign(database, await openDatabase(config));
+  async function start() {
+    database = await openDatabase(config);
+    app = await buildApp({ database, config, clock: () => clock() });
   }
 
+  async function stop() {
+    await app.close();
+    await database.close();
+  }
+
+  await start();
   return {
-    database,
+    get database() {
+      return database;
+    },
     dataDir: config.dataDir,
     /** Gives the transport for a new run. Each run is its own client to the rate limit. */
     beginRun(now) {
       clock = now;
       runs += 1;
       const remoteAddress = `127.1.${runs >> 8}.${runs & 255}`;
-      return (request) => inject({ ...request, remoteAddress });
+      return (request) => inProcess(app)({ ...request, remoteAddress });
     },
-    restart,
+    restart: () => stop().then(start),
+    /** Gives the function that puts the SQLite database back to how it is now. */
     async backUp() {
       const file = sqliteFile(config.dataDir);
       const live = new Database(file, { readonly: true });
       const bytes = live.serialize();
       live.close();
-      return () =>
-        restart(async () => {
-          await Promise.all(['-wal', '-shm'].map((end) => rm(file + end, { force: true })));
-          await writeFile(file, bytes);
-        });
+      return async () => {
+        await stop();
+        await Promise.all(['-wal', '-shm'].map((end) => rm(file + end, { force: true })));
+        await writeFile(file, bytes);
+        await start();
+      };
     },
-    async close() {
-      await app.close();
-      await database.close();
-      await remove();
-    },
+    close: () => stop().then(remove),
   };
 }
