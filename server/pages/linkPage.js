@@ -1,68 +1,80 @@
-import { textLength } from '../../rules/text.js';
 import { passwordProblem } from '../resources/accounts/guesses.js';
 import { readLink, redeemLink } from '../resources/accounts/links.js';
-import { hashPassword } from '../resources/accounts/secrets.js';
+import { hashPassword, readPassword } from '../resources/accounts/secrets.js';
 import { changingMembership } from '../resources/memberships/change.js';
 import { showDeadEnd, showPage, typed } from './render.js';
-import { PASSWORD_LENGTH } from './words.js';
 
-function inputsOf({ asksCurrent, asksNew }) {
-  const current = { name: 'password', label: 'currentPassword' };
-  const chosen = {
-    name: asksCurrent ? 'newPassword' : 'password',
-    label: 'newPassword',
-    isNew: true,
-  };
-  return [asksCurrent && current, asksNew && chosen].filter(Boolean);
-}
+const inputsOf = ({ asksCurrent }) =>
+  asksCurrent
+    ? [
+        { name: 'password', label: 'currentPassword' },
+        { name: 'newPassword', label: 'newPassword', isNew: true },
+      ]
+    : [{ name: 'password', label: 'newPassword', isNew: true }];
 
-async function problemWith(request, link, chosenName) {
-  const password = typed(request, 'password');
-  if (chosenName) {
-    const chosen = typed(request, chosenName).normalize('NFKC');
-    const length = textLength(chosen);
-    if (length < PASSWORD_LENGTH.min || length > PASSWORD_LENGTH.max) {
-      return { name: chosenName, code: 'bad_length' };
-    }
-    if (link.asksCurrent && chosen === password.normalize('NFKC')) {
-      return { name: chosenName, code: 'same_password' };
-    }
-  }
+const newPasswordName = (link) => inputsOf(link).at(-1).name;
+
+const guessProblem = (request, { user }, name) =>
+  passwordProblem(request.server.database, {
+    user,
+    password: typed(request, name),
+    address: request.ip,
+    now: request.server.now(),
+  });
+
+async function problemWith(request, link) {
+  const name = newPasswordName(link);
+  const chosen = readPassword(typed(request, name));
+  if (!chosen) return { name, code: 'bad_length' };
   if (!link.asksCurrent) return undefined;
-  const guess = { user: link.user, password, address: request.ip, now: request.server.now() };
-  const code = await passwordProblem(request.server.database, guess);
+  if (chosen === readPassword(typed(request, 'password'))) return { name, code: 'same_password' };
+  const code = await guessProblem(request, link, 'password');
   return code && { name: 'password', code };
 }
 
-/** The page behind an invite or a reset link. Opening it uses nothing up, so a link preview is harmless. */
-export const linkPage = (purpose) => async (request, reply) => {
+async function savePassword(request, link, token) {
   const { database, config } = request.server;
-  const { token } = request.params;
+  const chosen = readPassword(typed(request, newPasswordName(link)));
+  const passwordHash = await hashPassword(chosen, config.passwordCost);
   const now = request.server.now();
-  const link = await readLink(database.read, { purpose, token, now });
-  if (!link) return showDeadEnd(reply, 'deadLink');
+  const { companyId, userId } = link;
+  return database.write((db) => {
+    const redeem = () => redeemLink(db, { link, token, passwordHash, now });
+    return companyId ? changingMembership({ db, companyId }, userId, redeem) : redeem();
+  });
+}
 
-  const view = {
-    title: purpose,
+const showForm = (reply, link, problem) =>
+  showPage(reply, {
+    title: link.purpose,
     companyName: link.companyName,
     email: link.user.email,
-    text: link.asksCurrent && link.asksNew && 'whyNew',
+    text: link.asksCurrent && 'whyNew',
     inputs: inputsOf(link),
     button: 'save',
-  };
-  if (request.method !== 'POST') return showPage(reply, view);
-
-  const chosenName = view.inputs.find(({ isNew }) => isNew)?.name;
-  const problem = await problemWith(request, link, chosenName);
-  if (problem) return showPage(reply, { ...view, problem });
-
-  const passwordHash =
-    chosenName && (await hashPassword(typed(request, chosenName), config.passwordCost));
-  const redeemed = await database.write((db) => {
-    const redeem = () => redeemLink(db, { link, token, passwordHash, now });
-    const { companyId, userId } = link;
-    return purpose === 'invite' ? changingMembership({ db, companyId }, userId, redeem) : redeem();
+    forgotten: 'askOperator',
+    problem,
   });
-  if (!redeemed) return showDeadEnd(reply, 'deadLink');
-  return showPage(reply, { title: 'doneTitle', text: 'done' });
+
+const showDone = (reply, link) =>
+  showPage(reply, { title: 'doneTitle', text: link.leadsToWork ? 'done' : 'doneUninvited' });
+
+/** The page behind an invite or a reset link. Opening it uses nothing up, so a link preview is harmless. */
+export const linkPage = (purpose) => async (request, reply, token) => {
+  const { database, now } = request.server;
+  const read = () => readLink(database.read, { purpose, token, now: now() });
+  const link = await read();
+  const isOpen = link && !link.usedAt;
+  if (request.method !== 'POST')
+    return isOpen ? showForm(reply, link) : showDeadEnd(reply, 'deadLink');
+
+  const problem = isOpen && (await problemWith(request, link));
+  if (isOpen && !problem && (await savePassword(request, link, token)))
+    return showDone(reply, link);
+
+  // After a double tap she sees only the second reply, and the first tap may have finished meanwhile.
+  const latest = await read();
+  if (latest && !latest.usedAt) return showForm(reply, latest, problem);
+  const isSaved = latest && !(await guessProblem(request, latest, newPasswordName(latest)));
+  return isSaved ? showDone(reply, latest) : showDeadEnd(reply, 'deadLink');
 };

@@ -1,51 +1,64 @@
 import { sql } from 'kysely';
+import pLimit from 'p-limit';
 import { later, MINUTE } from '../../time.js';
-import { passwordMatches } from './secrets.js';
+import { HASHES_AT_ONCE, passwordMatches } from './secrets.js';
 
 const WINDOW_MS = 15 * MINUTE;
 const PER_ACCOUNT = 10;
 // A whole crew can share one router.
 const PER_ADDRESS = 100;
 
-async function countGuess(db, subject, now) {
+const accountSubject = (userId) => `account ${userId}`;
+
+async function isAnyUsedUp(db, allowances, now) {
+  const counts = await db
+    .selectFrom('guesses')
+    .select(['subject', 'count'])
+    .where('subject', 'in', Object.keys(allowances))
+    .where('expiresAt', '>', now)
+    .execute();
+  return counts.some(({ subject, count }) => count >= allowances[subject]);
+}
+
+async function countWrongGuess(db, subject, now) {
   await db
     .deleteFrom('guesses')
     .where('subject', '=', subject)
     .where('expiresAt', '<=', now)
     .execute();
-  const { count } = await db
+  await db
     .insertInto('guesses')
     .values({ subject, count: 1, expiresAt: later(now, WINDOW_MS) })
     .onConflict((it) => it.column('subject').doUpdateSet({ count: sql`guesses.count + 1` }))
-    .returning('count')
-    .executeTakeFirst();
-  return count;
+    .execute();
 }
-
-const accountSubject = (userId) => `account ${userId}`;
 
 export const forgetGuesses = (db, userId) =>
   db.deleteFrom('guesses').where('subject', '=', accountSubject(userId)).execute();
 
+// Guesses wait before the first look at the limits, so a flood costs no hashing once one is reached.
+const inTurn = pLimit(HASHES_AT_ONCE);
+
 /**
- * Gives nothing for the right password, and otherwise `wrong_password` or `too_many_guesses`. A
- * guess is counted before it is checked, so that guesses sent together cannot pass the limit.
+ * Gives nothing for the right password, and otherwise `wrong_password` or `too_many_guesses`. Only
+ * wrong guesses count. The verdict is given under a lock, and withheld if a limit was reached while
+ * hashing, so guesses sent together learn no more than guesses sent one by one.
  */
 export async function passwordProblem(database, { user, password, address, now }) {
-  const addressSubject = `address ${address}`;
-  const allowed = await database.write(
-    async (db) =>
-      (await countGuess(db, addressSubject, now)) <= PER_ADDRESS &&
-      (await countGuess(db, accountSubject(user.id), now)) <= PER_ACCOUNT,
-  );
-  if (!allowed) return 'too_many_guesses';
-  if (!(await passwordMatches(password, user.passwordHash))) return 'wrong_password';
-  await database.write(async (db) => {
-    await db
-      .updateTable('guesses')
-      .set({ count: sql`count - 1` })
-      .where('subject', '=', addressSubject)
-      .execute();
-    await forgetGuesses(db, user.id);
+  const allowances = {
+    [`address ${address}`]: PER_ADDRESS,
+    [accountSubject(user.id)]: PER_ACCOUNT,
+  };
+  return inTurn(async () => {
+    if (await isAnyUsedUp(database.read, allowances, now)) return 'too_many_guesses';
+    const isRight = await passwordMatches(password, user.passwordHash);
+    return database.write(async (db) => {
+      const subjects = Object.keys(allowances);
+      for (const subject of subjects) await db.lock(`guesses of ${subject}`);
+      if (await isAnyUsedUp(db, allowances, now)) return 'too_many_guesses';
+      if (isRight) return void (await forgetGuesses(db, user.id));
+      for (const subject of subjects) await countWrongGuess(db, subject, now);
+      return 'wrong_password';
+    });
   });
 }

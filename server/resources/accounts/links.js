@@ -1,20 +1,20 @@
-import { DAY, later } from '../../time.js';
-import { activeMembershipsOf, membershipsOf } from '../memberships/queries.js';
+import { DAY, later, MINUTE } from '../../time.js';
+import { membershipsOf } from '../memberships/queries.js';
 import { digest, newToken } from './secrets.js';
 import { replacePassword, passwordUnchanged, userById } from './users.js';
 
 const LINK_LIFE_MS = 7 * DAY;
+// How long a used link still recognises its own form, sent again by a double tap or a reload.
+const REPEAT_MS = 10 * MINUTE;
 
-export const endLinks = (db, { userId, companyId }) =>
-  db.deleteFrom('links').where('userId', '=', userId).where('companyId', '=', companyId).execute();
+const ofMember = (query, { userId, companyId }) =>
+  query.where('userId', '=', userId).where('companyId', '=', companyId);
 
-/**
- * The address of a one-use page: an `invite`, or a password `reset`. It replaces the company's
- * earlier link for her. The operator's reset has no `companyId`.
- */
+export const endLinks = (db, member) => ofMember(db.deleteFrom('links'), member).execute();
+
+/** The address of a one-use page: an `invite`, or a password `reset`. The operator's has no `companyId`. */
 export async function issueLink({ db, config, now }, { purpose, userId, companyId = null }) {
   const token = newToken();
-  if (companyId) await endLinks(db, { userId, companyId });
   await db
     .insertInto('links')
     .values({
@@ -28,14 +28,23 @@ export async function issueLink({ db, config, now }, { purpose, userId, companyI
   return `${config.publicUrl}/${purpose}/${token}`;
 }
 
-export async function worksOnlyFor(db, { userId, companyId }) {
-  const active = await activeMembershipsOf(db, userId);
-  return active.length === 1 && active[0].companyId === companyId;
+const hasJoinedAnother = (memberships, companyId) =>
+  memberships.some((one) => one.joinedAt && one.companyId !== companyId);
+
+/**
+ * A company sees its own links, so it may reset only an account that is no other company's concern:
+ * she works for it alone, or is invited to it and has never worked for another.
+ */
+export function mayReset(memberships, companyId) {
+  const { state } = memberships.find((one) => one.companyId === companyId);
+  if (state === 'invited') return !hasJoinedAnother(memberships, companyId);
+  return state === 'active' && memberships.filter((one) => one.state === 'active').length === 1;
 }
 
 /**
- * What a link's page must ask, or nothing if the link is dead. A company sees its own links, so
- * one that may know her password must lose it when she joins another: that takes a new one.
+ * A link with its user, or nothing if it is dead. Every link sets a new password, since a company
+ * that has held one of hers may know the old one. An invite `asksCurrent` too, unless the account
+ * has only ever been this company's.
  */
 export async function readLink(db, { purpose, token, now }) {
   const link = await db
@@ -46,34 +55,38 @@ export async function readLink(db, { purpose, token, now }) {
     .where('expiresAt', '>', now)
     .executeTakeFirst();
   if (!link) return undefined;
-  if (purpose === 'reset' && link.companyId && !(await worksOnlyFor(db, link))) return undefined;
-
-  const user = await userById(db, link.userId);
-  const memberships = await membershipsOf(db, user.id);
-  const asksCurrent = purpose === 'invite' && Boolean(user.passwordHash);
-  const knownElsewhere = memberships.some(
-    (one) => one.joinedAt && one.companyId !== link.companyId,
-  );
-  const companyName = memberships.find((one) => one.companyId === link.companyId)?.companyName;
-  return { ...link, user, companyName, asksCurrent, asksNew: !asksCurrent || knownElsewhere };
+  const { userId, companyId } = link;
+  const memberships = await membershipsOf(db, userId);
+  if (purpose === 'reset' && companyId && !mayReset(memberships, companyId)) return undefined;
+  return {
+    ...link,
+    user: await userById(db, userId),
+    companyName: memberships.find((one) => one.companyId === companyId)?.companyName,
+    asksCurrent: purpose === 'invite' && hasJoinedAnother(memberships, companyId),
+    leadsToWork: Boolean(companyId) || memberships.some(({ state }) => state === 'active'),
+  };
 }
 
-/** Uses a link up. Gives false if it, or what its page had to ask, changed since it was read. */
+/**
+ * Uses a link up, and with it the company's other link for her. Gives false if it, or what its page
+ * had to ask, changed since it was read. The new password ends her sessions, so none from before a
+ * revocation comes back to life.
+ */
 export async function redeemLink(db, { link, token, passwordHash, now }) {
   if (!(await passwordUnchanged(db, link.user))) return false;
   const current = await readLink(db, { purpose: link.purpose, token, now });
-  if (current?.asksNew !== link.asksNew) return false;
+  if (!current || current.usedAt || current.asksCurrent !== link.asksCurrent) return false;
 
-  await db.deleteFrom('links').where('hash', '=', link.hash).execute();
-  if (passwordHash) await replacePassword(db, link.userId, passwordHash);
-  if (link.purpose === 'invite') {
-    await db
-      .updateTable('memberships')
+  const spending = db.updateTable('links').set({ usedAt: now, expiresAt: later(now, REPEAT_MS) });
+  if (link.companyId) {
+    await ofMember(db.updateTable('memberships'), link)
       .set({ state: 'active', joinedAt: now })
-      .where('userId', '=', link.userId)
-      .where('companyId', '=', link.companyId)
       .where('state', '=', 'invited')
       .execute();
+    await ofMember(spending, link).where('expiresAt', '>', now).execute();
+  } else {
+    await spending.where('hash', '=', link.hash).execute();
   }
+  await replacePassword(db, link.userId, passwordHash);
   return true;
 }

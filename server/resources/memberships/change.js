@@ -1,4 +1,5 @@
 import { COLLECTIONS } from '../../../rules/feed.js';
+import { lockAccount } from '../accounts/users.js';
 import { recordFor, recordForCrew } from '../changes/journal.js';
 import { lockCrew } from '../changes/publish.js';
 import { lockWorkers } from './queries.js';
@@ -56,6 +57,7 @@ function recordDifference(context, userId, before, after) {
  * that changed. It takes the locks, so it comes before anything that locks her `users` row.
  */
 export async function changingMembership(context, userId, work) {
+  await lockAccount(context.db, userId);
   await lockWorkers(context, [userId]);
   await lockCrew(context.db, context.companyId);
   const before = await membershipOf(context, userId);

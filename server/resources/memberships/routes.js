@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { ROLES } from '../../../rules/accounts.js';
 import { editOf, email, flag, form, oneOf, required, text } from '../../../rules/fields.js';
-import { endLinks, issueLink, worksOnlyFor } from '../accounts/links.js';
-import { userFor } from '../accounts/users.js';
+import { endLinks, issueLink, mayReset } from '../accounts/links.js';
+import { endPassword, lockAccount, userFor } from '../accounts/users.js';
 import { whereGiven } from '../../db/queries.js';
 import { paged, pageFields } from '../../http/lists.js';
 import { Refusal } from '../../http/refusal.js';
@@ -13,6 +13,7 @@ import {
   crewMember,
   crewOf,
   membershipShape,
+  membershipsOf,
   shownMembership,
   terms,
 } from './queries.js';
@@ -85,6 +86,7 @@ export const office = [
         .returning('id');
       const membership = await changingMembership(context, userId, () => invite.executeTakeFirst());
       if (!membership) throw new Refusal('already_member', { field: 'email' });
+      await endLinks(db, { userId, companyId });
       const inviteUrl = await issueLink(context, { purpose: 'invite', userId, companyId });
       return { ...(await crewMember(db, companyId, membership.id)), inviteUrl };
     },
@@ -128,12 +130,16 @@ export const office = [
   {
     method: 'POST',
     path: '/office/memberships/:id/reset',
-    summary: 'Make a password reset link for a worker who works for this company alone',
+    summary:
+      'End the sessions and password of a worker of this company alone, and make a reset link',
     reply: record({ resetUrl: string }),
     async handle(context) {
       const { db, companyId, params } = context;
       const { id: userId } = await crewMember(db, companyId, params.id);
-      if (!(await worksOnlyFor(db, { userId, companyId }))) throw new Refusal('reset_not_allowed');
+      await lockAccount(db, userId);
+      const memberships = await membershipsOf(db, userId);
+      if (!mayReset(memberships, companyId)) throw new Refusal('reset_not_allowed');
+      await endPassword(db, userId);
       return { resetUrl: await issueLink(context, { purpose: 'reset', userId, companyId }) };
     },
   },
