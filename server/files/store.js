@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream } from 'node:fs';
 import { access, mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { DAY } from '../time.js';
 import { SIDES } from './formats.js';
 
-export const filesFolder = (dataDir) => path.join(dataDir, 'photos');
+const filesFolder = (dataDir) => path.join(dataDir, 'photos');
 const incomingFolder = (dataDir) => path.join(dataDir, 'incoming');
 export const pathOfFile = (dataDir, file) =>
   path.join(filesFolder(dataDir), file.slice(0, 2), file);
@@ -66,19 +65,6 @@ export async function removeFile(dataDir, file) {
   await rm(pathOfFile(dataDir, file), { force: true });
   for (const size of Object.keys(SIDES))
     await rm(pathOfResized(dataDir, file, size), { force: true });
-}
-
-export async function sendFile({ config, reply }, file) {
-  const location = pathOfFile(config.dataDir, file);
-  const { size } = await stat(location);
-  return reply
-    .type(file.endsWith('.png') ? 'image/png' : 'image/jpeg')
-    .headers({
-      'content-length': size,
-      'cache-control': 'private, max-age=86400',
-      vary: 'Authorization',
-    })
-    .send(createReadStream(location));
 }
 
 /** Removes the half-written files that a crash left. */

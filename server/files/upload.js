@@ -19,7 +19,7 @@ export const JPEG = {
 };
 
 /** The office's picture is kept only as a clean copy. */
-export const JPEG_OR_PNG = {
+export const PICTURE = {
   extensions: ['jpg', 'png', 'webp'],
   refusal: 'picture_unsupported',
   async keep(dataDir, incoming) {
@@ -81,6 +81,16 @@ async function receive(request, dataDir, accepted, received) {
   if (!received.file) throw aboutFile('field_required');
 }
 
+/** Asks the database, since a transaction that seemed to fail may have committed. */
+export async function removeUnlessNamed({ database, config }, table, file) {
+  const named = await database.read
+    .selectFrom(table)
+    .select('id')
+    .where('file', '=', file)
+    .executeTakeFirst();
+  if (!named) await removeFile(config.dataDir, file);
+}
+
 /**
  * Takes an upload, and once its file is durable runs `save(db, {file, fields})` in a transaction.
  * Unless a row of `table` then names the file, the file is removed.
@@ -91,14 +101,6 @@ export async function takeUpload({ request, database, config }, { accepted, tabl
     await receive(request, config.dataDir, accepted, received);
     return await database.write((db) => save(db, received));
   } finally {
-    const { file } = received;
-    const named =
-      file &&
-      (await database.read
-        .selectFrom(table)
-        .select('id')
-        .where('file', '=', file)
-        .executeTakeFirst());
-    if (file && !named) await removeFile(config.dataDir, file);
+    if (received.file) await removeUnlessNamed({ database, config }, table, received.file);
   }
 }

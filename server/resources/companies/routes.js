@@ -1,7 +1,8 @@
 import { uploading } from '../../files/upload.js';
 import { maybe, record, string } from '../../http/shapes.js';
 import { recordForCrew } from '../changes/journal.js';
-import { pictureUrl, takePicture } from '../pictures/queries.js';
+import { dropPictureOf, takePicture } from '../pictures/changes.js';
+import { pictureUrl } from '../pictures/queries.js';
 import { allCompanies, replaceOfficeKey } from './queries.js';
 
 const companyShape = record({
@@ -15,6 +16,14 @@ const companyShape = record({
 async function ownCompany({ db, companyId, config }) {
   const company = await allCompanies(db).where('id', '=', companyId).executeTakeFirst();
   return { ...company, logoUrl: pictureUrl(config, company.logoId) };
+}
+
+async function setLogo(context, logoId) {
+  const { db, companyId } = context;
+  await dropPictureOf(context, companyId, db.selectFrom('companies').select('logoId as pictureId'));
+  await db.updateTable('companies').set({ logoId }).where('id', '=', companyId).execute();
+  recordForCrew(context, 'memberships');
+  return ownCompany(context);
 }
 
 export const office = [
@@ -31,16 +40,7 @@ export const office = [
     summary: 'Set the company’s logo',
     ...uploading(),
     reply: companyShape,
-    handle: (context) =>
-      takePicture(context, async (inside, logoId) => {
-        await inside.db
-          .updateTable('companies')
-          .set({ logoId })
-          .where('id', '=', inside.companyId)
-          .execute();
-        recordForCrew(inside, 'memberships');
-        return ownCompany(inside);
-      }),
+    handle: (context) => takePicture(context, setLogo),
   },
   {
     method: 'POST',

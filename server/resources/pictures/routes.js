@@ -1,4 +1,4 @@
-import { sendFile } from '../../files/store.js';
+import { imageQuery, sendPicture } from '../../files/send.js';
 import { viewerIn } from '../audiences.js';
 import { found } from '../../http/refusal.js';
 import { image } from '../../http/shapes.js';
@@ -9,6 +9,7 @@ export const viewer = [
     method: 'GET',
     path: '/pictures/:id',
     summary: 'A logo, a catalogue picture, or a house photo of one of her properties',
+    query: imageQuery,
     reply: image,
     unmanaged: true,
     async handle(context) {
@@ -24,7 +25,7 @@ export const viewer = [
       if (member && picture.propertyId) {
         found(await herProperties(member).where('id', '=', picture.propertyId).executeTakeFirst());
       }
-      return sendFile(context, picture.file);
+      return sendPicture(context, picture);
     },
   },
 ];

@@ -8,7 +8,7 @@ import { uploading } from '../../files/upload.js';
 import { paged, pageFields } from '../../http/lists.js';
 import { found, Refusal } from '../../http/refusal.js';
 import { extended, list } from '../../http/shapes.js';
-import { takePicture } from '../pictures/queries.js';
+import { changePictures, dropPictures, takePicture } from '../pictures/changes.js';
 import {
   accessProperties,
   asProperty,
@@ -45,6 +45,12 @@ async function changeHousePhotos(context, change) {
   await db.updateTable('properties').set({ housePhotoIds }).where('id', '=', row.id).execute();
   recordProperty(context, row.id);
   return asProperty(context, { ...row, housePhotoIds });
+}
+
+async function removeHousePhotos(context) {
+  const property = await changeHousePhotos(context, () => []);
+  await dropPictures(context, 'propertyId', property.id);
+  return property;
 }
 
 export const office = [
@@ -119,10 +125,7 @@ export const office = [
     path: '/office/properties/:id/photos',
     summary: 'Remove a property’s house photos',
     reply: officeShape,
-    async handle(context) {
-      const property = await changeHousePhotos(context, () => []);
-      await context.db.deleteFrom('pictures').where('propertyId', '=', property.id).execute();
-      return property;
-    },
+    unmanaged: true,
+    handle: (context) => changePictures(context, removeHousePhotos),
   },
 ];

@@ -6,7 +6,8 @@ import { uploading } from '../../files/upload.js';
 import { paged, pageFields } from '../../http/lists.js';
 import { found } from '../../http/refusal.js';
 import { choice, list, maybe, record, string } from '../../http/shapes.js';
-import { pictureUrl, takePicture } from '../pictures/queries.js';
+import { changePictures, dropPictureOf, takePicture } from '../pictures/changes.js';
+import { pictureUrl } from '../pictures/queries.js';
 
 const itemShape = record({
   id: string,
@@ -40,6 +41,22 @@ const itemsOf = ({ db, companyId }) =>
     .selectAll()
     .where('companyId', '=', companyId)
     .where('retired', '=', 0);
+
+async function setPicture(context, imageId) {
+  const pictures = itemsOf(context).clearSelect().select('imageId as pictureId');
+  await dropPictureOf(context, context.params.id, pictures);
+  return updateItem(context, { imageId });
+}
+
+async function retire(context) {
+  const { db, companyId, params } = context;
+  const pictures = db
+    .selectFrom('catalog_items')
+    .select('imageId as pictureId')
+    .where('companyId', '=', companyId);
+  await dropPictureOf(context, params.id, pictures);
+  return updateItem(context, { retired: 1, imageId: null });
+}
 
 export const catalogFeed = {
   table: 'catalog_items',
@@ -94,7 +111,8 @@ export const office = [
     path: '/office/catalog-items/:id',
     summary: 'Take an item out of the catalogue; lines that name it stay',
     reply: itemShape,
-    handle: (context) => updateItem(context, { retired: 1 }),
+    unmanaged: true,
+    handle: (context) => changePictures(context, retire),
   },
   {
     method: 'PUT',
@@ -102,6 +120,6 @@ export const office = [
     summary: 'Set an item’s picture',
     ...uploading(),
     reply: itemShape,
-    handle: (context) => takePicture(context, (inside, imageId) => updateItem(inside, { imageId })),
+    handle: (context) => takePicture(context, setPicture),
   },
 ];
