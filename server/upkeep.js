@@ -1,6 +1,7 @@
 import { deleteExpired } from './db/expiry.js';
 import { sweepUnnamed } from './files/leftovers.js';
 import { sweepIncoming } from './files/store.js';
+import { expireOfficeEvents } from './resources/officeFeed/expiry.js';
 import { DAY } from './time.js';
 
 /** Clears away what has expired or was left over, now and once a day. Gives the function that stops it. */
@@ -10,6 +11,7 @@ export function startUpkeep({ database, config, now, log }) {
   const chores = [
     () => sweepIncoming(config.dataDir),
     () => deleteExpired(database, now(), signal),
+    () => expireOfficeEvents(database, now(), signal),
     () => sweepUnnamed(database.read, config.dataDir, signal),
   ];
 

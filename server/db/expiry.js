@@ -1,6 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-export const EXPIRING_TABLES = ['links', 'sign_ins', 'sessions', 'guesses', 'outcomes', 'changes'];
+export const EXPIRING_TABLES = [
+  'links',
+  'sign_ins',
+  'sessions',
+  'guesses',
+  'outcomes',
+  'office_outcomes',
+  'changes',
+];
 
 const ROWS_A_SLICE = 50;
 const PAUSE_MS = 10;

@@ -12,7 +12,20 @@ const OFFICE_ERRORS = {
   ],
   picture_unsupported: [422, 'The file must be a JPEG, PNG or WebP picture.'],
   overpayment: [422, 'The amountCents is more than the {{owed}} cents still owed.'],
-  wrong_state: [409, 'This cannot be done to a record that is {{state}}.'],
+  field_unknown: [422, 'This call has no field "{{field}}".'],
+  already_done: [409, 'This was already done, under an office key that has since been replaced.'],
+  cursor_unknown: [
+    410,
+    'The server does not hold this cursor: it has expired, or the server was restored. Read the lists again, and go on from the current cursor.',
+  ],
+  prefix_too_short: [422, 'Too many ids start like this. Give more of it.'],
+  worker_revoked: [409, 'She no longer works for the company. Give the job to someone else.'],
+  never_her_job: [422, 'This job was never hers.'],
+  proof_missing: [409, 'The job has no proof photo yet, so it cannot be completed.'],
+  invoice_issued: [409, 'This is on an issued invoice. Reopen {{invoiceId}} first.'],
+  invoice_has_payments: [409, 'This invoice has payments. Void them first.'],
+  nothing_to_issue: [409, 'This draft has nothing up to {{lastDay}}.'],
+  wrong_state: [409, 'This cannot be done to a record that is {{state}}.{{advice}}'],
 };
 const CATALOGUE = { ...ERRORS, ...OFFICE_ERRORS };
 
@@ -38,7 +51,8 @@ export function found(record) {
 export const invalidField = (field, expected) =>
   new Refusal('field_invalid', { field, params: { expected } });
 
-export const wrongState = ({ status }) => new Refusal('wrong_state', { params: { state: status } });
+export const wrongState = ({ status }, advice) =>
+  new Refusal('wrong_state', { params: { state: status, advice: advice ? ` ${advice}` : '' } });
 
 /** The clean form of `input`, or a refusal that names its first broken field. */
 export function valid(schema, input) {
@@ -46,6 +60,17 @@ export function valid(schema, input) {
   if (!problems) return value;
   const { code, ...details } = problems[0];
   throw new Refusal(code, details);
+}
+
+const FIELD_NAME_SHOWN = 100;
+
+/** Refuses the first field of `input` that `schema`, if there is one, does not have. */
+export function refuseUnknown(schema, input) {
+  if (typeof input !== 'object' || Array.isArray(input)) return;
+  for (const name in input) {
+    if (!schema || !Object.hasOwn(schema.fields, name))
+      throw new Refusal('field_unknown', { field: name.slice(0, FIELD_NAME_SHOWN) });
+  }
 }
 
 const OUT_OF_SERVICE = /^(ENOSPC|EFBIG|EDQUOT|ECONN|SQLITE_(FULL|IOERR|BUSY)|53|57P|08)/;

@@ -2,6 +2,7 @@ import { ID } from '../../rules/fields.js';
 import { callerOfToken } from './accounts/sessions.js';
 import { companyOfKey } from './companies/queries.js';
 import { activeMembershipsOf } from './memberships/queries.js';
+import { onceForKey } from './writes/officeOutcomes.js';
 import { found, Refusal } from '../http/refusal.js';
 import { record, string } from '../http/shapes.js';
 
@@ -66,5 +67,13 @@ export const AUDIENCES = {
     headers: requiredHeaders('X-Company-Id'),
   },
   viewer: { tag: 'Files', security: ['session', 'officeKey'], guard: requireEither },
-  office: { tag: 'Office', security: 'officeKey', guard: requireOfficeKey },
+  office: {
+    tag: 'Office',
+    security: 'officeKey',
+    guard: requireOfficeKey,
+    isStrict: true,
+    writeHeaders: record({ 'Idempotency-Key': string }),
+    transact: (context, { route, request }, work) =>
+      onceForKey(context, { route, request, officeKey: bearer(request) }, work),
+  },
 };

@@ -1,13 +1,16 @@
 import * as accounts from './accounts/routes.js';
+import * as attention from './attention/routes.js';
 import * as changes from './changes/routes.js';
 import * as companies from './companies/routes.js';
 import * as extras from './extras/routes.js';
 import * as incidents from './incidents/routes.js';
 import * as invoices from './invoices/routes.js';
 import * as jobs from './jobs/routes.js';
+import * as lookup from './lookup/routes.js';
 import * as memberships from './memberships/routes.js';
 import * as notes from './notes/routes.js';
 import * as notices from './notices/routes.js';
+import * as officeFeed from './officeFeed/routes.js';
 import * as photos from './photos/routes.js';
 import * as pictures from './pictures/routes.js';
 import * as properties from './properties/routes.js';
@@ -18,15 +21,18 @@ import * as unavailability from './unavailability/routes.js';
 /** Each exports a table of routes per audience, and `writes`: its kinds of worker's write. */
 export const RESOURCES = [
   accounts,
+  attention,
   changes,
   companies,
   extras,
   incidents,
   invoices,
   jobs,
+  lookup,
   memberships,
   notes,
   notices,
+  officeFeed,
   photos,
   pictures,
   properties,

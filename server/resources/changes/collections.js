@@ -2,7 +2,7 @@
 // `queries(context, windows)` select what she sees, and `present(context, rows)` completes the rows.
 import { sortKeyOf } from '../../../rules/feed.js';
 import { shaped } from '../../http/shapes.js';
-import { extrasFeed } from '../extras/routes.js';
+import { extrasFeed } from '../extras/queries.js';
 import { incidentsFeed } from '../incidents/routes.js';
 import { invoicesFeed } from '../invoices/queries.js';
 import { jobsFeed } from '../jobs/queries.js';

@@ -25,6 +25,7 @@ export const office = [officeList(INCIDENTS, 'List incidents, newest first')];
 export const writes = [
   addingTo(INCIDENTS, {
     summary: 'Report an incident',
+    event: 'incident_reported',
     form: incidentForm.shape({ propertyId: id() }),
     async more(context, job, createdAt) {
       const { propertyId, at } = context.body;

@@ -27,7 +27,9 @@ export const invoiceShape = record({
       amountCents: integer,
     }),
   ),
-  payments: list(record({ id: string, amountCents: integer, paidAt: instant })),
+  payments: list(
+    record({ id: string, amountCents: integer, paidAt: instant, voidedAt: maybe(instant) }),
+  ),
 });
 
 export const invoicesOf = ({ db, companyId }) =>
@@ -71,14 +73,16 @@ export async function withLines(db, invoices) {
   return invoices.map((invoice) => {
     const lines = linesOf(invoice.id).sort(byFields('day', 'refId'));
     const payments = paymentsOf(invoice.id).sort(byFields('paidAt', 'id'));
-    const period = { periodStart: lines[0].day, periodEnd: lines.at(-1).day };
+    // A draft that holds only voided payments has no lines.
+    const days = lines.length > 0 ? lines.map(({ day }) => day) : [invoice.createdAt.slice(0, 10)];
+    const period = { periodStart: days[0], periodEnd: days.at(-1) };
     return {
       ...invoice,
       ...period,
       lines,
       payments,
       totalCents: sum(lines),
-      paidCents: sum(payments),
+      paidCents: sum(payments.filter(({ voidedAt }) => !voidedAt)),
     };
   });
 }

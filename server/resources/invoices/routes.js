@@ -1,11 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { day, form, id, instant, oneOf, required, wholeNumber } from '../../../rules/fields.js';
-import { recordFor } from '../changes/journal.js';
 import { whereGiven } from '../../db/queries.js';
 import { paged, pageFields } from '../../http/lists.js';
-import { Refusal, wrongState } from '../../http/refusal.js';
 import { list } from '../../http/shapes.js';
-import { lockWorkers } from '../memberships/queries.js';
+import { addPayment, issueInvoice, officeInvoice, reopenInvoice, voidPayment } from './changes.js';
+import { payHistoryRoute } from './history.js';
 import {
   herInvoices,
   INVOICE_STATUSES,
@@ -18,18 +16,7 @@ import {
 const listOf = async ({ db, query }, invoices) =>
   withLines(db, await paged(invoices.orderBy('createdAt', 'desc').orderBy('id'), query));
 
-async function lockedInvoice(context) {
-  const read = () => oneInvoice(context, invoicesOf(context));
-  await lockWorkers(context, [(await read()).userId]);
-  return read();
-}
-
-async function moveOn(context, invoice, values) {
-  await context.db.updateTable('invoices').set(values).where('id', '=', invoice.id).execute();
-  const message = { kind: `invoice_${values.status}`, day: invoice.periodEnd };
-  recordFor(context, invoice.userId, 'invoices', invoice.id, { message });
-  return oneInvoice(context, invoicesOf(context));
-}
+const changing = { reply: invoiceShape, reread: officeInvoice };
 
 export const worker = [
   {
@@ -66,19 +53,24 @@ export const office = [
     path: '/office/invoices/:id',
     summary: 'An invoice with its lines and payments',
     reply: invoiceShape,
-    handle: (context) => oneInvoice(context, invoicesOf(context)),
+    handle: officeInvoice,
   },
   {
     method: 'POST',
     path: '/office/invoices/:id/issue',
-    summary: 'Issue a draft; later work opens a new one',
-    reply: invoiceShape,
-    async handle(context) {
-      const invoice = await lockedInvoice(context);
-      return invoice.status === 'draft'
-        ? moveOn(context, invoice, { status: 'issued', issuedAt: context.now })
-        : invoice;
-    },
+    summary: 'Issue a draft; work after its last day, or done later, goes on a new one',
+    body: form({ lastDay: day() }),
+    isBodyOptional: true,
+    ...changing,
+    handle: issueInvoice,
+  },
+  {
+    method: 'POST',
+    path: '/office/invoices/:id/reopen',
+    summary:
+      'Make an invoice with no standing payment her draft again, joined with the present one',
+    ...changing,
+    handle: reopenInvoice,
   },
   {
     method: 'POST',
@@ -86,22 +78,15 @@ export const office = [
     summary: 'Record a payment against an issued invoice',
     body: form({ amountCents: required(wholeNumber(1, 1e12)), paidAt: instant() }),
     status: 201,
-    reply: invoiceShape,
-    async handle(context) {
-      const { amountCents, paidAt } = context.body;
-      const invoice = await lockedInvoice(context);
-      if (invoice.status === 'draft') throw wrongState(invoice);
-      const owed = invoice.totalCents - invoice.paidCents;
-      if (amountCents > owed)
-        throw new Refusal('overpayment', { field: 'amountCents', params: { owed } });
-      const payment = {
-        id: randomUUID(),
-        invoiceId: invoice.id,
-        amountCents,
-        paidAt: paidAt ?? context.now,
-      };
-      await context.db.insertInto('payments').values(payment).execute();
-      return moveOn(context, invoice, { status: amountCents === owed ? 'paid' : 'partially_paid' });
-    },
+    ...changing,
+    handle: addPayment,
   },
+  {
+    method: 'DELETE',
+    path: '/office/invoices/:id/payments/:paymentId',
+    summary: 'Void a payment, which stays on record',
+    ...changing,
+    handle: voidPayment,
+  },
+  payHistoryRoute,
 ];

@@ -101,6 +101,3 @@ export const addHistory = prepared(
       .insertInto('job_history')
       .values({ jobId, userId, status, outcome, declineReason, at, arrivedAt }),
 );
-
-export const historyOf = (db, jobId) =>
-  db.selectFrom('job_history').selectAll().where('jobId', '=', jobId).orderBy('position').execute();

@@ -6,12 +6,21 @@ import { found, Refusal } from '../../http/refusal.js';
 import { recordFor, restate } from '../changes/journal.js';
 import { billJob } from '../invoices/billing.js';
 import { endNotice, openNoticeId } from '../notices/queries.js';
+import { tellOffice } from '../officeFeed/record.js';
 import { hasProofOrToCome, namePhotos } from '../photos/named.js';
 import { dayIsBlocked, liftBlocks } from '../unavailability/queries.js';
 import { tapTime } from '../writes/tapTime.js';
 import { requireOnceHers } from './assignments.js';
 import { recordDependents } from './dependents.js';
 import { addHistory, jobById, jobShape, nextVersion, saveStatus } from './queries.js';
+
+const EVENTS = {
+  accepted: 'job_accepted',
+  declined: 'job_declined',
+  in_progress: 'job_started',
+  completed: 'job_completed',
+  release_requested: 'release_requested',
+};
 
 // The two further columns save most Accepts a statement each.
 const findForStep = prepared((db, by) => jobById(db, by).select([dayIsBlocked, openNoticeId]));
@@ -51,12 +60,20 @@ async function carryOut(context, { job, verdict, status, reason, at }, change) {
     arrivedAt: now,
   };
   if (verdict !== 'apply') {
-    await addHistory(db, entry);
+    const refusal = { step: status, code: verdict };
+    await Promise.all([
+      addHistory(db, entry),
+      tellOffice(context, 'step_refused', job, { jobId: job.id, refusal }),
+    ]);
     restate(context, 'jobs', job.id);
     throw refusalOf(verdict, job);
   }
   const changed = Object.assign(change(), { updatedAt: nextVersion(job, now) });
-  await Promise.all([addHistory(db, entry), saveStatus(db, changed)]);
+  await Promise.all([
+    addHistory(db, entry),
+    saveStatus(db, changed),
+    tellOffice(context, EVENTS[status], changed, { jobId: job.id }),
+  ]);
   recordFor(context, userId, 'jobs', job.id);
   return changed;
 }

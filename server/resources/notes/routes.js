@@ -1,13 +1,16 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { form, instant as instantField } from '../../../rules/fields.js';
+import { form, id, instant as instantField, required } from '../../../rules/fields.js';
 import { canChangeNote, EDIT_WINDOW_MS, noteForm } from '../../../rules/notes.js';
 import { withinDays } from '../../http/lists.js';
 import { found, Refusal } from '../../http/refusal.js';
-import { instant, maybe, record, string } from '../../http/shapes.js';
+import { instant, maybe, record, shaped, string } from '../../http/shapes.js';
 import { later } from '../../time.js';
 import { restate } from '../changes/journal.js';
 import { recordNote } from '../changes/record.js';
+import { referencedJob } from '../jobs/references.js';
 import { workerName } from '../memberships/queries.js';
+import { tellOffice } from '../officeFeed/record.js';
 import { addingTo } from '../records/adding.js';
 import { feedOf, officeList, recordShape, shownRecord, workerList } from '../records/lists.js';
 import { jobIdsOfHerNotes } from '../sight.js';
@@ -45,7 +48,7 @@ const NOTES = {
 export const notesFeed = feedOf(NOTES);
 
 /** Records a note that was just added, with its message for those who read it. */
-export function recordNewNote(context, note, job) {
+function recordNewNote(context, note, job) {
   recordNote(context, note, { kind: 'note_added', title: job.propertyName, day: job.day });
 }
 
@@ -68,12 +71,32 @@ async function changeableNote(context) {
 }
 
 export const worker = [workerList(NOTES, 'The notes on her jobs and on her team’s')];
-export const office = [officeList(NOTES, 'List notes, newest first')];
+
+export const office = [
+  officeList(NOTES, 'List notes, newest first'),
+  {
+    method: 'POST',
+    path: '/office/notes',
+    summary: 'Add the office’s note to a job’s thread',
+    body: noteForm.shape({ jobId: required(id()) }),
+    status: 201,
+    reply: NOTES.shape,
+    async handle(context) {
+      const { db, companyId, body, now } = context;
+      const job = await referencedJob(context, body.jobId);
+      const note = { ...body, id: randomUUID(), companyId, tappedAt: now, createdAt: now };
+      await db.insertInto('notes').values(note).execute();
+      recordNewNote(context, note, job);
+      return shownRecord(context, NOTES, note.id);
+    },
+  },
+];
 
 export const writes = [
   addingTo(NOTES, {
     summary: 'Add a note to a job',
     form: noteForm,
+    event: 'note_added',
     more: ({ body, now }) => ({ tappedAt: body.at ?? now }),
     recordChange: recordNewNote,
   }),
@@ -92,7 +115,9 @@ export const writes = [
       };
       await db.updateTable('notes').set(edit).where('id', '=', note.id).execute();
       recordNote(context, note);
-      return { ...note, ...edit };
+      const edited = shaped(NOTES.shape, { ...note, ...edit });
+      await tellOffice(context, 'note_edited', edited);
+      return edited;
     },
   },
   {
@@ -106,6 +131,7 @@ export const writes = [
       const note = await changeableNote(context);
       await context.db.deleteFrom('notes').where('id', '=', note.id).execute();
       recordNote(context, note);
+      await tellOffice(context, 'note_deleted', { id: note.id, jobId: note.jobId });
       return { id: note.id };
     },
   },

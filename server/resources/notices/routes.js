@@ -1,6 +1,7 @@
 import { form, instant } from '../../../rules/fields.js';
-import { list, record, string } from '../../http/shapes.js';
+import { list, record, shaped, string } from '../../http/shapes.js';
 import { restate } from '../changes/journal.js';
+import { tellOffice } from '../officeFeed/record.js';
 import { asNotice, endNotice, noticeShape, openNoticesOf } from './queries.js';
 
 export const worker = [
@@ -26,8 +27,12 @@ export const writes = [
       const { params, body } = context;
       const notice = await openNoticesOf(context).where('id', '=', params.id).executeTakeFirst();
       const isNewer = body.updatedAt && body.updatedAt < notice?.updatedAt;
-      if (notice && !isNewer) await endNotice(context, notice.id);
-      else restate(context, 'notices', params.id);
+      if (notice && !isNewer) {
+        await endNotice(context, notice.id);
+        await tellOffice(context, 'notice_seen', shaped(noticeShape, asNotice(notice)));
+      } else {
+        restate(context, 'notices', params.id);
+      }
       return { id: params.id };
     },
   },

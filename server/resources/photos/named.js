@@ -9,11 +9,13 @@ export async function namePhotos({ db, userId }, parentType, parentId, photoIds)
     .execute();
 }
 
+/** Gives the records that had named it. */
 export const forgetNamedPhoto = ({ db, userId }, photoId) =>
   db
     .deleteFrom('named_photos')
     .where('photoId', '=', photoId)
     .where('userId', '=', userId)
+    .returning(['parentType', 'parentId'])
     .execute();
 
 /** The column `photosToCome` for the rows of `table`. */

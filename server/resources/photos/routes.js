@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { POSITION_HEADER } from '../../../rules/feed.js';
 import { day, form, id, oneOf } from '../../../rules/fields.js';
 import { byFields } from '../../../rules/order.js';
@@ -5,10 +6,12 @@ import { PARENT_TYPES, photoForm } from '../../../rules/photos.js';
 import { whereGiven } from '../../db/queries.js';
 import { JPEG, takeUpload, uploading } from '../../files/upload.js';
 import { paged, pageFields, rangeFields } from '../../http/lists.js';
-import { list, record, string } from '../../http/shapes.js';
+import { extended, list, record, string } from '../../http/shapes.js';
 import { restate } from '../changes/journal.js';
+import { workerName } from '../memberships/queries.js';
+import { tellOffice } from '../officeFeed/record.js';
 import { forgetNamedPhoto } from './named.js';
-import { allPhotos, herPhotos, photoShape, withUrl } from './queries.js';
+import { allPhotos, herPhotos, photoById, photoShape, withUrl } from './queries.js';
 import { savePhoto } from './saving.js';
 
 export { viewer } from './viewing.js';
@@ -16,6 +19,12 @@ export { viewer } from './viewing.js';
 const filters = { parentType: oneOf(PARENT_TYPES), parentId: id(), jobId: id() };
 const matching = (photos, { parentType, parentId, jobId }) =>
   whereGiven(photos, { parentType, parentId, jobId });
+
+const placeOfPhoto =
+  sql`(select name from properties where properties.id = coalesce(photos."propertyId",
+  (select "propertyId" from incidents where incidents.id = photos."parentId" and photos."parentType" = 'incident'),
+  (select "propertyId" from jobs where jobs.id = photos."jobId"),
+  (select "propertyId" from tickets where tickets.id = photos."parentId")))`.as('propertyName');
 
 export const worker = [
   {
@@ -57,9 +66,14 @@ export const writes = [
     summary: 'Say that a photo which she named will not come; one that has arrived stays',
     reply: record({ id: string }),
     async apply(context) {
-      await forgetNamedPhoto(context, context.params.id);
-      restate(context, 'photos', context.params.id);
-      return { id: context.params.id };
+      const { id } = context.params;
+      const [parent] = await forgetNamedPhoto(context, id);
+      if (parent && !(await photoById(context.db, id))) {
+        const jobId = parent.parentType === 'job' ? parent.parentId : null;
+        await tellOffice(context, 'photo_discarded', { id, ...parent, jobId });
+      }
+      restate(context, 'photos', id);
+      return { id };
     },
   },
 ];
@@ -70,10 +84,11 @@ export const office = [
     path: '/office/photos',
     summary: 'List photos, newest first',
     query: form({ ...filters, ...pageFields }),
-    reply: list(photoShape),
+    reply: list(extended(photoShape, { workerName: string, propertyName: string })),
     async handle(context) {
       const { db, companyId, query } = context;
       const newest = matching(allPhotos(db), query)
+        .select([workerName('photos', 'userId').as('workerName'), placeOfPhoto])
         .where('companyId', '=', companyId)
         .orderBy('createdAt', 'desc')
         .orderBy('id');

@@ -1,5 +1,6 @@
 import { photoForm } from '../../../rules/photos.js';
 import { found, Refusal, valid } from '../../http/refusal.js';
+import { shaped } from '../../http/shapes.js';
 import { restate } from '../changes/journal.js';
 import { currentMark } from '../changes/positions.js';
 import { publishChanges } from '../changes/publish.js';
@@ -8,9 +9,10 @@ import { billJob } from '../invoices/billing.js';
 import { propertyAtTap } from '../jobs/assignments.js';
 import { companyJob } from '../jobs/queries.js';
 import { lockedMembership } from '../memberships/queries.js';
+import { tellOffice } from '../officeFeed/record.js';
 import { herTicket } from '../tickets/queries.js';
 import { tapTime } from '../writes/tapTime.js';
-import { photoById } from './queries.js';
+import { photoById, photoShape, withUrl } from './queries.js';
 
 const RECORD_TABLES = { incident: 'incidents', supply: 'supply_lines', extra: 'extras' };
 
@@ -60,6 +62,7 @@ async function addPhoto(context, sent, file) {
   if (ticket) recordOnTicket(context, ticket, 'photos', photo.id);
   else if (photo.parentType === 'extra') recordPrivate(context, 'photos', photo);
   else recordOnJob(context, 'photos', photo);
+  await tellOffice(context, 'photo_added', shaped(photoShape, withUrl(context, photo)));
   if (job?.assigneeId === userId) await billJob(context, job);
   return photo;
 }
@@ -68,10 +71,10 @@ async function addPhoto(context, sent, file) {
  * Gives the photo and her feed's mark after it. Her membership is locked, so that the photo and
  * Complete cannot each miss the other and leave the job unpaid.
  */
-export async function savePhoto({ db, userId, companyId, now }, { file, fields }) {
+export async function savePhoto({ db, config, userId, companyId, now }, { file, fields }) {
   const member = await lockedMembership(db, { userId, companyId });
   if (!member) throw new Refusal('membership_revoked');
-  const photo = await addPhoto({ db, now, ...member }, valid(photoForm, fields), file);
+  const photo = await addPhoto({ db, config, now, ...member }, valid(photoForm, fields), file);
   await publishChanges(db, now);
   return { photo, mark: await currentMark(db, userId) };
 }

@@ -1,7 +1,9 @@
 import { id, instant, required } from '../../../rules/fields.js';
 import { Refusal } from '../../http/refusal.js';
+import { shaped } from '../../http/shapes.js';
 import { requireOnceHers } from '../jobs/assignments.js';
 import { companyJob } from '../jobs/queries.js';
+import { tellOffice } from '../officeFeed/record.js';
 import { namePhotos } from '../photos/named.js';
 import { tapTime } from '../writes/tapTime.js';
 import { shownRecord } from './lists.js';
@@ -21,9 +23,9 @@ export async function insertNew(db, table, values) {
 /**
  * The kind of write that adds a record to a job. It is taken even if the office has since cancelled
  * or reassigned the job, since she may have made it before she knew. `more` gives further columns,
- * and `recordChange(context, record, job)` tells the feed.
+ * `event` is what the office hears, and `recordChange(context, record, job)` tells the feed.
  */
-export const addingTo = (type, { summary, form, more, recordChange }) => ({
+export const addingTo = (type, { summary, form, more, event, recordChange }) => ({
   method: 'POST',
   path: type.path,
   summary,
@@ -46,6 +48,7 @@ export const addingTo = (type, { summary, form, more, recordChange }) => ({
     await namePhotos(context, type.parentType, fields.id, photoIds);
     const added = await shownRecord(context, type, fields.id);
     recordChange(context, added, job);
+    await tellOffice(context, event, shaped(type.shape, added));
     return added;
   },
 });

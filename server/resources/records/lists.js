@@ -7,7 +7,7 @@ import { byFields } from '../../../rules/order.js';
 import { whereGiven } from '../../db/queries.js';
 import { paged, pageFields, rangeFields, withinDays } from '../../http/lists.js';
 import { found } from '../../http/refusal.js';
-import { extended, instant, integer, list, record, string } from '../../http/shapes.js';
+import { extended, instant, integer, list, maybe, record, string } from '../../http/shapes.js';
 import { workerName } from '../memberships/queries.js';
 import { photosToCome } from '../photos/named.js';
 import { herJobIds } from '../sight.js';
@@ -74,7 +74,7 @@ export function officeList(type, summary) {
     query: form({ jobId: id(), ...(statuses && { status: oneOf(statuses) }), ...pageFields }),
     reply: list(
       extended(type.shape, {
-        workerName: string,
+        workerName: maybe(string),
         propertyName: string,
         ...(parentType && { photosToCome: integer }),
       }),

@@ -31,6 +31,7 @@ export const worker = [...catalog.worker, workerList(LINES, 'The supply lines on
 export const writes = [
   addingTo(LINES, {
     summary: 'Request an item, or report it stained, torn or missing',
+    event: 'supply_line_added',
     form: supplyForm,
     // A retired item is still taken: her catalogue may be a day old.
     async more({ db, companyId, body }) {

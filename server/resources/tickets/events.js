@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { dayOf } from '../../../rules/days.js';
 import { windowsAt } from '../../../rules/feed.js';
+import { shaped } from '../../http/shapes.js';
 import { recordOnTicket } from '../changes/record.js';
 import { nextVersion } from '../jobs/queries.js';
+import { tellOffice } from '../officeFeed/record.js';
 import { insertNew } from '../records/adding.js';
-import { withTimeline } from './queries.js';
+import { ticketShape, withTimeline } from './queries.js';
 
 /** A ticket that had left the phones' window comes back with its photos. */
 async function recordPhotosIfOld(context, ticket) {
@@ -16,6 +18,14 @@ async function recordPhotosIfOld(context, ticket) {
     .where('parentId', '=', ticket.id)
     .execute();
   for (const { id } of photos) recordOnTicket(context, ticket, 'photos', id);
+}
+
+const EVENTS = { open: 'ticket_opened', done: 'ticket_done' };
+
+/** With her comment, and not the whole timeline, whose copies would grow with its square. */
+function tellOfficeOf(context, ticket, { status, text }) {
+  const record = { ...shaped(ticketShape, ticket), text };
+  return tellOffice(context, EVENTS[status] ?? 'ticket_commented', record);
 }
 
 /**
@@ -44,5 +54,6 @@ export async function addEvent(context, ticket, event) {
     day: dayOf(now, timeZone),
   });
   await recordPhotosIfOld(context, ticket);
+  if (userId) await tellOfficeOf(context, { ...ticket, ...changes }, event);
   return withTimeline(db, { ...ticket, ...changes });
 }

@@ -33,6 +33,9 @@ async function listOf({ db, query }, tickets) {
 const officeShape = extended(ticketShape, { photosToCome: integer });
 const officeTickets = (context) => ticketsOf(context).select(photosToCome('tickets', 'ticket'));
 
+const officeTicket = async (context) =>
+  withTimeline(context.db, await ticketIn(officeTickets(context), context.params.id));
+
 async function addOfficeEvent(context) {
   await context.db.lock(ticketLock(context.companyId, context.params.id));
   const ticket = await ticketIn(officeTickets(context), context.params.id);
@@ -73,8 +76,7 @@ export const office = [
     path: '/office/tickets/:id',
     summary: 'A ticket with its timeline',
     reply: officeShape,
-    handle: async (context) =>
-      withTimeline(context.db, await ticketIn(officeTickets(context), context.params.id)),
+    handle: officeTicket,
   },
   {
     method: 'PATCH',
@@ -82,6 +84,7 @@ export const office = [
     summary: 'Move a ticket on',
     body: form({ status: required(oneOf(TICKET_STATUSES)) }),
     reply: officeShape,
+    reread: officeTicket,
     handle: addOfficeEvent,
   },
   {
@@ -91,6 +94,7 @@ export const office = [
     body: noteForm,
     status: 201,
     reply: officeShape,
+    reread: officeTicket,
     handle: addOfficeEvent,
   },
 ];

@@ -6,7 +6,7 @@ export const dayIsBlocked = sql`exists (select 1 from unavailability as block
   where block."userId" = jobs."assigneeId" and block."companyId" = jobs."companyId"
   and block.date between jobs.day and jobs."lastDay")`.as('isBlocked');
 
-/** Removes those of her blocks that `which` picks. */
+/** Removes those of her blocks that `which` picks, and gives them. */
 export async function removeBlocks(context, which) {
   const { db, userId, companyId } = context;
   const removed = await db
@@ -14,9 +14,10 @@ export async function removeBlocks(context, which) {
     .where('userId', '=', userId)
     .where('companyId', '=', companyId)
     .where(which)
-    .returning('id')
+    .returningAll()
     .execute();
   for (const { id } of removed) recordFor(context, userId, 'blockedDays', id);
+  return removed;
 }
 
 /** Accepting a job lifts her blocks on the days that it touches. */

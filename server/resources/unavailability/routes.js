@@ -7,6 +7,7 @@ import { extended, list, maybe, record, string } from '../../http/shapes.js';
 import { recordFor, restate } from '../changes/journal.js';
 import { herJobs } from '../jobs/queries.js';
 import { workerName } from '../memberships/queries.js';
+import { tellOffice } from '../officeFeed/record.js';
 import { blocksOf, herBlocks, removeBlocks } from './queries.js';
 
 const blockShape = record({
@@ -77,6 +78,7 @@ export const writes = [
       await removeBlocks(context, (it) => it('date', '=', date));
       await db.insertInto('unavailability').values(block).execute();
       recordFor(context, userId, 'blockedDays', block.id);
+      await tellOffice(context, 'day_blocked', block);
       return block;
     },
   },
@@ -86,7 +88,8 @@ export const writes = [
     summary: 'Unblock a day; one that is already free stays free',
     reply: record({}),
     async apply(context) {
-      await removeBlocks(context, (it) => it('id', '=', context.params.id));
+      const [block] = await removeBlocks(context, (it) => it('id', '=', context.params.id));
+      if (block) await tellOffice(context, 'day_unblocked', block);
       restate(context, 'blockedDays', context.params.id);
       return {};
     },

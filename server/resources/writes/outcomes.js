@@ -1,10 +1,19 @@
 // The first answer to each of her writes, kept so that sending it again changes nothing.
 import { hash } from 'node:crypto';
 import { prepared } from '../../db/queries.js';
+import { invalidField } from '../../http/refusal.js';
 import { DAY, later } from '../../time.js';
 
-const OUTCOME_KEPT_MS = 180 * DAY;
+export const OUTCOME_KEPT_MS = 180 * DAY;
 const DEEPEST_BODY = 4;
+
+const WRITE_ID = /^[!-~]{1,128}$/;
+
+export const isWriteId = (id) => typeof id === 'string' && WRITE_ID.test(id);
+
+export function checkWriteId(id) {
+  if (!isWriteId(id)) throw invalidField('Idempotency-Key', '1 to 128 visible ASCII characters');
+}
 
 const find = prepared((db, by) =>
   db
@@ -32,7 +41,7 @@ export const keepOutcome = (db, { userId, now }, id, { fingerprint, status, body
   });
 
 /** The same text for the same request, in whatever order its keys came. */
-function canonical(value, depth = 0) {
+export function canonical(value, depth = 0) {
   if (value === null || typeof value !== 'object') return JSON.stringify(value ?? null);
   if (depth > DEEPEST_BODY) return '';
   const keys = Object.keys(value).sort();

@@ -1,5 +1,5 @@
 import { ID } from '../../../rules/fields.js';
-import { invalidField, Refusal, valid } from '../../http/refusal.js';
+import { Refusal, valid } from '../../http/refusal.js';
 import { checkedParams } from '../../http/routes.js';
 import { shaped } from '../../http/shapes.js';
 import { namedCompany } from '../audiences.js';
@@ -7,11 +7,8 @@ import { journalOf } from '../changes/journal.js';
 import { currentMark } from '../changes/positions.js';
 import { publishChanges } from '../changes/publish.js';
 import { lockedMembership } from '../memberships/queries.js';
-import { findOutcome, fingerprintOf, keepOutcome } from './outcomes.js';
+import { checkWriteId, findOutcome, fingerprintOf, isWriteId, keepOutcome } from './outcomes.js';
 
-const WRITE_ID = /^[!-~]{1,128}$/;
-
-const isWriteId = (id) => typeof id === 'string' && WRITE_ID.test(id);
 const sortedOnce = (names) => [...new Set(names)].sort();
 
 function refused(error) {
@@ -68,7 +65,7 @@ async function performOne(db, { now, members, outcomes }, write) {
   const first = outcomes.get(id);
   if (!member) throw new Refusal('membership_revoked', first && { arrived: true });
   if (id == null) throw new Refusal('field_required', { field: 'Idempotency-Key' });
-  if (!isWriteId(id)) throw invalidField('Idempotency-Key', '1 to 128 visible ASCII characters');
+  checkWriteId(id);
 
   const fingerprint = fingerprintOf(write);
   if (first && first.fingerprint !== fingerprint) throw new Refusal('key_reused');

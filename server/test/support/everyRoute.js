@@ -130,20 +130,42 @@ const REQUESTS = {
   'POST /office/properties': () => ({ body: { name: 'New', address: 'New' } }),
   'PATCH /office/properties/{id}': () => ({ body: { address: 'New' } }),
   'POST /office/properties/{id}/photos': () => ({ file: {} }),
-  'POST /office/jobs': ({ records }) => ({ body: records.jobs }),
+  'POST /office/jobs': ({ records }) => {
+    const { propertyId, assigneeId, type, start, end } = records.jobs;
+    return { body: { propertyId, assigneeId, type, start, end } };
+  },
+  'GET /office/changes': () => ({ query: { after: 0, wait: 0 } }),
+  'GET /office/attention': ({ office, worker }) => office.assign(worker).then(() => ({})),
+  'GET /office/lookup': ({ records }) => ({
+    query: { collection: 'jobs', prefix: records.jobs.id.slice(0, 8) },
+  }),
+  'POST /office/notes': ({ records }) => ({ body: { jobId: records.jobs.id, text: 'new' } }),
+  'POST /office/extras': ({ records }) => ({
+    body: { jobId: records.jobs.id, description: 'new one', amountCents: 5 },
+  }),
+  'PATCH /office/extras/{id}': async (it) => ({
+    ...(await pendingExtra(it)),
+    body: { amountCents: 6 },
+  }),
+  async 'DELETE /office/invoices/{id}/payments/{paymentId}'({ office, records }) {
+    const path = `/office/invoices/${records.invoices.id}/payments`;
+    return { paymentId: (await office.post(path, { amountCents: 1 })).payments[0].id };
+  },
   'PATCH /office/jobs/{id}': () => ({ body: { payCents: 600 } }),
   'POST /office/catalog-items': () => ({ body: { name: 'New', kind: 'supply' } }),
   'PATCH /office/catalog-items/{id}': () => ({ body: { name: 'New' } }),
   'PUT /office/catalog-items/{id}/picture': () => ({ file: {} }),
   'PATCH /office/supply-lines/{id}': () => ({ body: { status: 'closed' } }),
-  'POST /office/extras/{id}/reject': async ({ worker, records }) => ({
-    id: (await worker.add('/extras', { jobId: records.jobs.id, description: MARK, amountCents: 5 }))
-      .id,
-  }),
+  'POST /office/extras/{id}/reject': (it) => pendingExtra(it),
   'POST /office/invoices/{id}/payments': () => ({ body: { amountCents: 1 } }),
   'PATCH /office/tickets/{id}': () => ({ body: { status: 'closed' } }),
   'POST /office/tickets/{id}/comments': () => ({ body: { text: 'new' } }),
 };
+
+const pendingExtra = async ({ worker, records }) => ({
+  id: (await worker.add('/extras', { jobId: records.jobs.id, description: MARK, amountCents: 5 }))
+    .id,
+});
 
 const adding = ({ records }, fields) => ({
   body: { id: randomUUID(), jobId: records.jobs.id, ...fields },
@@ -169,7 +191,7 @@ export async function validRequest(route, company) {
   return { id: company.records[collection]?.id, ...(await REQUESTS[route.name]?.(company)) };
 }
 
-export function send(caller, { method, path }, { id, query, body, file, headers }) {
-  const url = `${path.replace('{id}', () => id)}?${new URLSearchParams(query)}`;
+export function send(caller, { method, path }, { id, paymentId, query, body, file, headers }) {
+  const url = `${path.replace('{id}', () => id).replace('{paymentId}', paymentId)}?${new URLSearchParams(query)}`;
   return file ? caller.upload(method, url, JPEG, file) : caller.call(method, url, body, headers);
 }

@@ -1,0 +1,76 @@
+import { sql } from 'kysely';
+import { form, id, oneOf, required } from '../../../rules/fields.js';
+import { Refusal } from '../../http/refusal.js';
+import { instant, integer, list, maybe, record, string } from '../../http/shapes.js';
+import { workerName } from '../memberships/queries.js';
+
+/** Ids are shared by all companies, so a short prefix could otherwise walk a whole table. */
+const IDS_SEARCHED = 1000;
+const MATCHES_MAX = 20;
+
+const named = (table, column) => workerName(table, column).as('label');
+
+/** What tells each kind of record from its neighbours, and whether a command then changed it. */
+const COLUMNS = {
+  jobs: [
+    sql`(select name from properties where properties.id = jobs."propertyId") || ', ' || ${workerName('jobs', 'assigneeId')}`.as(
+      'label',
+    ),
+    'start as at',
+    ...['status', 'start', 'end', 'updatedAt'],
+  ],
+  extras: ['description as label', 'createdAt as at', 'status', 'amountCents', 'rejectionReason'],
+  invoices: [named('invoices', 'userId'), 'createdAt as at', 'status'],
+  photos: [named('photos', 'userId'), 'takenAt as at'],
+  'supply-lines': [named('supply_lines', 'userId'), 'createdAt as at', 'status'],
+  tickets: ['title as label', 'createdAt as at', 'status'],
+};
+
+async function idsStartingWith({ db, companyId }, table, prefix) {
+  const near = await db
+    .selectFrom(table)
+    .select(['id', 'companyId'])
+    .where('id', '>=', prefix)
+    .where('id', '<', `${prefix}zz`)
+    .orderBy('id')
+    .limit(IDS_SEARCHED)
+    .execute();
+  const ids = near.filter((row) => row.companyId === companyId).map((row) => row.id);
+  if (ids.includes(prefix)) return [prefix];
+  if (near.length === IDS_SEARCHED) throw new Refusal('prefix_too_short', { field: 'prefix' });
+  return ids.filter((it) => it.startsWith(prefix)).slice(0, MATCHES_MAX);
+}
+
+export const office = [
+  {
+    method: 'GET',
+    path: '/office/lookup',
+    summary: `Up to ${MATCHES_MAX} records whose id starts with this`,
+    query: form({ collection: required(oneOf(Object.keys(COLUMNS))), prefix: required(id()) }),
+    reply: list(
+      record({
+        id: string,
+        label: string,
+        at: instant,
+        status: string,
+        start: instant,
+        end: instant,
+        updatedAt: instant,
+        amountCents: integer,
+        rejectionReason: maybe(string),
+      }),
+    ),
+    async handle(context) {
+      const { collection, prefix } = context.query;
+      const table = collection.replace('-', '_');
+      const ids = await idsStartingWith(context, table, prefix);
+      if (ids.length === 0) return [];
+      return context.db
+        .selectFrom(table)
+        .select(['id', ...COLUMNS[collection]])
+        .where('id', 'in', ids)
+        .orderBy('id')
+        .execute();
+    },
+  },
+];
