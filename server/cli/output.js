@@ -6,11 +6,12 @@ const escaped = (character) => `\\u${character.charCodeAt(0).toString(16).padSta
 /** Users' text, with whatever could move the cursor or reorder a line spelled out. */
 export const plain = (value) => String(value ?? '').replace(STEERS_THE_TERMINAL, escaped);
 
+export const oneLine = (value) => plain(value).replaceAll('\n', ' ↵ ');
+
 /** `columns` maps each heading to a field's name, or to a function of the row. */
 export function printTable(rows, columns) {
   if (rows.length === 0) return console.log('Nothing to show.');
-  const cell = (row, pick) =>
-    plain(typeof pick === 'function' ? pick(row) : row[pick]).replaceAll('\n', ' ↵ ');
+  const cell = (row, pick) => oneLine(typeof pick === 'function' ? pick(row) : row[pick]);
   const lines = [
     Object.keys(columns),
     ...rows.map((row) => Object.values(columns).map((pick) => cell(row, pick))),

@@ -1,7 +1,9 @@
 class CallFailed extends Error {
   constructor({ status, body }) {
     super(body?.message ?? `The server answered ${status}.`);
+    this.status = status;
     this.code = body?.code;
+    this.body = body;
   }
 }
 

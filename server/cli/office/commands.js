@@ -1,44 +1,76 @@
+import { isDeepStrictEqual } from 'node:util';
 import { Option } from 'commander';
-import { print } from '../output.js';
-import { openDesk } from './desk.js';
+import { plain, print } from '../output.js';
+import attention from './attention.js';
+import { connect } from './client.js';
+import extras from './extras.js';
+import invoices from './invoices.js';
+import { asTyped, readInput, typedInto } from './input.js';
 import jobs from './jobs.js';
-import pay from './pay.js';
 import people from './people.js';
 import properties from './properties.js';
 import reports from './reports.js';
 import supplies from './supplies.js';
+import watch from './watch.js';
 
-const GROUPS = [...people, ...properties, ...jobs, ...reports, ...supplies, ...pay];
+const GROUPS = [...people, ...properties, jobs, ...reports, ...supplies, extras, invoices];
+
+const isAsBefore = (before, after) =>
+  Object.keys(before).every(
+    (name) => !(name in after) || isDeepStrictEqual(before[name], after[name]),
+  );
+
+async function perform(entry, command, settings) {
+  const office = await connect(settings);
+  const given = typedInto(command);
+  const input = await readInput(given, office);
+  let result;
+  try {
+    result = await entry.run(office, input, settings);
+  } catch (error) {
+    throw asTyped(error, given, office);
+  }
+  print(result, settings, entry.columns(office));
+  if (!settings.json) entry.printMore?.(result, office);
+
+  const before = input[entry.edits];
+  const changedNothing = before && !Array.isArray(result) && isAsBefore(before, result);
+  const remark = changedNothing
+    ? `Nothing changed: it was already so. ${entry.hint?.(result) || ''}`.trim()
+    : entry.remark?.(result, input, office);
+  // Scripts read JSON from standard output, so words for people go beside it.
+  if (remark) (settings.json ? console.error : console.log)(plain(remark));
+}
 
 /**
- * `office <group> <command>`, from tables. A command has `about`, its `needs` and `takes` options,
- * and `run(desk, options, ...arguments)`; `columns(desk)` says how its result is shown.
+ * `office <group> <command>`, from tables. A command has:
+ * - `about`, and the options that it `needs` and `takes`;
+ * - `run(office, input)`, where `input` holds its options and arguments as input.js reads them;
+ * - `columns(office)`, or its group's, and perhaps `printMore` and a closing `remark`;
+ * - `edits`: the input to compare with the result, so as to say when nothing changed, with a `hint`.
  */
 export function addOfficeCommands(program) {
-  const office = program.command('office').description('the office’s side, through the office API');
+  const root = program.command('office').description('the office’s side, through the office API');
   const url = new Option('--url <url>', 'the server')
     .env('OFFICE_URL')
     .default('http://127.0.0.1:3000');
-  office
+  root
     .addOption(url)
     .addOption(new Option('--key <key>', 'the company’s office key').env('OFFICE_KEY'))
     .option('--json', 'print JSON')
     .configureHelp({ showGlobalOptions: true });
 
-  for (const { name, about, commands, columns: usualColumns } of GROUPS) {
-    const group = office.command(name).description(about);
-    for (const [usage, entry] of Object.entries(commands)) {
-      const { needs = {}, takes = {}, columns = usualColumns, printMore } = entry;
-      const command = group.command(usage).description(entry.about);
-      for (const option of Object.entries(needs)) command.requiredOption(...option);
-      for (const option of Object.entries(takes)) command.option(...option);
-      command.action(async () => {
-        const shared = office.opts();
-        const desk = await openDesk(shared);
-        const result = await entry.run(desk, command.opts(), ...command.args);
-        print(result, shared, columns(desk));
-        if (!shared.json) printMore?.(result, desk);
-      });
-    }
+  function add(parent, usage, entry) {
+    const command = parent.command(usage).description(entry.about);
+    for (const option of Object.entries(entry.needs ?? {})) command.requiredOption(...option);
+    for (const option of Object.entries(entry.takes ?? {})) command.option(...option);
+    command.action(() => perform(entry, command, root.opts()));
+  }
+
+  add(root, 'attention', attention);
+  add(root, 'watch', watch);
+  for (const { name, about, commands, columns } of GROUPS) {
+    const group = root.command(name).description(about);
+    for (const [usage, entry] of Object.entries(commands)) add(group, usage, { columns, ...entry });
   }
 }

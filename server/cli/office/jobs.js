@@ -1,116 +1,157 @@
+import { JOB_STATUSES } from '../../../rules/jobs.js';
+import { later } from '../../time.js';
 import { printTable } from '../output.js';
-import { pathOf } from './desk.js';
+import { pathOf } from './client.js';
+import { byStatus, moneyIn, PROPERTY, timeIn, TO_COME, WORKER } from './listing.js';
 
-const times = {
-  '--start <time>': 'such as "2030-01-31 09:00", in the company’s time zone',
-  '--end <time>': 'the same way',
-};
-const who = { '--worker <worker>': 'email, name or id' };
-const where = { '--property <property>': 'name or id' };
+const start = { '--start <time>': 'such as "2030-01-31 9:00" or "friday 14h", in company time' };
+const end = { '--end <time>': 'the same way; a time alone is the next one after the start' };
 const more = {
   '--type <type>': 'cleaning or maintenance',
   '--pay <amount>': 'such as 120.00 or 120,00',
 };
-const days = { '--from <day>': 'first day, as 2030-01-31', '--to <day>': 'last day' };
+const days = { '--from <day>': 'first day, such as 2030-01-31', '--to <day>': 'last day' };
+const filters = { ...WORKER, ...PROPERTY, ...days };
 
-const columns = (desk) => ({
+function endOf(job, { showTime }) {
+  const [[startDay], [endDay, endClock]] = [job.start, job.end].map((it) =>
+    showTime(it).split(' '),
+  );
+  return endDay === startDay ? endClock : showTime(job.end);
+}
+
+export const jobColumns = (office) => ({
   Id: 'id',
-  Start: ({ start }) => desk.showTime(start),
+  Start: timeIn(office, 'start'),
+  End: (job) => endOf(job, office),
   Property: 'propertyName',
   Worker: 'assigneeName',
+  Pay: moneyIn(office, 'payCents'),
   Status: 'status',
 });
 
-const fullColumns = (desk) => ({
-  ...columns(desk),
+const fullColumns = (office) => ({
+  ...jobColumns(office),
+  End: timeIn(office, 'end'),
   Reason: 'declineReason',
-  End: ({ end }) => desk.showTime(end),
+  'Asks to be released': 'releaseReason',
   Type: 'type',
-  Pay: ({ payCents }) => desk.showMoney(payCents),
-  Started: ({ startedAt }) => desk.showTime(startedAt),
-  Completed: ({ completedAt }) => desk.showTime(completedAt),
-  'Photos to come': ({ photosToCome }) => photosToCome || '',
-  Warning: ({ warnings }) => warnings?.map(({ message }) => message).join(' '),
+  Started: timeIn(office, 'startedAt'),
+  Completed: timeIn(office, 'completedAt'),
+  ...TO_COME,
+  Warning: ({ warnings }) => warnings?.map(({ message }) => message).join('\n'),
 });
 
-const termsOf = async (desk, options) => ({
-  propertyId: (await desk.property(options.property))?.id,
-  assigneeId: (await desk.worker(options.worker))?.id,
-  type: options.type,
-  start: desk.readTime(options.start),
-  end: desk.readTime(options.end),
-  payCents: desk.readMoney(options.pay),
+const TERM_NAMES = { assigneeId: 'worker', propertyId: 'property', payCents: 'pay' };
+
+function showChange({ term, from, to, fromName, toName }, office) {
+  const show = { start: office.showTime, end: office.showTime, payCents: office.showMoney }[term];
+  const [old, next] = show ? [from, to].map(show) : [fromName ?? from, toName ?? to];
+  return `${TERM_NAMES[term] ?? term} ${old || 'none'} → ${next || 'none'}`;
+}
+
+const historyColumns = (office) => ({
+  Tapped: timeIn(office, 'at'),
+  Arrived: timeIn(office, 'arrivedAt'),
+  By: ({ userName }) => userName ?? 'office',
+  Step: 'status',
+  Outcome: 'outcome',
+  Details: ({ declineReason, changes }) =>
+    declineReason ?? changes.map((change) => showChange(change, office)).join('; '),
 });
 
-const change = async (desk, options, job) =>
-  desk.api.patch(pathOf('jobs', job), await termsOf(desk, options));
+const termsOf = (input) => ({
+  propertyId: input.property?.id,
+  assigneeId: input.worker?.id,
+  type: input.type,
+  start: input.start,
+  end: input.end,
+  payCents: input.pay,
+});
 
-const fromToday = (desk, options) => ({ from: options.to ? undefined : desk.today, ...options });
+const change = ({ api }, input) => api.patch(pathOf('jobs', input.job), termsOf(input));
 
-const listJobs = async (desk, { worker, ...filters }) =>
-  desk.list('/office/jobs', { ...filters, assigneeId: (await desk.worker(worker))?.id });
+const editing = {
+  edits: 'job',
+  hint: ({ id, status }) =>
+    status === 'declined' && `To offer it to her again: office jobs reoffer ${id}`,
+  run: change,
+};
 
-export default [
-  {
-    name: 'jobs',
-    about: 'assign jobs and see the answers',
-    columns: fullColumns,
-    commands: {
-      list: {
-        about: 'list jobs, from today unless days are given',
-        takes: { '--status <status>': 'only this status', ...who, ...days },
-        columns,
-        run: (desk, options) => listJobs(desk, fromToday(desk, options)),
-      },
-      unanswered: {
-        about: 'list who has not answered',
-        takes: { ...who, ...days },
-        columns,
-        run: (desk, options) => listJobs(desk, { ...options, status: 'pending' }),
-      },
-      declined: {
-        about: 'list who declined, and why',
-        takes: { ...who, ...days },
-        columns: (desk) => ({ ...columns(desk), Reason: 'declineReason' }),
-        run: (desk, options) => listJobs(desk, { ...options, status: 'declined' }),
-      },
-      'blocked-days': {
-        about: 'list the days that workers have blocked, from today unless days are given',
-        takes: days,
-        columns: () => ({ Day: 'date', Worker: 'workerName', Reason: 'reason' }),
-        run: (desk, options) => desk.list('/office/unavailability', fromToday(desk, options)),
-      },
-      'show <job>': {
-        about: 'show a job and its history',
-        run: ({ api }, _, job) => api.get(pathOf('jobs', job)),
-        printMore: ({ history }, desk) =>
-          printTable(history, {
-            Tapped: ({ at }) => desk.showTime(at),
-            Arrived: ({ arrivedAt }) => desk.showTime(arrivedAt),
-            By: ({ userId }) => (userId ? 'worker' : 'office'),
-            Status: 'status',
-            Outcome: 'outcome',
-            Reason: 'declineReason',
-          }),
-      },
-      assign: {
-        about: 'offer a job to a worker',
-        needs: { ...where, ...who, ...times },
-        takes: more,
-        run: async (desk, options) =>
-          desk.api.post('/office/jobs', await termsOf(desk, { type: 'cleaning', ...options })),
-      },
-      'move <job>': { about: 'change the time; she answers again', needs: times, run: change },
-      'reassign <job>': { about: 'give the job to someone else', needs: who, run: change },
-      'edit <job>': {
-        about: 'change any of the terms',
-        takes: { ...where, ...who, ...times, ...more },
-        run: change,
-      },
-      'cancel <job>': {
-        about: 'cancel a job that is not completed',
-        run: ({ api }, _, job) => api.post(`${pathOf('jobs', job)}/cancel`),
+const acting = (verb, about) => ({
+  about,
+  edits: 'job',
+  run: ({ api }, { job }) => api.post(`${pathOf('jobs', job)}/${verb}`),
+});
+
+const fromToday = ({ today }, { from, to }) => ({ from: from ?? (to ? undefined : today), to });
+
+const listJobs = (office, { worker, property, ...rest }) =>
+  office.list('/office/jobs', { ...rest, assigneeId: worker?.id, propertyId: property?.id });
+
+export default {
+  name: 'jobs',
+  about: 'assign jobs and see the answers; name one by the start of its id',
+  columns: fullColumns,
+  commands: {
+    list: {
+      about: 'list jobs, from today unless days or a status are given',
+      takes: { ...byStatus(JOB_STATUSES), ...filters },
+      columns: jobColumns,
+      run: (office, input) =>
+        listJobs(office, input.status ? input : { ...input, ...fromToday(office, input) }),
+    },
+    unanswered: {
+      about: 'list who has not answered',
+      takes: filters,
+      columns: jobColumns,
+      run: (office, input) => listJobs(office, { ...input, status: 'pending' }),
+    },
+    declined: {
+      about: 'list who declined, and why',
+      takes: filters,
+      columns: (office) => ({ ...jobColumns(office), Reason: 'declineReason' }),
+      run: (office, input) => listJobs(office, { ...input, status: 'declined' }),
+    },
+    'blocked-days': {
+      about: 'list the days that workers have blocked, from today unless days are given',
+      takes: days,
+      columns: () => ({ Day: 'date', Worker: 'workerName', Reason: 'reason' }),
+      run: (office, input) => office.list('/office/unavailability', fromToday(office, input)),
+    },
+    'show <job>': {
+      about: 'show a job and its history',
+      run: ({ api }, { job }) => api.get(pathOf('jobs', job)),
+      printMore: ({ history }, office) =>
+        history.length > 0 && printTable(history, historyColumns(office)),
+    },
+    assign: {
+      about: 'offer a job to a worker',
+      needs: { ...PROPERTY, ...WORKER, ...start, ...end },
+      takes: more,
+      run: ({ api }, input) => api.post('/office/jobs', termsOf({ type: 'cleaning', ...input })),
+    },
+    'move <job>': {
+      ...editing,
+      about: 'change the time, keeping the length unless an end is given; she answers again',
+      needs: start,
+      takes: end,
+      run(office, input) {
+        const length = Date.parse(input.job.end) - Date.parse(input.job.start);
+        return change(office, { end: later(input.start, length), ...input });
       },
     },
+    'reassign <job>': { ...editing, about: 'give the job to someone else', needs: WORKER },
+    'edit <job>': {
+      ...editing,
+      about: 'change any of the terms; once a job has started, only its pay',
+      takes: { ...PROPERTY, ...WORKER, ...start, ...end, ...more },
+    },
+    'reoffer <job>': acting(
+      'reoffer',
+      'offer a declined, accepted or started job to her again, on the same terms',
+    ),
+    'complete <job>': acting('complete', 'complete a job in progress that has a proof photo'),
+    'cancel <job>': acting('cancel', 'cancel a job that is not completed'),
   },
-];
+};

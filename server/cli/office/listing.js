@@ -1,25 +1,31 @@
-const NEWEST = '100';
+const NEWEST = 100;
 
-export const BY_JOB = { '--job <id>': 'only this job’s' };
+export const BY_JOB = { '--job <job>': 'only this job’s' };
+export const WORKER = { '--worker <worker>': 'email, id or part of her name' };
+export const PROPERTY = { '--property <property>': 'id or part of its name' };
 export const byStatus = (statuses) => ({ '--status <status>': statuses.join(', ') });
 
 /** The `list` command of something that the office reads newest first. */
 export const newest = (collection, takes) => ({
   about: 'list the newest',
   takes: { ...takes, '--limit <count>': `how many (default ${NEWEST})` },
-  run: async (desk, { job: jobId, worker, limit = NEWEST, ...filters }) =>
-    desk.list(`/office/${collection}`, {
+  run: (office, { job, worker, invoice, limit = NEWEST, ...filters }) =>
+    office.list(`/office/${collection}`, {
       ...filters,
-      jobId,
       limit,
-      userId: (await desk.worker(worker))?.id,
+      jobId: job?.id,
+      userId: worker?.id,
+      invoiceId: invoice?.id,
     }),
 });
 
-/** The columns that begin a table of what workers added to jobs. */
-export const whoAndWhere = (desk) => ({
+export const timeIn = (office, field) => (row) => office.showTime(row[field]);
+export const moneyIn = (office, field) => (row) => office.showMoney(row[field]);
+
+/** The columns that begin a table of what was added to jobs. */
+export const whoAndWhere = (office) => ({
   Id: 'id',
-  When: ({ createdAt }) => desk.showTime(createdAt),
+  When: timeIn(office, 'createdAt'),
   Property: 'propertyName',
   Worker: 'workerName',
 });

@@ -1,3 +1,8 @@
+import { printTable } from '../output.js';
+import { jobColumns } from './jobs.js';
+
+const HELD = ['in_progress', 'accepted', 'pending'];
+
 const maintenance = {
   '--maintenance': 'give access to maintenance tickets',
   '--no-maintenance': 'no access to maintenance tickets',
@@ -18,15 +23,26 @@ const terms = ({ name, role, maintenance: maintenanceEnabled }) => ({
   maintenanceEnabled,
 });
 
-const membership = async (desk, worker) =>
-  `/office/memberships/${(await desk.worker(worker)).membershipId}`;
+const membership = ({ membershipId }) => `/office/memberships/${membershipId}`;
+
+async function revoke({ api, list }, { worker }) {
+  const revoked = await api.delete(membership(worker));
+  const held = HELD.map((status) => list('/office/jobs', { status, assigneeId: worker.id }));
+  return { ...revoked, jobs: (await Promise.all(held)).flat() };
+}
+
+function printHeldJobs({ jobs }, office) {
+  if (jobs.length === 0) return console.log('She holds no jobs.');
+  console.log('She still holds these jobs. Reassign or cancel them:');
+  printTable(jobs, jobColumns(office));
+}
 
 const workers = {
   name: 'workers',
-  about: 'invite, edit and revoke workers; name one by email, name or id',
+  about: 'invite, edit and revoke workers; name one by email, id or part of her name',
   columns: () => columns,
   commands: {
-    list: { about: 'list the workers', run: (desk) => desk.list('/office/workers') },
+    list: { about: 'list the workers', run: (office) => office.list('/office/workers') },
     add: {
       about: 'invite a worker and print the link to send her',
       needs: { '--email <email>': 'she signs in with it', '--name <name>': 'her name' },
@@ -45,17 +61,19 @@ const workers = {
         '--role <role>': 'cleaner or technician',
         ...maintenance,
       },
-      run: async (desk, options, worker) =>
-        desk.api.patch(await membership(desk, worker), terms(options)),
+      edits: 'worker',
+      run: ({ api }, input) => api.patch(membership(input.worker), terms(input)),
     },
     'revoke <worker>': {
-      about: 'end her access to this company',
-      run: async (desk, _, worker) => desk.api.delete(await membership(desk, worker)),
+      about: 'end her access to this company, and list the jobs that she still holds',
+      edits: 'worker',
+      run: revoke,
+      printMore: printHeldJobs,
     },
     'reset <worker>': {
-      about: 'print a link that lets her choose a new password',
+      about: 'end her sessions and password, and print a link that sets a new one',
       columns: () => ({ 'Reset link': 'resetUrl' }),
-      run: async (desk, _, worker) => desk.api.post(`${await membership(desk, worker)}/reset`),
+      run: ({ api }, { worker }) => api.post(`${membership(worker)}/reset`),
     },
   },
 };
@@ -71,10 +89,10 @@ const company = {
     Logo: 'logoUrl',
   }),
   commands: {
-    show: { about: 'show the company', run: (desk) => desk.company },
+    show: { about: 'show the company', run: (office) => office.company },
     'logo <file>': {
-      about: 'set the logo, a JPEG or PNG',
-      run: (desk, _, file) => desk.sendPicture('PUT', '/office/logo', file),
+      about: 'set the logo, a JPEG, PNG or WebP',
+      run: (office, { file }) => office.sendPicture('PUT', '/office/logo', file),
     },
     'new-key': {
       about: 'replace the office key; the old one stops working',

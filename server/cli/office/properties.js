@@ -1,3 +1,5 @@
+import { pathOf } from './client.js';
+
 const basics = { '--name <name>': 'the name on her card', '--address <address>': 'for directions' };
 const details = {
   '--lat <degrees>': 'latitude, for the map',
@@ -34,23 +36,20 @@ const allColumns = () => ({
   'House photos': ({ housePhotoUrls }) => housePhotoUrls.join(' '),
 });
 
-const pathOfProperty = async (desk, typed) =>
-  `/office/properties/${(await desk.property(typed)).id}`;
-
 export default [
   {
     name: 'properties',
-    about: 'the places where jobs happen; name one by name or id',
+    about: 'the places where jobs happen; name one by id or part of its name',
     columns: allColumns,
     commands: {
       list: {
         about: 'list the properties',
         columns: () => columns,
-        run: (desk) => desk.list('/office/properties'),
+        run: (office) => office.list('/office/properties'),
       },
       'show <property>': {
         about: 'show a property with its access details',
-        run: (desk, _, property) => desk.property(property),
+        run: (_, { property }) => property,
       },
       add: {
         about: 'add a property',
@@ -59,20 +58,22 @@ export default [
         run: ({ api }, options) => api.post('/office/properties', bodyOf(options)),
       },
       'add-photo <property> <file>': {
-        about: 'add a house photo, a JPEG or PNG',
-        run: async (desk, _, property, file) =>
-          desk.sendPicture('POST', `${await pathOfProperty(desk, property)}/photos`, file),
+        about: 'add a house photo, a JPEG, PNG or WebP',
+        run: (office, { property, file }) =>
+          office.sendPicture('POST', `${pathOf('properties', property)}/photos`, file),
       },
       'clear-photos <property>': {
         about: 'remove the house photos',
-        run: async (desk, _, property) =>
-          desk.api.delete(`${await pathOfProperty(desk, property)}/photos`),
+        edits: 'property',
+        run: (office, { property }) =>
+          office.api.delete(`${pathOf('properties', property)}/photos`),
       },
       'edit <property>': {
         about: 'edit a property; an empty value clears a field',
         takes: { ...basics, ...details },
-        run: async (desk, options, property) =>
-          desk.api.patch(await pathOfProperty(desk, property), bodyOf(options)),
+        edits: 'property',
+        run: (office, { property, ...fields }) =>
+          office.api.patch(pathOf('properties', property), bodyOf(fields)),
       },
     },
   },

@@ -2,21 +2,31 @@ import { writeFile } from 'node:fs/promises';
 import { TICKET_STATUSES } from '../../../rules/tickets.js';
 import { bodyOf } from '../../client/caller.js';
 import { printTable } from '../output.js';
-import { pathOf } from './desk.js';
-import { BY_JOB, byStatus, newest, TO_COME, whoAndWhere } from './listing.js';
+import { pathOf } from './client.js';
+import { BY_JOB, byStatus, newest, timeIn, TO_COME, whoAndWhere } from './listing.js';
 
 const notes = {
   name: 'notes',
-  about: 'what workers wrote on jobs',
-  columns: (desk) => ({ ...whoAndWhere(desk), Note: 'text' }),
-  commands: { list: newest('notes', BY_JOB) },
+  about: 'what workers and the office wrote on jobs',
+  columns: (office) => ({
+    ...whoAndWhere(office),
+    Worker: ({ authorName }) => authorName ?? 'office',
+    Note: 'text',
+  }),
+  commands: {
+    list: newest('notes', BY_JOB),
+    'add <job> <text>': {
+      about: 'answer her, or leave instructions, in the job’s thread',
+      run: ({ api }, { job, text }) => api.post('/office/notes', { jobId: job.id, text }),
+    },
+  },
 };
 
 const incidents = {
   name: 'incidents',
   about: 'damage, missing items and anything unusual',
-  columns: (desk) => ({
-    ...whoAndWhere(desk),
+  columns: (office) => ({
+    ...whoAndWhere(office),
     Category: 'category',
     Description: 'description',
     ...TO_COME,
@@ -27,9 +37,12 @@ const incidents = {
 const photos = {
   name: 'photos',
   about: 'the photos that have arrived',
-  columns: (desk) => ({
+  columns: (office) => ({
     Id: 'id',
-    Taken: ({ takenAt }) => desk.showTime(takenAt),
+    Taken: timeIn(office, 'takenAt'),
+    Job: ({ jobId }) => jobId?.slice(0, 8),
+    Property: 'propertyName',
+    Worker: 'workerName',
     Of: 'parentType',
     Area: 'area',
     Phase: 'phase',
@@ -42,8 +55,8 @@ const photos = {
     'save <photo> <file>': {
       about: 'download a photo to a new file',
       columns: () => ({ Saved: 'file' }),
-      async run({ api }, _, photo, file) {
-        const reply = await api.call('GET', `/photos/${encodeURIComponent(photo.trim())}`);
+      async run({ api }, { photo, file }) {
+        const reply = await api.call('GET', `/photos/${photo.id}`);
         await writeFile(file, reply.status === 200 ? reply.bytes : bodyOf(reply), { flag: 'wx' });
         return { file };
       },
@@ -69,10 +82,10 @@ const tickets = {
     'show <ticket>': {
       about: 'show a ticket and its timeline',
       columns: () => ({ ...ticketColumns, Description: 'description' }),
-      run: ({ api }, _, ticket) => api.get(pathOf('tickets', ticket)),
-      printMore: ({ timeline }, desk) =>
+      run: ({ api }, { ticket }) => api.get(pathOf('tickets', ticket)),
+      printMore: ({ timeline }, office) =>
         printTable(timeline, {
-          When: ({ at }) => desk.showTime(at),
+          When: timeIn(office, 'at'),
           By: ({ authorName }) => authorName ?? 'office',
           Status: 'status',
           Comment: 'text',
@@ -80,11 +93,12 @@ const tickets = {
     },
     'set <ticket> <status>': {
       about: `move a ticket to ${TICKET_STATUSES.join(', ')}`,
-      run: ({ api }, _, ticket, status) => api.patch(pathOf('tickets', ticket), { status }),
+      edits: 'ticket',
+      run: ({ api }, { ticket, status }) => api.patch(pathOf('tickets', ticket), { status }),
     },
     'comment <ticket> <text>': {
       about: 'comment as the office',
-      run: ({ api }, _, ticket, text) =>
+      run: ({ api }, { ticket, text }) =>
         api.post(`${pathOf('tickets', ticket)}/comments`, { text }),
     },
   },

@@ -1,16 +1,16 @@
 import { ITEM_KINDS, SUPPLY_STATUSES } from '../../../rules/supplies.js';
-import { pathOf } from './desk.js';
+import { pathOf } from './client.js';
 import { BY_JOB, byStatus, newest, TO_COME, whoAndWhere } from './listing.js';
 
 const itemOptions = {
   '--name <name>': 'the name under its picture',
   '--kind <kind>': ITEM_KINDS.join(' or '),
 };
-const pathOfItem = async (desk, item) => pathOf('catalog-items', (await desk.item(item)).id);
+const pathOfItem = (item) => pathOf('catalog-items', item);
 
 const catalog = {
   name: 'catalog',
-  about: 'the items that workers pick from; name one by name or id',
+  about: 'the items that workers pick from; name one by id or part of its name',
   columns: () => ({
     Id: 'id',
     Name: 'name',
@@ -18,7 +18,7 @@ const catalog = {
     Picture: ({ imageUrl }) => (imageUrl ? 'yes' : 'no'),
   }),
   commands: {
-    list: { about: 'list the items', run: (desk) => desk.list('/office/catalog-items') },
+    list: { about: 'list the items', run: (office) => office.list('/office/catalog-items') },
     add: {
       about: 'add an item',
       needs: itemOptions,
@@ -27,16 +27,17 @@ const catalog = {
     'edit <item>': {
       about: 'rename an item, or change its kind',
       takes: itemOptions,
-      run: async (desk, options, item) => desk.api.patch(await pathOfItem(desk, item), options),
+      edits: 'item',
+      run: ({ api }, { item, ...fields }) => api.patch(pathOfItem(item), fields),
     },
     'picture <item> <file>': {
-      about: 'set an item’s picture, a JPEG or PNG',
-      run: async (desk, _, item, file) =>
-        desk.sendPicture('PUT', `${await pathOfItem(desk, item)}/picture`, file),
+      about: 'set an item’s picture, a JPEG, PNG or WebP',
+      run: (office, { item, file }) =>
+        office.sendPicture('PUT', `${pathOfItem(item)}/picture`, file),
     },
     'remove <item>': {
       about: 'take an item out of the catalogue',
-      run: async (desk, _, item) => desk.api.delete(await pathOfItem(desk, item)),
+      run: (office, { item }) => office.api.delete(pathOfItem(item)),
     },
   },
 };
@@ -44,8 +45,8 @@ const catalog = {
 const supplies = {
   name: 'supplies',
   about: 'what workers requested or reported',
-  columns: (desk) => ({
-    ...whoAndWhere(desk),
+  columns: (office) => ({
+    ...whoAndWhere(office),
     Item: 'itemName',
     Action: 'action',
     Quantity: 'quantity',
@@ -56,7 +57,8 @@ const supplies = {
     list: newest('supply-lines', { ...BY_JOB, ...byStatus(SUPPLY_STATUSES) }),
     'set <line> <status>': {
       about: `move a line to ${SUPPLY_STATUSES.join(', ')}`,
-      run: ({ api }, _, line, status) => api.patch(pathOf('supply-lines', line), { status }),
+      edits: 'line',
+      run: ({ api }, { line, status }) => api.patch(pathOf('supply-lines', line), { status }),
     },
   },
 };

@@ -1,0 +1,89 @@
+// From what was typed to what the API takes, and from the API's refusals back to what was typed.
+import { ERRORS } from '../../../rules/errors.js';
+import { readAmount } from '../../../rules/money.js';
+import { FINDERS } from './finders.js';
+import { readDay, readEnd, readMoment, readStart } from './times.js';
+
+const calendarOf = ({ now, company: { timeZone } }) => ({ now, timeZone });
+const day = (typed, office) => readDay(typed, calendarOf(office));
+
+function amount(typed, { company }) {
+  const { cents, code } = readAmount(typed, company.currency);
+  if (code) throw new Error(ERRORS[code][1]);
+  return cents;
+}
+
+function count(typed) {
+  if (!/^\s*[1-9]\d*\s*$/.test(typed)) throw new Error('Write a whole number above 0.');
+  return Number(typed);
+}
+
+/** By the name of an option or argument, in the order of reading: each may use those above it. */
+const READERS = {
+  ...FINDERS,
+  start: (typed, office, { job }) => readStart(typed, calendarOf(office), job?.start),
+  end: (typed, office, { start, job }) => readEnd(typed, calendarOf(office), start ?? job.start),
+  on: (typed, office) => readMoment(typed, calendarOf(office)),
+  from: day,
+  to: day,
+  lastDay: day,
+  pay: amount,
+  amount,
+  limit: count,
+};
+
+/** The API's fields that the commands call by another name. */
+const NAME_OF_FIELD = {
+  amountCents: 'amount',
+  assigneeId: 'worker',
+  displayName: 'name',
+  jobId: 'job',
+  paidAt: 'on',
+  payCents: 'pay',
+  propertyId: 'property',
+};
+
+/** A command's options and arguments by name, each as `{label, typed}`. */
+export function typedInto(command) {
+  const options = command.options.map((it) => [
+    it.attributeName(),
+    { label: it.long, typed: command.getOptionValue(it.attributeName()) },
+  ]);
+  const args = command.registeredArguments.map((it, at) => [
+    it.name(),
+    { label: it.name(), typed: command.args[at] },
+  ]);
+  return Object.fromEntries([...options, ...args].filter(([, it]) => it.typed !== undefined));
+}
+
+const quoted = ({ label, typed }) => `${label} "${[...String(typed)].slice(0, 60).join('')}"`;
+
+export async function readInput(given, office) {
+  const input = Object.fromEntries(Object.entries(given).map(([name, it]) => [name, it.typed]));
+  for (const [name, read] of Object.entries(READERS).filter(([name]) => name in given)) {
+    try {
+      input[name] = await read(given[name].typed, office, input);
+    } catch (error) {
+      // A finder's message quotes what was typed already.
+      throw name in FINDERS ? error : new Error(`${quoted(given[name])}: ${error.message}`);
+    }
+  }
+  return input;
+}
+
+function inMoney({ code, params }, { showMoney }) {
+  if (code === 'overpayment') return `Only ${showMoney(params.owed)} is still owed.`;
+  if (code === 'field_out_of_range')
+    return `It must be from ${showMoney(params.min)} to ${showMoney(params.max)}.`;
+}
+
+/** A refusal in the command's own words: its option, and amounts as money. */
+export function asTyped(error, given, office) {
+  const { field, message } = error.body ?? {};
+  const cause = given[NAME_OF_FIELD[field] ?? field];
+  if (!cause) return error;
+  const reworded =
+    (field.endsWith('Cents') && inMoney(error.body, office)) ||
+    message.replace(`The ${field} `, 'It ');
+  return new Error(`${quoted(cause)}: ${reworded}`);
+}
