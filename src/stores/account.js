@@ -2,7 +2,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { Image } from 'expo-image';
-import i18next from 'i18next';
 import { API_URL, IS_INSECURE_PAGE } from '../core/config';
 import { createClient } from '../services/api/client';
 import { cipher } from '../services/device/cipher';
@@ -14,13 +13,12 @@ import { photoFiles } from '../services/device/photoFiles';
 import { isSignInWindow } from '../services/device/signInBrowser';
 import { becomeSoleInstance } from '../services/device/soleInstance';
 import { NewerFormat } from '../services/storage/format';
-import { loadSettings } from '../services/storage/settings';
 import { createAccount } from '../services/session/account';
 import { NOTHING_SYNCED } from '../services/session/services';
 import { createLocalChannel } from '../services/push/localChannel';
 import { tellOfficeNews } from './officeNews';
 import { useSessionStore } from './sessionStore';
-import { useSettingsStore } from './settingsStore';
+import { openSettings } from './settingsStore';
 import { useSyncStore } from './syncStore';
 
 export const call = createClient({ baseUrl: API_URL, clock });
@@ -58,9 +56,7 @@ export const account = createAccount({
 });
 
 async function openStorage() {
-  const settings = await loadSettings(AsyncStorage);
-  useSettingsStore.setState(settings, true);
-  if (settings.language) await i18next.changeLanguage(settings.language);
+  await openSettings();
   await account.start();
 }
 

@@ -1,4 +1,5 @@
 import { byFields } from '../../../rules/order.js';
+import { everyDraftPhotoId } from '../storage/draftRecords.js';
 import { photoRecords } from '../storage/photoRecords.js';
 import { isParentOf } from '../sync/outbox/dependents.js';
 import { hasTakenEffect, isWaiting } from '../sync/outbox/items.js';
@@ -101,8 +102,8 @@ export async function openPhotoQueue({
   };
 
   for (const photo of (await records.load()).sort(byFields('takenAt'))) await remember(photo);
-  // What remains of a form that was never sent, or of a kill just after an upload.
-  await files.keepOnly(await records.everyId());
+  // What remains of a form that was given up, or of a kill just after an upload.
+  await files.keepOnly([...(await records.everyId()), ...(await everyDraftPhotoId(storage))]);
   show();
 
   store.subscribe((now, before) => {

@@ -1,10 +1,13 @@
 // Every AsyncStorage key. A user's keys hold her id, so another user's values are never read.
 export const FORMAT_KEY = 'format';
-export const SETTINGS_KEY = 'settings';
+// The first release kept one set of settings for the whole phone.
+export const UNOWNED_SETTINGS_KEY = 'settings';
 export const LAST_SESSION_KEY = 'last-session';
 
 export const outboxPrefix = (userId) => `outbox/${userId}/`;
 export const PHOTOS_PREFIX = 'photos/';
+export const DRAFTS_PREFIX = 'drafts/';
+export const SETTINGS_PREFIX = 'settings/';
 export const sentStepsKey = (userId) => `sent/${userId}`;
 export const companiesKey = (userId) => `companies/${userId}`;
 

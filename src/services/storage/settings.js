@@ -1,7 +1,16 @@
-import { SETTINGS_KEY } from './keys.js';
-import { parsed } from './records.js';
+import { SETTINGS_PREFIX, UNOWNED_SETTINGS_KEY } from './keys.js';
+import { entriesUnder, jsonRecord, parsed } from './records.js';
 
-export const loadSettings = async (storage) => parsed(await storage.getItem(SETTINGS_KEY)) ?? {};
+/** Every user's settings by her id, and the `unowned` ones that the first release may have left. */
+export async function loadSettings(storage) {
+  const entries = await entriesUnder(storage, SETTINGS_PREFIX);
+  return {
+    byUser: new Map(entries.map(([userId, text]) => [userId, parsed(text)])),
+    unowned: await jsonRecord(storage, UNOWNED_SETTINGS_KEY).load(),
+  };
+}
 
-export const saveSettings = (storage, settings) =>
-  storage.setItem(SETTINGS_KEY, JSON.stringify(settings));
+export const saveSettings = (storage, userId, settings) =>
+  jsonRecord(storage, SETTINGS_PREFIX + userId).save(settings);
+
+export const removeUnownedSettings = (storage) => storage.removeItem(UNOWNED_SETTINGS_KEY);

@@ -1,0 +1,1 @@
+export const chooseLocale = (locale) => ({ method: 'PATCH', path: '/me', body: { locale } });
