@@ -5,7 +5,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import './i18n';
 import DoubleTapShield from './src/components/atoms/DoubleTapShield';
-import Toasts from './src/components/atoms/Toasts';
 import RootNavigator from './src/navigation/RootNavigator';
 import './src/stores/crashReports';
 import './src/stores/liveSync';
@@ -17,7 +16,6 @@ export default function App() {
     <GestureHandlerRootView style={layout.fill}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         {(fontsLoaded || fontError) && <RootNavigator />}
-        <Toasts />
         <DoubleTapShield />
       </SafeAreaProvider>
     </GestureHandlerRootView>

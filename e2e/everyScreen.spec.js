@@ -52,11 +52,24 @@ async function answering({ app, page, office, look }) {
   await look('outbox');
   await app.tap('common.back');
   const [job] = await office.get('/office/jobs?status=pending');
-  await office.patch(`/office/jobs/${job.id}`, { payCents: 20000 });
+  await office.patch(`/office/jobs/${job.id}`, { payCents: 9000 });
   await app.setOffline(false);
   await app.notice('Casa das Acácias').scrollIntoViewIfNeeded();
   await look('notice');
   await app.tap('common.dismiss');
+  await app.openToAnswer();
+  await look('to-answer');
+  await app.tap('common.back');
+  const accepted = await office.get('/office/jobs?status=accepted');
+  for (const { id } of accepted) await office.post(`/office/jobs/${id}/cancel`);
+  await page
+    .getByRole('button', { name: app.t('notice.cancelled') })
+    .first()
+    .waitFor();
+  await look('schedule-notices');
+  await app.banner().click();
+  await look('notices');
+  await app.tap('common.back');
 }
 
 async function working({ app, look }) {

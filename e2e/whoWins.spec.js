@@ -2,7 +2,7 @@
 import { historyOf, HOUR } from '../server/test/support/company.js';
 import { submitPage } from '../server/client/worker.js';
 import { overNetwork } from '../server/client/transport.js';
-import { expect, inBothLanguages, officeSees, test } from './support/fixtures.js';
+import { expect, officeSees, onSlowLinkInBothLanguages, test } from './support/fixtures.js';
 
 const NAME = 'Test House';
 
@@ -10,16 +10,17 @@ const NAME = 'Test House';
 async function answerOffline({ app, worker }, meanwhile, answer = () => app.tap('answer.accept')) {
   if (worker) await app.signIn(worker);
   await expect(app.group(NAME)).toBeVisible();
-  await app.setOffline(true);
-  await expect(app.text(app.t('banner.offline'))).toBeVisible();
+  await app.goOffline();
   await answer();
   await expect(app.text(app.t('delivery.unsent'))).toBeVisible();
   await meanwhile();
   await app.setOffline(false);
 }
 
-const saysNotDelivered = (app, cause) =>
-  expect(app.notice(NAME)).toContainText(app.t('delivery.refused') + cause);
+async function saysNotDelivered(app, cause) {
+  await expect(app.notice(NAME)).toContainText(app.t('delivery.refused'));
+  await expect(app.notice(NAME)).toContainText(cause);
+}
 
 const showsChip = (app, status) =>
   expect(app.text(app.t(`status.${status}`), app.group(NAME))).toBeVisible();
@@ -28,7 +29,7 @@ const showsChip = (app, status) =>
 const alterNextWrite = (page, change) =>
   page.route('**/status', (route) => route.continue(change(route.request())), { times: 1 });
 
-inBothLanguages(() => {
+onSlowLinkInBothLanguages(() => {
   test('row 1: an ended session returns to Sign-in with the number unsent', async ({
     app,
     office,
@@ -60,14 +61,14 @@ inBothLanguages(() => {
     await app.choose('Test Company');
     await answerOffline({ app }, () => office.revoke(first));
     const notice = app.notice(app.t('notice.companyLost', { name: 'Test Company' }));
-    await expect(notice).toContainText(`${app.t('writes.accepted')} · ${NAME}`);
+    await expect(notice).toContainText(app.t('writes.accepted') + NAME);
     await expect(app.text('Other Company')).toBeVisible();
 
-    await other.revoke(worker);
-    await expect(app.field('email')).toBeVisible();
     await page.reload();
     await app.tap('common.dismiss', notice);
     await expect(notice).toHaveCount(0);
+    await other.revoke(worker);
+    await expect(app.field('email')).toBeVisible();
   });
 
   test('row 3: a repeated write shows nothing new', async ({ app, page, office, worker }) => {
@@ -116,7 +117,7 @@ inBothLanguages(() => {
   }) => {
     const [job, colleague] = [await office.assign(worker), await office.invite()];
     await answerOffline({ app, worker }, () => office.change(job, { assigneeId: colleague.id }));
-    await saysNotDelivered(app, app.t('errors.job_reassigned'));
+    await saysNotDelivered(app, app.t('notice.reassigned'));
     await expect(app.text(app.t('schedule.empty'))).toBeVisible();
   });
 
@@ -128,7 +129,7 @@ inBothLanguages(() => {
   }) => {
     const job = await office.assign(worker);
     await answerOffline({ app, worker }, () => office.cancel(job));
-    await saysNotDelivered(app, app.t('errors.job_cancelled'));
+    await saysNotDelivered(app, app.t('notice.cancelled'));
     await page.reload();
     await showsChip(app, 'cancelled');
     await expect(app.group(NAME).getByRole('button')).toHaveCount(1);
@@ -141,14 +142,15 @@ inBothLanguages(() => {
     office,
     worker,
   }) => {
-    const job = await office.assign(worker);
+    const job = await office.assign(worker, { payCents: 20000 });
     const end = new Date(Date.parse(job.end) + HOUR);
     await answerOffline({ app, worker }, () => office.change(job, { end, payCents: 12345 }));
-    await saysNotDelivered(app, app.t('errors.job_changed'));
-    await expect(app.group(NAME)).toContainText(/123[.,]45/);
-    await expect(app.group(NAME)).toContainText(app.t('delivery.answerAgain'));
-    await app.tap('answer.accept');
+    await saysNotDelivered(app, app.t('notice.changed'));
+    for (const card of [app.notice(NAME), app.group(NAME)])
+      await expect(card).toContainText(/200.00.*123.45/);
+    await app.tap('answer.accept', app.notice(NAME));
     await expect(app.text(app.t('delivery.sent'), app.group(NAME))).toBeVisible();
+    await expect(app.notice(NAME)).toHaveCount(0);
     expect(historyOf(await office.job(job)).slice(1)).toEqual([
       'accepted job_changed',
       'accepted applied',

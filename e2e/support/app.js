@@ -16,7 +16,7 @@ function translator(lng) {
   return words.t;
 }
 
-const isApi = ({ pathname }) => !/^\/($|_expo|assets|favicon)/.test(pathname);
+export const isApi = ({ pathname }) => !/^\/($|_expo|assets|favicon)/.test(pathname);
 
 /** The app in a page, driven as she would: by what the screen says, in her language. */
 export function appIn(page, url, language = 'en') {
@@ -34,11 +34,30 @@ export function appIn(page, url, language = 'en') {
     group: (name) => exactly('group', name),
     notice: (title) => app.group(t('notice.label', { title })),
     tab: (key) => page.getByRole('tab', { name: t(`tabs.${key}`) }),
+    banner: () => page.getByTestId('banner').filter({ visible: true }),
     dialog: () => page.getByRole('dialog'),
     openJob: (name) => app.group(name).getByRole('button', { name }).click(),
+    openToAnswer: () =>
+      page.getByRole('button', { name: new RegExp(`^${t('toAnswer.title')}`) }).click(),
     open: () => page.goto(url),
     setOffline: (offline) => page.context().setOffline(offline),
 
+    /** Two taps at one spot, 200 ms apart, whatever is there by the second. */
+    async doubleTap(control) {
+      await control.click({ trial: true });
+      const { x, y, width, height } = await control.boundingBox();
+      const tap = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+      await Promise.all([tap(), page.waitForTimeout(200).then(tap)]);
+    },
+
+    /** Loses signal, and waits until the app knows. */
+    async goOffline() {
+      await app.setOffline(true);
+      await app
+        .banner()
+        .filter({ hasText: t('banner.offline') })
+        .waitFor();
+    },
     /** The server is out of reach, though the phone thinks it has signal and the page still loads. */
     async cutApi() {
       await page.route(isApi, (route) => route.abort());

@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
+import { expect, test } from '@playwright/test';
 
-/** Runs in the page. Text grows as a phone's setting would grow it; tab labels cap their own growth. */
+/** Runs in the page. Text grows as a phone's setting would grow it; tabs and the banner cap their own growth. */
 function enlargeText(scale) {
   const texts = [...document.querySelectorAll('body *')].filter(
     (it) =>
@@ -11,7 +12,7 @@ function enlargeText(scale) {
   const sizes = texts.map((it) => parseFloat(getComputedStyle(it).fontSize));
   texts.forEach((it, at) => {
     it.dataset.enlarged = 'yes';
-    it.style.fontSize = `${sizes[at] * (it.closest('[role=tab], [aria-hidden]') ? 1.15 : scale)}px`;
+    it.style.fontSize = `${sizes[at] * (it.closest('[role=tab], [aria-hidden], [data-testid=banner]') ? 1.15 : scale)}px`;
   });
 }
 
@@ -56,4 +57,10 @@ export async function faultsOf(page, textScale) {
     ),
     ...(await page.evaluate(layoutFaults)),
   ];
+}
+
+/** Leaves a picture of the screen in test-results/, and expects no fault in it. */
+export async function inspect(page, name) {
+  await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
+  expect(await faultsOf(page)).toEqual([]);
 }

@@ -11,6 +11,7 @@ export { faPlugCircleXmark as offline } from '@fortawesome/free-solid-svg-icons/
 export { faBroom as job } from '@fortawesome/free-solid-svg-icons/faBroom';
 export { faBuilding as company } from '@fortawesome/free-solid-svg-icons/faBuilding';
 export { faLanguage as language } from '@fortawesome/free-solid-svg-icons/faLanguage';
+export { faArrowsRotate as synced } from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
 export { faPaperPlane as outbox } from '@fortawesome/free-solid-svg-icons/faPaperPlane';
 export { faCheck as check } from '@fortawesome/free-solid-svg-icons/faCheck';
 export { faCalendarDays as agenda } from '@fortawesome/free-solid-svg-icons/faCalendarDays';

@@ -7,6 +7,9 @@ export const colors = {
   danger: '#CD060E',
   dangerTint: '#FBEDED',
   success: '#276F5A',
+  successTint: '#EAF5F1',
+  warning: '#9A3D0B',
+  warningTint: '#FFF3E8',
   text: '#1B1F27',
   muted: '#555C69',
   border: '#C9CED6',
@@ -47,10 +50,29 @@ export const STATUS_TONES = {
   paid: finished,
 };
 
+const bad = { color: 'danger', tint: 'dangerTint' };
+const needsAnswer = { color: 'warning', tint: 'warningTint' };
+const good = { color: 'success', tint: 'successTint' };
+
+/** The icon and the colours' names of each kind of notice, and of the row for unfinished jobs. */
+export const NOTICE_TONES = {
+  cancelled: { ...bad, icon: 'blocked' },
+  reassigned: { ...bad, icon: 'blocked' },
+  companyLost: { ...bad, icon: 'company' },
+  undelivered: { ...bad, icon: 'problem' },
+  changed: { ...needsAnswer, icon: 'problem' },
+  reoffered: { ...needsAnswer, icon: 'synced' },
+  unfinished: { ...needsAnswer, icon: 'waiting' },
+  raised: { ...good, icon: 'extras' },
+  completed: { ...good, icon: 'sent' },
+};
+
 export const fonts = { regular: 'Roboto_400Regular', bold: 'Roboto_700Bold' };
 
 /** The app is used outdoors and in gloves. */
 export const TOUCH_TARGET = 48;
+
+export const TAB_BAR_HEIGHT = 60;
 
 export const CARD_SHADOW = '0 1px 4px rgba(0, 0, 0, 0.25)';
 

@@ -1,15 +1,24 @@
 import i18next from 'i18next';
 import { showFailure } from '../helpers/toast';
-import { TooLate } from '../services/sync/outbox/outbox';
-import { useSessionStore } from '../stores/sessionStore';
+import { report } from '../services/device/crashReports';
+import { NotSaved } from '../services/storage/records';
+import { TooLate } from '../services/sync/outbox/corrections';
+import { currentServices } from '../stores/sessionStore';
+
+function explanationOf(error) {
+  if (error instanceof TooLate) return 'errors.too_late';
+  if (error instanceof NotSaved) return 'errors.not_saved';
+  report(error);
+  return 'errors.unknown';
+}
 
 /** Runs a change on the signed-in services and tells whether it was stored. If not, she is told why. */
 export async function attempt(change) {
   try {
-    await change(useSessionStore.getState().services);
+    await change(currentServices());
     return true;
   } catch (error) {
-    showFailure(i18next.t(error instanceof TooLate ? 'errors.too_late' : 'errors.not_saved'));
+    showFailure(i18next.t(explanationOf(error)));
     return false;
   }
 }
@@ -26,5 +35,5 @@ export const writeAbout = (
   label: start ? [title, start] : [title],
 });
 
-export const queueWrite = (...write) =>
-  attempt(({ engine }) => engine.enqueue(writeAbout(...write)));
+export const queueWrite = (subject, kind, payload) =>
+  attempt(({ engine }) => engine.enqueue(writeAbout(subject, kind, payload)));

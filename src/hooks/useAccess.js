@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import i18next from 'i18next';
 import { isCommitted } from '../../rules/jobs';
-import { showFailure, showNews } from '../helpers/toast';
+import { showFailure, showMessage } from '../helpers/toast';
 import { openDirections } from '../services/device/otherApps';
 import { useSyncStore } from '../stores/syncStore';
 import { useFromList, useList, useMissingState } from './useList';
@@ -26,6 +26,6 @@ export default function useAccess(job) {
     secrets: why ? undefined : held,
     showWay: () => openDirections(property).catch(failure('no_map_app')),
     copy: (text) =>
-      setStringAsync(text).then(() => showNews(i18next.t('access.copied')), failure('unknown')),
+      setStringAsync(text).then(() => showMessage(i18next.t('access.copied')), failure('unknown')),
   };
 }

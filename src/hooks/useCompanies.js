@@ -12,7 +12,19 @@ export function useActiveMembership() {
 /** The membership that this screen belongs to. */
 export const useMembership = () => useContext(CompanyContext);
 
-const countUnanswered = ({ jobs }) => scheduleOf(jobs).unanswered;
+const findMembership = (memberships, { companyId }) =>
+  memberships?.find((it) => it.companyId === companyId);
+
+export const membershipOf = (record) => findMembership(useSyncStore.getState().memberships, record);
+
+/** A record's company, for wording it. The notice of a lost one carries what is known of its `company`. */
+export function useCompanyOf(record) {
+  const memberships = useSyncStore((state) => state.memberships);
+  const membership = findMembership(memberships, record);
+  return membership ? { ...membership, isOneOfSeveral: memberships.length > 1 } : record.company;
+}
+
+const countUnanswered = ({ jobs }) => scheduleOf(jobs).unanswered.length;
 
 export function useUnansweredCount() {
   const { companyId } = useMembership();

@@ -1,17 +1,34 @@
 import { useMemo, useState } from 'react';
+import { dayOf } from '../../rules/days';
+import { touchesDay } from '../../rules/jobs';
 import { useSyncStore } from '../stores/syncStore';
-import { queueWrite } from './attempt';
+import { attempt, queueWrite, writeAbout } from './attempt';
 import { blocksInForce } from './useAgenda';
-
-/** Echoes the version on her screen, which is how the server knows what she was answering. */
-export const queueStep = (job, status, more) =>
-  queueWrite(job, 'step', { jobId: job.id, status, updatedAt: job.updatedAt, ...more });
-
-const isOnBlockedDay = ({ companyId, day }) =>
-  blocksInForce(useSyncStore.getState().lists[companyId]).some(({ date }) => date === day);
+import { membershipOf } from './useCompanies';
 
 /**
- * Her answers to a job. One that needs a dialog sets `dialog`, for JobDialog, with the job as it was
+ * Echoes the version on her screen, which is how the server knows what she was answering. The label
+ * keeps that version's terms, to show beside the new ones should the office have changed them.
+ */
+function queueStep(job, status, details) {
+  const { id: jobId, updatedAt, propertyName, type, day, start, end, payCents } = job;
+  const write = writeAbout(job, 'step', { jobId, status, updatedAt, ...details });
+  const label = [...write.label, { propertyName, type, day, start, end, payCents }];
+  return attempt(({ engine }) => engine.enqueue({ ...write, label }));
+}
+
+const queueRelease = (job, { reason }) =>
+  queueWrite(job, 'release', { jobId: job.id, reason, updatedAt: job.updatedAt });
+
+const isOnBlockedDay = (job) =>
+  blocksInForce(useSyncStore.getState().lists[job.companyId]).some(({ date }) =>
+    touchesDay(job, date),
+  );
+
+const isToday = (job) => touchesDay(job, dayOf(Date.now(), membershipOf(job).timeZone));
+
+/**
+ * Her steps on a job. One that needs a dialog sets `dialog`, for JobDialog, with the job as it was
  * when she tapped. `actions` never changes, so cards can be memoised.
  */
 export default function useJobActions() {
@@ -25,6 +42,12 @@ export default function useJobActions() {
         return isOnBlockedDay(job) ? ask('unblock', job, accept) : accept();
       },
       decline: (job) => ask('decline', job, (reason) => queueStep(job, 'declined', reason)),
+      release: (job) => ask('release', job, (reason) => queueRelease(job, reason)),
+      start(job) {
+        const start = () => queueStep(job, 'in_progress');
+        return isToday(job) ? start() : ask('start', job, start);
+      },
+      complete: (job, photoIds) => queueStep(job, 'completed', { photoIds }),
     };
   }, []);
   return { actions, dialog };

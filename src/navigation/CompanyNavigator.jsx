@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { navigationTheme } from '../core/theme';
+import ActionsProvider from '../screens/App/shared/ActionsProvider';
 import CompanyTabs from './CompanyTabs';
 import { PAGES } from './screenTables';
 
@@ -15,12 +16,14 @@ const OWN_BARS = { headerShown: false };
 export default function CompanyNavigator() {
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={OWN_BARS}>
-        <Stack.Screen name="Tabs" component={CompanyTabs} />
-        {Object.entries(PAGES).map(([name, screen]) => (
-          <Stack.Screen key={name} name={name} getComponent={screen} />
-        ))}
-      </Stack.Navigator>
+      <ActionsProvider>
+        <Stack.Navigator screenOptions={OWN_BARS}>
+          <Stack.Screen name="Tabs" component={CompanyTabs} />
+          {Object.entries(PAGES).map(([name, screen]) => (
+            <Stack.Screen key={name} name={name} getComponent={screen} />
+          ))}
+        </Stack.Navigator>
+      </ActionsProvider>
     </NavigationContainer>
   );
 }

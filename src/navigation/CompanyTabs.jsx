@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../components/atoms/AppText';
 import Icon from '../components/atoms/Icon';
-import { colors, fonts } from '../core/theme';
+import { colors, fonts, TAB_BAR_HEIGHT } from '../core/theme';
 import { useMembership, useUnansweredCount } from '../hooks/useCompanies';
+import { useLinkNavigation } from '../hooks/useRecordLinks';
 import useI18n from '../hooks/view/useI18n';
 import { TABS } from './screenTables';
 
 const Tab = createBottomTabNavigator();
-const BAR_HEIGHT = 60;
 
 const renderLabel = ({ focused, children }) => (
   <AppText
@@ -34,11 +34,12 @@ export default function CompanyTabs() {
   const membership = useMembership();
   const unanswered = useDeferredValue(useUnansweredCount());
   const { bottom } = useSafeAreaInsets();
+  useLinkNavigation();
   return (
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
-        tabBarStyle: { height: BAR_HEIGHT + bottom },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
         tabBarItemStyle: styles.tab,
         tabBarLabel: renderLabel,
         tabBarLabelPosition: 'below-icon',

@@ -1,10 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, ThemeProvider } from 'react-native-paper';
 import CompanyProvider from '../components/atoms/CompanyProvider';
+import Toasts from '../components/organisms/Toasts';
 import { PictureContext } from '../core/PictureContext';
 import { paperTheme } from '../core/theme';
 import { usePictureSource, useStartUp } from '../hooks/useAccount';
 import { useActiveMembership } from '../hooks/useCompanies';
+import { openLink, useMessagesOf } from '../hooks/useRecordLinks';
 import { CannotStartScreen, CompanyPickerScreen, SignInScreen } from '../screens/Auth';
 import CompanyNavigator from './CompanyNavigator';
 
@@ -20,6 +22,7 @@ export default function RootNavigator() {
   const start = useStartUp();
   const membership = useActiveMembership();
   const pictureSource = usePictureSource();
+  useMessagesOf(start.user?.id);
   // Dialogs are drawn by Paper's provider, so these contexts must be outside it.
   return (
     <CompanyProvider membership={membership}>
@@ -27,6 +30,10 @@ export default function RootNavigator() {
       <PictureContext value={pictureSource}>
         <PaperProvider theme={paperTheme}>{screenFor(start, membership)}</PaperProvider>
       </PictureContext>
+      {/* Outside PaperProvider, so that a failure shows above the dialog that caused it. */}
+      <ThemeProvider theme={paperTheme}>
+        <Toasts onOpen={openLink} />
+      </ThemeProvider>
     </CompanyProvider>
   );
 }

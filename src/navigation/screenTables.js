@@ -25,4 +25,7 @@ export const PAGES = {
   Ticket: screens.ticket,
   Invoice: screens.invoice,
   Outbox: screens.outbox,
+  Notices: screens.notices,
+  ToAnswer: screens.toAnswer,
+  Unfinished: screens.unfinished,
 };

@@ -34,7 +34,7 @@ export function goLive(live) {
   const stopWatching = [watchConnection(hearConnection), watchAppState(follow)];
   // On iOS the background task can mount the screens too.
   if (isInForeground()) live.wake();
-  askForNotifications(i18next.t('news.channel')).catch(report);
+  askForNotifications(i18next.t('messages.channel')).catch(report);
   scheduleBackgroundWork().catch(report);
   return () => stopWatching.forEach((stop) => stop());
 }

@@ -1,13 +1,23 @@
 import i18next from 'i18next';
-import { showNews } from '../helpers/toast';
+import { createFormat } from '../helpers/format';
+import { queueOfficeMessage } from '../helpers/toast';
 import { showNotification } from '../services/device/notifications';
 import { useSyncStore } from './syncStore';
 
-/** An office decision as a local notification, or as a toast where notifications are not allowed. */
-export async function tellOfficeNews({ kind, companyId, title }) {
-  if (!i18next.exists(`news.${kind}`)) return;
-  const body = i18next.t(`news.${kind}`, { title });
-  const company = useSyncStore.getState().memberships?.find((it) => it.companyId === companyId);
-  const shown = await showNotification({ title: company?.companyName, body }).catch(() => false);
-  if (!shown) showNews(body);
+/** The office's message as a local notification, or as a toast where notifications are not allowed. */
+export async function tellOfficeNews({ kind, companyId, title, day, collection, recordId }) {
+  if (!i18next.exists(`messages.${kind}`)) return;
+  const { memberships = [] } = useSyncStore.getState();
+  const { companyName } = memberships.find((it) => it.companyId === companyId) ?? {};
+  const subject = [title, day && createFormat(i18next.language, {}).shortDay(day)];
+  const text = [i18next.t(`messages.${kind}`), subject.filter(Boolean).join(' · ')]
+    .filter(Boolean)
+    .join(': ');
+  // A notification's data can hold no null.
+  const link = Object.fromEntries(
+    Object.entries({ companyId, collection, recordId, day }).filter(([, value]) => value),
+  );
+  const notification = { title: companyName, body: text, data: link };
+  if (await showNotification(notification).catch(() => false)) return;
+  queueOfficeMessage({ title: memberships.length > 1 ? companyName : undefined, text, link });
 }

@@ -6,7 +6,7 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 
 /** Paper's own title is cut at one line, and its back button is 40 points, so both are ours. */
-export default function AppBar({ title, detail, onBack }) {
+export default function AppBar({ title, detail, action, onBack }) {
   const { t } = useI18n();
   return (
     <Appbar.Header mode="small" style={styles.bar}>
@@ -28,6 +28,7 @@ export default function AppBar({ title, detail, onBack }) {
           </View>
         }
       />
+      {action}
     </Appbar.Header>
   );
 }

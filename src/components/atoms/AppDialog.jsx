@@ -1,7 +1,9 @@
+import { useEffect } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog, Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, fonts } from '../../core/theme';
+import { holdOfficeMessages } from '../../helpers/toast';
 import useBottomInset from '../../hooks/view/useBottomInset';
 import useI18n from '../../hooks/view/useI18n';
 import { layout } from '../../styles';
@@ -15,6 +17,7 @@ const MARGIN = 12;
  */
 export default function AppDialog({ title, confirm, onCancel, holdsInput, children }) {
   const { t } = useI18n();
+  useEffect(() => holdOfficeMessages(), []);
   const bottom = useBottomInset();
   // In points, since on iOS Paper gives a percentage to an inner view that has no height to share.
   const maxHeight = useWindowDimensions().height - useSafeAreaInsets().top - bottom - 2 * MARGIN;

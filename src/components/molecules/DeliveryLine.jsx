@@ -7,16 +7,18 @@ const LOOKS = {
   unsent: { icon: 'waiting', color: 'secondary' },
   unconfirmed: { icon: 'waiting', color: 'secondary' },
 };
+const MAY_HAVE_ARRIVED = ['unconfirmed', 'stuck'];
 
-/** Whether the office has something that she did: a `standing` and, for a refusal, its `cause`. */
-export default function DeliveryLine({ standing, cause, hint }) {
+/** Whether the office has something that she did. `action` names it, where what is above does not. */
+export default function DeliveryLine({ standing, cause, action }) {
   const { t, explain } = useI18n();
-  const detail = [cause && explain(cause), hint].filter(Boolean).join(' ');
+  const words = [action && t(`writes.${action}`), t(`delivery.${standing}`)];
+  const doubt = MAY_HAVE_ARRIVED.includes(standing) && t('delivery.mayHaveIt');
   return (
     <StatusLine
       {...LOOKS[standing]}
-      text={t(`delivery.${standing}`)}
-      detail={detail}
+      text={words.filter(Boolean).join(' · ')}
+      detail={cause ? explain(cause) : doubt}
       style={layout.shrink}
     />
   );

@@ -4,7 +4,9 @@ import AppText from '../atoms/AppText';
 /** Asks before something that cannot be taken back. */
 export default function ConfirmDialog({
   title,
+  about,
   text,
+  children,
   label,
   color = 'danger',
   onConfirm,
@@ -16,7 +18,9 @@ export default function ConfirmDialog({
   }
   return (
     <AppDialog title={title} onCancel={onClose} confirm={{ label, color, onPress: confirm }}>
-      <AppText>{text}</AppText>
+      {about && <AppText color="muted">{about}</AppText>}
+      {text && <AppText>{text}</AppText>}
+      {children}
     </AppDialog>
   );
 }

@@ -1,40 +1,62 @@
-import { StyleSheet } from 'react-native';
-import { colors } from '../../core/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, TOUCH_TARGET } from '../../core/theme';
 import useI18n from '../../hooks/view/useI18n';
 import { layout } from '../../styles';
 import AppText from '../atoms/AppText';
 import Icon from '../atoms/Icon';
 import Touchable from '../atoms/Touchable';
 
+const HEIGHT = 28;
 const LOOKS = {
-  offline: { color: 'danger', icon: 'offline' },
-  busy: { color: 'secondary', icon: 'waiting' },
-  attention: { color: 'secondary', icon: 'problem' },
-  allSent: { color: 'success', icon: 'sent' },
+  idle: { ground: 'primaryTint', color: 'muted', icon: 'synced' },
+  offline: { ground: 'danger', color: 'onDark', icon: 'offline' },
+  busy: { ground: 'secondary', color: 'onDark', icon: 'waiting' },
+  attention: { ground: 'secondary', color: 'onDark', icon: 'problem' },
+  allSent: { ground: 'success', color: 'onDark', icon: 'sent' },
 };
 
-export default function ConnectionBanner({ mood, queued, notices, onPress }) {
-  const { t } = useI18n();
-  if (!mood) return null;
-  const words = [
-    mood === 'offline' && t('banner.offline'),
-    mood === 'allSent' && t('banner.allSent'),
+/** It is always there and always one line high, so that no change of connection moves the screen. */
+export default function ConnectionBanner({ state, queued, stalled, notices, lastSyncAt, onPress }) {
+  const { t, format } = useI18n();
+  const { ground, color, icon } = LOOKS[state];
+  const news = [
+    state === 'offline' && t('banner.offline'),
+    state === 'allSent' && t('banner.allSent'),
     queued > 0 && t('banner.queued', { count: queued }),
+    stalled > 0 && t('banner.stalled', { count: stalled }),
     notices > 0 && t('banner.notices', { count: notices }),
-  ];
+  ].filter(Boolean);
+  const synced = lastSyncAt
+    ? t('banner.synced', { when: format.recent(lastSyncAt) })
+    : t('outbox.neverSynced');
   return (
-    <Touchable
-      onDark
-      onPress={onPress}
-      style={[layout.row, styles.banner, { backgroundColor: colors[LOOKS[mood].color] }]}
-    >
-      <Icon name={LOOKS[mood].icon} color="onDark" />
-      <AppText variant="strong" color="onDark" aria-live="polite" style={layout.fill}>
-        {words.filter(Boolean).join(' · ')}
-      </AppText>
-      <Icon name="next" size={14} color="onDark" />
-    </Touchable>
+    <View style={[styles.banner, { backgroundColor: colors[ground] }]}>
+      <View style={styles.icon}>
+        <Icon name={icon} size={14} color={color} />
+      </View>
+      <Touchable onDark testID="banner" onPress={onPress} style={styles.target}>
+        <View aria-live={state === 'idle' ? undefined : 'polite'} style={[layout.row, styles.line]}>
+          <AppText
+            variant={state === 'idle' ? 'small' : 'smallStrong'}
+            color={color}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.3}
+            style={layout.fill}
+          >
+            {news.slice(0, 2).join(' · ') || synced}
+          </AppText>
+          <Icon name="next" size={12} color={color} />
+        </View>
+      </Touchable>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ banner: { paddingHorizontal: 16, paddingVertical: 4 } });
+const styles = StyleSheet.create({
+  banner: { height: HEIGHT, flexDirection: 'row', alignItems: 'flex-end' },
+  icon: { width: 56, height: HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  // The target reaches up into the app bar, clear of its back button.
+  target: { flex: 1, height: TOUCH_TARGET, justifyContent: 'flex-end' },
+  line: { height: HEIGHT, paddingRight: 16 },
+});

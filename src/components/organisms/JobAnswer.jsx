@@ -1,68 +1,36 @@
-import { StyleSheet, View } from 'react-native';
-import { TOUCH_TARGET } from '../../core/theme';
 import useI18n from '../../hooks/view/useI18n';
-import { layout } from '../../styles';
-import AppButton from '../atoms/AppButton';
-import DeliveryLine from '../molecules/DeliveryLine';
+import AnswerButtons from '../molecules/AnswerButtons';
+import AnswerStatus from '../molecules/AnswerStatus';
 import StatusLine from '../molecules/StatusLine';
+import TermChanges from '../molecules/TermChanges';
 
-/**
- * Her answer to a job and where it stands. The row that replaces the buttons is as tall as they
- * were and has nothing where Accept was, so the second tap of a double tap lands on nothing.
- */
-export default function JobAnswer({ job, overdue, clashes, delivery, jobActions, outboxActions }) {
+/** The card already says what her latest write was. Otherwise its line must name it. */
+const isShown = (job, { action, cause }) =>
+  !cause && (action === 'release' ? Boolean(job.releaseReason) : action === job.status);
+
+/** What she should know before she answers a job, her answer, and where that stands. */
+export default function JobAnswer({ answer, actions }) {
   const { t } = useI18n();
-  const isPending = job.status === 'pending';
-  const hint =
-    (delivery?.standing === 'unconfirmed' && t('delivery.contactOffice')) ||
-    (delivery?.cause?.code === 'job_changed' && isPending && t('delivery.answerAgain'));
+  const { job, overdue, clashes, termsBefore, delivery } = answer;
   return (
     <>
+      {termsBefore && <TermChanges before={termsBefore} after={job} />}
       {overdue && <StatusLine text={t('schedule.overdue')} />}
       {clashes && <StatusLine text={t('schedule.overlap')} />}
+      {job.releaseReason && (
+        <StatusLine
+          text={t('release.asked', { reason: job.releaseReason })}
+          detail={t('release.stillHers')}
+        />
+      )}
       {delivery && (
-        <View style={[layout.wrap, styles.answered]}>
-          {delivery.canUndo && (
-            <AppButton
-              mode="outlined"
-              label={t('common.undo')}
-              onPress={() => outboxActions.undo(delivery)}
-            />
-          )}
-          <View style={styles.line}>
-            <DeliveryLine standing={delivery.standing} cause={delivery.cause} hint={hint} />
-          </View>
-          {delivery.canEdit && (
-            <AppButton
-              mode="plain"
-              label={t('common.edit')}
-              onPress={() => outboxActions.edit(delivery)}
-            />
-          )}
-        </View>
+        <AnswerStatus
+          delivery={delivery}
+          named={!isShown(job, delivery)}
+          outboxActions={actions.outboxActions}
+        />
       )}
-      {isPending && (
-        <View style={layout.wrap}>
-          <AppButton
-            mode="outlined"
-            color="danger"
-            label={t('answer.decline')}
-            onPress={() => jobActions.decline(job)}
-            style={styles.half}
-          />
-          <AppButton
-            label={t('answer.accept')}
-            onPress={() => jobActions.accept(job)}
-            style={styles.half}
-          />
-        </View>
-      )}
+      {job.status === 'pending' && <AnswerButtons job={job} jobActions={actions.jobActions} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  answered: { minHeight: TOUCH_TARGET, alignContent: 'center' },
-  line: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
-  half: { flexGrow: 1, flexBasis: 110 },
-});

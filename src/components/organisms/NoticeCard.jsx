@@ -1,61 +1,80 @@
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../../core/theme';
+import { colors, NOTICE_TONES } from '../../core/theme';
+import { joined, noticeHeadline, noticeTime } from '../../helpers/wording';
+import useAnnouncement from '../../hooks/view/useAnnouncement';
 import useI18n from '../../hooks/view/useI18n';
+import { layout } from '../../styles';
 import AppButton from '../atoms/AppButton';
 import AppText from '../atoms/AppText';
-import CompanyProvider from '../atoms/CompanyProvider';
+import IconButton from '../atoms/IconButton';
+import AnswerButtons from '../molecules/AnswerButtons';
+import AnswerStatus from '../molecules/AnswerStatus';
+import StatusLine from '../molecules/StatusLine';
+import TermChanges from '../molecules/TermChanges';
 import OutboxEntry from './OutboxEntry';
 
-const termsOf = (job, format) =>
-  [
-    job.propertyName,
-    format.shortDay(job.day),
-    format.span(job),
-    job.payCents && format.money(job.payCents),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+/** The headline has already given these causes. */
+const isInHeadline = ({ cause }, kind) =>
+  [`job_${kind}`, 'membership_revoked'].includes(cause?.code);
 
-function Body({ notice, actions, onDismiss }) {
-  const { t, format } = useI18n();
-  const { companyLost, title, when, entries, offer } = notice;
-  const lost = title ? t('notice.companyLost', { name: title }) : t('errors.membership_revoked');
-  const heading = companyLost ? lost : (title ?? t('notice.untitled'));
+/** What the office did to one job, and what of hers did not get through; or a company that she lost. */
+export default function NoticeCard({ notice, actions: { jobActions, outboxActions } }) {
+  const i18n = useI18n();
+  const { t, format, companyName } = i18n;
+  const { kind, terms, before, offer, heldAnswer, entries, photoCount } = notice;
+  const isCompany = kind === 'companyLost';
+  const headline = noticeHeadline(notice, i18n);
+  const title = isCompany ? headline : (notice.title ?? t('notice.untitled'));
+  const { icon, color, tint } = NOTICE_TONES[kind];
+  const dismissal = {
+    label: t(notice.change ? 'notice.gotIt' : 'common.dismiss'),
+    onPress: () => outboxActions.dismiss(notice),
+  };
+  const offerTerms = offer && [
+    t(`jobType.${offer.type}`),
+    offer.payCents && format.money(offer.payCents),
+  ];
+  useAnnouncement(isCompany ? headline : `${headline} ${title}`);
+
   return (
-    <View role="group" aria-label={t('notice.label', { title: heading })} style={styles.notice}>
-      <View>
-        <AppText variant="title">{heading}</AppText>
-        {when && <AppText variant="small">{format.moment(when)}</AppText>}
+    <View
+      role="group"
+      aria-label={t('notice.label', { title })}
+      style={[styles.notice, { borderColor: colors[color], backgroundColor: colors[tint] }]}
+    >
+      <View style={styles.top}>
+        <View style={[layout.fill, styles.heading]}>
+          {!isCompany && <StatusLine role="alert" icon={icon} color={color} text={headline} />}
+          <AppText variant="title">{title}</AppText>
+          {Boolean(notice.when) && <AppText>{noticeTime(notice, i18n)}</AppText>}
+          {!isCompany && (
+            <AppText variant="small">{joined([...(offerTerms || []), companyName])}</AppText>
+          )}
+        </View>
+        {/* Beside Accept, a "Got it" button would read as a yes. */}
+        {offer && <IconButton icon="remove" color="muted" {...dismissal} style={styles.close} />}
       </View>
+      {before && terms && <TermChanges before={before} after={terms} />}
       {entries.map((entry) => (
-        <OutboxEntry key={entry.slot} entry={entry} showSubject={companyLost} actions={actions} />
+        <OutboxEntry
+          key={entry.slot}
+          entry={entry}
+          showsSubject={isCompany}
+          showsCause={!isInHeadline(entry, kind)}
+          outboxActions={outboxActions}
+        />
       ))}
-      {offer && (
-        <AppText>
-          {t('notice.newTerms', { terms: termsOf(offer, format) })} {t('delivery.answerAgain')}
-        </AppText>
-      )}
-      <AppButton mode="outlined" label={t('common.dismiss')} onPress={() => onDismiss(notice)} />
+      {photoCount > 0 && <StatusLine text={t('notice.photos', { count: photoCount })} />}
+      {heldAnswer && <AnswerStatus named delivery={heldAnswer} outboxActions={outboxActions} />}
+      {offer && <AnswerButtons job={offer} jobActions={jobActions} />}
+      {!offer && !heldAnswer && <AppButton mode="outlined" {...dismissal} />}
     </View>
   );
 }
 
-/** What did not get through for one job or one lost company, in that company's time zone. */
-export default function NoticeCard(props) {
-  return (
-    <CompanyProvider membership={props.notice.membership}>
-      <Body {...props} />
-    </CompanyProvider>
-  );
-}
-
 const styles = StyleSheet.create({
-  notice: {
-    padding: 12,
-    gap: 8,
-    borderWidth: 1,
-    borderRadius: 10,
-    borderColor: colors.danger,
-    backgroundColor: colors.dangerTint,
-  },
+  notice: { padding: 12, gap: 8, borderWidth: 1, borderRadius: 10 },
+  top: { flexDirection: 'row', alignItems: 'flex-start' },
+  heading: { gap: 2 },
+  close: { marginTop: -12, marginRight: -12, alignItems: 'center', borderRadius: 10 },
 });

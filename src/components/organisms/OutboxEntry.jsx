@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { subjectName, writeName } from '../../helpers/wording';
 import useI18n from '../../hooks/view/useI18n';
 import { layout } from '../../styles';
 import AppButton from '../atoms/AppButton';
@@ -6,29 +7,30 @@ import AppText from '../atoms/AppText';
 import DeliveryLine from '../molecules/DeliveryLine';
 
 /** One write: what it was, what she typed, where it stands, and what she can still do about it. */
-export default function OutboxEntry({ entry, showSubject, actions }) {
-  const { t, format } = useI18n();
-  const subject = showSubject && [entry.title, entry.when && format.moment(entry.when)];
+export default function OutboxEntry({ entry, showsSubject, showsCause = true, outboxActions }) {
+  const i18n = useI18n();
   const offered = [
+    entry.canSendAgain && 'sendAgain',
     entry.canEdit && 'edit',
     entry.canUndo && 'undo',
-    entry.standing === 'stuck' && 'discard',
-  ].filter((action) => action && actions);
+    entry.canDiscard && 'discard',
+  ].filter(Boolean);
   return (
     <View style={layout.stack}>
-      <AppText variant="strong">
-        {[t(`writes.${entry.action}`), ...(subject || [])].filter(Boolean).join(' · ')}
-      </AppText>
-      {Boolean(entry.text) && <AppText selectable>{entry.text}</AppText>}
-      <DeliveryLine standing={entry.standing} cause={entry.cause} />
+      <View>
+        <AppText variant="strong">{writeName(entry, i18n)}</AppText>
+        {showsSubject && <AppText variant="small">{subjectName(entry, i18n)}</AppText>}
+        {Boolean(entry.text) && <AppText selectable>{entry.text}</AppText>}
+      </View>
+      <DeliveryLine standing={entry.standing} cause={showsCause && entry.cause} />
       {offered.length > 0 && (
         <View style={layout.wrap}>
           {offered.map((action) => (
             <AppButton
               key={action}
               mode="outlined"
-              label={t(`common.${action}`)}
-              onPress={() => actions[action](entry)}
+              label={i18n.t(`common.${action}`)}
+              onPress={() => outboxActions[action](entry)}
             />
           ))}
         </View>

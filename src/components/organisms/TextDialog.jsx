@@ -1,4 +1,5 @@
 import { cleanText, textLength } from '../../../rules/text';
+import { withSuggestion } from '../../helpers/suggestions';
 import useI18n from '../../hooks/view/useI18n';
 import useRuleForm from '../../hooks/view/useRuleForm';
 import AppDialog from '../atoms/AppDialog';
@@ -6,7 +7,10 @@ import AppText from '../atoms/AppText';
 import TextField from '../atoms/TextField';
 import RadioGroup from '../molecules/RadioGroup';
 
-/** Asks for the one text field of `schema`, with a live counter. It closes once `onSave` succeeds. */
+/**
+ * Asks for the one text field of `schema`, with a live counter. It closes once `onSave` gives true,
+ * and shows a problem that it gives instead.
+ */
 export default function TextDialog({
   title,
   about,
@@ -14,6 +18,7 @@ export default function TextDialog({
   initialText = '',
   suggestions,
   confirm,
+  onChangeText,
   onSave,
   onClose,
 }) {
@@ -22,9 +27,17 @@ export default function TextDialog({
   const form = useRuleForm({
     schema,
     initialValues: { [name]: initialText },
-    onSubmit: async (values) => (await onSave(values)) && onClose(),
+    async onSubmit(values) {
+      const result = await onSave(values);
+      if (result === true) onClose();
+      return result;
+    },
   });
   const text = form.field(name);
+  function change(value) {
+    text.onChange(value);
+    onChangeText?.(value);
+  }
   return (
     <AppDialog
       title={title}
@@ -35,6 +48,7 @@ export default function TextDialog({
       {about && <AppText color="muted">{about}</AppText>}
       <TextField
         {...text}
+        onChange={change}
         multiline
         autoFocus={!suggestions}
         label={t(`labels.${name}`)}
@@ -45,8 +59,8 @@ export default function TextDialog({
           hideLabel
           label={t('common.suggestions')}
           options={suggestions.map((it) => [it, it])}
-          value={text.value}
-          onChange={text.onChange}
+          value={suggestions.find((it) => text.value.includes(it))}
+          onChange={(it) => change(withSuggestion(text.value, it, suggestions))}
         />
       )}
     </AppDialog>

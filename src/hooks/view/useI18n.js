@@ -5,7 +5,7 @@ import { createFormat } from '../../helpers/format';
 export const I18nContext = createContext();
 
 /** Made once for all that lies under a company: `useTranslation` is too slow to call in every card. */
-export function useI18nFor({ timeZone, currency } = {}) {
+export function useI18nFor({ timeZone, currency, companyName, isOneOfSeveral } = {}) {
   const { t, i18n } = useTranslation();
   const { language } = i18n;
   return useMemo(
@@ -13,17 +13,22 @@ export function useI18nFor({ timeZone, currency } = {}) {
       t,
       language,
       format: createFormat(language, { timeZone, currency }),
+      companyName,
+      /** The company's name, where she has others that it could be taken for. */
+      namedCompany: isOneOfSeveral ? companyName : undefined,
       /** Words a coded problem. */
       explain: ({ code, field, params }) =>
         t([`errors.${code}`, 'errors.unknown'], {
           ...params,
+          // A code can have words of its own for one field, under `<code>_<field>`.
+          context: field,
           field: field && t(`fields.${field}`, field),
         }),
       /** Adds a badge's count to its control's label, for screen readers. */
       withUnanswered: (label, count) =>
         count ? `${label}, ${t('schedule.unanswered', { count })}` : label,
     }),
-    [t, language, timeZone, currency],
+    [t, language, timeZone, currency, companyName, isOneOfSeveral],
   );
 }
 

@@ -13,3 +13,6 @@ export const ticket = () => require('./Maintenance/MaintenanceTicketScreen').def
 export const outbox = () => require('./Outbox/OutboxScreen').default;
 export const workerProfile = () => require('./Profile/WorkerProfileScreen').default;
 export const schedule = () => require('./Schedule/ScheduleScreen').default;
+export const toAnswer = () => require('./Schedule/ToAnswerScreen').default;
+export const unfinished = () => require('./Schedule/UnfinishedScreen').default;
+export const notices = () => require('./Notices/NoticesScreen').default;

@@ -1,22 +1,38 @@
-import { isCommitted } from '../../../rules/jobs.js';
+import { shiftDay } from '../../../rules/days.js';
+import { isCommitted, touchesDay } from '../../../rules/jobs.js';
 
 const known = new WeakMap();
 
+function daysOf(job) {
+  const days = [job.day];
+  while (days.at(-1) < job.lastDay) days.push(shiftDay(days.at(-1), 1));
+  return days;
+}
+
 function indexed(jobs) {
-  const index = { byDay: new Map(), unansweredByDay: new Map(), unanswered: 0, committed: [] };
+  const index = { byDay: new Map(), unansweredByDay: new Map(), unanswered: [], committed: [] };
   for (const job of jobs) {
-    if (!index.byDay.has(job.day)) index.byDay.set(job.day, []);
-    index.byDay.get(job.day).push(job);
+    for (const day of daysOf(job)) {
+      if (!index.byDay.has(day)) index.byDay.set(day, []);
+      index.byDay.get(day).push(job);
+    }
     if (isCommitted(job)) index.committed.push(job);
     if (job.status !== 'pending') continue;
     index.unansweredByDay.set(job.day, (index.unansweredByDay.get(job.day) ?? 0) + 1);
-    index.unanswered += 1;
+    index.unanswered.push(job);
   }
   return index;
 }
 
-/** What the screens ask of a list of jobs, worked out once for each version of the list. */
+/**
+ * What the screens ask of a list of jobs, worked out once for each version of the list. A job is
+ * listed on every day that it touches, and counted on its first.
+ */
 export function scheduleOf({ rows }) {
   if (!known.has(rows)) known.set(rows, indexed(rows));
   return known.get(rows);
 }
+
+/** The jobs that she took on for a day before `today`, and has not completed. */
+export const unfinishedOf = (jobs, today) =>
+  scheduleOf(jobs).committed.filter((job) => job.day < today && !touchesDay(job, today));

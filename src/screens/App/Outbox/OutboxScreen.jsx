@@ -1,66 +1,62 @@
-import { FlatList, View } from 'react-native';
+import { useContext } from 'react';
 import AppButton from '../../../components/atoms/AppButton';
 import AppText from '../../../components/atoms/AppText';
-import CompanyProvider from '../../../components/atoms/CompanyProvider';
 import StripedCard from '../../../components/atoms/StripedCard';
-import ListState from '../../../components/molecules/ListState';
-import NoticeCard from '../../../components/organisms/NoticeCard';
-import OutboxDialog from '../../../components/organisms/OutboxDialog';
 import OutboxEntry from '../../../components/organisms/OutboxEntry';
-import { usePullToRefresh } from '../../../hooks/useList';
-import { useNotices, useWaitingEntries } from '../../../hooks/useOutbox';
-import useOutboxActions from '../../../hooks/useOutboxActions';
+import { ActionsContext } from '../../../core/ActionsContext';
+import { useNotices } from '../../../hooks/useNotices';
+import { useOutbox, useSendNow } from '../../../hooks/useOutbox';
 import useI18n from '../../../hooks/view/useI18n';
-import { layout } from '../../../styles';
-import PhotoList from '../shared/PhotoList';
+import CardList from '../shared/CardList';
+import InCompany from '../shared/InCompany';
+import LiveNoticeCard from '../shared/LiveNoticeCard';
 import ScreenLayout from '../shared/ScreenLayout';
+import QueuedPhotos from './QueuedPhotos';
 
+/** All that the office does not have from her: refused writes, waiting writes, then photos. */
 export default function OutboxScreen() {
   const { t, format } = useI18n();
-  const { entries, photos, lastSyncAt } = useWaitingEntries();
-  const notices = useNotices().map((notice) => ({ notice }));
-  const { actions, dialog } = useOutboxActions();
-  const { refreshing, onRefresh } = usePullToRefresh();
+  const { outboxActions } = useContext(ActionsContext);
+  const { entries, photoGroups, lastSyncAt } = useOutbox();
+  const refused = useNotices().filter(({ slots }) => slots.length > 0);
+  const { sending, sendNow } = useSendNow();
+  const rows = [
+    ...refused.map((notice) => ({ key: `notice ${notice.key}`, notice })),
+    ...entries.map((entry) => ({ key: entry.slot, entry })),
+    ...photoGroups.map((group) => ({ key: group.parentId, group })),
+  ];
 
-  const renderItem = ({ item: { notice, entry, membership } }) =>
+  const renderItem = ({ item: { notice, entry, group } }) =>
     notice ? (
-      <NoticeCard notice={notice} actions={actions} onDismiss={actions.dismiss} />
+      <LiveNoticeCard notice={notice} />
     ) : (
-      <CompanyProvider membership={membership}>
+      <InCompany of={entry ?? group}>
         <StripedCard status="pending">
-          <OutboxEntry showSubject entry={entry} actions={actions} />
+          {entry && <OutboxEntry showsSubject entry={entry} outboxActions={outboxActions} />}
+          {group && <QueuedPhotos group={group} />}
         </StripedCard>
-      </CompanyProvider>
+      </InCompany>
     );
 
   return (
     <ScreenLayout title={t('outbox.title')}>
-      <FlatList
-        data={[...notices, ...entries]}
-        keyExtractor={({ notice, entry }) => (notice ? `notice ${notice.key}` : entry.slot)}
+      <CardList
+        data={rows}
         renderItem={renderItem}
-        contentContainerStyle={layout.content}
-        ListHeaderComponent={
-          <View style={layout.stack}>
+        state="ready"
+        icon="sent"
+        empty={t('outbox.empty')}
+        header={
+          <>
             <AppText color="muted">
               {lastSyncAt
                 ? t('outbox.lastSync', { when: format.moment(lastSyncAt) })
                 : t('outbox.neverSynced')}
             </AppText>
-            <AppButton
-              icon="outbox"
-              label={t('outbox.sendNow')}
-              busy={refreshing}
-              onPress={onRefresh}
-            />
-          </View>
+            <AppButton icon="outbox" label={t('outbox.sendNow')} busy={sending} onPress={sendNow} />
+          </>
         }
-        ListEmptyComponent={
-          photos.length === 0 && <ListState state="ready" icon="sent" empty={t('outbox.empty')} />
-        }
-        ListFooterComponent={<PhotoList photos={photos} />}
       />
-      {dialog && <OutboxDialog {...dialog} />}
     </ScreenLayout>
   );
 }

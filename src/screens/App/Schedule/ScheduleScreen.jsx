@@ -1,62 +1,62 @@
-import { memo, useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
+import ToAnswerButton from '../../../components/molecules/ToAnswerButton';
 import DayStrip from '../../../components/organisms/DayStrip';
-import JobCard from '../../../components/organisms/JobCard';
-import JobDialog from '../../../components/organisms/JobDialog';
-import OutboxDialog from '../../../components/organisms/OutboxDialog';
-import useJobActions from '../../../hooks/useJobActions';
-import { useAnswer, useSchedule, useUnansweredByDay } from '../../../hooks/useJobs';
+import { useUnansweredCount } from '../../../hooks/useCompanies';
+import { useSchedule, useUnansweredByDay, useUnfinishedJobs } from '../../../hooks/useJobs';
+import { useHasNotices } from '../../../hooks/useNotices';
 import { useToday } from '../../../hooks/useNow';
-import { useHasOwnNotices } from '../../../hooks/useOutbox';
-import useOutboxActions from '../../../hooks/useOutboxActions';
 import useI18n from '../../../hooks/view/useI18n';
 import CardList from '../shared/CardList';
+import LiveJobCard from '../shared/LiveJobCard';
 import ScreenLayout from '../shared/ScreenLayout';
-import ScheduleNotices from './ScheduleNotices';
+import ScheduleAlerts from './ScheduleAlerts';
 
-// The strip and each card follow the store themselves, so an answer does not redraw the screen.
-// Its card is drawn first, and the counts a frame later.
+// The counts follow the store themselves, and a frame after the card that she answered.
 function LiveDayStrip(props) {
   return <DayStrip {...props} unansweredByDay={useDeferredValue(useUnansweredByDay())} />;
 }
 
-const LiveJobCard = memo(function LiveJobCard({ jobId, ...props }) {
-  const answer = useAnswer(jobId);
-  return answer.job && <JobCard {...answer} {...props} />;
-});
+function LiveToAnswerButton(props) {
+  return <ToAnswerButton {...props} count={useDeferredValue(useUnansweredCount())} />;
+}
 
-export default function ScheduleScreen({ navigation }) {
+/** The day that she picked, or that another screen asked for in `params`. Otherwise it follows today. */
+function useDay(today, params) {
+  const [picked, setPicked] = useState({});
+  const pick = useCallback(
+    (day) => setPicked({ params, day: day === today ? undefined : day }),
+    [params, today],
+  );
+  return [(picked.params === params ? picked.day : params?.day) ?? today, pick];
+}
+
+export default function ScheduleScreen({ navigation, route }) {
   const { t } = useI18n();
   const today = useToday();
-  const [pickedDay, setPickedDay] = useState();
-  const day = pickedDay ?? today;
+  const [day, pick] = useDay(today, route.params);
   const { jobIds, state } = useSchedule(day);
-  const jobs = useJobActions();
-  const outbox = useOutboxActions();
-  const hasNotices = useHasOwnNotices();
-  const pick = useCallback((it) => setPickedDay(it === today ? undefined : it), [today]);
-  const open = useCallback((job) => navigation.navigate('Job', { jobId: job.id }), [navigation]);
+  const earlier = useUnfinishedJobs(today);
+  const unfinished = day === today ? earlier : [];
+  const hasAlerts = useHasNotices() || unfinished.length > 0;
 
   return (
-    <ScreenLayout isTab title={t('tabs.schedule')}>
+    <ScreenLayout
+      isTab
+      title={t('tabs.schedule')}
+      action={<LiveToAnswerButton onPress={() => navigation.navigate('ToAnswer')} />}
+    >
       <LiveDayStrip day={day} today={today} onPick={pick} />
       <CardList
+        // Each day has its own list, which starts at the top.
+        key={day}
         data={jobIds}
         keyExtractor={String}
-        renderItem={({ item }) => (
-          <LiveJobCard
-            jobId={item}
-            jobActions={jobs.actions}
-            outboxActions={outbox.actions}
-            onOpen={open}
-          />
-        )}
+        renderItem={({ item }) => <LiveJobCard jobId={item} />}
         state={state}
         icon="schedule"
         empty={t('schedule.empty')}
-        header={hasNotices && <ScheduleNotices actions={outbox.actions} />}
+        header={hasAlerts && <ScheduleAlerts unfinished={unfinished} />}
       />
-      {jobs.dialog && <JobDialog {...jobs.dialog} />}
-      {outbox.dialog && <OutboxDialog {...outbox.dialog} />}
     </ScreenLayout>
   );
 }

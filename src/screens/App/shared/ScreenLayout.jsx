@@ -3,17 +3,18 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppBar from '../../../components/atoms/AppBar';
 import ConnectionBanner from '../../../components/organisms/ConnectionBanner';
+import useBanner from '../../../hooks/useBanner';
 import { useMembership } from '../../../hooks/useCompanies';
-import { useBanner } from '../../../hooks/useOutbox';
 import { layout } from '../../../styles';
 
 function LiveBanner() {
   const navigation = useNavigation();
-  return <ConnectionBanner {...useBanner()} onPress={() => navigation.navigate('Outbox')} />;
+  const { opens, ...banner } = useBanner();
+  return <ConnectionBanner {...banner} onPress={() => navigation.navigate(opens)} />;
 }
 
-/** Every signed-in screen: the app bar, the connection banner, and room for the home bar. */
-export default function ScreenLayout({ title, isTab, children }) {
+/** Every signed-in screen: the app bar with its `action`, the banner, and room for the home bar. */
+export default function ScreenLayout({ title, isTab, action, children }) {
   const navigation = useNavigation();
   const { companyName } = useMembership();
   const { bottom } = useSafeAreaInsets();
@@ -22,6 +23,7 @@ export default function ScreenLayout({ title, isTab, children }) {
       <AppBar
         title={title}
         detail={isTab && companyName}
+        action={action}
         onBack={isTab ? undefined : navigation.goBack}
       />
       <LiveBanner />

@@ -1,0 +1,66 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../core/theme';
+import { endMessage } from '../../helpers/toast';
+import useAnnouncement from '../../hooks/view/useAnnouncement';
+import useI18n from '../../hooks/view/useI18n';
+import useSettled from '../../hooks/view/useSettled';
+import { layout } from '../../styles';
+import AppText from '../atoms/AppText';
+import IconButton from '../atoms/IconButton';
+import Touchable from '../atoms/Touchable';
+
+/** Taps pass through it to what she was aiming at, unless it has a `link` and she has had time to see it. */
+export default function MessageToast({ message, onOpen }) {
+  const { id, title, text, link, failed, duration } = message;
+  const { t } = useI18n();
+  const takesTaps = useSettled(id, { atFirst: false }) && link;
+  const announcement = useAnnouncement([title, text].filter(Boolean).join('. '));
+  useEffect(() => {
+    const timer = setTimeout(endMessage, duration, id);
+    return () => clearTimeout(timer);
+  }, [id, duration]);
+
+  function open() {
+    endMessage(id);
+    onOpen(link);
+  }
+
+  const Body = link ? Touchable : View;
+  return (
+    <View
+      {...announcement}
+      pointerEvents={takesTaps ? 'auto' : 'none'}
+      style={[styles.toast, failed && styles.failed]}
+    >
+      <Body {...(link && { onDark: true, onPress: open })} style={[layout.fill, styles.body]}>
+        {title && (
+          <AppText variant="smallStrong" color="onDark">
+            {title}
+          </AppText>
+        )}
+        <AppText color="onDark">{text}</AppText>
+      </Body>
+      {link && (
+        <IconButton
+          icon="remove"
+          color="onDark"
+          label={t('messages.close')}
+          onPress={() => endMessage(id)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    width: '92%',
+    maxWidth: 480,
+    borderRadius: 8,
+    backgroundColor: colors.text,
+  },
+  failed: { backgroundColor: colors.danger },
+  body: { paddingVertical: 12, paddingHorizontal: 14, borderRadius: 8 },
+});
