@@ -2,8 +2,6 @@
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { Worker } from 'node:worker_threads';
-// Its native library must be loaded by the main thread before any other uses it.
-import 'sharp';
 
 const SHARE = 25;
 // A thread slows as its server's database and heap grow, so it is replaced.
