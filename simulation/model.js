@@ -7,7 +7,7 @@ const NEEDS = {
   declined: 'pending',
   in_progress: 'accepted',
   completed: 'in_progress',
-  release: 'accepted',
+  release_requested: 'accepted',
 };
 
 const isCommitted = ({ status }) => status === 'accepted' || status === 'in_progress';
@@ -36,7 +36,7 @@ export function createModel(now) {
     const job = state.jobs.get(tap.jobId);
     if (tap.reason?.length < 3) return 'reason_too_short';
     if (!job?.assignees.has(tap.userId)) return 'not_found';
-    const isRelease = tap.status === 'release';
+    const isRelease = tap.status === 'release_requested';
     const isSame = isRelease
       ? job.release === tap.reason
       : job.status === tap.status && job.reason === tap.reason;
@@ -46,7 +46,7 @@ export function createModel(now) {
       (answersAnotherOffer(job, tap, code) && 'job_changed') ||
       (isSame && 'same') ||
       (job.status === NEEDS[tap.status] ? 'applied' : 'status_conflict');
-    if (outcome !== 'same' && !isRelease) job.history.push(`${tap.status} ${outcome}`);
+    if (outcome !== 'same') job.history.push(`${tap.status} ${outcome}`);
     if (outcome !== 'applied') return outcome;
     if (job.status === 'pending') job.news.delete(tap.userId);
     if (isRelease) job.release = tap.reason;

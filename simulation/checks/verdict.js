@@ -8,7 +8,7 @@ const SETTLE_MS = 130_000;
 async function checkOffice({ model, officeOf, check }) {
   for (const job of model.jobs()) {
     const real = await officeOf(job).job(job);
-    const herSteps = real.history.filter(({ userId, releaseReason }) => userId && !releaseReason);
+    const herSteps = real.history.filter(({ userId }) => userId);
     const got = [
       real.status,
       real.declineReason,

@@ -16,7 +16,7 @@ async function tapOn(world, device, job, status, reason) {
   const photoIds = status === 'completed' ? (own.length > 0 ? own : [randomUUID()]) : undefined;
   // The server ignores `tap`, which lets the checks tell each arrival's tap.
   const common = { jobId, updatedAt, tap: tap.number };
-  const { error } = await (status === 'release'
+  const { error } = await (status === 'release_requested'
     ? queue(device, job, 'release', { ...common, reason })
     : queue(device, job, 'step', { ...common, status, declineReason: reason, photoIds }));
   if (error) tap.takenBack = true;
@@ -45,7 +45,7 @@ export const ANSWERS = {
         rowsOn(device, 'jobs').filter(({ status }) => status === 'accepted'),
         at,
       );
-      return job && tapOn(world, device, job, 'release', reason);
+      return job && tapOn(world, device, job, 'release_requested', reason);
     }),
   ],
   gotIt: [
