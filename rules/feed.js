@@ -21,8 +21,8 @@ export const COLLECTIONS = [
 /** A write's reply carries her feed's mark in this header. */
 export const POSITION_HEADER = 'x-crew-position';
 
-/** Compressed bytes in a reply or a batch. The largest takes 13 s at 20 kbit/s. */
-export const MESSAGE_BYTES = { least: 2000, most: 32_000 };
+/** Compressed bytes in a reply or a batch. The largest takes 16 s at 20 kbit/s. */
+export const MESSAGE_BYTES = { least: 2000, most: 40_000 };
 
 export const CHECKED_MARKS_MAX = 20;
 

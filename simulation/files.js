@@ -18,11 +18,11 @@ export function createFiles({ timeline, server, network, device, run }) {
     async (...input) =>
       run.alive ? work(...input) : NEVER;
 
-  const upload = (id, url, { fields, headers, signal, onProgress }) =>
+  const upload = (id, url, { fields, headers, signal, onProgress, whileSuspended }) =>
     new Promise((resolve, reject) => {
       const fault = network.online ? device.uploadFaults.shift() : 'fail';
       const bytes = device.files.get(id);
-      device.uploads.push({ id, at: timeline.now() });
+      device.uploads.push({ id, at: timeline.now(), whileSuspended });
       signal.addEventListener('abort', reject);
       if (fault === 'hang') return;
       const takesMs = fault === 'slow' ? SLOW_UPLOAD_MS : UPLOAD_MS;
@@ -43,6 +43,7 @@ export function createFiles({ timeline, server, network, device, run }) {
     keepOnly: whileAlive((ids) =>
       [...device.files.keys()].forEach((id) => ids.includes(id) || device.files.delete(id)),
     ),
+    uploadsWhileSuspended: true,
     upload: whileAlive(upload),
   };
 }

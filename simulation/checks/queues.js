@@ -24,9 +24,12 @@ export function watchQueues(check) {
   const delivered = new Set();
   const givenUp = new Set();
   const shown = new Map();
+  let wasRestored = false;
 
   return {
     onArrival: ({ id, status }) => status < 300 && delivered.add(id),
+    /** A restore can lose the record that a photo was waiting for. */
+    onRestore: () => (wasRestored = true),
 
     /** She is about to give up these writes or photos, or to replace them by editing. */
     giveUp: (gone) => gone.forEach(({ id }) => givenUp.add(id)),
@@ -47,7 +50,11 @@ export function watchQueues(check) {
       for (const one of before.filter(({ id }) => !now.some((it) => it.id === id))) {
         const isAnsweredAgain =
           one.refusal && before.some((it) => isLaterAnswer(it, one) && delivered.has(it.id));
-        const isAccounted = delivered.has(one.id) || givenUp.has(one.id) || isAnsweredAgain;
+        const isAccounted =
+          delivered.has(one.id) ||
+          givenUp.has(one.id) ||
+          isAnsweredAgain ||
+          (wasRestored && one.hasNewParent);
         check(isAccounted, 'something that she queued vanished', one);
       }
       shown.set(phone.name + user.id, now);
@@ -58,7 +65,8 @@ export function watchQueues(check) {
       check(!phone.items().some(isWaiting), 'the queue did not empty', phone.items());
       for (const photo of phone.photos()) {
         const parent = phone.items().find(({ payload }) => payload?.id === photo.parentId);
-        const isOrphan = photo.failure?.code === 'not_found' && givenUp.has(photo.id);
+        const isOrphan =
+          photo.failure?.code === 'not_found' && givenUp.has(photo.id) && !wasRestored;
         check(!isOrphan, 'a photo outlived the record that she gave up', photo);
         const hasCompany = photo.companyId in phone.services().snapshot().lists;
         check(photo.failure || parent || !hasCompany, 'a photo was never sent', photo);

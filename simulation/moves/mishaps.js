@@ -16,6 +16,7 @@ async function backUp(world) {
       Object.assign(world.workers[at], { password, seats: new Map(seats) }),
     );
     for (const device of world.phones) device.hasMissedARestore = true;
+    world.queues.onRestore();
     // It may also have undone a revocation.
     for (const tap of world.answers.taps) tap.wasRehired ||= tap.told === 'membership_revoked';
   };

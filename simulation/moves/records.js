@@ -17,21 +17,25 @@ const onRecord = (weight, collection, details, move) => [
   }),
 ];
 
-function shoot(device, { companyId }, parent, queueParent) {
+/** Queues a photo. `parentWrite(photoId)` is the write that adds its parent, if that is new. */
+async function shoot(world, device, { companyId }, parent, parentWrite) {
   const id = randomUUID();
   device.device.files.set(id, JPEG);
-  const details = { ...parent, companyId, phase: 'proof' };
-  return device.do(() =>
-    device.services().photos.add([id], details, queueParent && (() => queueParent(id))),
+  const { photos, engine } = device.services();
+  const queueParent = parentWrite && (() => engine.enqueue({ ...parentWrite(id), companyId }));
+  const { value } = await device.do(() =>
+    photos.add([id], { ...parent, companyId, phase: 'proof' }, queueParent),
   );
+  // She was never shown that her form was saved.
+  if (value === 'died' && parentWrite) world.queues.giveUp([{ id }]);
 }
 
-function addWithPhoto(device, job, kind, fields) {
+function addWithPhoto(world, device, job, kind, fields) {
   const id = randomUUID();
-  const { enqueue } = device.engine();
-  return shoot(device, job, { parentType: kind, parentId: id }, (photoId) =>
-    enqueue({ kind, companyId: job.companyId, payload: { id, ...fields, photoIds: [photoId] } }),
-  );
+  return shoot(world, device, job, { parentType: kind, parentId: id }, (photoId) => ({
+    kind,
+    payload: { id, ...fields, photoIds: [photoId] },
+  }));
 }
 
 const REPORTS = {
@@ -63,11 +67,11 @@ export const RECORDS = {
     8,
     'jobs',
     { text, kind: fc.constantFrom('ticket', ...Object.keys(REPORTS)) },
-    (device, job, chosen) =>
-      addWithPhoto(device, job, chosen.kind, REPORTS[chosen.kind](job, chosen.text, device)),
+    (device, job, chosen, world) =>
+      addWithPhoto(world, device, job, chosen.kind, REPORTS[chosen.kind](job, chosen.text, device)),
   ),
-  proof: onRecord(4, 'jobs', {}, (device, job) =>
-    shoot(device, job, { parentType: 'job', parentId: job.id, propertyId: job.propertyId }),
+  proof: onRecord(4, 'jobs', {}, (device, job, _, world) =>
+    shoot(world, device, job, { parentType: 'job', parentId: job.id, propertyId: job.propertyId }),
   ),
   note: onRecord(4, 'jobs', { text }, (device, job, chosen) =>
     queue(device, job, 'note', { id: randomUUID(), jobId: job.id, text: chosen.text }),
@@ -85,8 +89,8 @@ export const RECORDS = {
   markDone: onRecord(2, 'tickets', {}, (device, ticket) =>
     queue(device, ticket, 'ticketDone', { ticketId: ticket.id, updatedAt: ticket.updatedAt }),
   ),
-  afterPhoto: onRecord(1, 'tickets', {}, (device, ticket) =>
-    shoot(device, ticket, { parentType: 'ticket', parentId: ticket.id }),
+  afterPhoto: onRecord(1, 'tickets', {}, (device, ticket, _, world) =>
+    shoot(world, device, ticket, { parentType: 'ticket', parentId: ticket.id }),
   ),
   block: onRecord(
     2,

@@ -146,7 +146,7 @@ test('after a timeout the feed asks for less, and for more again once that goes 
   phone.setOnline(true);
   await wait(60_000);
   const sizes = feedRequests().map((it) => queryOf(it).size);
-  assert.deepEqual(sizes.slice(0, 5), [undefined, '8000', '2000', '4000', '8000']);
+  assert.deepEqual(sizes.slice(0, 5), [undefined, '10000', '2500', '5000', '10000']);
   assert.equal(rows('notes').length, 60);
 });
 

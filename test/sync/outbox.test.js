@@ -221,6 +221,6 @@ test('a backlog goes up compressed, and in smaller batches after a timeout', asy
   phone.setOnline(true);
   await wait(60_000);
   const [first, second] = writes().map(({ body }) => body.length);
-  assert.ok(first > 8000 && first <= 32_000 && second <= 8000, String([first, second]));
+  assert.ok(first > 10_000 && first <= 40_000 && second <= 10_000, String([first, second]));
   assert.equal((await office.get('/office/notes')).length, 90);
 });

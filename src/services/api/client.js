@@ -62,6 +62,8 @@ export function createClient({ baseUrl, clock, adapter }) {
   const http = axios.create({
     baseURL: baseUrl,
     validateStatus: null,
+    // Shorter than axios's own, on every request of a slow link.
+    headers: { Accept: '*/*' },
     ...(adapter && { adapter }),
   });
 

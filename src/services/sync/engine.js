@@ -25,6 +25,8 @@ import { storeOutcomes } from './outbox/outcomes.js';
 import { createSender } from './outbox/sender.js';
 import { createSentSteps } from './outbox/sentSteps.js';
 
+const FEED_PATIENCE_MS = 4000;
+
 /**
  * Joins one user's outbox and cache to the server, and shows them in `store` as `items`, `lists` and
  * `memberships`. It resolves once the disk has been read, before any request, and rejects if that fails.
@@ -116,7 +118,7 @@ export async function openEngine({
     cursor,
     cache,
     hasWrites: () => outbox.waiting().length > 0,
-    afterWrites: () => after(clock, [sender.idle()]),
+    afterWrites: () => after(clock, [sender.idle()], FEED_PATIENCE_MS),
     async storeReply(reply, asked) {
       await change(() => storeReply(reply, asked));
       reply.messages.forEach(onMessage);

@@ -18,7 +18,7 @@ export function createMessageSize(clock) {
         return result;
       } catch (error) {
         if (clock.now() >= slowFrom && !error.status)
-          bytes = Math.max(bytes / 4, MESSAGE_BYTES.least);
+          bytes = Math.max(Math.floor(bytes / 4), MESSAGE_BYTES.least);
         throw error;
       }
     },

@@ -28,7 +28,7 @@ export function createFeed({
   let wantsDigests = false;
   let heldPoll;
   let checks = [];
-  let catchingUp;
+  let rest;
 
   function nextRequest(isCheck) {
     // Her answers wait for this reply, so it is kept short.
@@ -68,12 +68,22 @@ export function createFeed({
     hasMoreToFetch() ||
     (hasWrites() && !connection.isReachable());
 
+  /** Less urgent traffic waits until the feed has nothing more to fetch, or has failed. */
+  function awaitRest() {
+    if (rest) return;
+    rest = {};
+    rest.reached = new Promise((resolve) => {
+      rest.reach = () => resolve((rest = undefined));
+    });
+  }
+
   async function readOnce() {
     if (checks.length === 0) await afterWrites();
     if (!isNeeded()) return;
     const answering = checks;
     checks = [];
     const asked = nextRequest(answering.length > 0);
+    if (!asked.hold) awaitRest();
     const controller = new AbortController();
     const exchanged = exchange(asked, controller);
     const worked = exchanged.then(
@@ -81,10 +91,10 @@ export function createFeed({
       () => false,
     );
     if (asked.hold) heldPoll = controller;
-    else catchingUp = worked;
 
     const didWork = await worked;
-    heldPoll = catchingUp = undefined;
+    heldPoll = undefined;
+    if (!didWork || !hasMoreToFetch()) rest?.reach();
     if (controller.signal.aborted) checks.push(...answering);
     else {
       onTried(didWork);
@@ -116,8 +126,7 @@ export function createFeed({
       if (!on) heldPoll?.abort();
     },
 
-    /** The request in flight, unless it is only waiting for news. */
-    catchingUp: () => catchingUp,
+    catchingUp: () => rest?.reached,
     /** Resolves when the cache has caught up or a try has failed. A poll never ends, so it is not waited for. */
     caughtUp: () => (isListening ? undefined : task.idle()),
 
