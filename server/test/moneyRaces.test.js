@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { JPEG } from './support/company.js';
 import { onPostgres } from './support/database.js';
-import { overlapping } from './support/overlapping.js';
+import { asFarAsItGets, heldBeforeCommit, overlapping } from './support/overlapping.js';
 import { testServer } from './support/server.js';
 
 const server = await testServer();
@@ -130,3 +130,26 @@ for (const [one, other, earlierCalls = []] of RACES) {
     });
   }
 }
+
+test(
+  'a cut in pay that waited for a reassignment is not overtaken by the new worker’s Accept',
+  { skip: !onPostgres },
+  async () => {
+    const [former, next] = [await office.hire(), await office.hire()];
+    const job = await office.assign(former, { payCents: 5000 });
+    const reassign = await heldBeforeCommit(server, () =>
+      office.change(job, { assigneeId: next.id }),
+    );
+    const reachingCommit = heldBeforeCommit(server, () => office.change(job, { payCents: 100 }));
+    await asFarAsItGets(server, reachingCommit);
+    const { updatedAt } = await reassign();
+    const cut = await reachingCommit;
+    const accept = next.call('PATCH', `/jobs/${job.id}/status`, { status: 'accepted', updatedAt });
+    await asFarAsItGets(server, accept);
+    await cut();
+    assert.deepEqual(
+      [(await accept).body.code, (await office.job(job)).status],
+      ['job_changed', 'pending'],
+    );
+  },
+);

@@ -13,7 +13,7 @@ import { assertRefused } from './support/assertions.js';
 import { JPEG, staffOffice } from './support/company.js';
 import { onPostgres, scratchSettings } from './support/database.js';
 import { eventually } from './support/eventually.js';
-import { heldBeforeCommit } from './support/overlapping.js';
+import { heldBeforeCommit, overlapping } from './support/overlapping.js';
 import { addCompanyByCli, spawnServer } from './support/process.js';
 import { testServer } from './support/server.js';
 
@@ -23,6 +23,7 @@ const changes = (office, after) => office.get(`/office/changes?after=${after}&wa
 const refusedAt = (office, after) =>
   assertRefused(office.call('GET', `/office/changes?after=${after}`), 410, 'cursor_unknown');
 const addNote = (worker, job, text) => worker.add('/notes', { jobId: job.id, text });
+const twice = (call) => call().then(call);
 const textsOf = ({ events }) => events.map(({ record }) => record.text);
 
 async function scene() {
@@ -51,14 +52,14 @@ test('the office hears each of her writes once, in order, with the record as it 
   await worker.addPhoto(JPEG, 'job', job.id, { id: photo.id });
   await worker.step(job, 'completed');
   const note = { id: randomUUID(), ...onJob, text: 'Gate' };
-  for (const _ of [1, 2]) await worker.post('/notes', note, { 'idempotency-key': note.id });
+  await twice(() => worker.post('/notes', note, { 'idempotency-key': note.id }));
   await worker.patch(`/notes/${note.id}`, { text: 'Side gate' });
   await worker.delete(`/notes/${note.id}`);
   await worker.add('/supply-lines', { ...onJob, itemId: item.id, action: 'torn' });
   await worker.add('/extras', { ...onJob, description: 'Oven clean', amountCents: 500 });
   const photoIds = [randomUUID()];
   await worker.add('/incidents', { ...onJob, category: 'other', description: 'Leak', photoIds });
-  for (const _ of [1, 2]) await worker.delete(`/photos/${photoIds[0]}`);
+  await twice(() => worker.delete(`/photos/${photoIds[0]}`));
   const { propertyId } = job;
   const ticket = await worker.add('/tickets', {
     propertyId,
@@ -70,7 +71,7 @@ test('the office hears each of her writes once, in order, with the record as it 
   await worker.add(`/tickets/${ticket.id}/comments`, { text: 'New washer' });
   await worker.patch(`/tickets/${ticket.id}`, { status: 'done' });
   const block = await worker.add('/unavailability', { date: shiftDay(job.day, 9) });
-  for (const _ of [1, 2]) await worker.delete(`/unavailability/${block.id}`);
+  await twice(() => worker.delete(`/unavailability/${block.id}`));
 
   const { events, cursor: next } = await changes(office, cursor);
   const heard = [
@@ -128,6 +129,40 @@ test(
     );
   },
 );
+
+test('two readers at once give an event the same cursor', { skip: !onPostgres }, async () => {
+  const { office, worker, job } = await scene();
+  await addNote(worker, job, 'one');
+  const read = () => changes(office, 0);
+  const [first, second] = await overlapping(server, read, () => {
+    server.advance(1000);
+    return read();
+  });
+  assert.deepEqual([second, await read()], [first, first]);
+  assert.deepEqual((await changes(office, first.cursor)).events, []);
+});
+
+test('a long backlog comes in pages, and the current cursor is its end', async () => {
+  const { office, worker, job } = await scene();
+  const texts = Array.from({ length: 300 }, (_, n) => `${n}`);
+  for (let at = 0; at < texts.length; at += 100) {
+    const writes = texts.slice(at, at + 100).map((text) => {
+      const id = randomUUID();
+      return {
+        id,
+        companyId: office.id,
+        method: 'POST',
+        path: '/notes',
+        body: { id, jobId: job.id, text },
+      };
+    });
+    await worker.post('/batch', { writes });
+  }
+  const { cursor } = await office.get('/office/changes');
+  const first = await changes(office, 0);
+  const second = await changes(office, first.cursor);
+  assert.deepEqual([[...textsOf(first), ...textsOf(second)], second.cursor], [texts, cursor]);
+});
 
 test('a cursor that has missed an expired event, or that the server never gave, is refused', async () => {
   const { office, worker, job } = await scene();

@@ -38,11 +38,18 @@ async function someoneWaits({ database }) {
   return rows.length > 0;
 }
 
+/** Waits until `call` has ended, or waits for a lock. */
+export function asFarAsItGets(server, call) {
+  let hasEnded = false;
+  const end = () => (hasEnded = true);
+  call.then(end, end);
+  return eventually(async () => assert.ok(hasEnded || (await someoneWaits(server))));
+}
+
 /** Runs `second` as far as it gets while `first` is about to commit. Gives both results. */
 export async function overlapping(server, first, second) {
   const commit = await heldBeforeCommit(server, first);
-  let hasEnded = false;
-  const later = second().finally(() => (hasEnded = true));
-  await eventually(async () => assert.ok(hasEnded || (await someoneWaits(server))));
+  const later = second();
+  await asFarAsItGets(server, later);
   return Promise.all([commit(), later]);
 }
