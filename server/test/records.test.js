@@ -201,3 +201,102 @@ test('with maintenance off, the server refuses it too', async () => {
   ];
   for (const call of calls) await assertRefused(call, 404, 'feature_disabled');
 });
+
+test('a clock set back or forward does not reopen a note’s 15 minutes', async () => {
+  const now = server.app.now();
+  const edit = ({ id }, at) => worker.call('PATCH', `/notes/${id}`, { text: 'new', at });
+  const [plain, ahead] = [
+    await worker.add('/notes', { jobId, text: 'old', at: now }),
+    await worker.add('/notes', { jobId, text: 'old', at: later(now, DAY) }),
+  ];
+  assert.equal((await edit(ahead, later(ahead.tappedAt, MINUTE))).status, 200);
+
+  server.advance(120 * MINUTE);
+  const refused = [
+    edit(plain, later(now, -DAY)),
+    edit(plain, later(now, -MINUTE)),
+    edit(ahead, server.app.now()),
+    edit(ahead, later(ahead.tappedAt, MINUTE)),
+  ];
+  for (const call of refused) await assertRefused(call, 422, 'note_locked');
+});
+
+test('a job that runs past midnight holds both of its days', async () => {
+  const own = await office.hire();
+  const block = (date) => post('/unavailability', { date }, own);
+  await block('2031-05-02');
+  const job = await office.assign(own, {
+    start: '2031-05-01T22:00:00-03:00',
+    end: '2031-05-02T06:00:00-03:00',
+  });
+  assert.deepEqual([job.day, job.lastDay], ['2031-05-01', '2031-05-02']);
+  assert.ok(job.warnings.some(({ code }) => code === 'day_blocked'));
+  await own.step(job, 'accepted');
+  assert.deepEqual(await own.get('/unavailability'), []);
+  await assertRefused(block('2031-05-02'), 422, 'day_has_jobs');
+  assert.equal((await block('2031-05-03')).status, 201);
+});
+
+test('a photo that she discards is no longer to come', async () => {
+  const [own, other] = [await office.hire(), await office.hire()];
+  const job = await office.underWay(own);
+  const photoIds = photos(2);
+  await own.step(job, 'completed', { photoIds });
+  await own.addPhoto(JPEG, 'job', job.id, { id: photoIds[0] });
+  await other.delete(`/photos/${photoIds[1]}`);
+  assert.equal((await office.job(job)).photosToCome, 1);
+  for (const id of photoIds) await own.delete(`/photos/${id}`);
+  assert.deepEqual(
+    [(await office.job(job)).photosToCome, (await own.get('/photos')).length],
+    [0, 1],
+  );
+});
+
+const openTicket = () =>
+  worker.add('/tickets', { propertyId, title: 'Tap', description: 'Drips', priority: 'low' });
+
+test('"Mark done" loses to a status that the office set later, but not to its comment', async () => {
+  const markDone = ({ id, updatedAt }) =>
+    worker.call('PATCH', `/tickets/${id}`, { status: 'done', updatedAt });
+  const seen = await openTicket();
+  for (const status of ['done', 'open'])
+    await office.patch(`/office/tickets/${seen.id}`, { status });
+  const { ticket } = await assertRefused(markDone(seen), 409, 'ticket_changed');
+  assert.deepEqual(ticket, await worker.get(`/tickets/${seen.id}`));
+  await office.post(`/office/tickets/${seen.id}/comments`, { text: 'Still drips' });
+  assert.equal((await markDone(ticket)).body.status, 'done');
+});
+
+test('a comment’s outcome does not grow with the timeline, and is replayed as it was', async () => {
+  const { id } = await openTicket();
+  const comments = Array.from({ length: 30 }, () => ({ id: randomUUID(), text: 'x'.repeat(200) }));
+  const send = (comment) =>
+    worker.post(`/tickets/${id}/comments`, comment, { 'idempotency-key': comment.id });
+  const replies = [];
+  for (const comment of comments) replies.push(await send(comment));
+  assert.equal(JSON.stringify(await send(comments[3])), JSON.stringify(replies[3]));
+  const { body } = await server.database.read
+    .selectFrom('outcomes')
+    .select('body')
+    .where('id', '=', comments.at(-1).id)
+    .executeTakeFirst();
+  assert.ok(body.length < 1000, `${body.length} characters`);
+});
+
+test('an old invoice stays listed once it is paid, and a pending extra however old its job', async () => {
+  const own = await office.hire();
+  const job = await office.underWay(own);
+  const ask = () => own.add('/extras', { jobId: job.id, description: 'Windows', amountCents: 5 });
+  const [approved, pending] = [await ask(), await ask()];
+  const { invoiceId } = await office.post(`/office/extras/${approved.id}/approve`);
+  await office.post(`/office/invoices/${invoiceId}/issue`);
+  server.advance(10 * DAY);
+  await office.post(`/office/invoices/${invoiceId}/payments`, { amountCents: 5 });
+
+  const since = async (path, days) =>
+    (await own.get(`${path}?from=${shiftDay(job.day, days)}`)).map(({ id }) => id);
+  assert.deepEqual(
+    [await since('/invoices', 5), await since('/invoices', 15), await since('/extras', 5)],
+    [[invoiceId], [], [pending.id]],
+  );
+});

@@ -1,0 +1,413 @@
+import assert from 'node:assert/strict';
+import { randomBytes, randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { gunzipSync, gzipSync } from 'node:zlib';
+import {
+  COLLECTIONS,
+  digestOf,
+  MESSAGE_BYTES,
+  POSITION_HEADER,
+  positionOf,
+} from '../../rules/feed.js';
+import { deleteExpired } from '../db/expiry.js';
+import { DAY, later } from '../time.js';
+import { assertRefused } from './support/assertions.js';
+import { JPEG, middayZone } from './support/company.js';
+import { fill } from './support/everyRoute.js';
+import { mirrorOf } from './support/mirror.js';
+import { testServer } from './support/server.js';
+
+const server = await testServer();
+const newOffice = () => server.company({ timeZone: middayZone() });
+const noise = (length) => randomBytes(length).toString('base64').slice(0, length);
+const idsOf = (records) => records.map(({ id }) => id);
+const changed = (reply, collection) =>
+  reply.changes?.find((it) => it.collection === collection) ?? {};
+
+async function synced(office, options) {
+  const worker = await office.hire();
+  const phone = mirrorOf(worker, options);
+  await phone.catchUp();
+  return [worker, phone];
+}
+
+const gzipped = (worker, request) =>
+  server.transport({
+    ...request,
+    headers: {
+      authorization: `Bearer ${worker.token}`,
+      'accept-encoding': 'gzip',
+      ...request.headers,
+    },
+  });
+
+const step = (job, status) => ({
+  id: randomUUID(),
+  companyId: job.companyId,
+  method: 'PATCH',
+  path: `/jobs/${job.id}/status`,
+  body: { status, updatedAt: job.updatedAt },
+});
+const sendAlone = (worker, { id, method, path, body }) =>
+  worker.call(method, path, body, { 'idempotency-key': id });
+
+test('a first reply holds her memberships, today’s jobs, and the offers soonest first', async () => {
+  const office = await newOffice();
+  const worker = await office.hire();
+  await worker.step(await office.assign(worker, { startsIn: 2 * DAY }), 'accepted');
+  const [late, soon] = [
+    await office.assign(worker, { startsIn: 9 * DAY }),
+    await office.assignAt(worker, 'Other', { startsIn: 3 * DAY }),
+  ];
+  const today = await office.underWay(worker);
+  const reply = await mirrorOf(worker).poll();
+  assert.deepEqual([reply.reset, reply.messages], [true, []]);
+  assert.deepEqual(reply.memberships, await worker.get('/me/memberships'));
+  assert.deepEqual(idsOf(changed(reply, 'jobs').records), idsOf([today, soon, late]));
+  assert.deepEqual(idsOf(changed(reply, 'properties').records), [
+    today.propertyId,
+    soon.propertyId,
+  ]);
+  assert.deepEqual(reply.days, [{ companyId: office.id, day: today.day }]);
+});
+
+test('a held poll is answered with the changed record, in a few hundred bytes', async () => {
+  const office = await newOffice();
+  const [worker, phone] = await synced(office);
+  const job = await worker.step(await office.assign(worker), 'accepted');
+  await phone.catchUp();
+  const waiting = gzipped(worker, { url: phone.urlOf({ wait: 25 }) });
+  await sleep(50);
+  await office.cancel(job);
+  const { bytes } = await waiting;
+  const reply = JSON.parse(gunzipSync(bytes));
+  assert.deepEqual(changed(reply, 'jobs').records, [await worker.get(`/jobs/${job.id}`)]);
+  assert.deepEqual(changed(reply, 'notices').records, await worker.get('/notices'));
+  assert.ok(bytes.length < 650, `${bytes.length} bytes`);
+});
+
+test('one of everything arrives as its list gives it, by changes or by parts, with no door code', async () => {
+  const office = await newOffice();
+  const [worker, phone] = await synced(office);
+  const { records } = await fill(server, office, worker);
+  await office.patch(`/office/properties/${records.properties.id}`, { accessCode: 'secret-4821' });
+  for (const it of [phone, mirrorOf(worker)]) {
+    assert.doesNotMatch(JSON.stringify(await it.catchUp()), /secret-4821/);
+    await it.assertEqualsRest(server.app.now());
+    const { digests } = await it.poll({ digests: 1 });
+    for (const collection of COLLECTIONS) {
+      assert.notEqual(it.records(office.id, collection).length, 0, collection);
+      assert.equal(digests[office.id][collection], digestOf(it.records(office.id, collection)));
+    }
+  }
+});
+
+test('what workers do reaches her other phone and her colleagues', async () => {
+  const office = await newOffice();
+  const [[worker, phone], [, bystander], [colleague, hers]] = [
+    await synced(office),
+    await synced(office),
+    await synced(office),
+  ];
+  await colleague.step(await office.assign(colleague), 'accepted');
+  const job = await office.underWay(worker, { payCents: 8555 });
+  const photoIds = [randomUUID()];
+  await worker.step(job, 'completed', { photoIds });
+  await Promise.all([phone.catchUp(), hers.catchUp()]);
+
+  await worker.addPhoto(JPEG, 'job', job.id, { id: photoIds[0] });
+  await worker.add('/notes', { jobId: job.id, text: 'Key is back' });
+  const ticket = {
+    propertyId: job.propertyId,
+    title: 'Tap',
+    description: 'Drips',
+    priority: 'low',
+  };
+  await worker.add('/tickets', ticket);
+  assert.deepEqual(await phone.news(), []);
+  assert.equal(phone.records(office.id, 'invoices')[0].totalCents, 8555);
+  assert.deepEqual(
+    (await hers.news()).map(({ kind, title }) => `${kind} ${title}`),
+    ['note_added Test House', 'ticket_changed Tap'],
+  );
+  assert.equal((await bystander.poll()).changes, undefined);
+});
+
+test('a door code, a comment or a job wakes nobody who cannot see it', async () => {
+  const office = await newOffice();
+  const { id: propertyId } = await office.addProperty();
+  const crew = {
+    here: await office.hire(),
+    elsewhere: await office.hire(),
+    noMaintenance: await office.hire({ maintenanceEnabled: false }),
+    declined: await office.hire(),
+    revoked: await office.hire(),
+  };
+  const { here, elsewhere, noMaintenance, declined, revoked } = crew;
+  const job = await office.assign(here, { propertyId });
+  await office.assign(elsewhere);
+  await office.assign(noMaintenance, { propertyId });
+  await office.assign(revoked, { propertyId });
+  await office.revoke(revoked);
+  const offer = await office.assign(declined, { propertyId });
+  await declined.step(offer, 'declined', { declineReason: 'far' });
+  const ticket = await here.add('/tickets', {
+    propertyId,
+    title: 'Tap',
+    description: 'Drips',
+    priority: 'low',
+  });
+
+  async function wokenBy(change) {
+    const positions = () =>
+      server.database.read.selectFrom('users').select(['id', 'changeCount']).execute();
+    const before = new Map((await positions()).map((it) => [it.id, it.changeCount]));
+    await change();
+    const moved = idsOf((await positions()).filter((it) => it.changeCount !== before.get(it.id)));
+    return Object.keys(crew).filter((name) => moved.includes(crew[name].id));
+  }
+  assert.deepEqual(
+    await wokenBy(() => office.patch(`/office/properties/${propertyId}`, { accessCode: '1' })),
+    ['here', 'noMaintenance', 'declined'],
+  );
+  assert.deepEqual(
+    await wokenBy(() => office.post(`/office/tickets/${ticket.id}/comments`, { text: 'Soon' })),
+    ['here'],
+  );
+  assert.deepEqual(await wokenBy(() => here.step(job, 'accepted')), ['here']);
+  assert.deepEqual(await wokenBy(() => office.cancel(job)), ['here']);
+});
+
+test('each reply fits its budget and nearly fills it, for changes and for parts', async () => {
+  const size = 4000;
+  const office = await newOffice();
+  const [worker, following] = await synced(office, { size });
+  const job = await office.assign(worker);
+  const writes = Array.from({ length: 100 }, () => ({
+    id: randomUUID(),
+    companyId: office.id,
+    method: 'POST',
+    path: '/notes',
+    body: { id: randomUUID(), jobId: job.id, text: noise(200) },
+  }));
+  await worker.post('/batch', { writes });
+  for (const phone of [following, mirrorOf(worker, { size })]) {
+    const replies = (await phone.catchUp()).filter(({ reset }) => !reset);
+    const sizes = replies.map((reply) => gzipSync(JSON.stringify(reply)).length);
+    assert.ok(sizes.length > 4 && sizes.every((it) => it <= size), String(sizes));
+    assert.ok(
+      sizes.slice(0, -1).every((it) => it >= 0.9 * size),
+      String(sizes),
+    );
+    await phone.assertEqualsRest(server.app.now());
+  }
+});
+
+test('a record larger than the budget goes by itself', async () => {
+  const office = await newOffice();
+  const [worker, phone] = await synced(office, { size: MESSAGE_BYTES.least });
+  const { propertyId } = await office.assign(worker);
+  const { id } = await worker.add('/tickets', {
+    propertyId,
+    title: 'Tap',
+    description: 'Drips',
+    priority: 'low',
+  });
+  for (let count = 0; count < 5; count += 1)
+    await office.post(`/office/tickets/${id}/comments`, { text: noise(1000) });
+  for (const it of [phone, mirrorOf(worker, { size: MESSAGE_BYTES.least })])
+    await it.assertEqualsRest(server.app.now());
+});
+
+test('an outcome carries the mark after it, and a replay the same mark', async () => {
+  const office = await newOffice();
+  const [worker, phone] = await synced(office);
+  const job = await office.assign(worker);
+  const writes = [step(job, 'accepted'), step(job, 'in_progress'), step(job, 'accepted')];
+  const { results } = await worker.post('/batch', { writes });
+  const marks = results.map(({ position }) => position);
+  const { head } = await phone.poll({ check: marks.join() });
+  assert.deepEqual(
+    [results.map(({ status }) => status), marks.map((mark) => positionOf(head) - positionOf(mark))],
+    [
+      [200, 200, 409],
+      [2, 1, 0],
+    ],
+  );
+
+  await office.cancel(job);
+  assert.equal((await sendAlone(worker, writes[0])).headers[POSITION_HEADER], marks[0]);
+  const fields = { id: randomUUID(), parentType: 'job', parentId: job.id };
+  const { headers } = await worker.upload('POST', '/photos', JPEG, fields);
+  const reply = await phone.poll({ check: marks.join() });
+  assert.deepEqual([reply.reset, reply.head], [undefined, headers[POSITION_HEADER]]);
+});
+
+test('a write that changes nothing still has its record said again', async () => {
+  const office = await newOffice();
+  const [worker, phone] = await synced(office);
+  const job = await worker.step(await office.assign(worker), 'accepted');
+  await phone.catchUp();
+  await worker.step(job, 'accepted');
+  assert.deepEqual(changed(await phone.poll(), 'jobs').records, [job]);
+
+  await office.change(job, { assigneeId: (await office.hire()).id });
+  await phone.catchUp();
+  await assertRefused(sendAlone(worker, step(job, 'in_progress')), 409, 'job_reassigned');
+  const note = await worker.add('/notes', { jobId: job.id, text: 'Late' });
+  const reply = await phone.poll();
+  assert.deepEqual(
+    [changed(reply, 'jobs').gone, changed(reply, 'notes').gone],
+    [[job.id], [note.id]],
+  );
+});
+
+test('a revoked worker is told which of her writes had arrived, and nothing more of the company', async () => {
+  const office = await newOffice();
+  const [worker, phone] = await synced(office);
+  const job = await office.assign(worker);
+  const [sent, unsent] = [step(job, 'accepted'), step(job, 'in_progress')];
+  await sendAlone(worker, sent);
+  await office.revoke(worker);
+  const { results } = await worker.post('/batch', { writes: [sent, unsent] });
+  assert.deepEqual(
+    results.map(({ status, body }) => [status, body.arrived]),
+    [
+      [403, true],
+      [403, undefined],
+    ],
+  );
+  const { memberships, messages, changes, parts } = await phone.poll({ fill: `${office.id}:jobs` });
+  assert.deepEqual([memberships, messages, changes, parts], [[], [], undefined, undefined]);
+});
+
+test('a restored server is noticed, even once its counter has passed the phone’s', async () => {
+  const office = await newOffice();
+  const [worker, phone] = await synced(office);
+  const [idle, answering] = [mirrorOf(worker), mirrorOf(worker)];
+  const job = await office.assign(worker);
+  await Promise.all([idle.catchUp(), answering.catchUp()]);
+  const backup = await server.database.read
+    .selectFrom('users')
+    .select(['changeCount', 'stamp'])
+    .where('id', '=', worker.id)
+    .executeTakeFirst();
+  const mark = (await sendAlone(worker, step(job, 'accepted'))).headers[POSITION_HEADER];
+  await phone.catchUp();
+
+  await server.database.write(async (db) => {
+    await db.updateTable('users').set(backup).where('id', '=', worker.id).execute();
+    await db
+      .deleteFrom('changes')
+      .where('userId', '=', worker.id)
+      .where('position', '>', backup.changeCount)
+      .execute();
+  });
+  const isReset = async (it, more) => Boolean((await worker.get(it.urlOf(more))).reset);
+  for (let changes = 0; changes < 3; changes += 1) {
+    assert.deepEqual(
+      [await isReset(phone), await isReset(answering, { check: mark }), await isReset(idle)],
+      [true, true, false],
+    );
+    await office.change(job, { payCents: changes + 1 });
+  }
+});
+
+test('a quiet week needs no catching up, but changes that expired unread do', async () => {
+  const office = await newOffice();
+  const [worker, away] = await synced(office);
+  await office.assign(worker);
+  const current = mirrorOf(worker);
+  await current.catchUp();
+  await deleteExpired(server.database, later(server.app.now(), 8 * DAY));
+  await office.assign(worker);
+  assert.deepEqual([(await current.poll()).reset, (await away.poll()).reset], [undefined, true]);
+  await away.assertEqualsRest(server.app.now());
+});
+
+test('a backlog may go up compressed, and the body limit counts its inflated size', async () => {
+  const office = await newOffice();
+  const worker = await office.hire();
+  const send = (body) =>
+    gzipped(worker, {
+      method: 'POST',
+      url: '/batch',
+      headers: { 'content-type': 'application/json', 'content-encoding': 'gzip' },
+      body,
+    });
+  const jobs = [await office.assign(worker), await office.assign(worker)];
+  const writes = jobs.map((job) => step(job, 'accepted'));
+  const { results } = JSON.parse(
+    gunzipSync((await send(gzipSync(JSON.stringify({ writes })))).bytes),
+  );
+  assert.deepEqual(
+    results.map(({ body }) => body.status),
+    ['accepted', 'accepted'],
+  );
+  assert.equal((await send(gzipSync(' '.repeat(2 ** 21)))).status, 413);
+  assert.equal((await send(Buffer.from('not gzip'))).status, 400);
+});
+
+test('a batch stops once its reply has outgrown a message, and the rest is not run', async () => {
+  const office = await newOffice();
+  const worker = await office.hire();
+  const job = await office.assign(worker);
+  const writes = Array.from({ length: 60 }, () => ({
+    id: randomUUID(),
+    companyId: office.id,
+    method: 'POST',
+    path: '/notes',
+    body: { id: randomUUID(), jobId: job.id, text: noise(1000) },
+  }));
+  const { results } = await worker.post('/batch', { writes });
+  assert.ok(results.length > 20 && results.length < 60, String(results.length));
+  assert.equal((await worker.get('/notes')).length, results.length);
+  await worker.post('/batch', { writes: writes.slice(results.length) });
+  assert.equal((await worker.get('/notes')).length, 60);
+});
+
+test('a client that asks for no records gets only the kinds of message that it knows', async () => {
+  const office = await newOffice();
+  const worker = await office.hire();
+  const job = await office.assign(worker);
+  let { cursor } = await worker.get('/me/changes');
+  async function messagesAfter(change) {
+    await change();
+    const { cursor: next, messages, ...rest } = await worker.get(`/me/changes?after=${cursor}`);
+    assert.deepEqual(rest, {});
+    cursor = next;
+    return messages;
+  }
+  const plain = (kind, title = null) => [{ kind, companyId: office.id, title }];
+  assert.deepEqual(
+    await messagesAfter(() => office.change(job, { payCents: 5 })),
+    plain('data_changed'),
+  );
+  assert.deepEqual(
+    await messagesAfter(async () => {
+      await office.cancel(job);
+      for (let count = 0; count < 25; count += 1)
+        await worker.add('/notes', { jobId: job.id, text: 'x' });
+    }),
+    plain('job_cancelled', 'Test House'),
+  );
+});
+
+test('a malformed request for records is refused by name', async () => {
+  const worker = await (await newOffice()).hire();
+  const tooMany = Array(21).fill('1.a').join();
+  for (const [field, value] of [
+    ['check', 'x'],
+    ['check', tooMany],
+    ['stamp', '.'],
+    ['fill', '%00'],
+  ])
+    await assertRefused(
+      worker.call('GET', `/me/changes?records=1&${field}=${value}`),
+      422,
+      'field_invalid',
+      field,
+    );
+  await assertRefused(worker.call('GET', '/me/changes?size=1'), 422, 'field_out_of_range', 'size');
+});
