@@ -11,6 +11,7 @@ import {
   positionOf,
 } from '../../rules/feed.js';
 import { deleteExpired } from '../db/expiry.js';
+import { ZLIB_OPTIONS } from '../resources/changes/budget.js';
 import { DAY, later } from '../time.js';
 import { assertRefused } from './support/assertions.js';
 import { JPEG, middayZone } from './support/company.js';
@@ -194,7 +195,7 @@ test('each reply fits its budget and nearly fills it, for changes and for parts'
   await worker.post('/batch', { writes });
   for (const phone of [following, mirrorOf(worker, { size })]) {
     const replies = (await phone.catchUp()).filter(({ reset }) => !reset);
-    const sizes = replies.map((reply) => gzipSync(JSON.stringify(reply)).length);
+    const sizes = replies.map((reply) => gzipSync(JSON.stringify(reply), ZLIB_OPTIONS).length);
     assert.ok(sizes.length > 4 && sizes.every((it) => it <= size), String(sizes));
     assert.ok(
       sizes.slice(0, -1).every((it) => it >= 0.9 * size),

@@ -21,7 +21,12 @@ after(() => Promise.all([database.close?.(), ...servers.map(({ stop }) => stop()
 
 const transports = servers.map(({ url }) => overNetwork(url));
 let turn = 0;
-const transport = (request) => transports[turn++ % transports.length](request);
+async function transport(request) {
+  const reply = await transports[turn++ % transports.length](request);
+  // As behind one proxy, both processes give their pictures the same address.
+  const json = String(reply.bytes).replaceAll(servers.at(-1).url, servers[0].url);
+  return { ...reply, bytes: Buffer.from(json) };
+}
 const office = await staffOffice(transport, await addCompanyByCli(env));
 const crew = [await office.hire(), await office.hire(), await office.hire()];
 const [ana, bia, cris] = crew;

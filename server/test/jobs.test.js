@@ -140,6 +140,7 @@ test('the office lists who declined and why, and who has not answered', async ()
 test('a job’s terms must be whole, and of this company', async () => {
   const [worker, stranger] = [await office.hire(), await rival.hire()];
   const job = await office.assign(worker);
+  const { propertyId, assigneeId, type, start, end } = job;
   const refused = {
     assigneeId: [stranger.id, 'unknown_reference'],
     propertyId: [rival.property.id, 'unknown_reference'],
@@ -149,7 +150,14 @@ test('a job’s terms must be whole, and of this company', async () => {
   };
   for (const [field, [value, code]] of Object.entries(refused)) {
     await assertRefused(
-      office.call('POST', '/office/jobs', { ...job, [field]: value }),
+      office.call('POST', '/office/jobs', {
+        propertyId,
+        assigneeId,
+        type,
+        start,
+        end,
+        [field]: value,
+      }),
       422,
       code,
       field,

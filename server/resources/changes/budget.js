@@ -4,8 +4,12 @@ import { gzipSync } from 'node:zlib';
 const MOST_COMPRESSION = 32;
 const FULL_ENOUGH = 0.94;
 
+/** On a slow link the last three per cent are worth more than the time that they take. */
+export const ZLIB_OPTIONS = { level: 9, memLevel: 9 };
+
 /** What a JSON text costs of a budget. */
-export const costOf = (json) => Math.max(gzipSync(json).length, json.length / MOST_COMPRESSION);
+export const costOf = (json) =>
+  Math.max(gzipSync(json, ZLIB_OPTIONS).length, json.length / MOST_COMPRESSION);
 
 /** Bisects between a number of pieces that fits and one that does not. */
 function largestFitting(render, fits, overflows, size) {

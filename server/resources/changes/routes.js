@@ -5,6 +5,7 @@ import { JSON_TYPE } from '../../http/routes.js';
 import { anything, boolean, integer, list, maybe, record, string } from '../../http/shapes.js';
 import { confirmSession } from '../accounts/sessions.js';
 import { bearer } from '../audiences.js';
+import { ZLIB_OPTIONS } from './budget.js';
 import { feedJson } from './feed.js';
 import { plainMessages } from './messages.js';
 import { headOf, isKnownMark, noteReceived } from './positions.js';
@@ -111,7 +112,7 @@ export const user = [
     summary: 'Wait for changes after a cursor, and with `records=1` get the changed records too',
     query: feedQuery,
     reply: feedShape,
-    compress: { threshold: COMPRESSED_FROM_BYTES },
+    compress: { threshold: COMPRESSED_FROM_BYTES, zlibOptions: ZLIB_OPTIONS },
     unmanaged: true,
     async handle(context) {
       const { database, userId, query, request, reply } = context;
