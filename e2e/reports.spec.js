@@ -1,12 +1,7 @@
 import { shiftDay } from '../rules/days.js';
 import { HOUR } from '../server/test/support/company.js';
 import { expect, officeSees, test } from './support/fixtures.js';
-
-const onJob = async ({ app, office, worker }) => {
-  await office.underWay(worker);
-  await app.signIn(worker);
-  await app.openJob('Test House');
-};
+import { drawnSize, openStartedJob, pickFromLibrary, picture } from './support/working.js';
 
 test('a supply request is checked, and a report carries its photo', async ({
   app,
@@ -14,7 +9,7 @@ test('a supply request is checked, and a report carries its photo', async ({
   worker,
 }) => {
   await office.post('/office/catalog-items', { name: 'Towel', kind: 'linen' });
-  await onJob({ app, office, worker });
+  await openStartedJob({ app, office, worker });
   await app.button('Request or report').click();
   await app.button('Towel').click();
   await app.field('quantity').fill('21');
@@ -43,7 +38,7 @@ test('an amount that could mean two things is asked again, and a library photo i
   office,
   worker,
 }) => {
-  await onJob({ app, office, worker });
+  await openStartedJob({ app, office, worker });
   await app.button('Request extra pay').click();
   await app.field('description').fill('Whole attic');
   await page.getByLabel('Amount (BRL)').fill('1.000');
@@ -53,31 +48,15 @@ test('an amount that could mean two things is asked again, and a library photo i
   await app.button('Cancel', app.dialog()).click();
   await page.getByLabel('Amount (BRL)').fill('R$ 1.000,00');
 
-  const png = await page.evaluate(() =>
-    Object.assign(document.createElement('canvas'), { width: 1500, height: 3000 }).toDataURL(),
-  );
-  const chooser = page.waitForEvent('filechooser');
-  await app.button('Library').click();
-  await (
-    await chooser
-  ).setFiles({
-    name: 'tall.png',
-    mimeType: 'image/png',
-    buffer: Buffer.from(png.split(',')[1], 'base64'),
-  });
+  await pickFromLibrary(app, await picture(1500, 3000));
   await expect(app.button('Remove')).toBeVisible();
   await app.button('Submit').click();
   await expect(app.text('Uploaded')).toBeVisible();
   expect(await office.get('/office/extras')).toMatchObject([
     { amountCents: 100000, photosToCome: 0 },
   ]);
-  const size = () =>
-    app
-      .group('Extras')
-      .getByRole('img')
-      .last()
-      .evaluate((it) => [it.naturalWidth, it.naturalHeight]);
-  await expect.poll(size).toEqual([1024, 2048]);
+  await app.button('Enlarge: Photo').click();
+  await expect.poll(() => drawnSize(app.dialog().getByAltText('Photo'))).toEqual([1024, 2048]);
 });
 
 test('a ticket is opened, commented on and marked done offline, with before and after photos', async ({
@@ -103,6 +82,7 @@ test('a ticket is opened, commented on and marked done offline, with before and 
   await app.field('text').fill('New washer');
   await app.button('Save').click();
   await app.button('Mark done').click();
+  await app.button('Yes, it is done').click();
   await expect(app.text('No connection · 5 queued')).toBeVisible();
 
   await app.restartOffline();

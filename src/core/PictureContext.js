@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** Turns a picture's address into a source that `expo-image` can load with her session. */
-export const PictureContext = createContext((uri) => ({ uri }));
+/** The store that tells where each picture is to be had. */
+export const PictureContext = createContext(undefined);

@@ -32,3 +32,4 @@ export { faImage as picture } from '@fortawesome/free-solid-svg-icons/faImage';
 export { faClockRotateLeft as timeline } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
 export { faWifi as wifi } from '@fortawesome/free-solid-svg-icons/faWifi';
 export { faCloudArrowUp as uploading } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
+export { faExpand as enlarge } from '@fortawesome/free-solid-svg-icons/faExpand';

@@ -1,10 +1,12 @@
-import { useCallback, useEffect, useState } from 'react';
-import { API_URL } from '../core/config';
+import { useEffect, useState } from 'react';
 import { SignInRefused } from '../services/api/auth';
-import { authHeaders, Fault } from '../services/api/client';
+import { Fault } from '../services/api/client';
 import { useSessionStore } from '../stores/sessionStore';
 import { signOut, startUp } from '../stores/account';
+import '../stores/accountLanguage';
+import '../stores/draftStore';
 import { goLive } from '../stores/liveSync';
+import { pictureStore } from '../stores/pictureStore';
 import { finishSignInsFromLinks, signIn } from '../stores/signIn';
 import { attempt } from './attempt';
 
@@ -16,17 +18,10 @@ export function useStartUp() {
   return { phase, user, retry: startUp };
 }
 
-/** Her token goes only to our server, whatever host a picture's address names. */
-export function usePictureSource() {
-  const token = useSessionStore((state) => state.token);
-  return useCallback(
-    (url) =>
-      /^https?:/.test(url)
-        ? { uri: API_URL + new URL(url).pathname, headers: authHeaders({ token }) }
-        : { uri: url },
-    [token],
-  );
-}
+export const usePictureSource = () => pictureStore;
+
+/** Why the last session ended by itself, if it did: its `reason`, and how many items it left `unsent`. */
+export const useEndedSession = () => useSessionStore((state) => state.ended);
 
 function problemOf(error) {
   if (error instanceof SignInRefused) return error.problem;

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { touchesDay } from '../../rules/jobs';
 import { byFields } from '../../rules/order';
 import { blockProblem } from '../../rules/unavailability';
 import { scheduleOf } from '../stores/selectors/schedule';
@@ -8,10 +9,10 @@ import { useFocusDay, useList } from './useList';
 import { useToday } from './useNow';
 import { useRecords } from './useRecords';
 
-/** Accepting a job lifts that day's block, so one that waits in the outbox already hides it. */
+/** Accepting a job lifts the blocks on its days, so one that waits in the outbox already hides them. */
 export function blocksInForce({ jobs, blockedDays }) {
-  const working = new Set(scheduleOf(jobs).committed.map(({ day }) => day));
-  return blockedDays.rows.filter(({ date }) => !working.has(date));
+  const { committed } = scheduleOf(jobs);
+  return blockedDays.rows.filter(({ date }) => !committed.some((job) => touchesDay(job, date)));
 }
 
 const isInMonth = (day, month) => day.slice(0, 7) === month.slice(0, 7);
@@ -22,7 +23,7 @@ export default function useAgenda(month) {
   const { companyId } = useMembership();
   const today = useToday();
   const jobs = useList('jobs', month);
-  const { records } = useRecords('blockedDays', ({ date }) => isInMonth(date, month));
+  const { records, state } = useRecords('blockedDays', ({ date }) => isInMonth(date, month), month);
   useFocusDay(month);
 
   const { byDay } = scheduleOf(jobs);
@@ -38,11 +39,12 @@ export default function useAgenda(month) {
 
   function toggle(date, title) {
     const blocked = blocks.find((it) => it.date === date);
-    const problem = !blocked && blockProblem(date, { today, jobs: jobs.rows });
+    // A past block is part of her record, so the same rule also keeps her from lifting it.
+    const problem = blockProblem(date, { today, jobs: jobs.rows });
     if (problem) return problem;
     if (blocked) queueWrite({ companyId, title }, 'unblock', { id: blocked.id });
     else block({ date }, undefined, title);
   }
 
-  return { jobsByDay, blocks, state: jobs.state, toggle, block };
+  return { jobsByDay, blocks, state: state === 'ready' ? jobs.state : state, toggle, block };
 }

@@ -4,7 +4,7 @@ import { showFailure, showMessage } from '../helpers/toast';
 import { isWaiting } from '../services/sync/outbox/items';
 import { entryOf } from '../stores/selectors/entries';
 import { photoGroupsOf } from '../stores/selectors/queuedPhotos';
-import { currentServices, useSessionStore } from '../stores/sessionStore';
+import { currentServices } from '../stores/sessionStore';
 import { useSyncStore } from '../stores/syncStore';
 import { attempt } from './attempt';
 
@@ -42,10 +42,4 @@ export function useSendNow() {
     setSending(false);
   }
   return { sending, sendNow };
-}
-
-/** Why the session ended by itself, if it did, and how much it left `unsent` on this phone. */
-export function useEndedSession() {
-  const { reason, unsent } = useSessionStore((state) => state.ended) ?? {};
-  return { expired: reason === 'unauthenticated', unsent, notices: [] };
 }

@@ -1,58 +1,63 @@
-import { useCameraPermissions } from 'expo-camera';
-import i18next from 'i18next';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { byFields } from '../../rules/order';
-import { showFailure } from '../helpers/toast';
-import { keepShot, pickFromLibrary, takeShot } from '../services/device/camera';
-import { watchForeground } from '../services/device/connection';
-import { openSettings } from '../services/device/otherApps';
+import { covers } from '../services/sync/cache/view';
+import { isOnlyEvidence, photosOf, proofStateOf } from '../stores/selectors/photos';
+import { photoGroupsOf } from '../stores/selectors/queuedPhotos';
+import { useSessionStore } from '../stores/sessionStore';
 import { useSyncStore } from '../stores/syncStore';
 import { attempt } from './attempt';
+import { useMembership } from './useCompanies';
 import { useList } from './useList';
 
 /** A parent's photos, oldest first: those that the server has, and those still in the queue. */
 export function usePhotos(parentId, day) {
-  const { rows, state } = useList('photos', day);
+  const { userId } = useMembership();
+  const { rows: uploaded, state } = useList('photos', day);
   const queued = useSyncStore((it) => it.photos);
-  const photos = useMemo(() => {
-    const own = (photo) => photo.parentId === parentId;
-    const uploaded = rows
-      .filter(own)
-      .map((photo) => ({ ...photo, uri: photo.remoteUrl, uploadState: 'uploaded' }));
-    const byId = new Map([...queued.filter(own), ...uploaded].map((photo) => [photo.id, photo]));
-    return [...byId.values()].sort(byFields('takenAt'));
-  }, [rows, queued, parentId]);
+  const photos = useMemo(
+    () => photosOf(parentId, { uploaded, queued, userId }),
+    [parentId, uploaded, queued, userId],
+  );
   return { photos, state };
 }
 
-/** Keeps the picture that `take` gives, and hands it to `onPhoto`. She is told if that fails. */
-async function capture(take, onPhoto) {
-  try {
-    const uri = await take();
-    if (uri) await onPhoto(await keepShot(uri));
-  } catch {
-    showFailure(i18next.t('errors.photo_not_saved'));
-  }
+/** `coming` or `missing` while a completed job's pay waits for a photo. */
+export function useProofState(job) {
+  const { photos, state } = usePhotos(job.id, job.day);
+  return state === 'ready' ? proofStateOf(job, photos) : undefined;
 }
 
-export const captureFromCamera = (camera, onPhoto) => capture(() => takeShot(camera), onPhoto);
-
-export const captureFromLibrary = (onPhoto) => capture(pickFromLibrary, onPhoto);
+/** Her completed jobs whose pay waits for a photo, oldest first, each with its `proofState`. */
+export function useJobsAwaitingProof() {
+  const { userId } = useMembership();
+  const { rows: jobs } = useList('jobs');
+  const { rows: uploaded, windows } = useList('photos');
+  const queued = useSyncStore((it) => it.photos);
+  return useMemo(() => {
+    const stateOf = (job) => proofStateOf(job, photosOf(job.id, { uploaded, queued, userId }));
+    return jobs
+      .filter(
+        ({ status, payCents, day }) =>
+          status === 'completed' && payCents > 0 && covers({ windows }, day),
+      )
+      .map((job) => ({ ...job, proofState: stateOf(job) }))
+      .filter(({ proofState }) => proofState)
+      .sort(byFields('start'));
+  }, [jobs, uploaded, windows, queued, userId]);
+}
 
 /** Queues a photo of a parent that exists already. */
-export const queuePhoto = ({ id }, details) => attempt(({ photos }) => photos.add([id], details));
-
-/** Asks when the camera opens, and looks again when she comes back from Settings. */
-export function useCameraAccess() {
-  const [permission, , check] = useCameraPermissions({ request: true });
-  useEffect(() => watchForeground(check), [check]);
-  return {
-    granted: permission?.granted,
-    onOpenSettings: () =>
-      openSettings().catch(() => showFailure(i18next.t('camera.allowInBrowser'))),
-  };
-}
+export const queuePhoto = (id, details) => attempt(({ photos }) => photos.add([id], details));
 
 export const retryPhoto = ({ id }) => attempt(({ photos }) => photos.retry(id));
 
-export const discardPhoto = ({ id }) => attempt(({ photos }) => photos.discard(id));
+/** How to `discard` a queued photo of any of her companies, and the `risk` to warn her of first. */
+export function planDiscard(photo) {
+  const state = useSyncStore.getState();
+  const { title, when } = photoGroupsOf(state).find((it) => it.parentId === photo.parentId) ?? {};
+  const label = [title, when].filter(Boolean);
+  return {
+    risk: isOnlyEvidence(photo, state, useSessionStore.getState().user.id) && photo.parentType,
+    discard: () => attempt(({ photos }) => photos.discard(photo.id, label)),
+  };
+}

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
+import { byFields } from '../../rules/order';
 import { entryOf } from '../stores/selectors/entries';
 import { isWaiting } from '../services/sync/outbox/items';
 import { KINDS } from '../services/sync/outbox/kinds';
@@ -8,7 +9,7 @@ import { attempt, queueWrite, writeAbout } from './attempt';
 import { useMembership } from './useCompanies';
 import { useList } from './useList';
 
-/** The rows of a list that `belongs` picks. One with a write still waiting has its `standing`. */
+/** The rows of a list that `belongs` picks, oldest first. One with a write still waiting has its `standing`. */
 export function useRecords(collection, belongs, day) {
   const { companyId } = useMembership();
   const { rows, state } = useList(collection, day);
@@ -24,12 +25,24 @@ export function useRecords(collection, belongs, day) {
   }, [items, companyId, collection]);
   return {
     state,
-    records: rows.filter(belongs).map((row) => ({ ...row, standing: standings.get(row.id) })),
+    records: rows
+      .filter(belongs)
+      .sort(byFields('createdAt', 'id'))
+      .map((row) => ({ ...row, standing: standings.get(row.id) })),
   };
 }
 
 export const useJobRecords = (collection, job) =>
   useRecords(collection, ({ jobId }) => jobId === job.id, job.day);
+
+/** The job's own notes, and those of the team that works at its property that day. */
+export const useJobNotes = (job) =>
+  useRecords(
+    'notes',
+    ({ jobId, propertyId, day }) =>
+      jobId === job.id || (propertyId === job.propertyId && day === job.day),
+    job.day,
+  );
 
 export const queueRecord = (subject, kind, fields) =>
   queueWrite(subject, kind, { id: randomUUID(), ...fields });

@@ -24,6 +24,7 @@ export const PAGES = {
   NewTicket: screens.newTicket,
   Ticket: screens.ticket,
   Invoice: screens.invoice,
+  ExtraList: screens.extraList,
   Outbox: screens.outbox,
   Notices: screens.notices,
   ToAnswer: screens.toAnswer,

@@ -2,13 +2,23 @@ import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { colors } from '../../core/theme';
 import useAnnouncement from '../../hooks/view/useAnnouncement';
+import useReveal from '../../hooks/view/useReveal';
 import { layout } from '../../styles';
 import AppText from './AppText';
 
-export default function TextField({ label, error, counter, onChange, multiline, ...props }) {
+export default function TextField({
+  label,
+  error,
+  counter,
+  revealOn,
+  onChange,
+  multiline,
+  ...props
+}) {
   const announcement = useAnnouncement(error);
+  const field = useReveal(revealOn);
   return (
-    <View style={styles.field}>
+    <View ref={field} style={styles.field}>
       <AppText variant="strong" aria-hidden>
         {label}
       </AppText>

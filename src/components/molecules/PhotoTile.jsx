@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { areaName } from '../../helpers/areaName';
+import { areaName } from '../../helpers/areas';
 import useI18n from '../../hooks/view/useI18n';
 import { layout } from '../../styles';
 import AppButton from '../atoms/AppButton';
 import AppText from '../atoms/AppText';
-import Picture from '../atoms/Picture';
 import StatusLine from './StatusLine';
+import Thumbnail from './Thumbnail';
 
 const WAITING = { icon: 'waiting', color: 'secondary' };
 const LOOKS = {
@@ -16,32 +16,31 @@ const LOOKS = {
   uploaded: { icon: 'sent', color: 'success' },
 };
 
-/** A photo with its area and where its upload stands. One that failed takes a row, to say why. */
+/** A photo with its area and where its upload stands. One in trouble takes a row, to say why. */
 export default function PhotoTile({ photo, actions }) {
   const { t, explain } = useI18n();
-  const { uri, area, uploadState, failure } = photo;
+  const { uri, area, caption, uploadState, attempts, failure } = photo;
   const name = area && areaName(t, area);
+  const state = uploadState === 'queued' && attempts > 0 ? 'retrying' : uploadState;
+  const trouble = failure
+    ? explain(failure)
+    : attempts > 0 && t('upload.attempts', { count: attempts });
   return (
-    <View style={failure ? styles.wide : layout.tile}>
-      <Picture
-        url={uri}
-        label={name || t('photos.one')}
-        style={[layout.picture, failure && styles.small]}
-      />
-      <View style={[styles.words, failure && layout.fill]}>
+    <View style={trouble ? styles.wide : layout.tile}>
+      <Thumbnail url={uri} label={name || t('photos.one')} style={trouble && styles.small} />
+      <View style={[styles.words, trouble && layout.fill]}>
+        {Boolean(caption) && <AppText variant="small">{caption}</AppText>}
         {Boolean(name) && <AppText variant="smallStrong">{name}</AppText>}
-        <StatusLine
-          {...LOOKS[uploadState]}
-          text={t(`upload.${uploadState}`)}
-          detail={failure && explain(failure)}
-        />
-        {failure && (
+        <StatusLine {...LOOKS[state]} text={t(`upload.${state}`)} detail={trouble} />
+        {state !== 'uploaded' && (
           <View style={layout.wrap}>
-            <AppButton
-              mode="outlined"
-              label={t('common.retry')}
-              onPress={() => actions.retryPhoto(photo)}
-            />
+            {trouble && (
+              <AppButton
+                mode="outlined"
+                label={t('common.retry')}
+                onPress={() => actions.retryPhoto(photo)}
+              />
+            )}
             <AppButton
               mode="plain"
               color="danger"

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../core/theme';
+import useReveal from '../../hooks/view/useReveal';
 import { layout } from '../../styles';
 import AppText from '../atoms/AppText';
 import Icon from '../atoms/Icon';
@@ -7,10 +8,20 @@ import Touchable from '../atoms/Touchable';
 import ErrorLine from './ErrorLine';
 
 /** One of a few `[value, words]` options, all in view. */
-export default function RadioGroup({ label, options, value, onChange, error, hideLabel }) {
+export default function RadioGroup({
+  label,
+  options,
+  value,
+  onChange,
+  error,
+  revealOn,
+  hideLabel,
+}) {
+  const field = useReveal(revealOn);
   return (
-    <View style={styles.field}>
+    <View ref={field} style={styles.field}>
       {!hideLabel && <AppText variant="strong">{label}</AppText>}
+      {error && <ErrorLine text={error} />}
       <View role="radiogroup" aria-label={label} style={layout.wrap}>
         {options.map(([option, words]) => (
           <Touchable
@@ -27,7 +38,6 @@ export default function RadioGroup({ label, options, value, onChange, error, hid
           </Touchable>
         ))}
       </View>
-      {error && <ErrorLine text={error} />}
     </View>
   );
 }

@@ -7,15 +7,17 @@ import { layout } from '../../styles';
 import AppText from '../atoms/AppText';
 import IconButton from '../atoms/IconButton';
 import Picture from '../atoms/Picture';
+import PictureViewer from '../molecules/PictureViewer';
 
 const SWIPE_POINTS = 40;
 const SIDEWAYS_POINTS = 12;
 
-/** House photos, turned by a swipe or by the arrows. */
+/** House photos, turned by a swipe or by the arrows, and opened larger by a tap. */
 export default function HouseCarousel({ urls }) {
   const { t } = useI18n();
   const [wanted, setWanted] = useState(0);
   const [width, setWidth] = useState(0);
+  const [isOpen, setIsOpen] = useState(false);
   const shown = Math.min(wanted, urls.length - 1);
   const offset = useSharedValue(0);
   const rest = -shown * width;
@@ -31,10 +33,15 @@ export default function HouseCarousel({ urls }) {
       offset.set(withTiming(rest));
       if (Math.abs(translationX) > SWIPE_POINTS) turn(-Math.sign(translationX));
     });
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(SIDEWAYS_POINTS)
+    .onStart(() => setIsOpen(true));
+  const labelOf = (at) => t('access.housePhoto', { number: at + 1 });
 
   return (
     <View>
-      <GestureDetector gesture={swipe} touchAction="pan-y">
+      <GestureDetector gesture={Gesture.Race(swipe, tap)} touchAction="pan-y">
         <View
           collapsable={false}
           style={styles.window}
@@ -42,35 +49,40 @@ export default function HouseCarousel({ urls }) {
         >
           <Animated.View pointerEvents="none" style={[styles.film, slide]}>
             {urls.map((url, at) => (
-              <Picture
-                key={url}
-                url={url}
-                label={t('access.housePhoto', { number: at + 1 })}
-                style={styles.photo}
-              />
+              <Picture key={url} url={url} size="full" label={labelOf(at)} style={styles.photo} />
             ))}
           </Animated.View>
         </View>
       </GestureDetector>
-      {urls.length > 1 && (
-        <View style={layout.row}>
-          <IconButton
-            repeatable
-            icon="previous"
-            label={t('access.previousPhoto')}
-            onPress={() => turn(-1)}
-          />
-          <AppText
-            variant="small"
-            style={[layout.fill, layout.centredText]}
-          >{`${shown + 1} / ${urls.length}`}</AppText>
-          <IconButton
-            repeatable
-            icon="next"
-            label={t('access.nextPhoto')}
-            onPress={() => turn(1)}
-          />
-        </View>
+      <View style={[layout.row, styles.controls]}>
+        {urls.length > 1 && (
+          <>
+            <IconButton
+              repeatable
+              icon="previous"
+              label={t('access.previousPhoto')}
+              onPress={() => turn(-1)}
+            />
+            <AppText
+              variant="small"
+              style={[layout.fill, layout.centredText]}
+            >{`${shown + 1} / ${urls.length}`}</AppText>
+            <IconButton
+              repeatable
+              icon="next"
+              label={t('access.nextPhoto')}
+              onPress={() => turn(1)}
+            />
+          </>
+        )}
+        <IconButton
+          icon="enlarge"
+          label={t('photos.enlarge', { label: labelOf(shown) })}
+          onPress={() => setIsOpen(true)}
+        />
+      </View>
+      {isOpen && (
+        <PictureViewer url={urls[shown]} label={labelOf(shown)} onClose={() => setIsOpen(false)} />
       )}
     </View>
   );
@@ -79,5 +91,6 @@ export default function HouseCarousel({ urls }) {
 const styles = StyleSheet.create({
   window: { borderRadius: 8, overflow: 'hidden' },
   film: { flexDirection: 'row' },
-  photo: { width: '100%', aspectRatio: 1.8 },
+  photo: { width: '100%', aspectRatio: 4 / 3 },
+  controls: { justifyContent: 'flex-end' },
 });

@@ -3,23 +3,34 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../core/theme';
 import useI18n from '../../hooks/view/useI18n';
+import { layout } from '../../styles';
 import AppButton from '../atoms/AppButton';
 import AppText from '../atoms/AppText';
+import PageScrollView from '../atoms/PageScrollView';
 import ErrorLine from '../molecules/ErrorLine';
 import ListState from '../molecules/ListState';
 
-/** The camera and its shutter, or why there is none. `onShutter` gets the camera. */
-export default function Viewfinder({ granted, onOpenSettings, onShutter, children }) {
+/**
+ * A page's body with the camera, or why there is none. The shutter and its `captions` stay in view,
+ * however long the `children` are. `onShutter` gets the camera.
+ */
+export default function Viewfinder({
+  granted,
+  onOpenSettings,
+  onShutter,
+  captions = [],
+  children,
+}) {
   const { t } = useI18n();
   const camera = useRef();
   const [stage, setStage] = useState('starting');
   if (granted === undefined) return <ListState state="loading" />;
   if (!granted) {
     return (
-      <>
+      <PageScrollView>
         <AppText>{t('camera.denied')}</AppText>
         <AppButton label={t('camera.openSettings')} onPress={onOpenSettings} />
-      </>
+      </PageScrollView>
     );
   }
 
@@ -29,8 +40,20 @@ export default function Viewfinder({ granted, onOpenSettings, onShutter, childre
     setStage('ready');
   }
 
-  return (
+  const shutter = (
     <>
+      <View aria-live="polite" style={[layout.wrap, styles.captions]}>
+        {captions.map((caption) => (
+          <AppText key={caption} variant="small" style={layout.shrink}>
+            {caption}
+          </AppText>
+        ))}
+      </View>
+      <AppButton icon="camera" label={t('camera.shoot')} busy={stage !== 'ready'} onPress={shoot} />
+    </>
+  );
+  return (
+    <PageScrollView footer={stage === 'broken' ? <ErrorLine text={t('camera.broken')} /> : shutter}>
       <View aria-hidden style={styles.view}>
         <CameraView
           ref={camera}
@@ -42,17 +65,7 @@ export default function Viewfinder({ granted, onOpenSettings, onShutter, childre
         />
       </View>
       {children}
-      {stage === 'broken' ? (
-        <ErrorLine text={t('camera.broken')} />
-      ) : (
-        <AppButton
-          icon="camera"
-          label={t('camera.shoot')}
-          busy={stage !== 'ready'}
-          onPress={shoot}
-        />
-      )}
-    </>
+    </PageScrollView>
   );
 }
 
@@ -64,4 +77,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.viewfinder,
   },
+  captions: { justifyContent: 'space-between', rowGap: 0 },
 });

@@ -1,44 +1,59 @@
 import { useFormik } from 'formik';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { check } from '../../../rules/fields';
 import useI18n from './useI18n';
 
 /**
  * A formik form checked by a schema from `rules/`. `onSubmit` gets the clean values, and gives
  * back true once they are saved, or a problem to show beside its field. What she typed is never changed.
+ * `initialValues` names the fields in the order in which they are drawn.
  */
 export default function useRuleForm({ schema, initialValues, onSubmit }) {
   const { explain } = useI18n();
   const submitting = useRef(false);
+  const [isPreparing, setIsPreparing] = useState(false);
+  const [refusal, setRefusal] = useState();
+
+  const problemsIn = (values) =>
+    Object.fromEntries((check(schema, values).problems ?? []).map((it) => [it.field, it]));
+
   const formik = useFormik({
     initialValues,
     validateOnBlur: false,
-    validate: (values) =>
-      Object.fromEntries((check(schema, values).problems ?? []).map((it) => [it.field, it])),
+    validate: problemsIn,
     async onSubmit(values, { setFieldError, setStatus }) {
       const result = await onSubmit(check(schema, values).value);
       if (result?.field) setFieldError(result.field, result);
       setStatus(result);
+      return result;
     },
+  });
+  const problems = formik.submitCount > 0 ? formik.errors : {};
+
+  const field = (name) => ({
+    value: formik.values[name],
+    // A function of the field's latest value is also taken, as formik allows.
+    onChange: (value) => formik.setFieldValue(name, value),
+    error: problems[name] && explain(problems[name]),
+    revealOn: refusal?.field === name ? refusal : undefined,
   });
 
   return {
     values: formik.values,
-    dirty: formik.dirty,
+    problems,
+    dirty: formik.dirty || isPreparing,
     saved: formik.status === true,
-    busy: formik.isSubmitting,
-    /** A second tap while the first is being stored does nothing. */
+    busy: formik.isSubmitting || isPreparing,
+    /** A second tap while the first is being stored does nothing. The page scrolls to the first error. */
     async submit() {
-      if (submitting.current) return;
+      if (submitting.current || isPreparing) return;
       submitting.current = true;
-      await formik.submitForm().finally(() => (submitting.current = false));
+      const result = await formik.submitForm().finally(() => (submitting.current = false));
+      const found = problemsIn(formik.values);
+      setRefusal({ field: result?.field ?? Object.keys(initialValues).find((it) => found[it]) });
     },
-    field: (name) => ({
-      value: formik.values[name],
-      // A function of the field's latest value is also taken, as formik allows.
-      onChange: (value) => formik.setFieldValue(name, value),
-      error:
-        formik.submitCount > 0 && formik.errors[name] ? explain(formik.errors[name]) : undefined,
-    }),
+    field,
+    /** A field of photos. The form cannot be sent while one is being prepared. */
+    photoField: (name) => ({ ...field(name), onPreparing: setIsPreparing }),
   };
 }

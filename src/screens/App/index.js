@@ -1,5 +1,6 @@
 // Each gives a screen, loading it and its libraries when it is first opened rather than at start-up.
 export const agenda = () => require('./Agenda/AgendaScreen').default;
+export const extraList = () => require('./Invoices/ExtraListScreen').default;
 export const invoiceList = () => require('./Invoices/InvoiceListScreen').default;
 export const invoice = () => require('./Invoices/InvoiceScreen').default;
 export const extraPay = () => require('./Job/ExtraPayScreen').default;

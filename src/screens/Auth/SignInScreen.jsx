@@ -4,19 +4,19 @@ import AppButton from '../../components/atoms/AppButton';
 import AppText from '../../components/atoms/AppText';
 import TextField from '../../components/atoms/TextField';
 import ErrorLine from '../../components/molecules/ErrorLine';
-import NoticeCard from '../../components/organisms/NoticeCard';
-import { useAccount, useSignInFromLink } from '../../hooks/useAccount';
-import { useEndedSession } from '../../hooks/useOutbox';
+import { useAccount, useEndedSession, useSignInFromLink } from '../../hooks/useAccount';
 import useI18n from '../../hooks/view/useI18n';
 import useRuleForm from '../../hooks/view/useRuleForm';
 import { layout } from '../../styles';
 import LanguageChoice from '../LanguageChoice';
 import AuthLayout from './AuthLayout';
 
+const UNSENT_WORDS = { unauthenticated: 'signIn.unsent', membership_revoked: 'signIn.undelivered' };
+
 export default function SignInScreen() {
   const { t, explain } = useI18n();
   const { signIn } = useAccount();
-  const { expired, unsent, notices, dismiss } = useEndedSession();
+  const ended = useEndedSession();
   const fromLink = useSignInFromLink();
   const form = useRuleForm({
     schema: emailForm,
@@ -32,15 +32,12 @@ export default function SignInScreen() {
       <AppText color="muted" style={layout.centredText}>
         {t('signIn.lead')}
       </AppText>
-      {expired && (
+      {ended && (
         <ErrorLine
-          text={t('errors.unauthenticated')}
-          detail={unsent > 0 && t('signIn.unsent', { count: unsent })}
+          text={t(`signIn.ended.${ended.reason}`)}
+          detail={ended.unsent > 0 && t(UNSENT_WORDS[ended.reason], { count: ended.unsent })}
         />
       )}
-      {notices.map((notice) => (
-        <NoticeCard key={notice.key} notice={notice} onDismiss={dismiss} />
-      ))}
       <TextField
         {...email}
         error={fromLink.problem ? explain(fromLink.problem) : email.error}
@@ -52,6 +49,9 @@ export default function SignInScreen() {
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
+      {form.problems.email?.code === 'no_account' && (
+        <AppText variant="small">{t('signIn.invited')}</AppText>
+      )}
       <AppButton
         label={t('signIn.continue')}
         busy={form.busy || fromLink.busy}

@@ -6,10 +6,15 @@ import { dropTemporary, photoFiles } from './photoFiles';
 const LONG_SIDE = 2048;
 const QUALITY = 0.7;
 
+/** What she picked is damaged, or is no picture. */
+export class UnreadablePicture extends Error {}
+
+const unreadable = (cause) => Promise.reject(new UnreadablePicture(undefined, { cause }));
+
 /** The size is read from the decoded picture, since a camera's own figures can ignore its rotation. */
 async function shrunk(uri) {
   const context = ImageManipulator.manipulate(uri);
-  let image = await context.renderAsync();
+  let image = await context.renderAsync().catch(unreadable);
   const { width, height } = image;
   // Resizing would also enlarge a small picture.
   if (Math.max(width, height) > LONG_SIDE) {
@@ -26,12 +31,12 @@ async function shrunk(uri) {
   }
 }
 
-/** Shrinks a shot and keeps it where a restart finds it. Gives the photo's `{id, uri}`. */
+/** Shrinks a shot and keeps it where a restart finds it. Gives the photo's id. */
 export async function keepShot(uri) {
   const id = randomUUID();
   await photoFiles.keep(id, await shrunk(uri));
   await dropTemporary(uri);
-  return { id, uri: await photoFiles.uriOf(id) };
+  return id;
 }
 
 /** In a browser the camera says it is ready a moment before it has a frame to give. */
@@ -47,4 +52,4 @@ export async function takeShot(camera, triesLeft = 30) {
 
 /** The system's own picker, which needs no permission. Gives nothing if she picks nothing. */
 export const pickFromLibrary = async () =>
-  (await launchImageLibraryAsync({ mediaTypes: 'images' })).assets?.[0].uri;
+  (await launchImageLibraryAsync({ mediaTypes: 'images' }).catch(unreadable)).assets?.[0].uri;

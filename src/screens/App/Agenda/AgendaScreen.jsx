@@ -1,11 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { monthStart } from '../../../../rules/days';
 import { blockForm } from '../../../../rules/unavailability';
 import AppButton from '../../../components/atoms/AppButton';
 import AppText from '../../../components/atoms/AppText';
 import PageScrollView from '../../../components/atoms/PageScrollView';
-import ErrorLine from '../../../components/molecules/ErrorLine';
 import RecordRow from '../../../components/molecules/RecordRow';
 import MonthGrid from '../../../components/organisms/MonthGrid';
 import TextDialog from '../../../components/organisms/TextDialog';
@@ -14,37 +12,41 @@ import { useToday } from '../../../hooks/useNow';
 import useI18n from '../../../hooks/view/useI18n';
 import RecordSection from '../shared/RecordSection';
 import ScreenLayout from '../shared/ScreenLayout';
+import PickedDay from './PickedDay';
 
-export default function AgendaScreen() {
-  const { t, format, explain } = useI18n();
+export default function AgendaScreen({ navigation }) {
+  const { t, format } = useI18n();
   const today = useToday();
   const [month, setMonth] = useState(monthStart(today));
   const { jobsByDay, blocks, state, toggle, block } = useAgenda(month);
-  const [problem, setProblem] = useState();
+  const [picked, setPicked] = useState();
   const [explaining, setExplaining] = useState();
 
   function turn(to) {
-    setProblem();
+    setPicked();
     setMonth(to);
   }
 
+  const jobCount = jobsByDay.get(picked?.day)?.length ?? 0;
+  const footer = (picked?.problem || jobCount > 0) && (
+    <PickedDay
+      {...picked}
+      jobCount={jobCount}
+      onOpen={() => navigation.navigate('Schedule', { day: picked.day })}
+    />
+  );
+
   return (
     <ScreenLayout isTab title={t('tabs.agenda')}>
-      <PageScrollView>
-        <View style={styles.message}>
-          {problem ? (
-            <ErrorLine text={explain({ code: problem })} />
-          ) : (
-            <AppText variant="small">{t('agenda.hint')}</AppText>
-          )}
-        </View>
+      <PageScrollView footer={footer}>
+        <AppText variant="small">{t('agenda.hint')}</AppText>
         <MonthGrid
           month={month}
           today={today}
           jobsByDay={jobsByDay}
           blocks={blocks}
           onTurn={turn}
-          onPick={(day) => setProblem(toggle(day, format.date(day)))}
+          onPick={(day) => setPicked({ day, problem: toggle(day, format.date(day)) })}
         />
         <RecordSection
           name="blockedDays"
@@ -83,6 +85,3 @@ export default function AgendaScreen() {
     </ScreenLayout>
   );
 }
-
-// Tall enough for either text, so that the days do not move under her thumb.
-const styles = StyleSheet.create({ message: { minHeight: 32, justifyContent: 'center' } });

@@ -12,19 +12,28 @@ export default function InvoiceScreen({ route }) {
   const { t, format } = useI18n();
   const { byId, state } = useList('invoices');
   const invoice = byId.get(route.params.invoiceId);
-  if (!invoice) return <MissingRecord name="invoice" state={state} />;
+  if (!invoice)
+    return <MissingRecord title={t('invoice.title')} reason={t('invoice.gone')} state={state} />;
 
   const linesOf = (kind) =>
     invoice.lines
       .filter((it) => it.kind === kind)
-      .map((it) => [it.refId, `${format.shortDay(it.day)} · ${it.label}`, it.amountCents]);
+      .map((it) => [
+        it.refId,
+        `${format.shortDay(it.day)} · ${it.label}`,
+        format.money(it.amountCents),
+      ]);
+  const amountOf = ({ amountCents, voidedAt }) =>
+    voidedAt
+      ? t('invoice.voided', { amount: format.money(amountCents) })
+      : format.money(amountCents);
   const sections = [
     { key: 'jobs', icon: 'job', rows: linesOf('job') },
     { key: 'extras', icon: 'extras', rows: linesOf('extra') },
     {
       key: 'payments',
       icon: 'invoices',
-      rows: invoice.payments.map((it) => [it.id, format.moment(it.paidAt), it.amountCents]),
+      rows: invoice.payments.map((it) => [it.id, format.moment(it.paidAt), amountOf(it)]),
     },
   ];
   return (
@@ -44,8 +53,8 @@ export default function InvoiceScreen({ route }) {
         }
         renderItem={({ item: { key, icon, rows } }) => (
           <TitledSection title={t(`invoice.${key}`)} icon={icon}>
-            {rows.map(([id, label, cents]) => (
-              <DetailRow key={id} label={label} value={format.money(cents)} />
+            {rows.map(([id, label, amount]) => (
+              <DetailRow key={id} label={label} value={amount} />
             ))}
             {rows.length === 0 && <AppText color="muted">{t('invoice.nothing')}</AppText>}
           </TitledSection>

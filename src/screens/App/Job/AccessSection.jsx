@@ -4,13 +4,14 @@ import AppText from '../../../components/atoms/AppText';
 import TitledSection from '../../../components/atoms/TitledSection';
 import CopyableField from '../../../components/molecules/CopyableField';
 import PropertyMap from '../../../components/molecules/PropertyMap';
+import StatusLine from '../../../components/molecules/StatusLine';
 import HouseCarousel from '../../../components/organisms/HouseCarousel';
 import useAccess from '../../../hooks/useAccess';
 import useI18n from '../../../hooks/view/useI18n';
 
 export default function AccessSection({ job }) {
   const { t } = useI18n();
-  const { property, state, secrets, why, showWay, copy } = useAccess(job);
+  const { property, state, secrets, outdated, why, showWay, copy } = useAccess(job);
   const given = ACCESS_FIELDS.filter((name) => secrets?.[name]);
   return (
     <TitledSection title={t('access.title')} icon="access">
@@ -28,6 +29,7 @@ export default function AccessSection({ job }) {
       ) : (
         <AppText color="muted">{t(`list.${state}`)}</AppText>
       )}
+      {outdated && <StatusLine text={t('access.outdated')} detail={t('access.outdatedDetail')} />}
       {given.map((name) => (
         <CopyableField key={name} label={t(`access.${name}`)} value={secrets[name]} onCopy={copy} />
       ))}

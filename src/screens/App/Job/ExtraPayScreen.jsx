@@ -2,23 +2,24 @@ import { useMemo } from 'react';
 import { typedExtraForm } from '../../../../rules/extras';
 import TextField from '../../../components/atoms/TextField';
 import { useMembership } from '../../../hooks/useCompanies';
+import { useDraftForm } from '../../../hooks/useDraft';
 import { queueWithPhotos } from '../../../hooks/useRecords';
 import useI18n from '../../../hooks/view/useI18n';
-import useRuleForm from '../../../hooks/view/useRuleForm';
 import FormPage from '../shared/FormPage';
 import PhotoField from '../shared/PhotoField';
-import withJob from './withJob';
+import { withJobForm } from './withJob';
 
-function ExtraPay({ job }) {
+function ExtraPay({ job, closedBy }) {
   const { t } = useI18n();
   const { currency } = useMembership();
-  const form = useRuleForm({
+  const form = useDraftForm({
+    name: `extra/${job.id}`,
     schema: useMemo(() => typedExtraForm(currency), [currency]),
     initialValues: { description: '', amountCents: '', minutes: '', photoIds: [] },
     onSubmit: (extra) => queueWithPhotos(job, 'extra', { ...extra, jobId: job.id }),
   });
   return (
-    <FormPage title={t('extras.title')} form={form}>
+    <FormPage title={t('extras.title')} form={form} closedBy={closedBy}>
       <TextField {...form.field('description')} label={t('labels.description')} multiline />
       <TextField
         {...form.field('amountCents')}
@@ -26,9 +27,9 @@ function ExtraPay({ job }) {
         inputMode="decimal"
       />
       <TextField {...form.field('minutes')} label={t('labels.minutes')} inputMode="numeric" />
-      <PhotoField {...form.field('photoIds')} label={t('labels.optionalPhoto')} max={1} />
+      <PhotoField {...form.photoField('photoIds')} label={t('labels.optionalPhoto')} max={1} />
     </FormPage>
   );
 }
 
-export default withJob(ExtraPay);
+export default withJobForm(ExtraPay);

@@ -2,22 +2,24 @@ import { INCIDENT_CATEGORIES, incidentForm } from '../../../../rules/incidents';
 import { RECORD_PHOTOS_MAX } from '../../../../rules/photos';
 import TextField from '../../../components/atoms/TextField';
 import RadioGroup from '../../../components/molecules/RadioGroup';
+import { useDraftForm } from '../../../hooks/useDraft';
 import { queueWithPhotos } from '../../../hooks/useRecords';
 import useI18n from '../../../hooks/view/useI18n';
-import useRuleForm from '../../../hooks/view/useRuleForm';
 import FormPage from '../shared/FormPage';
 import PhotoField from '../shared/PhotoField';
-import withJob from './withJob';
+import { withJobForm } from './withJob';
 
-function IncidentReport({ job }) {
+function IncidentReport({ job, closedBy }) {
   const { t } = useI18n();
-  const form = useRuleForm({
+  const form = useDraftForm({
+    name: `incident/${job.id}`,
     schema: incidentForm,
     initialValues: { category: INCIDENT_CATEGORIES[0], description: '', photoIds: [] },
-    onSubmit: (incident) => queueWithPhotos(job, 'incident', { ...incident, jobId: job.id }),
+    onSubmit: (incident) =>
+      queueWithPhotos(job, 'incident', { ...incident, jobId: job.id, propertyId: job.propertyId }),
   });
   return (
-    <FormPage title={t('incidents.add')} form={form}>
+    <FormPage title={t('incidents.add')} form={form} closedBy={closedBy}>
       <RadioGroup
         {...form.field('category')}
         label={t('labels.category')}
@@ -25,7 +27,7 @@ function IncidentReport({ job }) {
       />
       <TextField {...form.field('description')} label={t('labels.description')} multiline />
       <PhotoField
-        {...form.field('photoIds')}
+        {...form.photoField('photoIds')}
         label={t('labels.incidentPhotos')}
         max={RECORD_PHOTOS_MAX}
       />
@@ -33,4 +35,4 @@ function IncidentReport({ job }) {
   );
 }
 
-export default withJob(IncidentReport);
+export default withJobForm(IncidentReport);

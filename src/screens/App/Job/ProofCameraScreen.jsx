@@ -1,66 +1,68 @@
 import { useState } from 'react';
-import { AREA_MAX, OTHER_AREA, STANDARD_AREAS } from '../../../../rules/properties';
+import { AREA_MAX, OTHER_AREA } from '../../../../rules/properties';
 import { cleanText } from '../../../../rules/text';
-import AppText from '../../../components/atoms/AppText';
-import PageScrollView from '../../../components/atoms/PageScrollView';
 import TextField from '../../../components/atoms/TextField';
 import RadioGroup from '../../../components/molecules/RadioGroup';
 import Viewfinder from '../../../components/organisms/Viewfinder';
-import { areaName } from '../../../helpers/areaName';
+import { areaChoices, areaName } from '../../../helpers/areas';
+import { captureFromCamera, useCameraAccess } from '../../../hooks/useCamera';
+import { useDraft } from '../../../hooks/useDraft';
 import { useList } from '../../../hooks/useList';
-import {
-  captureFromCamera,
-  queuePhoto,
-  useCameraAccess,
-  usePhotos,
-} from '../../../hooks/usePhotos';
+import { queuePhoto, usePhotos } from '../../../hooks/usePhotos';
 import useI18n from '../../../hooks/view/useI18n';
-import { layout } from '../../../styles';
 import ScreenLayout from '../shared/ScreenLayout';
-import withJob from './withJob';
+import { withJob } from './withJob';
+
+/** The area that she last chose on this job, and what she typed for Other. */
+function useAreaChoice(job, areas) {
+  const draft = useDraft(`area/${job.id}`);
+  const [choice, setChoice] = useState(draft.values ?? { typed: '' });
+  function change(changes) {
+    setChoice({ ...choice, ...changes });
+    draft.save({ ...choice, ...changes });
+  }
+  return {
+    chosen: areas.includes(choice.chosen) ? choice.chosen : areas[0],
+    typed: choice.typed,
+    change,
+  };
+}
 
 function ProofCamera({ job }) {
   const { t } = useI18n();
-  const property = useList('properties').byId.get(job.propertyId);
+  const { id: parentId, companyId, propertyId } = job;
   const { photos } = usePhotos(job.id);
-  const areas = [...new Set([...STANDARD_AREAS, ...(property?.areas ?? []), OTHER_AREA])];
-  const [chosen, setChosen] = useState(areas[0]);
-  const [typed, setTyped] = useState('');
+  const areas = areaChoices(t, useList('properties').byId.get(propertyId)?.areas);
+  const { chosen, typed, change } = useAreaChoice(job, areas);
   const area = (chosen === OTHER_AREA && cleanText(typed)) || chosen;
-  const details = {
-    companyId: job.companyId,
-    parentType: 'job',
-    parentId: job.id,
-    phase: 'proof',
-    area,
-  };
+  const details = { companyId, propertyId, parentType: 'job', parentId, phase: 'proof', area };
   return (
     <ScreenLayout title={t('photos.title')}>
-      <PageScrollView>
-        <Viewfinder
-          {...useCameraAccess()}
-          onShutter={(camera) => captureFromCamera(camera, (photo) => queuePhoto(photo, details))}
-        >
-          <RadioGroup
-            hideLabel
-            label={t('labels.area')}
-            options={areas.map((it) => [it, areaName(t, it)])}
-            value={chosen}
-            onChange={setChosen}
+      <Viewfinder
+        {...useCameraAccess()}
+        onShutter={(camera) => captureFromCamera(camera, (id) => queuePhoto(id, details))}
+        captions={[
+          t('photos.area', { area: areaName(t, area) }),
+          photos.length > 0 ? t('photos.taken', { count: photos.length }) : t('photos.empty'),
+        ]}
+      >
+        <RadioGroup
+          hideLabel
+          label={t('labels.area')}
+          options={areas.map((it) => [it, areaName(t, it)])}
+          value={chosen}
+          onChange={(it) => change({ chosen: it })}
+        />
+        {chosen === OTHER_AREA && (
+          <TextField
+            label={t('labels.otherArea')}
+            maxLength={AREA_MAX}
+            value={typed}
+            onChange={(it) => change({ typed: it })}
+            revealOn={chosen}
           />
-          {chosen === OTHER_AREA && (
-            <TextField
-              label={t('labels.otherArea')}
-              maxLength={AREA_MAX}
-              value={typed}
-              onChange={setTyped}
-            />
-          )}
-        </Viewfinder>
-        <AppText variant="small" aria-live="polite" style={layout.centredText}>
-          {photos.length > 0 ? t('photos.taken', { count: photos.length }) : t('photos.empty')}
-        </AppText>
-      </PageScrollView>
+        )}
+      </Viewfinder>
     </ScreenLayout>
   );
 }

@@ -10,7 +10,9 @@ import CardList from '../shared/CardList';
 import ScreenLayout from '../shared/ScreenLayout';
 import { SuppliesSection } from './sections';
 import SupplyDialog from './SupplyDialog';
-import withJob from './withJob';
+import { withJob } from './withJob';
+
+const byKindThenName = (a, b) => a.kind.localeCompare(b.kind) || a.name.localeCompare(b.name);
 
 function Supplies({ job }) {
   const { t } = useI18n();
@@ -19,7 +21,7 @@ function Supplies({ job }) {
   return (
     <ScreenLayout title={t('supplies.add')}>
       <CardList
-        data={rows}
+        data={[...rows].sort(byKindThenName)}
         state={state}
         icon="supplies"
         empty={t('supplies.noCatalog')}

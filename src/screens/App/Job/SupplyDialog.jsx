@@ -2,9 +2,12 @@ import { SUPPLY_ACTIONS, supplyForm } from '../../../../rules/supplies';
 import AppDialog from '../../../components/atoms/AppDialog';
 import TextField from '../../../components/atoms/TextField';
 import RadioGroup from '../../../components/molecules/RadioGroup';
+import Thumbnail from '../../../components/molecules/Thumbnail';
+import { showMessage } from '../../../helpers/toast';
 import { queueWithPhotos } from '../../../hooks/useRecords';
 import useI18n from '../../../hooks/view/useI18n';
 import useRuleForm from '../../../hooks/view/useRuleForm';
+import { layout } from '../../../styles';
 import PhotoField from '../shared/PhotoField';
 
 export default function SupplyDialog({ job, item, onClose }) {
@@ -12,8 +15,12 @@ export default function SupplyDialog({ job, item, onClose }) {
   const form = useRuleForm({
     schema: supplyForm,
     initialValues: { itemId: item.id, action: 'request', quantity: '1', photoIds: [] },
-    onSubmit: async (line) =>
-      (await queueWithPhotos(job, 'supply', { ...line, jobId: job.id })) && onClose(),
+    onSubmit: async (line) => {
+      if (!(await queueWithPhotos(job, 'supply', { ...line, jobId: job.id }))) return;
+      onClose();
+      // The new line is below the catalogue, most often out of view.
+      showMessage(t('supplies.added', { quantity: line.quantity, name: item.name }));
+    },
   });
   const { action, photoIds } = form.values;
   return (
@@ -31,8 +38,9 @@ export default function SupplyDialog({ job, item, onClose }) {
       />
       <TextField {...form.field('quantity')} label={t('labels.quantity')} inputMode="numeric" />
       {(action !== 'request' || photoIds.length > 0) && (
-        <PhotoField {...form.field('photoIds')} label={t('labels.optionalPhoto')} max={1} />
+        <PhotoField {...form.photoField('photoIds')} label={t('labels.optionalPhoto')} max={1} />
       )}
+      {item.imageUrl && <Thumbnail url={item.imageUrl} label={item.name} style={layout.tile} />}
     </AppDialog>
   );
 }

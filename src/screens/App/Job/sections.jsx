@@ -1,26 +1,19 @@
 // The job's sections that only list records; each adds through a page of its own.
 import { useNavigation } from '@react-navigation/native';
 import { EXTRA_STATUSES } from '../../../../rules/extras';
+import AppText from '../../../components/atoms/AppText';
+import TitledSection from '../../../components/atoms/TitledSection';
 import RecordRow from '../../../components/molecules/RecordRow';
 import { useList } from '../../../hooks/useList';
 import { usePhotos } from '../../../hooks/usePhotos';
-import { useJobRecords, useRecords } from '../../../hooks/useRecords';
+import { useJobRecords } from '../../../hooks/useRecords';
+import useTickets, { opensTickets } from '../../../hooks/useTickets';
 import useI18n from '../../../hooks/view/useI18n';
+import ExtraRow from '../shared/ExtraRow';
 import ParentPhotos from '../shared/ParentPhotos';
+import PhotoList from '../shared/PhotoList';
 import RecordSection from '../shared/RecordSection';
-
-/** `describe` gives the words of one record's row. */
-function Rows({ records, describe, withPhotos = true, ...section }) {
-  return (
-    <RecordSection {...section} isEmpty={records.length === 0}>
-      {records.map((it) => (
-        <RecordRow key={it.id} status={it.status} standing={it.standing} {...describe(it)}>
-          {withPhotos && <ParentPhotos parentId={it.id} />}
-        </RecordRow>
-      ))}
-    </RecordSection>
-  );
-}
+import IncidentRow from './IncidentRow';
 
 export function PhotosSection({ job, onAdd }) {
   const { photos, state } = usePhotos(job.id, job.day);
@@ -32,7 +25,7 @@ export function PhotosSection({ job, onAdd }) {
       isEmpty={photos.length === 0}
       onAdd={onAdd}
     >
-      <ParentPhotos parentId={job.id} />
+      <PhotoList photos={photos} />
     </RecordSection>
   );
 }
@@ -40,60 +33,90 @@ export function PhotosSection({ job, onAdd }) {
 export function SuppliesSection({ job, onAdd }) {
   const { t } = useI18n();
   const catalog = useList('catalog');
-  const describe = ({ itemId, itemName, action, quantity }) => ({
-    title: `${quantity} × ${itemName ?? catalog.byId.get(itemId)?.name ?? ''}`,
-    detail: t(`supplyAction.${action}`),
-  });
+  const { records, state } = useJobRecords('supplyLines', job);
   return (
-    <Rows
-      name="supplies"
-      {...useJobRecords('supplyLines', job)}
-      describe={describe}
-      onAdd={onAdd}
-    />
+    <RecordSection name="supplies" state={state} isEmpty={records.length === 0} onAdd={onAdd}>
+      {records.map(({ id, itemId, itemName, action, quantity, status, standing }) => (
+        <RecordRow
+          key={id}
+          title={`${quantity} × ${itemName ?? catalog.byId.get(itemId)?.name ?? ''}`}
+          detail={t(`supplyAction.${action}`)}
+          status={status}
+          standing={standing}
+        >
+          <ParentPhotos parentId={id} />
+        </RecordRow>
+      ))}
+    </RecordSection>
   );
 }
 
 export function ExtrasSection({ job, onAdd }) {
-  const { t, format } = useI18n();
   const { records, state } = useJobRecords('extras', job);
   const byStatus = EXTRA_STATUSES.flatMap((status) => records.filter((it) => it.status === status));
-  const describe = ({ amountCents, minutes, description }) => ({
-    title: format.money(amountCents),
-    detail: minutes && t('extras.minutes', { count: minutes }),
-    text: description,
-  });
-  return <Rows name="extras" records={byStatus} state={state} describe={describe} onAdd={onAdd} />;
+  return (
+    <RecordSection
+      name="extras"
+      state={state}
+      isEmpty={records.length === 0}
+      draft={`extra/${job.id}`}
+      onAdd={onAdd}
+    >
+      {byStatus.map((extra) => (
+        <ExtraRow key={extra.id} extra={extra} />
+      ))}
+    </RecordSection>
+  );
 }
 
 export function IncidentsSection({ job, onAdd }) {
-  const { t, format } = useI18n();
-  const describe = ({ category, createdAt, description }) => ({
-    title: t(`category.${category}`),
-    detail: format.moment(createdAt),
-    text: description,
-  });
+  const { records, state } = useJobRecords('incidents', job);
   return (
-    <Rows
+    <RecordSection
       name="incidents"
       icon="problem"
-      {...useJobRecords('incidents', job)}
-      describe={describe}
+      state={state}
+      isEmpty={records.length === 0}
+      draft={`incident/${job.id}`}
       onAdd={onAdd}
-    />
+    >
+      {records.map((incident) => (
+        <IncidentRow key={incident.id} incident={incident} job={job} />
+      ))}
+    </RecordSection>
   );
 }
 
 export function TicketsSection({ job, onAdd }) {
   const { t } = useI18n();
   const navigation = useNavigation();
-  const tickets = useRecords('tickets', ({ propertyId }) => propertyId === job.propertyId);
-  const describe = ({ id, title, priority }) => ({
-    title,
-    detail: t(`priority.${priority}`),
-    onPress: () => navigation.navigate('Ticket', { ticketId: id }),
-  });
+  const { tickets, state } = useTickets(({ propertyId }) => propertyId === job.propertyId);
+  if (!opensTickets(job) && tickets.length === 0) {
+    return (
+      <TitledSection title={t('maintenance.title')} icon="maintenance">
+        <AppText color="muted">{t('maintenance.hidden')}</AppText>
+      </TitledSection>
+    );
+  }
   return (
-    <Rows name="maintenance" {...tickets} describe={describe} withPhotos={false} onAdd={onAdd} />
+    <RecordSection
+      name="maintenance"
+      state={state}
+      isEmpty={tickets.length === 0}
+      draft={`ticket/${job.propertyId}`}
+      onAdd={onAdd}
+    >
+      {tickets.map(({ id, title, priority, status, standing }) => (
+        <RecordRow
+          key={id}
+          title={title}
+          detail={t(`priority.${priority}`)}
+          status={status}
+          standing={standing}
+          onPress={() => navigation.navigate('Ticket', { ticketId: id })}
+        />
+      ))}
+      {tickets.length > 0 && <AppText variant="small">{t('maintenance.window')}</AppText>}
+    </RecordSection>
   );
 }

@@ -7,6 +7,9 @@ import StripedCard from '../../../components/atoms/StripedCard';
 import CardSummary from '../../../components/molecules/CardSummary';
 import DeliveryLine from '../../../components/molecules/DeliveryLine';
 import RadioGroup from '../../../components/molecules/RadioGroup';
+import StatusLine from '../../../components/molecules/StatusLine';
+import { useMembership } from '../../../hooks/useCompanies';
+import { useHasDraft } from '../../../hooks/useDraft';
 import useTickets from '../../../hooks/useTickets';
 import useI18n from '../../../hooks/view/useI18n';
 import { layout } from '../../../styles';
@@ -15,20 +18,26 @@ import ScreenLayout from '../shared/ScreenLayout';
 
 const byPropertyThenStatus = (a, b) =>
   a.propertyName.localeCompare(b.propertyName) ||
-  TICKET_STATUSES.indexOf(a.status) - TICKET_STATUSES.indexOf(b.status);
+  a.propertyId.localeCompare(b.propertyId) ||
+  TICKET_STATUSES.indexOf(a.status) - TICKET_STATUSES.indexOf(b.status) ||
+  b.createdAt.localeCompare(a.createdAt);
 
 export default function MaintenanceListScreen({ navigation }) {
   const { t, format } = useI18n();
   const [status, setStatus] = useState('all');
   const { tickets, state } = useTickets((ticket) => status === 'all' || ticket.status === status);
   tickets.sort(byPropertyThenStatus);
+  const hasDraft = useHasDraft(`ticket/${useMembership().companyId}`);
 
   const renderItem = ({ item, index }) => (
     <View style={layout.stack}>
       {item.propertyId !== tickets[index - 1]?.propertyId && (
-        <AppText variant="strong" color="primary" role="heading">
-          {item.propertyName}
-        </AppText>
+        <View>
+          <AppText variant="strong" color="primary" role="heading">
+            {item.propertyName}
+          </AppText>
+          {item.address && <AppText variant="small">{item.address}</AppText>}
+        </View>
       )}
       <StripedCard status={item.status}>
         <CardSummary
@@ -51,6 +60,7 @@ export default function MaintenanceListScreen({ navigation }) {
         state={state}
         icon="maintenance"
         empty={t('maintenance.empty')}
+        ListFooterComponent={<AppText variant="small">{t('maintenance.window')}</AppText>}
         header={
           <>
             <AppButton
@@ -58,6 +68,9 @@ export default function MaintenanceListScreen({ navigation }) {
               label={t('maintenance.add')}
               onPress={() => navigation.navigate('NewTicket', {})}
             />
+            {hasDraft && (
+              <StatusLine icon="waiting" color="secondary" text={t('form.unfinished')} />
+            )}
             <RadioGroup
               hideLabel
               label={t('labels.status')}

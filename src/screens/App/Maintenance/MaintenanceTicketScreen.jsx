@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { noteForm } from '../../../../rules/notes';
 import { UNFINISHED } from '../../../../rules/tickets';
 import AppButton from '../../../components/atoms/AppButton';
 import AppText from '../../../components/atoms/AppText';
@@ -9,35 +8,49 @@ import TitledSection from '../../../components/atoms/TitledSection';
 import CardSummary from '../../../components/molecules/CardSummary';
 import DeliveryLine from '../../../components/molecules/DeliveryLine';
 import RecordRow from '../../../components/molecules/RecordRow';
-import TextDialog from '../../../components/organisms/TextDialog';
+import ConfirmDialog from '../../../components/organisms/ConfirmDialog';
 import { queueWrite } from '../../../hooks/attempt';
+import { useMembership } from '../../../hooks/useCompanies';
+import { useNotices } from '../../../hooks/useNotices';
 import { queuePhoto, usePhotos } from '../../../hooks/usePhotos';
 import { queueRecord } from '../../../hooks/useRecords';
 import useTickets from '../../../hooks/useTickets';
 import useI18n from '../../../hooks/view/useI18n';
+import DraftTextDialog from '../shared/DraftTextDialog';
+import LiveNoticeCard from '../shared/LiveNoticeCard';
 import MissingRecord from '../shared/MissingRecord';
 import ParentPhotos from '../shared/ParentPhotos';
 import PhotoButtons from '../shared/PhotoButtons';
 import RecordSection from '../shared/RecordSection';
 import ScreenLayout from '../shared/ScreenLayout';
 
-export default function MaintenanceTicketScreen({ route }) {
-  const { t, format } = useI18n();
-  const { ticketId } = route.params;
-  const {
-    tickets: [ticket],
-    state,
-  } = useTickets(({ id }) => id === ticketId);
-  const { photos } = usePhotos(ticketId);
-  const [commenting, setCommenting] = useState(false);
-  if (!ticket) return <MissingRecord name="ticket" state={state} />;
+/** It echoes the version on her screen, so that it cannot undo what the office has done since. */
+function MarkDone({ ticket }) {
+  const { t } = useI18n();
+  const [asked, setAsked] = useState();
+  return (
+    <>
+      <AppButton color="success" label={t('ticket.markDone')} onPress={() => setAsked(ticket)} />
+      {asked && (
+        <ConfirmDialog
+          {...t('confirm.markDone', { returnObjects: true })}
+          color="success"
+          onConfirm={() =>
+            queueWrite(asked, 'ticketDone', { ticketId: asked.id, updatedAt: asked.updatedAt })
+          }
+          onClose={() => setAsked()}
+        />
+      )}
+    </>
+  );
+}
 
-  const after = {
-    companyId: ticket.companyId,
-    parentType: 'ticket',
-    parentId: ticketId,
-    phase: 'after',
-  };
+function TicketPage({ ticket, onComment }) {
+  const { t, format } = useI18n();
+  const { id: ticketId, companyId } = ticket;
+  const { photos } = usePhotos(ticketId);
+  const refused = useNotices().find(({ key }) => key === ticketId);
+  const after = { companyId, parentType: 'ticket', parentId: ticketId, phase: 'after' };
   return (
     <ScreenLayout title={t('ticket.title')}>
       <PageScrollView>
@@ -45,19 +58,14 @@ export default function MaintenanceTicketScreen({ route }) {
           <CardSummary
             title={ticket.title}
             status={ticket.status}
-            detail={ticket.propertyName}
+            detail={[ticket.propertyName, ticket.address].filter(Boolean).join('\n')}
             corner={t(`priority.${ticket.priority}`)}
           />
           <AppText selectable>{ticket.description}</AppText>
           {ticket.standing && <DeliveryLine standing={ticket.standing} />}
-          {UNFINISHED.includes(ticket.status) && (
-            <AppButton
-              color="success"
-              label={t('ticket.markDone')}
-              onPress={() => queueWrite(ticket, 'ticketDone', { ticketId })}
-            />
-          )}
+          {UNFINISHED.includes(ticket.status) && <MarkDone ticket={ticket} />}
         </StripedCard>
+        {refused && <LiveNoticeCard notice={refused} />}
         {photos.some(({ phase }) => phase === 'before') && (
           <TitledSection title={t('ticket.before')} icon="camera">
             <ParentPhotos parentId={ticketId} phase="before" />
@@ -65,13 +73,18 @@ export default function MaintenanceTicketScreen({ route }) {
         )}
         <TitledSection title={t('ticket.after')} icon="camera">
           <ParentPhotos parentId={ticketId} phase="after" />
-          <PhotoButtons onPhoto={(photo) => queuePhoto(photo, after)} />
+          <PhotoButtons onPhoto={(id) => queuePhoto(id, after)} />
         </TitledSection>
-        <RecordSection name="timeline" state="ready" onAdd={() => setCommenting(true)}>
+        <RecordSection
+          name="timeline"
+          state="ready"
+          draft={`comment/${ticketId}`}
+          onAdd={onComment}
+        >
           {ticket.timeline.map(({ id, authorName, at, status, text }) => (
             <RecordRow
               key={id}
-              title={authorName ?? t('timeline.office')}
+              title={authorName ?? t('common.office')}
               detail={format.moment(at)}
               status={status}
               text={text}
@@ -79,15 +92,41 @@ export default function MaintenanceTicketScreen({ route }) {
           ))}
         </RecordSection>
       </PageScrollView>
-      {commenting && (
-        <TextDialog
+    </ScreenLayout>
+  );
+}
+
+/** The comment's dialog is kept apart from the page, so that it stays if the ticket is taken away. */
+export default function MaintenanceTicketScreen({ route }) {
+  const { t } = useI18n();
+  const { ticketId } = route.params;
+  const { maintenanceEnabled } = useMembership();
+  const {
+    tickets: [ticket],
+    state,
+  } = useTickets(({ id }) => id === ticketId);
+  const [commentingOn, setCommentingOn] = useState();
+  const missing = maintenanceEnabled
+    ? { reason: t('ticket.gone'), state }
+    : { reason: t('maintenance.off') };
+  const isOpen = maintenanceEnabled && ticket;
+  return (
+    <>
+      {isOpen ? (
+        <TicketPage ticket={ticket} onComment={() => setCommentingOn(ticket)} />
+      ) : (
+        <MissingRecord title={t('ticket.title')} {...missing} />
+      )}
+      {commentingOn && (
+        <DraftTextDialog
+          name={`comment/${ticketId}`}
           title={t('timeline.add')}
-          schema={noteForm}
-          confirm={{ label: t('common.save') }}
-          onSave={({ text }) => queueRecord(ticket, 'ticketComment', { ticketId, text })}
-          onClose={() => setCommenting(false)}
+          about={isOpen ? undefined : missing.reason}
+          label={t('common.save')}
+          onSave={(comment) => queueRecord(commentingOn, 'ticketComment', { ...comment, ticketId })}
+          onClose={() => setCommentingOn()}
         />
       )}
-    </ScreenLayout>
+    </>
   );
 }

@@ -4,22 +4,29 @@ import AppText from '../../../components/atoms/AppText';
 import TextField from '../../../components/atoms/TextField';
 import RadioGroup from '../../../components/molecules/RadioGroup';
 import { useMembership } from '../../../hooks/useCompanies';
-import { useList } from '../../../hooks/useList';
+import { useDraftForm } from '../../../hooks/useDraft';
 import { queueWithPhotos } from '../../../hooks/useRecords';
+import { useTicketProperties } from '../../../hooks/useTickets';
 import useI18n from '../../../hooks/view/useI18n';
-import useRuleForm from '../../../hooks/view/useRuleForm';
 import FormPage from '../shared/FormPage';
 import PhotoField from '../shared/PhotoField';
 
+/** Where two properties share a name, the address tells them apart. */
+const nameAmong = (properties, { id, name, address }) =>
+  properties.some((other) => other.id !== id && other.name === name)
+    ? `${name} · ${address}`
+    : name;
+
 export default function NewTicketScreen({ route: { params } }) {
   const { t } = useI18n();
-  const { companyId } = useMembership();
-  const { rows, state } = useList('properties');
-  const properties = rows.filter(({ id }) => !params.propertyId || id === params.propertyId);
-  const form = useRuleForm({
+  const { companyId, maintenanceEnabled } = useMembership();
+  const { properties: all, state } = useTicketProperties();
+  const properties = all.filter(({ id }) => !params.propertyId || id === params.propertyId);
+  const form = useDraftForm({
+    name: `ticket/${params.propertyId ?? companyId}`,
     schema: ticketForm,
     initialValues: {
-      propertyId: params.propertyId ?? (rows.length === 1 ? rows[0].id : null),
+      propertyId: params.propertyId ?? (all.length === 1 ? all[0].id : null),
       title: '',
       description: '',
       priority: 'normal',
@@ -29,11 +36,15 @@ export default function NewTicketScreen({ route: { params } }) {
       queueWithPhotos({ companyId, title: ticket.title }, 'ticket', ticket, 'before'),
   });
   return (
-    <FormPage title={t('maintenance.add')} form={form}>
+    <FormPage
+      title={t('maintenance.add')}
+      form={form}
+      closedBy={!maintenanceEnabled && t('maintenance.off')}
+    >
       <RadioGroup
         {...form.field('propertyId')}
         label={t('labels.property')}
-        options={properties.map(({ id, name }) => [id, name])}
+        options={properties.map((it) => [it.id, nameAmong(all, it)])}
       />
       {properties.length === 0 && (
         <AppText color="muted">
@@ -47,7 +58,11 @@ export default function NewTicketScreen({ route: { params } }) {
         label={t('labels.priority')}
         options={PRIORITIES.map((it) => [it, t(`priority.${it}`)])}
       />
-      <PhotoField {...form.field('photoIds')} label={t('ticket.before')} max={RECORD_PHOTOS_MAX} />
+      <PhotoField
+        {...form.photoField('photoIds')}
+        label={t('ticket.before')}
+        max={RECORD_PHOTOS_MAX}
+      />
     </FormPage>
   );
 }

@@ -2,33 +2,49 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import AppButton from '../../../components/atoms/AppButton';
 import PageScrollView from '../../../components/atoms/PageScrollView';
+import ErrorLine from '../../../components/molecules/ErrorLine';
+import StatusLine from '../../../components/molecules/StatusLine';
 import ConfirmDialog from '../../../components/organisms/ConfirmDialog';
 import useI18n from '../../../hooks/view/useI18n';
 import ScreenLayout from './ScreenLayout';
 
-/** A page with one form. It closes once the form is `saved`, and asks before losing what she typed. */
-export default function FormPage({ title, form, children }) {
+/**
+ * A page with one form from `useDraftForm`. It closes once the form is saved, and asks before losing
+ * what she entered. While it cannot be sent, `closedBy` says why, and leaving keeps the draft.
+ */
+export default function FormPage({ title, form, closedBy, children }) {
   const { t } = useI18n();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState();
-  usePreventRemove(form.dirty && !form.saved, ({ data }) => setLeaving(data.action));
+  usePreventRemove(form.dirty && !form.saved && !closedBy, ({ data }) => setLeaving(data.action));
   useEffect(() => {
     if (form.saved) navigation.goBack();
   }, [form.saved, navigation]);
+
+  function leave() {
+    form.discard();
+    navigation.dispatch(leaving);
+  }
+
   return (
     <ScreenLayout title={title}>
-      <PageScrollView>
+      <PageScrollView footer={closedBy && <ErrorLine text={closedBy} detail={t('form.closed')} />}>
+        {form.isRestored && (
+          <StatusLine icon="waiting" color="secondary" text={t('form.restored')} />
+        )}
         {children}
-        <AppButton
-          label={t('common.submit')}
-          busy={form.busy || form.saved}
-          onPress={form.submit}
-        />
+        {!closedBy && (
+          <AppButton
+            label={t('common.submit')}
+            busy={form.busy || form.saved}
+            onPress={form.submit}
+          />
+        )}
       </PageScrollView>
       {leaving && (
         <ConfirmDialog
           {...t('confirm.leave', { returnObjects: true })}
-          onConfirm={() => navigation.dispatch(leaving)}
+          onConfirm={leave}
           onClose={() => setLeaving()}
         />
       )}

@@ -1,62 +1,67 @@
 import { useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import AppBar from '../../../components/atoms/AppBar';
+import { StyleSheet, View } from 'react-native';
 import AppButton from '../../../components/atoms/AppButton';
-import DoubleTapShield from '../../../components/atoms/DoubleTapShield';
-import PageScrollView from '../../../components/atoms/PageScrollView';
+import FullScreenModal from '../../../components/atoms/FullScreenModal';
 import Viewfinder from '../../../components/organisms/Viewfinder';
-import { colors } from '../../../core/theme';
-import { captureFromCamera, captureFromLibrary, useCameraAccess } from '../../../hooks/usePhotos';
+import { captureFromCamera, captureFromLibrary, useCameraAccess } from '../../../hooks/useCamera';
 import useI18n from '../../../hooks/view/useI18n';
 import { layout } from '../../../styles';
 
-function CameraModal({ onPhoto, onClose }) {
+function CameraModal({ onShutter, onClose }) {
   const { t } = useI18n();
   return (
-    <Modal statusBarTranslucent aria-label={t('camera.title')} onRequestClose={onClose}>
-      <SafeAreaProvider>
-        <SafeAreaView edges={['bottom']} style={styles.sheet}>
-          <AppBar title={t('camera.title')} onBack={onClose} />
-          <PageScrollView>
-            <Viewfinder
-              {...useCameraAccess()}
-              onShutter={(camera) => captureFromCamera(camera, onPhoto).then(onClose)}
-            />
-          </PageScrollView>
-        </SafeAreaView>
-      </SafeAreaProvider>
-      <DoubleTapShield />
-    </Modal>
+    <FullScreenModal title={t('camera.title')} onClose={onClose}>
+      <Viewfinder {...useCameraAccess()} onShutter={(camera) => onShutter(camera).then(onClose)} />
+    </FullScreenModal>
   );
 }
 
-/** Gets one photo, from the camera or the library, without leaving the screen. */
-export default function PhotoButtons({ onPhoto }) {
+/**
+ * Gets one photo, from the camera or the library, without leaving the screen. `onPreparing` is told
+ * when one is on its way, which can take seconds, and when that is over.
+ */
+export default function PhotoButtons({ onPhoto, onPreparing }) {
   const { t } = useI18n();
   const [shooting, setShooting] = useState(false);
+  const [isPreparing, setIsPreparing] = useState(false);
+
+  async function prepare(capturing) {
+    const tell = (isUnderWay) => [setIsPreparing, onPreparing].forEach((it) => it?.(isUnderWay));
+    tell(true);
+    await capturing;
+    tell(false);
+  }
+
   return (
     <View style={layout.wrap}>
-      <AppButton
-        mode="outlined"
-        icon="camera"
-        label={t('camera.title')}
-        onPress={() => setShooting(true)}
-        style={styles.half}
-      />
-      <AppButton
-        mode="outlined"
-        icon="library"
-        label={t('camera.library')}
-        onPress={() => captureFromLibrary(onPhoto)}
-        style={styles.half}
-      />
-      {shooting && <CameraModal onPhoto={onPhoto} onClose={() => setShooting(false)} />}
+      {isPreparing ? (
+        <AppButton mode="outlined" busy label={t('camera.preparing')} style={styles.share} />
+      ) : (
+        <>
+          <AppButton
+            mode="outlined"
+            icon="camera"
+            label={t('camera.title')}
+            onPress={() => setShooting(true)}
+            style={styles.share}
+          />
+          <AppButton
+            mode="outlined"
+            icon="library"
+            label={t('camera.library')}
+            onPress={() => prepare(captureFromLibrary(onPhoto))}
+            style={styles.share}
+          />
+        </>
+      )}
+      {shooting && (
+        <CameraModal
+          onShutter={(camera) => prepare(captureFromCamera(camera, onPhoto))}
+          onClose={() => setShooting(false)}
+        />
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  sheet: { flex: 1, backgroundColor: colors.background },
-  half: { flexGrow: 1 },
-});
+const styles = StyleSheet.create({ share: { flexGrow: 1 } });

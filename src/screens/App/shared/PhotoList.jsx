@@ -1,21 +1,24 @@
 import { useState } from 'react';
 import ConfirmDialog from '../../../components/organisms/ConfirmDialog';
 import PhotoGrid from '../../../components/organisms/PhotoGrid';
-import { discardPhoto, retryPhoto } from '../../../hooks/usePhotos';
+import { planDiscard, retryPhoto } from '../../../hooks/usePhotos';
 import useI18n from '../../../hooks/view/useI18n';
 
-/** Photos with their upload states. She can retry one that failed, or discard it. */
+const QUESTIONS = { job: 'confirm.discardProof', incident: 'confirm.discardEvidence' };
+
+/** Photos with their upload states. She can retry one in trouble, and discard any that is still queued. */
 export default function PhotoList({ photos }) {
   const { t } = useI18n();
-  const [discarding, setDiscarding] = useState();
+  const [plan, setPlan] = useState();
+  const discardPhoto = (photo) => setPlan(planDiscard(photo));
   return (
     <>
-      <PhotoGrid photos={photos} actions={{ retryPhoto, discardPhoto: setDiscarding }} />
-      {discarding && (
+      <PhotoGrid photos={photos} actions={{ retryPhoto, discardPhoto }} />
+      {plan && (
         <ConfirmDialog
-          {...t('confirm.discardPhoto', { returnObjects: true })}
-          onConfirm={() => discardPhoto(discarding)}
-          onClose={() => setDiscarding()}
+          {...t(QUESTIONS[plan.risk] ?? 'confirm.discardPhoto', { returnObjects: true })}
+          onConfirm={plan.discard}
+          onClose={() => setPlan()}
         />
       )}
     </>

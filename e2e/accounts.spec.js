@@ -1,0 +1,132 @@
+import { appIn } from './support/app.js';
+import { expect, inBothLanguages, test } from './support/fixtures.js';
+import { look } from './support/look.js';
+import { openStartedJob } from './support/working.js';
+
+inBothLanguages(() => {
+  test('an invited worker who opens the app first is pointed to her link', async ({
+    app,
+    page,
+    office,
+  }) => {
+    const { email } = await office.invite();
+    await app.open();
+    await app.field('email').fill(email);
+    await app.tap('signIn.continue');
+    await expect(app.text(app.t('errors.no_account'))).toBeVisible();
+    await expect(app.text(app.t('signIn.invited'))).toBeVisible();
+    await look(page, 'invited');
+  });
+
+  test('after a revoke the sign-in screen gives only the cause and a count, and a re-hire sends it all', async ({
+    app,
+    page,
+    office,
+    worker,
+  }) => {
+    await openStartedJob({ app, office, worker });
+    await app.setOffline(true);
+    await app.takeProof(1);
+    await app.tap('notes.add');
+    await app.field('text').fill('A private matter');
+    await app.tap('common.save');
+    await office.revoke(worker);
+    await app.setOffline(false);
+    await expect(app.text(app.t('signIn.ended.membership_revoked'))).toBeVisible();
+    await expect(app.text(app.t('signIn.undelivered', { count: 2 }))).toBeVisible();
+    await expect(page.getByText(/A private matter|Test House|Test Company/)).toHaveCount(0);
+    await look(page, 'revoked');
+
+    await app.signIn(await office.hireAlso(worker));
+    await expect.poll(() => office.get('/office/photos')).toHaveLength(1);
+    await expect.poll(() => office.get('/office/notes')).toHaveLength(1);
+  });
+});
+
+test('language and Wi-Fi-only are hers, not the phone’s', async ({
+  app,
+  page,
+  server,
+  office,
+  worker,
+}) => {
+  const inPortuguese = appIn(page, server.url, 'pt');
+  await app.signIn(worker);
+  await app.tab('profile').click();
+  await page.getByRole('switch').click();
+  await app.choose('Português');
+  await inPortuguese.tap('profile.signOut');
+
+  await app.signIn(await office.hire());
+  await app.tab('profile').click();
+  await expect(page.getByRole('switch')).not.toBeChecked();
+  await app.tap('profile.signOut');
+
+  await app.signIn(worker);
+  await inPortuguese.tab('profile').click();
+  await expect(page.getByRole('switch')).toBeChecked();
+});
+
+test('a language chosen with no signal outlives a restart, and follows her to another phone', async ({
+  app,
+  page,
+  browser,
+  server,
+  worker,
+}) => {
+  await app.signIn(worker);
+  await app.tab('profile').click();
+  await app.setOffline(true);
+  await app.choose('Português');
+  await app.restartOffline();
+  await expect(page.getByRole('tab', { name: 'Escala' })).toBeVisible();
+  const told = page.waitForResponse(`${server.url}/me`);
+  await app.restoreApi();
+  await told;
+
+  const other = await browser.newPage({ locale: 'en-US' });
+  await appIn(other, server.url).signIn(worker);
+  await expect(other.getByRole('tab', { name: 'Escala' })).toBeVisible();
+  await other.close();
+});
+
+test('the first release’s settings go to whoever is signed in at the upgrade, and to nobody else', async ({
+  app,
+  page,
+  office,
+  worker,
+  server,
+}) => {
+  await app.signIn(worker);
+  await expect(app.tab('profile')).toBeVisible();
+  await page.evaluate((userId) => {
+    localStorage.removeItem(`settings/${userId}`);
+    localStorage.settings = JSON.stringify({ language: 'pt', wifiOnly: true });
+  }, worker.user.id);
+  await app.open();
+  const inPortuguese = appIn(page, server.url, 'pt');
+  await inPortuguese.tab('profile').click();
+  await expect(page.getByRole('switch')).toBeChecked();
+  await inPortuguese.tap('profile.signOut');
+  await app.signIn(await office.hire());
+  await app.tab('profile').click();
+  await expect(page.getByRole('switch')).not.toBeChecked();
+});
+
+test('a sign-out with no signal ends the session on the server later', async ({
+  app,
+  page,
+  server,
+  worker,
+}) => {
+  const granted = page.waitForResponse(`${server.url}/auth/token`);
+  await app.signIn(worker);
+  const headers = { authorization: `Bearer ${(await (await granted).json()).token}` };
+  await app.tab('profile').click();
+  await app.setOffline(true);
+  await app.tap('profile.signOut');
+  await expect(app.field('email')).toBeVisible();
+  await app.setOffline(false);
+  const status = async () => (await fetch(`${server.url}/me/memberships`, { headers })).status;
+  await expect.poll(status, { timeout: 30_000 }).toBe(401);
+});

@@ -1,0 +1,35 @@
+import { byFields } from '../../../rules/order.js';
+import { isProofOf } from '../../../rules/photos.js';
+
+/** A parent's photos, oldest first: those that the server has, and those still in her queue. */
+export function photosOf(parentId, { uploaded, queued, userId }) {
+  const own = (photo) => photo.parentId === parentId;
+  const all = [
+    ...queued.filter(own).map((photo) => ({ ...photo, userId })),
+    ...uploaded.filter(own).map((it) => ({ ...it, uri: it.remoteUrl, uploadState: 'uploaded' })),
+  ];
+  return [...new Map(all.map((photo) => [photo.id, photo])).values()].sort(byFields('takenAt'));
+}
+
+/**
+ * Why a completed job is not on her invoice, given its photos: its proof is `coming` from this phone,
+ * or is `missing`. Nothing once the office has it.
+ */
+export function proofStateOf(job, photos) {
+  const proof = photos.filter((photo) => isProofOf(photo, job));
+  if (job.status !== 'completed' || proof.some((it) => it.uploadState === 'uploaded'))
+    return undefined;
+  return proof.some(({ failure }) => !failure) ? 'coming' : 'missing';
+}
+
+/** Whether a queued photo is the only one of an incident or a completed job, which must have one. */
+export function isOnlyEvidence({ id, companyId, parentId }, { lists, photos: queued }, userId) {
+  if (!lists[companyId]) return false;
+  const { jobs, incidents, photos } = lists[companyId];
+  const others = photosOf(parentId, { uploaded: photos.rows, queued, userId }).filter(
+    (it) => it.id !== id,
+  );
+  if (incidents.byId.has(parentId)) return others.length === 0;
+  const job = jobs.byId.get(parentId);
+  return job?.status === 'completed' && !others.some((it) => isProofOf(it, job));
+}
