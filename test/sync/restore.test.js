@@ -83,3 +83,16 @@ test('the copies go at sign-out, and outlive a session that the restore lost', a
   await phone.do(phone.account.signOut);
   assert.ok(![...phone.disk.data.values()].some((text) => text.includes('no bus')));
 });
+
+test('an Accept that was parked during its hold goes out when a restore gives her the company back', async () => {
+  const { phone, job, tap, wait, office, worker, backUp, addCompany, signIn } = await scene();
+  await signIn(phone, await (await addCompany('Second Company')).hireAlso(worker));
+  await wait(1000);
+  const restore = await backUp();
+  await tap(job, 'accepted');
+  await office.revoke(worker);
+  await wait(ACCEPT_MS);
+  await restore();
+  await wait(5000);
+  assert.deepEqual([(await office.job(job)).status, phone.items()], ['accepted', []]);
+});

@@ -144,7 +144,7 @@ export async function openEngine({
 
   const endHolds = (isMeant) =>
     outbox
-      .waiting()
+      .all()
       .filter((it) => it.isHeld && isMeant(it))
       .forEach(({ slot }) => outbox.note(slot, { isHeld: false }));
   const sendHeld = (isMeant) => thenSend(endHolds)(isMeant).catch(() => {});
