@@ -220,7 +220,11 @@ test('a revoked worker loses her link, and inviting her again revives no session
   assert.equal(await submit(invited.inviteUrl, { password: PASSWORD }), 410);
 
   const worker = await office.hire();
-  const twice = office.call('POST', '/office/workers', { ...worker, role: 'cleaner' });
+  const twice = office.call('POST', '/office/workers', {
+    email: worker.email,
+    displayName: 'Again',
+    role: 'cleaner',
+  });
   await assertRefused(twice, 409, 'already_member', 'email');
   await office.revoke(worker);
   assert.deepEqual(await companiesOf(worker), []);

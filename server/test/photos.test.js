@@ -168,7 +168,8 @@ test('access details go only to her accepted or started job, and nowhere else', 
   assert.deepEqual((await access()).body, { ...secrets, propertyId, accessVersion: 1 });
   await assertRefused(access(colleague), 404, 'access_hidden');
 
-  await office.patch(`/office/properties/${propertyId}`, { accessCode: '9999#' });
+  for (let time = 0; time < 2; time += 1)
+    await office.patch(`/office/properties/${propertyId}`, { accessCode: '9999#' });
   const properties = await worker.get('/properties');
   assert.equal(properties.find(({ id }) => id === propertyId).accessVersion, 2);
   assert.doesNotMatch(JSON.stringify(properties), /9999#|hunter22/);

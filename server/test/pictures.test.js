@@ -140,6 +140,7 @@ test('what only starts like a picture is refused, and leaves nothing', async () 
     await assertRefused(sendPhoto(whole), 422, 'photo_not_jpeg', 'file');
   }
   await assertRefused(setLogo(await plain(9, 9).gif().toBuffer()), 422, 'picture_unsupported');
+  assert.equal((await office.upload('PUT', '/office/logo', JPEG, { name: 'x' })).status, 422);
   assert.deepEqual(await filesOnDisk(), before);
 });
 

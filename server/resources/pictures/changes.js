@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { PICTURE, removeUnlessNamed, takeUpload } from '../../files/upload.js';
 import { logFault } from '../../http/plumbing.js';
-import { found } from '../../http/refusal.js';
+import { found, refuseUnknown } from '../../http/refusal.js';
 
 /** Gives `transact` the list that `dropPictures` fills, and removes those files after the commit. */
 async function removingDropped(context, transact) {
@@ -24,7 +24,8 @@ export const changePictures = (context, work) =>
 /** The same for an uploaded picture. `attach` also gets the new id, and gives the reply. */
 export const takePicture = (context, attach, propertyId = null) =>
   removingDropped(context, (droppedFiles) =>
-    takeUpload(context, { accepted: PICTURE, table: 'pictures' }, async (db, { file }) => {
+    takeUpload(context, { accepted: PICTURE, table: 'pictures' }, async (db, { file, fields }) => {
+      refuseUnknown(undefined, fields);
       const id = randomUUID();
       await db
         .insertInto('pictures')

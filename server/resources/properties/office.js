@@ -80,8 +80,9 @@ export const office = [
     reply: officeShape,
     async handle(context) {
       const { db, params, body } = context;
-      const { name } = await lockedProperty(context);
-      const accessChanged = Number(ACCESS_FIELDS.some((name) => name in body));
+      const before = await lockedProperty(context);
+      const differs = (name) => name in body && body[name] !== before[name];
+      const accessChanged = Number(ACCESS_FIELDS.some(differs));
       await db
         .updateTable('properties')
         .set({
@@ -91,7 +92,7 @@ export const office = [
         })
         .where('id', '=', params.id)
         .execute();
-      recordProperty(context, params.id, { isRenamed: Boolean(body.name) && body.name !== name });
+      recordProperty(context, params.id, { isRenamed: differs('name') });
       return companyProperty(context, params.id);
     },
   },
