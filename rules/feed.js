@@ -46,6 +46,20 @@ export function windowsAt(now) {
 export const sortKeyOf = (collection, { id, parentId }) =>
   collection === 'photos' ? `${parentId}/${id}` : id;
 
+/** A photo's address only repeats its id, and would be a twelfth of a first sync. */
+export function packPart(part) {
+  if (part.collection !== 'photos' || part.records.length === 0) return part;
+  const [first] = part.records;
+  const urlStart = first.remoteUrl.slice(0, -first.id.length);
+  return { ...part, urlStart, records: part.records.map(({ remoteUrl, ...photo }) => photo) };
+}
+
+export function unpackPart({ urlStart, ...part }) {
+  if (!urlStart) return part;
+  const records = part.records.map((photo) => ({ ...photo, remoteUrl: urlStart + photo.id }));
+  return { ...part, records };
+}
+
 /** Of records as the feed sends them, in any order. It finds accidents, and is no signature. */
 export const digestOf = (records) =>
   records.reduce((sum, record) => (sum + CRC32.str(JSON.stringify(record))) >>> 0, records.length);

@@ -5,7 +5,7 @@ const MOST_COMPRESSION = 32;
 const FULL_ENOUGH = 0.94;
 
 /** On a slow link the last three per cent are worth more than the time that they take. */
-export const ZLIB_OPTIONS = { level: 9, memLevel: 9 };
+export const ZLIB_OPTIONS = { level: 9 };
 
 /** What a JSON text costs of a budget. */
 export const costOf = (json) =>

@@ -1,6 +1,6 @@
 // One reply of the change feed, with records. docs/feed.md describes it.
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { COLLECTIONS, digestOf, markOf, windowsAt } from '../../../rules/feed.js';
+import { COLLECTIONS, digestOf, markOf, packPart, windowsAt } from '../../../rules/feed.js';
 import { prepared } from '../../db/queries.js';
 import { activeMembershipsOf, shownMembership } from '../memberships/queries.js';
 import { jsonWithin } from './budget.js';
@@ -87,7 +87,7 @@ function replyOf(opening, { viewers, memberships }, pieces) {
     changes: unlessEmpty(found.changes),
     days: unlessEmpty(found.days),
     stale: unlessEmpty(stale),
-    parts: unlessEmpty(found.parts),
+    parts: unlessEmpty(found.parts)?.map(packPart),
   });
 }
 

@@ -43,7 +43,15 @@ const feedShape = record({
   changes: list(record({ ...aboutList, records: list(anything), gone: list(string) })),
   days: list(record({ companyId: string, day: string })),
   stale: list(record(aboutList)),
-  parts: list(record({ ...aboutList, after: string, until: string, records: list(anything) })),
+  parts: list(
+    record({
+      ...aboutList,
+      after: string,
+      until: string,
+      urlStart: string,
+      records: list(anything),
+    }),
+  ),
 });
 
 /** Resolves when she is woken, the hold runs out, or the phone hangs up. */

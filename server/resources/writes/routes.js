@@ -4,6 +4,9 @@ import { describe, JSON_TYPE, serve } from '../../http/routes.js';
 import { batchRoute } from './batch.js';
 import { performWrites } from './perform.js';
 
+// Low enough for a reply that holds one job.
+const COMPRESSED_FROM_BYTES = 400;
+
 const WRITER = { ...AUDIENCES.user, headers: requiredHeaders('X-Company-Id', 'Idempotency-Key') };
 
 /**
@@ -19,6 +22,7 @@ export function serveWrites(app, kinds) {
       method: kind.method,
       url: kind.path,
       schema: describe(kind, WRITER),
+      compress: { threshold: COMPRESSED_FROM_BYTES },
       onRequest: WRITER.guard,
       async handler({ caller: { userId }, headers, params, body }, reply) {
         const { 'idempotency-key': id, 'x-company-id': companyId } = headers;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { shiftDay } from '../../../rules/days.js';
-import { COLLECTIONS, sortKeyOf, windowsAt, writeFill } from '../../../rules/feed.js';
+import { COLLECTIONS, sortKeyOf, unpackPart, windowsAt, writeFill } from '../../../rules/feed.js';
 import { byFields } from '../../../rules/order.js';
 
 function restPaths(now) {
@@ -51,7 +51,7 @@ export function mirrorOf(worker, { size } = {}) {
       for (const record of records) listOf(companyId, collection).set(record.id, record);
       for (const id of gone) listOf(companyId, collection).delete(id);
     }
-    reply.parts?.forEach(applyPart);
+    reply.parts?.map(unpackPart).forEach(applyPart);
     reply.stale?.forEach((list) => refill(list));
     const had = reply.reset || reply.from !== state.from ? [] : state.memberships;
     const { cursor, stamp, from, memberships = state.memberships } = reply;

@@ -1,4 +1,10 @@
-import { COLLECTIONS, digestOf, positionOf, sortKeyOf } from '../../../../rules/feed.js';
+import {
+  COLLECTIONS,
+  digestOf,
+  positionOf,
+  sortKeyOf,
+  unpackPart,
+} from '../../../../rules/feed.js';
 import { draftOf } from './draft.js';
 
 const recordName = ({ companyId, collection }, id) => `${companyId}/${collection}/${id}`;
@@ -99,7 +105,8 @@ export function createCache({ lists, membershipsRecord, cursor }) {
         }
         for (const { companyId, day } of days.filter(isHers))
           draft({ companyId, collection: 'jobs' }).setProgress({ knownDay: day });
-        for (const part of parts.filter(isHers)) takePart(draft(part), part, setterFor(part));
+        for (const part of parts.filter(isHers).map(unpackPart))
+          takePart(draft(part), part, setterFor(part));
 
         if (!digests || reached < positionOf(head) || newerThanFeed.size > 0) return;
         for (const list of everyList().filter((it) => draft(it).progress().after === null)) {
