@@ -187,6 +187,20 @@ test('when the phone cannot store an answer, she is told and nothing changes', a
   expect((await office.job(job)).history).toEqual([]);
 });
 
+test('a fault of the app’s own is not blamed on a full disk', async ({
+  app,
+  page,
+  office,
+  worker,
+}) => {
+  await office.assign(worker);
+  await app.signIn(worker);
+  await expect(app.button('Accept')).toBeVisible();
+  await page.evaluate(() => (crypto.randomUUID = undefined));
+  await app.tap('answer.accept');
+  await expect(app.text(app.t('errors.unknown'))).toBeVisible();
+});
+
 test('a second tab waits for the first, so that one outbox has one sender', async ({
   app,
   context,

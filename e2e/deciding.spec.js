@@ -67,6 +67,27 @@ onSlowLinkInBothLanguages(() => {
     ]);
   });
 
+  test('a held Accept leaves at once when the app leaves the foreground', async ({
+    app,
+    page,
+    office,
+    worker,
+  }) => {
+    const job = await office.assign(worker);
+    await page.clock.install();
+    await app.signIn(worker);
+    await expect(app.text(app.t('status.pending'))).toBeVisible();
+    await app.tap('answer.accept');
+    await expect(app.button(app.t('common.undo'))).toBeVisible();
+    // With the clock stopped, the hold cannot run out by itself.
+    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
+    await page.evaluate(() => {
+      Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+      document.dispatchEvent(new Event('visibilitychange'));
+    });
+    await officeSees(office, job, { status: 'accepted' });
+  });
+
   test('starting another day’s job asks first', async ({ app, page, office, worker }) => {
     const job = await office.assign(worker, { startsIn: 7 * DAY });
     await app.signIn(worker);

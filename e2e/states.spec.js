@@ -1,7 +1,8 @@
 import { answering, expect, inBothLanguages, test } from './support/fixtures.js';
 import { inspect } from './support/inspection.js';
 
-const FEED = '**/me/changes?*';
+// The first reply holds only her companies and today's jobs. These requests bring the rest.
+const LISTS = /\/me\/changes\?.*fill=/;
 
 inBothLanguages(() => {
   test('a list that has not arrived says loading, failed or offline, and never that it is empty', async ({
@@ -10,8 +11,9 @@ inBothLanguages(() => {
     worker,
   }) => {
     const held = [];
-    await page.route(FEED, (route) => held.push(route));
+    await page.route(LISTS, (route) => held.push(route));
     await app.signIn(worker);
+    await page.getByRole('tab').nth(1).click();
     const everyTabSays = async (words) => {
       for (const tab of ['schedule', 'agenda', 'maintenance', 'invoices']) {
         await app.tab(tab).click();
@@ -22,7 +24,7 @@ inBothLanguages(() => {
     await everyTabSays('list.loading');
 
     const fail = answering(500, {});
-    await page.route(FEED, fail);
+    await page.route(LISTS, fail);
     await Promise.all(held.map(fail));
     await everyTabSays('list.failed');
 

@@ -8,7 +8,7 @@ import AppButton from '../atoms/AppButton';
 export default function AnswerButtons({ job, jobActions }) {
   const { t } = useI18n();
   return (
-    <View pointerEvents={useSettled(job.offeredAt) ? 'auto' : 'none'} style={layout.wrap}>
+    <View pointerEvents={useSettled(job.offeredAt) ? undefined : 'none'} style={layout.wrap}>
       <AppButton
         mode="outlined"
         color="danger"

@@ -30,7 +30,7 @@ export default function MessageToast({ message, onOpen }) {
   return (
     <View
       {...announcement}
-      pointerEvents={takesTaps ? 'auto' : 'none'}
+      pointerEvents={takesTaps ? undefined : 'none'}
       style={[styles.toast, failed && styles.failed]}
     >
       <Body {...(link && { onDark: true, onPress: open })} style={[layout.fill, styles.body]}>

@@ -9,14 +9,16 @@ const KIND_OF_REFUSAL = {
   job_changed: 'changed',
 };
 
+const OFFERS = ['changed', 'reoffered'];
+
 /** An item that only told the office what she had read is of no interest to her. */
 const isHerWork = ({ kind }) => kind !== COMPANY_LOST && kind !== 'noticeSeen';
 
 const asksForAnswer = (change) => change.after?.status === 'pending';
 
-function kindOf(change, refusedSteps) {
+function kindOf({ change, refused }) {
   if (change?.kind === 'changed' && !asksForAnswer(change)) return 'raised';
-  const causes = refusedSteps.map(({ refusal }) => KIND_OF_REFUSAL[refusal.code]);
+  const causes = refused.map(({ refusal }) => KIND_OF_REFUSAL[refusal.code]);
   return change?.kind ?? causes.filter(Boolean).at(-1) ?? 'undelivered';
 }
 
@@ -34,21 +36,31 @@ function lostCompanyNotice({ key, companyId, refused }, { lists, photos }) {
   };
 }
 
+/** What is left of a notice after her waiting `answer`, and after one that the office already has. */
+function stillOpen({ key, refused, change }, job, answer) {
+  const isAnswered = change && asksForAnswer(change) && job && job.status !== 'pending';
+  return {
+    change: isAnswered ? undefined : change,
+    refused: refused.filter((item) => !(isAnswerTo(key, item) && item.seq < answer?.seq)),
+  };
+}
+
 /** Gives nothing once she has answered again, except while that Accept is held for its Undo. */
-function recordNotice({ key, companyId, refused, change }, { items, lists }) {
+function recordNotice(group, { items, lists }) {
+  const { key, companyId } = group;
   const job = lists[companyId]?.jobs.byId.get(key);
   const answer = items.filter((item) => isWaiting(item) && isAnswerTo(key, item)).at(-1);
-  const refusedSteps = refused.filter((item) => isAnswerTo(key, item));
-  const open = refused.filter((item) => !(refusedSteps.includes(item) && item.seq < answer?.seq));
-  const isAnswered = change && asksForAnswer(change) && job && job.status !== 'pending';
-  const openChange = isAnswered ? undefined : change;
-  if (!openChange && open.length === 0 && !answer?.isHeld) return [];
+  const open = stillOpen(group, job, answer);
+  const isHeld = Boolean(answer?.isHeld) && OFFERS.includes(kindOf(group));
+  const { change, refused } = isHeld ? group : open;
+  if (!change && refused.length === 0) return [];
 
-  const shownChange = answer?.isHeld ? change : openChange;
-  const kind = kindOf(shownChange, answer?.isHeld ? refusedSteps : open);
-  const isOffer = kind === 'changed' || kind === 'reoffered';
-  const terms = (isOffer && job) || shownChange?.after || shownChange?.before;
+  const kind = kindOf({ change, refused });
+  const isOffer = OFFERS.includes(kind);
+  const terms = (isOffer && job) || change?.after || change?.before;
   const [title, when] = terms ? [terms.propertyName, terms.start] : (refused[0].label ?? []);
+  // A step's label holds the terms that it answered.
+  const before = change?.before ?? refused.find(({ kind }) => kind === 'step')?.label?.[2];
   return {
     key,
     companyId,
@@ -56,17 +68,14 @@ function recordNotice({ key, companyId, refused, change }, { items, lists }) {
     title,
     when,
     terms,
-    before: isOffer || kind === 'raised' ? termsBefore(shownChange, refusedSteps) : undefined,
-    change: openChange,
+    before: isOffer || kind === 'raised' ? before : undefined,
+    change: open.change,
     offer: isOffer && job?.status === 'pending' ? job : undefined,
-    heldAnswer: answer?.isHeld ? entryOf(answer, lists) : undefined,
-    entries: open.map((item) => entryOf(item, lists)),
-    slots: open.map(({ slot }) => slot),
+    heldAnswer: isHeld ? entryOf(answer, lists) : undefined,
+    entries: open.refused.map((item) => entryOf(item, lists)),
+    slots: open.refused.map(({ slot }) => slot),
   };
 }
-
-/** The terms that she last agreed to or declined. A step's label holds those that it answered. */
-const termsBefore = (change, refusedSteps) => change?.before ?? refusedSteps.at(-1)?.label?.[2];
 
 function groupsOf({ items, lists }) {
   const groups = new Map();

@@ -14,7 +14,7 @@ export default function JobHeader({ answer, children }) {
   const actions = useContext(ActionsContext);
   const { job } = answer;
   return (
-    <View pointerEvents={useSettled(job.offeredAt) ? 'auto' : 'none'}>
+    <View pointerEvents={useSettled(job.offeredAt) ? undefined : 'none'}>
       <StripedCard status={job.status} role="group" aria-label={t('job.title')}>
         <CardSummary title={job.propertyName} status={job.status} detail={format.dayAndSpan(job)} />
         <DetailRow label={t('job.type')} value={t(`jobType.${job.type}`)} />

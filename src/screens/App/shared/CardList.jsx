@@ -24,7 +24,7 @@ export default function CardList({
   const rows = useMovedRows([...(header ? [HEADER] : []), ...data.map(keyExtractor)]);
   const asRow = (key, content) => (
     <View
-      pointerEvents={rows.hasMoved(key) ? 'none' : 'auto'}
+      pointerEvents={rows.hasMoved(key) ? 'none' : undefined}
       onLayout={({ nativeEvent }) => rows.onRowLayout(key, nativeEvent.layout)}
       style={layout.stack}
     >
