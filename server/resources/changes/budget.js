@@ -11,17 +11,18 @@ export const ZLIB_OPTIONS = { level: 9 };
 export const costOf = (json) =>
   Math.max(gzipSync(json, ZLIB_OPTIONS).length, json.length / MOST_COMPRESSION);
 
-/** Bisects between a number of pieces that fits and one that does not. */
-function largestFitting(render, fits, overflows, size) {
-  let [low, high] = [fits, overflows];
-  while (high - low > 1) {
-    const count = Math.floor((low + high) / 2);
-    const cost = costOf(render(count));
-    if (cost > size) high = count;
-    else if (cost >= size * FULL_ENOUGH) return count;
-    else low = count;
+/** Closes in on the budget from a `{count, cost}` that fits and one that does not. */
+function fullest(measure, fitting, overflowing, size) {
+  let [low, high] = [fitting, overflowing];
+  while (high.count - low.count > 1 && low.cost < size * FULL_ENOUGH) {
+    const share = ((size * (1 + FULL_ENOUGH)) / 2 - low.cost) / (high.cost - low.cost);
+    // Each try takes at least a twentieth off, so one huge piece cannot make this crawl.
+    const step = (high.count - low.count) * Math.min(Math.max(share, 0.05), 0.95);
+    const tried = measure(low.count + Math.max(Math.floor(step), 1));
+    if (tried.cost > size) high = tried;
+    else low = tried;
   }
-  return low;
+  return low.count > 0 ? low : measure(1);
 }
 
 /**
@@ -31,16 +32,19 @@ function largestFitting(render, fits, overflows, size) {
 export async function jsonWithin(size, batches, build) {
   const pieces = [];
   const render = (count) => JSON.stringify(build(pieces.slice(0, count)));
-  const cut = (fits) => render(largestFitting(render, Math.max(fits, 1), pieces.length, size));
-  let [fits, length, measureAt] = [0, 0, size];
+  const measure = (count, json = render(count)) => ({ count, json, cost: costOf(json) });
+  let fitting = { count: 0, cost: 0 };
+  let [length, measureAt] = [0, size];
   for await (const batch of batches) {
     pieces.push(...batch);
     length += JSON.stringify(batch).length;
     if (length <= measureAt) continue;
-    const cost = costOf(render(pieces.length));
-    if (cost > size) return cut(fits);
-    [fits, measureAt] = [pieces.length, (length * size) / cost];
+    const all = measure(pieces.length);
+    if (all.cost > size) return fullest(measure, fitting, all, size).json;
+    [fitting, measureAt] = [all, (length * size) / all.cost];
   }
   const json = render(pieces.length);
-  return Buffer.byteLength(json) <= size || costOf(json) <= size ? json : cut(fits);
+  if (Buffer.byteLength(json) <= size) return json;
+  const all = measure(pieces.length, json);
+  return all.cost <= size ? json : fullest(measure, fitting, all, size).json;
 }

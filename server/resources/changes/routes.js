@@ -49,7 +49,7 @@ const feedShape = record({
       after: string,
       until: string,
       urlStart: string,
-      records: list(anything),
+      columns: anything,
     }),
   ),
 });
