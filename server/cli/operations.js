@@ -1,7 +1,6 @@
 import { emailForm } from '../../rules/accounts.js';
 import { issueLink } from '../resources/accounts/links.js';
-import { hashPassword, newToken } from '../resources/accounts/secrets.js';
-import { replacePassword, userByEmail } from '../resources/accounts/users.js';
+import { endPassword, userByEmail } from '../resources/accounts/users.js';
 import { addCompany, allCompanies, replaceOfficeKey } from '../resources/companies/queries.js';
 import { readConfig } from '../config.js';
 import { valid } from '../http/refusal.js';
@@ -40,11 +39,10 @@ export async function newOfficeKey({ id }) {
 /** Whoever claimed the account loses it now, not only when she opens the link. */
 export async function resetAccount(options) {
   const { email } = valid(emailForm, options);
-  const unknowable = await hashPassword(newToken(), readConfig(process.env).passwordCost);
   return inTransaction(async (context) => {
     const user = await userByEmail(context.db, email);
     if (!user) throw new Error(`No account has the email ${email}.`);
-    await replacePassword(context.db, user.id, unknowable);
+    await endPassword(context.db, user.id);
     return { resetUrl: await issueLink(context, { purpose: 'reset', userId: user.id }) };
   });
 }
