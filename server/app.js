@@ -4,12 +4,15 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
 import { AUDIENCES } from './resources/audiences.js';
+import { healthRoute } from './http/health.js';
 import { installPlumbing, sendError } from './http/plumbing.js';
+import { inlineReaders } from './http/readers.js';
 import { serve } from './http/routes.js';
-import { anything, record, string } from './http/shapes.js';
+import { anything } from './http/shapes.js';
 import webApp from './http/webApp.js';
 import { manifest } from './manifest.js';
 import pages from './pages/routes.js';
+import { READ_ROUTE } from './readRoute.js';
 import { publishingChanges } from './resources/changes/publish.js';
 import { RESOURCES } from './resources/index.js';
 import { serveWrites } from './resources/writes/routes.js';
@@ -22,24 +25,22 @@ const SIGN_IN_CALLS_A_MINUTE = 600;
 const tableOf = (name) => RESOURCES.flatMap((resource) => resource[name] ?? []);
 
 const aboutTheServer = (app) => [
-  {
-    method: 'GET',
-    path: '/health',
-    summary: 'Answers while the server is up',
-    reply: record({ status: string }),
-    handle: () => ({ status: 'ok' }),
-  },
+  healthRoute(),
   {
     method: 'GET',
     path: '/openapi.json',
     summary: 'This description',
     reply: anything,
+    unmanaged: true,
     handle: () => app.swagger(),
   },
 ];
 
-/** The whole HTTP side over an open database. `clock` gives the time in milliseconds. */
-export async function buildApp({ database, config, clock = Date.now }) {
+/**
+ * The whole HTTP side over an open database. `clock` gives the time in milliseconds. Reads run on
+ * this thread unless `readers` are given.
+ */
+export async function buildApp({ database, config, clock = Date.now, readers }) {
   const app = Fastify({
     logger: config.logger,
     // A request's URL can hold an invite token.
@@ -56,6 +57,11 @@ export async function buildApp({ database, config, clock = Date.now }) {
   app.decorate('config', config);
   app.decorate('now', () => new Date(clock()).toISOString());
   app.decorate('database', publishingChanges(database, app.now));
+  app.decorate('readers', readers ?? inlineReaders(database, config));
+  // The readers have the settings already.
+  app.decorate('readRoute', ({ path }, { config: _, ...input }) =>
+    app.readers.run(READ_ROUTE, { routePath: path, ...input }),
+  );
   installPlumbing(app);
 
   const bearer = { type: 'http', scheme: 'bearer' };

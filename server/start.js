@@ -2,6 +2,7 @@ import { buildApp } from './app.js';
 import { addressesOf } from './config.js';
 import { openDatabase } from './db/open.js';
 import { claimDataFolder } from './files/dataFolder.js';
+import { threadedReaders } from './http/readers.js';
 import { startUpkeep } from './upkeep.js';
 
 const SHUTDOWN_GRACE_MS = 10_000;
@@ -33,15 +34,17 @@ async function closeAfterRequests(app) {
 /** Opens the database and listens. `stop` lets requests in progress finish, then closes both. */
 export async function startServer(config, { clock } = {}) {
   const releaseFolder = await blaming('DATA_DIR', () => claimDataFolder(config));
+  const readers = threadedReaders(config);
   let database;
   let app;
   async function release() {
+    await readers.close();
     await database?.close();
     releaseFolder();
   }
   try {
     database = await openConfiguredDatabase(config);
-    app = await blaming('TRUST_PROXY', () => buildApp({ database, config, clock }));
+    app = await blaming('TRUST_PROXY', () => buildApp({ database, config, clock, readers }));
     await blaming('HOST and PORT', () => app.listen({ port: config.port, host: config.host }));
   } catch (error) {
     await release();

@@ -16,14 +16,9 @@ function statementName(text) {
   return statementNames.get(text);
 }
 
-const asJson = {
-  quoted: (value) => sql`coalesce(to_json(${value}), 'null')`,
-  finished: (text) => text,
-};
-
 const queriesOn = (query) =>
   queriesOver(
-    { Adapter: PostgresAdapter, Compiler: PostgresQueryCompiler, asJson },
+    { Adapter: PostgresAdapter, Compiler: PostgresQueryCompiler },
     async ({ sql: text, parameters: values, hot }) => {
       const { rows, rowCount } = await query({ text, values, name: hot && statementName(text) });
       return { rows, numAffectedRows: BigInt(rowCount ?? 0) };

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
-import { sql, SqliteAdapter, SqliteQueryCompiler } from 'kysely';
+import { SqliteAdapter, SqliteQueryCompiler } from 'kysely';
 import { queriesOver } from './queries.js';
 
 const CACHED_STATEMENTS = 500;
@@ -16,12 +16,7 @@ class Compiler extends SqliteQueryCompiler {
   }
 }
 
-const asJson = {
-  quoted: (value) => sql`json_quote(${value})`,
-  // As bytes, the list goes to the socket without being decoded and encoded again.
-  finished: (text) => sql`cast(${text} as blob)`,
-};
-const DIALECT = { Adapter: SqliteAdapter, Compiler, asJson };
+const DIALECT = { Adapter: SqliteAdapter, Compiler };
 
 function connect(file, { writes } = {}) {
   const handle = new Database(file);

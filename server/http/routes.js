@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import { ID } from '../../rules/fields.js';
 import { Refusal, refuseUnknown, valid } from './refusal.js';
 import { errorShape, shapeOf } from './shapes.js';
@@ -27,14 +26,11 @@ export function checkedParams(params) {
   return params;
 }
 
-/** A list is tagged by its content, so that no late commit can hide behind an unchanged tag. */
-function sendUnlessUnchanged(request, reply, result) {
-  const json = reply.serialize(result);
-  const etag = `"${hash('sha1', json, 'base64url')}"`;
+function sendUnlessUnchanged(request, reply, { bytes, etag }) {
   reply.header('etag', etag);
   // A compressing proxy may hand the tag back with `W/` in front.
   if (request.headers['if-none-match']?.includes(etag)) return reply.code(304).send();
-  return reply.type(JSON_TYPE).send(json);
+  return reply.type(JSON_TYPE).send(Buffer.from(bytes.buffer));
 }
 
 const hasBody = ({ headers }) => headers['content-length'] > 0 || 'transfer-encoding' in headers;
@@ -52,10 +48,10 @@ function databaseFor({ database }, { transact }, call) {
 
 /**
  * Serves a table of `{method, path, summary, query, body, status, reply, handle}` to one audience.
- * `handle` gets the caller and the checked input. Unless the entry is a GET or `unmanaged`, it runs
- * in one transaction, and the reply goes out after the commit. An `unmanaged` entry gets the
- * request and the reply too, and opens its own transactions. An audience that `isStrict` is refused
- * any field that the entry does not name.
+ * `handle` gets the caller and the checked input. A GET runs in a reader's thread, with only `db`
+ * and plain data. Any other runs in one transaction, and the reply goes out after the commit. An
+ * `unmanaged` entry gets the request and the reply instead, and opens its own transactions. An
+ * audience that `isStrict` is refused any field that the entry does not name.
  */
 export function serve(app, audience, table) {
   const { config } = app;
@@ -86,8 +82,7 @@ export function serve(app, audience, table) {
         reply.code(route.status ?? 200);
         if (route.unmanaged) return route.handle({ database, request, reply, ...input });
         if (route.method !== 'GET') return database.write((db) => route.handle({ db, ...input }));
-        const result = await route.handle({ db: database.read, ...input });
-        return sendUnlessUnchanged(request, reply, result);
+        return sendUnlessUnchanged(request, reply, await app.readRoute(route, input));
       },
     });
   }
