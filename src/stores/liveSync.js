@@ -3,7 +3,9 @@ import i18next from 'i18next';
 import { defineBackgroundWork, scheduleBackgroundWork } from '../services/device/background';
 import {
   currentConnection,
+  isAppActive,
   isInForeground,
+  watchAppActivity,
   watchAppState,
   watchConnection,
 } from '../services/device/connection';
@@ -16,9 +18,9 @@ import { useSettingsStore } from './settingsStore';
 let connection = { online: true };
 
 function passOnConnection() {
-  services()?.photos.waitForWifi(
-    Boolean(useSettingsStore.getState().wifiOnly && connection.mobileData),
-  );
+  const wifiOnly = Boolean(useSettingsStore.getState().wifiOnly);
+  services()?.photos.setWifiOnly(wifiOnly);
+  services()?.photos.waitForWifi(wifiOnly && Boolean(connection.mobileData));
   services()?.hintOnline(connection.online);
 }
 [useSettingsStore, useSessionStore].forEach((store) => store.subscribe(passOnConnection));
@@ -31,8 +33,13 @@ function hearConnection(next) {
 /** Keeps a session's services in step with the office while its screens are up. */
 export function goLive(live) {
   const follow = (isInFront) => (isInFront ? live.wake() : live.sleep());
-  const stopWatching = [watchConnection(hearConnection), watchAppState(follow)];
-  // On iOS the background task can mount the screens too.
+  const stopWatching = [
+    watchConnection(hearConnection),
+    watchAppState(follow),
+    watchAppActivity(live.photos.setAppActive),
+  ];
+  live.photos.setAppActive(isAppActive());
+  // The screens can be mounted before the app has come to the front.
   if (isInForeground()) live.wake();
   askForNotifications(i18next.t('messages.channel')).catch(report);
   scheduleBackgroundWork().catch(report);
@@ -42,5 +49,6 @@ export function goLive(live) {
 defineBackgroundWork(async () => {
   hearConnection(await currentConnection());
   await startUp();
+  services()?.photos.setAppActive(isAppActive());
   await services()?.catchUp();
 });

@@ -1,8 +1,8 @@
-import { device } from './fakes/device';
+import { device, isIos } from './fakes/device';
 import { connectBy } from './support/network';
 import { eventually, launchHeadless, officeSees } from './support/phone';
 import { filesIn, onStartedJob, takePhoto } from './support/startedJob';
-import { runBackgroundTask } from './support/system';
+import { returnToApp, runBackgroundTask, suspendApp } from './support/system';
 
 test('a shot is shrunk, outlives an emptied cache and a moved documents folder, and uploads in the background', async () => {
   const { app, office } = await onStartedJob();
@@ -28,9 +28,8 @@ test('a shot is shrunk, outlives an emptied cache and a moved documents folder, 
 });
 
 test('with Wi-Fi only, Complete goes over mobile data and the photo follows on Wi-Fi', async () => {
-  device.storage.settings = '{"wifiOnly":true}';
   connectBy('cellular');
-  const { app, office, job } = await onStartedJob();
+  const { app, office, job } = await onStartedJob({ wifiOnly: true });
   await app.tap('Complete');
   await app.sees('Add at least one photo.');
   await takePhoto(app);
@@ -48,4 +47,45 @@ test('with rotation lock on, a shot taken sideways is saved upright', async () =
   device.heldSideways = true;
   await takePhoto(app);
   await eventually(() => expect(device.uploaded).toMatchObject([{ width: 2048, height: 1536 }]));
+});
+
+/** Three shots are queued, and the first is on its way. `finish` lets the uploads end. */
+async function uploadingThree(settings) {
+  const scene = await onStartedJob(settings);
+  let finish;
+  device.slowUploads = new Promise((resolve) => (finish = resolve));
+  await takePhoto(scene.app);
+  for (const count of [2, 3]) {
+    await scene.app.tap('Take photo');
+    await scene.app.sees(`${count} photos on this job`);
+  }
+  await eventually(() => expect(device.uploads).toHaveLength(1));
+  return { ...scene, finish };
+}
+
+const officeHas = (office, count) =>
+  eventually(async () => expect(await office.get('/office/photos')).toHaveLength(count));
+
+test('iOS uploads every photo while the app is suspended, and Android sends them when it next may', async () => {
+  const { office, finish } = await uploadingThree();
+  await suspendApp();
+  finish();
+  await officeHas(office, isIos() ? 3 : 0);
+  await runBackgroundTask();
+  await officeHas(office, 3);
+  await eventually(() => expect(filesIn('documents/photos')).toEqual([]));
+  expect(device.uploaded).toHaveLength(3);
+});
+
+test('with Wi-Fi only, leaving the Wi-Fi while the app is suspended sends no photo over mobile data', async () => {
+  const { app, office, finish } = await uploadingThree({ wifiOnly: true });
+  await suspendApp();
+  connectBy('cellular');
+  finish();
+  returnToApp();
+  await app.tap('Back');
+  await eventually(() => expect(app.screen.getAllByText('Waiting for Wi-Fi')).toHaveLength(3));
+  connectBy('wifi');
+  await officeHas(office, 3);
+  expect(device.uploaded.map(({ over }) => over)).toEqual(['wifi', 'wifi', 'wifi']);
 });

@@ -1,7 +1,6 @@
 import { parsed } from '../storage/records.js';
-import { authHeaders, deadline, Fault, ownReply } from './client.js';
+import { authHeaders, Fault, ownReply } from './client.js';
 
-const STALL_MS = 60_000;
 const UPLOAD_FIELDS = ['id', 'parentType', 'parentId', 'phase', 'takenAt', 'area', 'propertyId'];
 
 export const listPhotos = ({ from, to }) => ({ path: '/photos', query: { from, to } });
@@ -12,19 +11,22 @@ export const discardPhoto = ({ id }) => ({ method: 'DELETE', path: `/photos/${id
 const lowerCased = (headers) =>
   Object.fromEntries(Object.entries(headers).map(([name, value]) => [name.toLowerCase(), value]));
 
-/** Uploads a queued photo through `files.upload`. It may take any time, so long as bytes keep moving. */
-export async function uploadPhoto({ files, clock, baseUrl }, photo, { token, signal }) {
-  const timeout = deadline(clock, STALL_MS, signal);
+/** Uploads a queued photo through `files.upload`, with no time limit of its own. */
+export async function uploadPhoto(
+  { files, baseUrl },
+  photo,
+  { token, signal, onProgress, whileSuspended },
+) {
   const fields = UPLOAD_FIELDS.filter((name) => photo[name]).map((name) => [name, photo[name]]);
   const reply = await files
     .upload(photo.id, `${baseUrl}/photos`, {
       fields: Object.fromEntries(fields),
       headers: authHeaders({ token, companyId: photo.companyId }),
-      signal: timeout.signal,
-      onProgress: timeout.restart,
+      signal,
+      onProgress,
+      whileSuspended,
     })
     .catch(() => null);
-  timeout.clear();
   if (!reply) throw new Fault('no reply');
   return ownReply({
     status: reply.status,

@@ -27,8 +27,13 @@ export function watchAppState(listener) {
   return () => subscription.remove();
 }
 
-export const watchForeground = (listener) =>
-  watchAppState((inForeground) => inForeground && listener());
+export const isAppActive = () => AppState.currentState === 'active';
+
+/** Also tells of iOS's `inactive`: an upload started any later is put off as the system sees fit. */
+export function watchAppActivity(listener) {
+  const subscription = AppState.addEventListener('change', () => listener(isAppActive()));
+  return () => subscription.remove();
+}
 
 export function watchConnection(listener) {
   const stops = [

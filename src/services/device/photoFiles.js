@@ -1,4 +1,5 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 // The documents folder, which unlike the cache the system never empties.
 const folder = () => new Directory(Paths.document, 'photos');
@@ -19,10 +20,12 @@ export const photoFiles = {
     for (const file of folder().list())
       if (!ids.includes(file.name.replace('.jpg', ''))) file.delete();
   },
-  /** On iOS this is a background session, which goes on while the app is suspended. Any status resolves. */
-  upload: (id, url, { fields, ...options }) =>
+  uploadsWhileSuspended: Platform.OS === 'ios',
+  /** Any status resolves. */
+  upload: (id, url, { fields, whileSuspended, ...options }) =>
     fileOf(id).upload(url, {
       ...options,
+      sessionType: whileSuspended ? 'background' : 'foreground',
       uploadType: UploadType.MULTIPART,
       fieldName: 'file',
       mimeType: 'image/jpeg',

@@ -5,6 +5,7 @@ import { isParentOf } from '../sync/outbox/dependents.js';
 import { hasTakenEffect, isWaiting } from '../sync/outbox/items.js';
 import { createLock } from '../tasks/lock.js';
 import { createRetryingTask } from '../tasks/retryingTask.js';
+import { createTransfers } from './transfers.js';
 import { createUploader } from './uploader.js';
 
 /**
@@ -29,6 +30,7 @@ export async function openPhotoQueue({
   const queue = new Map();
   const uris = new Map();
   const unqueuedParents = new Set();
+  const transfers = createTransfers({ connection, files, baseUrl, clock });
   let waitingForWifi = false;
 
   const parentOf = (photo) => store.getState().items.find((item) => isParentOf(item, photo));
@@ -36,7 +38,7 @@ export async function openPhotoQueue({
   function stateOf(photo) {
     const { memberships, lists } = store.getState();
     if (photo.failure) return 'failed';
-    if (uploader.isSending(photo)) return 'uploading';
+    if (transfers.has(photo.id)) return 'uploading';
     if (memberships?.every(({ companyId }) => companyId !== photo.companyId)) return 'parked';
     const parent = parentOf(photo);
     if (parent && !hasTakenEffect(parent, lists)) return isWaiting(parent) ? 'held' : 'parked';
@@ -79,11 +81,12 @@ export async function openPhotoQueue({
   const uploader = createUploader({
     engine,
     connection,
+    transfers,
     files,
-    baseUrl,
     clock,
     waitForTurn,
     ready,
+    hasArrived: ({ companyId, id }) => store.getState().lists[companyId]?.photos?.byId.has(id),
     update,
     remove,
     show,
@@ -160,7 +163,7 @@ export async function openPhotoQueue({
           label,
         });
       await remove(id);
-      uploader.interrupt(id);
+      transfers.interrupt(id);
     },
 
     /** For photos whose parent she has just given up. They leave the queue at once, so that none is uploaded. */
@@ -174,9 +177,17 @@ export async function openPhotoQueue({
     waitForWifi(wait) {
       if (wait === waitingForWifi) return;
       waitingForWifi = wait;
-      if (wait) uploader.interrupt();
+      if (wait) transfers.interruptAll();
       show();
       if (queue.size > 0) uploading.run();
+    },
+
+    setWifiOnly: transfers.setWifiOnly,
+
+    /** An app that stops being active may be suspended at any moment. */
+    setAppActive(isActive) {
+      transfers.setAppActive(isActive);
+      if (!isActive && queue.size > 0) uploader.handOver().then(uploading.run);
     },
 
     sync: uploading.runNow,

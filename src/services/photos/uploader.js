@@ -1,25 +1,26 @@
 import { POSITION_HEADER } from '../../../rules/feed.js';
 import { Fault } from '../api/client.js';
-import { uploadPhoto } from '../api/photos.js';
 import { PHOTO_BACKOFF, retryDelay } from '../tasks/backoff.js';
 
 const ATTEMPTS = 10;
 
-/** Uploads the queue's `ready` photos one at a time. Each has its own back-off, which outlives the app. */
+/**
+ * Uploads the queue's `ready` photos: one at a time, or all at once where the system goes on with
+ * them while the app is suspended. Each has its own back-off, which outlives the app.
+ */
 export function createUploader({
   engine,
   connection,
+  transfers,
   files,
-  baseUrl,
   clock,
   waitForTurn,
   ready,
+  hasArrived,
   update,
   remove,
   show,
 }) {
-  let sending;
-
   function waitOf({ wait: { from = 0, to = 0 } = {} }) {
     const now = clock.now();
     // A clock that was set back must not stretch the wait.
@@ -43,47 +44,52 @@ export function createUploader({
   }
 
   async function send(photo) {
-    const request = new AbortController();
-    sending = { id: photo.id, request };
+    // The system finishes an upload even after the app has ended, and its reply is then lost.
+    if (hasArrived(photo)) return remove(photo.id);
+    const transfer = transfers.begin(photo);
     show();
     try {
-      const reply = await connection.exchange(
-        (own) => uploadPhoto({ files, clock, baseUrl }, photo, own),
-        request,
-      );
+      if (!(await files.has(photo.id)))
+        return await update(photo.id, { failure: { code: 'photo_missing' } });
+      const reply = await transfer.upload();
       if (reply.status === 403) throw new Fault('company refused');
       await storeOutcome(photo, reply);
     } catch (error) {
       if (!(error instanceof Fault)) throw error;
-      if (request.signal.aborted) return;
-      // Time offline costs no attempt, so one counts only if the server can be reached without it.
-      if (!error.status && !(await engine.feed.check())) throw error;
+      if (transfer.request.signal.aborted) return;
+      if (!error.status) {
+        // Time offline costs no attempt, so one counts only if the server can be reached without it.
+        if (!(await engine.feed.check())) throw error;
+        if (transfer.maySpanSuspension) return;
+      }
       await countFailure(photo, error);
     } finally {
-      sending = undefined;
+      transfer.end();
       show();
     }
   }
 
-  const nextDue = () => ready().find((photo) => waitOf(photo) === 0);
+  const due = () => ready().filter((photo) => waitOf(photo) === 0);
+  const sendNext = () =>
+    due()
+      .slice(0, transfers.canHandOver() ? undefined : 1)
+      .map(send);
 
   return {
-    isSending: ({ id }) => sending?.id === id,
-    /** Stops the upload of this photo, or of any. */
-    interrupt: (id = sending?.id) => sending?.id === id && sending?.request.abort(),
-
     /** Gives the time until the next photo is due, if any is left. */
     async uploadWhatIsDue() {
-      while (nextDue()) {
+      while (due().length > 0) {
         if (!connection.isReachable()) return void engine.feed.probe();
         await waitForTurn();
-        const photo = nextDue();
-        if (!photo) break;
-        await ((await files.has(photo.id))
-          ? send(photo)
-          : update(photo.id, { failure: { code: 'photo_missing' } }));
+        await Promise.all(sendNext());
       }
       return ready().length > 0 ? Math.min(...ready().map(waitOf)) : undefined;
+    },
+
+    /** Starts those that wait behind an upload under way. One that fails stays for `uploadWhatIsDue`. */
+    async handOver() {
+      await waitForTurn();
+      if (transfers.canHandOver() && connection.isReachable()) await Promise.allSettled(sendNext());
     },
   };
 }

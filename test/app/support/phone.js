@@ -105,6 +105,7 @@ export async function launch() {
     misses: (text) => eventually(() => expect(screen.queryByText(text)).toBeNull()),
     tap: press('button'),
     choose: press('radio'),
+    flip: press('switch'),
     openTab: press(isIos() ? 'button' : 'tab'),
     type: async (label, text) =>
       fireEvent.changeText(await find((it) => it.queryByLabelText(label), label), text),

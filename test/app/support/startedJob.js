@@ -5,7 +5,7 @@ export const SECRETS = { accessCode: '4821#door', wifiPassword: 'sênha-do-wifi'
 export const filesIn = (folder) =>
   [...device.files.keys()].filter((uri) => uri.includes(folder) && uri.endsWith('.jpg'));
 
-export async function onStartedJob() {
+export async function onStartedJob({ wifiOnly = false } = {}) {
   const scene = await signedIn(async ({ office, worker, job }) => {
     await office.patch(`/office/properties/${job.propertyId}`, {
       ...SECRETS,
@@ -14,7 +14,13 @@ export async function onStartedJob() {
     });
     await worker.step(await worker.step(job, 'accepted'), 'in_progress');
   });
-  await scene.app.tap(/Test House/);
+  const { app } = scene;
+  if (wifiOnly) {
+    await app.openTab('Profile');
+    await app.flip(/Wi-Fi/);
+    await app.openTab(/^Schedule/);
+  }
+  await app.tap(/Test House/);
   return scene;
 }
 
