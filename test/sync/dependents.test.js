@@ -78,7 +78,7 @@ test('dismissing a refused record takes its photos', async () => {
 });
 
 test('killed between undoing a record and removing its photo, no failure is left behind', async () => {
-  const { phone, job, wait, photos, device, addWithPhoto } = await scene();
+  const { phone, job, wait, photos, device, addWithPhoto, restart } = await scene();
   phone.setOnline(false);
   await addWithPhoto('incident', { jobId: job.id, ...INCIDENT });
   phone.disk.killAt = { write: phone.disk.writes };
@@ -87,7 +87,10 @@ test('killed between undoing a record and removing its photo, no failure is left
   assert.deepEqual([phone.items().length, photos().length], [0, 1]);
   phone.setOnline(true);
   await wait(5000);
-  assert.deepEqual([photos(), device.files.size], [[], 0]);
+  // A draft may hold the file, which only a start can tell.
+  assert.deepEqual([photos(), device.files.size], [[], 1]);
+  await restart();
+  assert.equal(device.files.size, 0);
 });
 
 test('a record that arrived keeps its photo, though its replies failed and she discarded it', async () => {

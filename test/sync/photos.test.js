@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { HOUR } from '../../server/test/support/company.js';
 import { scene } from './scene.js';
@@ -130,4 +131,25 @@ test('discarding a photo that Complete named tells the office not to wait for it
   await phone.do(() => services().photos.discard(id));
   await wait(1000);
   assert.deepEqual([(await office.job(job)).photosToCome, photos(), phone.items()], [0, [], []]);
+});
+
+test('a photo whose new record the server does not have is shown as failed, and kept', async () => {
+  const { phone, services, shoot, job, wait, photos, device } = await scene();
+  const details = { companyId: job.companyId, parentType: 'incident', parentId: randomUUID() };
+  await phone.do(() => services().photos.add([shoot()], details, async () => {}));
+  await wait(2000);
+  assert.deepEqual([states(photos), device.files.size], [['failed'], 1]);
+});
+
+test('the refusal of an upload is not laid on the same photo, queued meanwhile for another record', async () => {
+  const { phone, services, shoot, job, wait, photos, office } = await scene();
+  const id = shoot();
+  const queueFor = (parentType, parentId) =>
+    phone.do(() => services().photos.add([id], { companyId: job.companyId, parentType, parentId }));
+  await queueFor('incident', randomUUID());
+  await wait(100);
+  assert.deepEqual(states(photos), ['uploading']);
+  await queueFor('job', job.id);
+  await wait(2000);
+  assert.deepEqual([photos(), await arrived(office)], [[], 1]);
 });

@@ -30,6 +30,8 @@ export async function openPhotoQueue({
   const queue = new Map();
   const uris = new Map();
   const unqueuedParents = new Set();
+  // A kill can come between a new parent and its photos, in adding them or in giving them up.
+  const possibleOrphans = new Set();
   const transfers = createTransfers({ connection, files, baseUrl, clock });
   let waitingForWifi = false;
 
@@ -73,9 +75,21 @@ export async function openPhotoQueue({
     uris.delete(id);
   }
 
-  const update = (id, changes) =>
-    change(() => queue.has(id) && save({ ...queue.get(id), ...changes }));
-  const remove = (id) => change(() => forget({ id }).then(() => files.remove(id)));
+  /** She may have queued it anew under another record since, and this outcome is then not its own. */
+  const ifStillQueued = ({ id, parentId }, work) =>
+    change(() => queue.get(id)?.parentId === parentId && work());
+
+  const update = (photo, changes) =>
+    ifStillQueued(photo, () => save({ ...queue.get(photo.id), ...changes }));
+  const erase = (photo) => forget(photo).then(() => files.remove(photo.id));
+  const remove = (id) => change(() => erase({ id }));
+
+  /** An orphan's file is left to the next start, since the draft of a form may still hold it. */
+  const refuse = (photo, failure) =>
+    failure.code === 'not_found' && possibleOrphans.has(photo.id)
+      ? ifStillQueued(photo, () => forget(photo))
+      : update(photo, { failure });
+
   const ready = () => [...queue.values()].filter((photo) => stateOf(photo) === 'queued');
 
   const uploader = createUploader({
@@ -86,15 +100,18 @@ export async function openPhotoQueue({
     clock,
     waitForTurn,
     ready,
-    hasArrived: ({ companyId, id }) => store.getState().lists[companyId]?.photos?.byId.has(id),
+    hasArrived: ({ companyId, id, parentId }) =>
+      store.getState().lists[companyId]?.photos?.byId.get(id)?.parentId === parentId,
     update,
-    remove,
+    refuse,
+    finish: (photo) => ifStillQueued(photo, () => erase(photo)),
     show,
   });
   const uploading = createRetryingTask(clock, uploader.uploadWhatIsDue, onBug);
 
-  async function retry(ids) {
-    for (const id of ids) await update(id, { attempts: 0, failure: undefined, wait: undefined });
+  async function retry(photos) {
+    for (const photo of photos)
+      await update(photo, { attempts: 0, failure: undefined, wait: undefined });
     uploading.runNow();
   }
 
@@ -104,7 +121,10 @@ export async function openPhotoQueue({
     return jobs && (parentType !== 'job' || jobs.byId.get(parentId)?.status === 'completed');
   };
 
-  for (const photo of (await records.load()).sort(byFields('takenAt'))) await remember(photo);
+  for (const photo of (await records.load()).sort(byFields('takenAt'))) {
+    if (photo.hasNewParent && !parentOf(photo)) possibleOrphans.add(photo.id);
+    await remember(photo);
+  }
   // What remains of a form that was given up, or of a kill just after an upload.
   await files.keepOnly([...(await records.everyId()), ...(await everyDraftPhotoId(storage))]);
   show();
@@ -131,6 +151,7 @@ export async function openPhotoQueue({
         hasNewParent: Boolean(queueParent || parentOf(details)),
       }));
       await change(async () => {
+        ids.forEach((id) => possibleOrphans.delete(id));
         unqueuedParents.add(details.parentId);
         try {
           for (const photo of photos) await save(photo);
@@ -145,10 +166,9 @@ export async function openPhotoQueue({
       uploading.run();
     },
 
-    retry: (id) => retry([id]),
+    retry: (id) => retry(queue.has(id) ? [queue.get(id)] : []),
     /** Send now: every photo is tried at once, failed ones too. */
-    retryAll: () =>
-      retry([...queue.values()].filter((it) => it.failure || it.wait).map(({ id }) => id)),
+    retryAll: () => retry([...queue.values()].filter((it) => it.failure || it.wait)),
 
     /** Removes a photo, and tells the office if it is waiting for it. `label` names that write. */
     async discard(id, label) {

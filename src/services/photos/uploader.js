@@ -18,7 +18,8 @@ export function createUploader({
   ready,
   hasArrived,
   update,
-  remove,
+  refuse,
+  finish,
   show,
 }) {
   function waitOf({ wait: { from = 0, to = 0 } = {} }) {
@@ -27,30 +28,28 @@ export function createUploader({
     return now < from ? 0 : Math.max(to - now, 0);
   }
 
-  function countFailure({ id, attempts: before }, fault) {
-    const attempts = before + 1;
-    if (attempts >= ATTEMPTS) return update(id, { attempts, failure: { code: 'upload_failed' } });
+  function countFailure(photo, fault) {
+    const attempts = photo.attempts + 1;
+    if (attempts >= ATTEMPTS)
+      return update(photo, { attempts, failure: { code: 'upload_failed' } });
     const from = clock.now();
     const to = from + retryDelay(PHOTO_BACKOFF, attempts, { ...fault, random: clock.random() });
-    return update(id, { attempts, wait: { from, to } });
+    return update(photo, { attempts, wait: { from, to } });
   }
 
   async function storeOutcome(photo, { status, headers, body }) {
-    if (status < 300) await engine.cachePhoto(body, headers[POSITION_HEADER]);
-    // A kill can come between a new parent and its photos, in adding them or in giving them up.
-    const isOrphan = body.code === 'not_found' && photo.hasNewParent;
-    if (status < 300 || isOrphan) return remove(photo.id);
-    return update(photo.id, { failure: { code: body.code, params: body.params } });
+    if (status >= 300) return refuse(photo, { code: body.code, params: body.params });
+    await engine.cachePhoto(body, headers[POSITION_HEADER]);
+    return finish(photo);
   }
 
   async function send(photo) {
     // The system finishes an upload even after the app has ended, and its reply is then lost.
-    if (hasArrived(photo)) return remove(photo.id);
+    if (hasArrived(photo)) return finish(photo);
     const transfer = transfers.begin(photo);
     show();
     try {
-      if (!(await files.has(photo.id)))
-        return await update(photo.id, { failure: { code: 'photo_missing' } });
+      if (!(await files.has(photo.id))) return await refuse(photo, { code: 'photo_missing' });
       const reply = await transfer.upload();
       if (reply.status === 403) throw new Fault('company refused');
       await storeOutcome(photo, reply);
