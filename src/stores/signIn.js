@@ -5,13 +5,10 @@ import {
   watchSignInLinks,
 } from '../services/device/signInBrowser';
 import { account, call } from './account';
-import { changeSettings } from './settingsStore';
 
 async function signInFrom(link) {
   const session = await sessionFromLink(call, link);
-  if (!session) return;
-  await changeSettings({ companyId: undefined });
-  await account.signIn(session);
+  if (session) await account.signIn(session);
 }
 
 let latest;
