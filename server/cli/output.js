@@ -9,7 +9,7 @@ export const plain = (value) => String(value ?? '').replace(STEERS_THE_TERMINAL,
 export const oneLine = (value) => plain(value).replaceAll('\n', ' ↵ ');
 
 /** `columns` maps each heading to a field's name, or to a function of the row. */
-export function printTable(rows, columns) {
+function printTable(rows, columns) {
   if (rows.length === 0) return console.log('Nothing to show.');
   const cell = (row, pick) => oneLine(typeof pick === 'function' ? pick(row) : row[pick]);
   const lines = [
@@ -24,6 +24,13 @@ export function printTable(rows, columns) {
     line.map((text, at) => text + ' '.repeat(widths[at] - sizes[row][at])),
   );
   console.log(padded.map((line) => line.join('   ').trimEnd()).join('\n'));
+}
+
+/** A table that follows other output, if it has any rows. */
+export function printTableBelow(rows, columns) {
+  if (rows.length === 0) return;
+  console.log('');
+  printTable(rows, columns);
 }
 
 /** One line a field, so that a link or a key can be copied whole. */

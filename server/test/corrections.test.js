@@ -62,6 +62,15 @@ test('a declined or started job is offered again, and an older answer no longer 
   await assertRefused(call('POST', `jobs/${declined.id}/reoffer`), 409, 'worker_revoked');
 });
 
+test('a started job goes to someone else only once its worker is revoked', async () => {
+  const [worker, next] = [await office.hire(), await office.hire()];
+  const job = await office.underWay(worker);
+  await assert.rejects(office.change(job, { assigneeId: next.id }), /Offer it again first/);
+  await office.revoke(worker);
+  const { status, startedAt } = await office.change(job, { assigneeId: next.id });
+  assert.deepEqual([status, startedAt], ['pending', null]);
+});
+
 test('the office completes a job that has proof, which pays it once', async () => {
   const { worker, sees } = await hire();
   await assertRefused(

@@ -13,7 +13,7 @@ import { assertRefused } from './support/assertions.js';
 import { JPEG, staffOffice } from './support/company.js';
 import { onPostgres, scratchSettings } from './support/database.js';
 import { eventually } from './support/eventually.js';
-import { heldBeforeCommit, overlapping } from './support/overlapping.js';
+import { asFarAsItGets, heldBeforeCommit } from './support/overlapping.js';
 import { addCompanyByCli, spawnServer } from './support/process.js';
 import { testServer } from './support/server.js';
 
@@ -134,10 +134,12 @@ test('two readers at once give an event the same cursor', { skip: !onPostgres },
   const { office, worker, job } = await scene();
   await addNote(worker, job, 'one');
   const read = () => changes(office, 0);
-  const [first, second] = await overlapping(server, read, () => {
-    server.advance(1000);
-    return read();
-  });
+  const commitFirst = await heldBeforeCommit(server, read);
+  server.advance(1000);
+  const reachingCommit = heldBeforeCommit(server, read);
+  await asFarAsItGets(server, reachingCommit);
+  const first = await commitFirst();
+  const second = await (await reachingCommit)();
   assert.deepEqual([second, await read()], [first, first]);
   assert.deepEqual((await changes(office, first.cursor)).events, []);
 });

@@ -124,6 +124,7 @@ const MISTAKES = {
     assert.match(await text`notes list --job ${short(job)}`, /office +The guests stayed on/);
     await text`jobs cancel ${short(job)}`;
     assert.deepEqual(await causes(), ['change_unseen']);
+    assert.match(await text`jobs show ${short(job)}`, /Cleaner G +cancelled +no; not on her phone/);
     await gotIt(crew.G);
     await text`extras add --job ${short(job)} --amount 18,40 --description ${'Bus fare'}`;
     earn('G', day, 1840);
@@ -175,6 +176,7 @@ const MISTAKES = {
     const job = await offer('L', '2031-01-09', '50');
     assert.match(await text`workers revoke ${'cleaner l'}`, new RegExp(`still holds[^]*${job.id}`));
     assert.deepEqual(await causes(), ['worker_revoked']);
+    await assert.rejects(offer('L', '2031-01-10', '50'), /"cleaner L": She no longer works/);
     await text`jobs reassign ${short(job)} --worker ${'cleaner k'}`;
   },
 };

@@ -1,13 +1,12 @@
-import { timeIn } from './listing.js';
-
-const onHerPhone = ({ delivered }) => (delivered ? 'on her phone' : 'not on her phone yet');
+import { onHerPhone, timeIn } from './listing.js';
 
 const CAUSES = {
   declined: ({ reason }) => `Declined: ${reason}`,
   release_requested: ({ reason }) => `Asks to be released: ${reason}`,
-  unanswered: (row) => `Not answered; ${onHerPhone(row)}`,
-  overdue: (row) => `Not answered, and overdue; ${onHerPhone(row)}`,
-  change_unseen: (row) => `Has not seen that it was ${row.noticeKind}; ${onHerPhone(row)}`,
+  unanswered: (row) => `Not answered; ${onHerPhone(row.delivered)}`,
+  overdue: (row) => `Not answered, and overdue; ${onHerPhone(row.delivered)}`,
+  change_unseen: (row) =>
+    `Has not seen that it was ${row.noticeKind}; ${onHerPhone(row.delivered)}`,
   left_in_progress: () => 'Still in progress after its end',
   no_proof: ({ photosToCome }) =>
     `Completed, with no proof photo${photosToCome ? ` (${photosToCome} to come)` : ''}`,

@@ -71,19 +71,19 @@ export async function readInput(given, office) {
   return input;
 }
 
-function inMoney({ code, params }, { showMoney }) {
+function reworded({ code, field, params, message }, { showMoney }) {
   if (code === 'overpayment') return `Only ${showMoney(params.owed)} is still owed.`;
-  if (code === 'field_out_of_range')
+  if (code === 'field_out_of_range' && field.endsWith('Cents'))
     return `It must be from ${showMoney(params.min)} to ${showMoney(params.max)}.`;
+  // She was found by name, so she is known here.
+  if (code === 'unknown_reference' && field === 'assigneeId')
+    return 'She no longer works for the company.';
+  return message.replace(`The ${field} `, 'It ');
 }
 
 /** A refusal in the command's own words: its option, and amounts as money. */
 export function asTyped(error, given, office) {
-  const { field, message } = error.body ?? {};
+  const field = error.body?.field;
   const cause = given[NAME_OF_FIELD[field] ?? field];
-  if (!cause) return error;
-  const reworded =
-    (field.endsWith('Cents') && inMoney(error.body, office)) ||
-    message.replace(`The ${field} `, 'It ');
-  return new Error(`${quoted(cause)}: ${reworded}`);
+  return cause ? new Error(`${quoted(cause)}: ${reworded(error.body, office)}`) : error;
 }

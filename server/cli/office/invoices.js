@@ -1,11 +1,10 @@
-import { printTable } from '../output.js';
+import { printTableBelow } from '../output.js';
 import { pathOf } from './client.js';
 import { findPayment } from './finders.js';
 import { moneyIn, newest, timeIn, WORKER } from './listing.js';
 
 function printPayments({ payments }, office) {
-  if (payments.length === 0) return;
-  printTable(payments, {
+  printTableBelow(payments, {
     Payment: 'id',
     Paid: timeIn(office, 'paidAt'),
     Amount: moneyIn(office, 'amountCents'),
@@ -49,7 +48,7 @@ export default {
       about: 'show an invoice with its lines and payments',
       run: ({ api }, { invoice }) => api.get(pathOf('invoices', invoice)),
       printMore(invoice, office) {
-        printTable(invoice.lines, {
+        printTableBelow(invoice.lines, {
           Day: 'day',
           Kind: 'kind',
           For: 'label',

@@ -1,8 +1,8 @@
 import { JOB_STATUSES } from '../../../rules/jobs.js';
 import { later } from '../../time.js';
-import { printTable } from '../output.js';
+import { printTableBelow } from '../output.js';
 import { pathOf } from './client.js';
-import { byStatus, moneyIn, PROPERTY, timeIn, TO_COME, WORKER } from './listing.js';
+import { byStatus, moneyIn, onHerPhone, PROPERTY, timeIn, TO_COME, WORKER } from './listing.js';
 
 const start = { '--start <time>': 'such as "2030-01-31 9:00" or "friday 14h", in company time' };
 const end = { '--end <time>': 'the same way; a time alone is the next one after the start' };
@@ -122,8 +122,19 @@ export default {
     'show <job>': {
       about: 'show a job and its history',
       run: ({ api }, { job }) => api.get(pathOf('jobs', job)),
-      printMore: ({ history }, office) =>
-        history.length > 0 && printTable(history, historyColumns(office)),
+      columns: (office) => ({
+        ...fullColumns(office),
+        Offer: (job) => (job.status === 'pending' ? onHerPhone(job.offerDelivered) : ''),
+      }),
+      printMore({ history, notices }, office) {
+        printTableBelow(history, historyColumns(office));
+        printTableBelow(notices, {
+          'Notice to': 'workerName',
+          Change: 'kind',
+          Seen: ({ seenAt, delivered }) =>
+            office.showTime(seenAt) ?? `no; ${onHerPhone(delivered)}`,
+        });
+      },
     },
     assign: {
       about: 'offer a job to a worker',

@@ -1,4 +1,4 @@
-import { printTable } from '../output.js';
+import { printTableBelow } from '../output.js';
 import { jobColumns } from './jobs.js';
 
 const HELD = ['in_progress', 'accepted', 'pending'];
@@ -32,9 +32,9 @@ async function revoke({ api, list }, { worker }) {
 }
 
 function printHeldJobs({ jobs }, office) {
-  if (jobs.length === 0) return console.log('She holds no jobs.');
-  console.log('She still holds these jobs. Reassign or cancel them:');
-  printTable(jobs, jobColumns(office));
+  if (jobs.length === 0) return console.log('\nShe holds no jobs.');
+  console.log('\nShe still holds these jobs. Reassign or cancel them:');
+  printTableBelow(jobs, jobColumns(office));
 }
 
 const workers = {

@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { TICKET_STATUSES } from '../../../rules/tickets.js';
 import { bodyOf } from '../../client/caller.js';
-import { printTable } from '../output.js';
+import { printTableBelow } from '../output.js';
 import { pathOf } from './client.js';
 import { BY_JOB, byStatus, newest, timeIn, TO_COME, whoAndWhere } from './listing.js';
 
@@ -10,7 +10,7 @@ const notes = {
   about: 'what workers and the office wrote on jobs',
   columns: (office) => ({
     ...whoAndWhere(office),
-    Worker: ({ authorName }) => authorName ?? 'office',
+    Worker: ({ authorName }) => authorName ?? 'the office',
     Note: 'text',
   }),
   commands: {
@@ -84,7 +84,7 @@ const tickets = {
       columns: () => ({ ...ticketColumns, Description: 'description' }),
       run: ({ api }, { ticket }) => api.get(pathOf('tickets', ticket)),
       printMore: ({ timeline }, office) =>
-        printTable(timeline, {
+        printTableBelow(timeline, {
           When: timeIn(office, 'at'),
           By: ({ authorName }) => authorName ?? 'office',
           Status: 'status',

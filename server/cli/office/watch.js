@@ -6,8 +6,10 @@ const PAUSE_MS = 500;
 
 function detailOf({ kind, record, refusal }, { showMoney }) {
   if (refusal) return `her "${refusal.step}" was refused (${refusal.code})`;
-  if (kind === 'extra_requested') return `${showMoney(record.amountCents)}, ${record.description}`;
-  if (kind === 'supply_line_added') return `${record.action}, ${record.quantity}`;
+  if (kind === 'extra_requested')
+    return `${showMoney(record.amountCents)}, ${record.description} (${record.id.slice(0, 8)})`;
+  if (kind === 'supply_line_added')
+    return `${record.action}: ${record.quantity} × ${record.itemName}`;
   if (kind === 'day_blocked') return [record.date, record.reason].filter(Boolean).join(', ');
   const said = ['declineReason', 'releaseReason', 'text', 'title', 'description', 'area', 'date'];
   return said.map((field) => record[field]).find(Boolean);
@@ -16,7 +18,12 @@ function detailOf({ kind, record, refusal }, { showMoney }) {
 function describe(event, office) {
   const { at, workerName, kind, jobId, jobStart, propertyName } = event;
   const job = jobId && `${propertyName}, ${office.showTime(jobStart)} (${jobId.slice(0, 8)})`;
-  const parts = [workerName, kind.replaceAll('_', ' '), job, detailOf(event, office)];
+  const parts = [
+    workerName,
+    kind.replaceAll('_', ' '),
+    job ?? event.record.propertyName,
+    detailOf(event, office),
+  ];
   return oneLine([office.showTime(at), ...parts].filter(Boolean).join('   '));
 }
 

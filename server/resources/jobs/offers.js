@@ -106,7 +106,9 @@ export async function changeJob(context, id, edit) {
     return correctPay(context, job, edit.payCents);
   const next = { ...job, ...edit };
   const offersAgain = isNewOffer(job, next);
-  if (job.status === 'in_progress' && offersAgain)
+  // A revoked worker cannot finish what she started, so that job can go straight to someone else.
+  const isTakenOver = changed.includes('assigneeId') && !(await isInCrew(context, job.assigneeId));
+  if (job.status === 'in_progress' && offersAgain && !isTakenOver)
     throw wrongState(job, 'Offer it again first, or correct its pay once it is completed.');
   if (!canBeOfferedAgain(job) && !isCommitted(job)) throw wrongState(job);
 

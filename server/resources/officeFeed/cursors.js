@@ -11,8 +11,6 @@ const CURSORS_A_MILLISECOND = 100;
 export const eventsOf = (db, companyId) =>
   db.selectFrom('office_events').where('office_events.companyId', '=', companyId);
 
-export const lockCursors = (tx, companyId) => tx.lock(`office events ${companyId}`);
-
 const anyUnnumbered = prepared((db, by) =>
   eventsOf(db, by.companyId).select('serial').where('cursor', 'is', null).limit(1),
 );
@@ -37,7 +35,7 @@ export async function boundsOf(db, companyId) {
 }
 
 async function numberSlice(tx, companyId, now) {
-  await lockCursors(tx, companyId);
+  await tx.lock(`office events:${companyId}`);
   const { newest } = await boundsOf(tx, companyId);
   const base = Math.max(newest, Date.parse(now) * CURSORS_A_MILLISECOND);
   const oldestFirst = eventsOf(tx, companyId)

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY, later } from '../../time.js';
 import { allCompanies } from '../companies/queries.js';
-import { eventsOf, lockCursors, numberAll } from './cursors.js';
+import { eventsOf, numberAll } from './cursors.js';
 
 const KEPT_MS = 30 * DAY;
 const EVENTS_A_SLICE = 50;
@@ -20,7 +20,6 @@ async function nextExpired(db, companyId, now) {
 }
 
 async function deleteThrough(tx, companyId, expiredThrough) {
-  await lockCursors(tx, companyId);
   const { numDeletedRows } = await tx
     .deleteFrom('office_events')
     .where('companyId', '=', companyId)
