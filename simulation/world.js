@@ -2,6 +2,7 @@ import { signIn, workerCaller } from '../server/client/worker.js';
 import { HOUR } from '../server/test/support/company.js';
 import { watchAnswers } from './checks/answers.js';
 import { watchQueues } from './checks/queues.js';
+import { addFirstRecords } from './firstRecords.js';
 import { createModel } from './model.js';
 import { createStage } from './stage.js';
 
@@ -88,7 +89,9 @@ export async function createWorld(realServer) {
 
   world.assign = async (office, worker) => {
     const terms = { startsIn: (model.jobs().length + 1) * HOUR, payCents: 10_000 };
-    model.assign(await office.assign(worker, terms));
+    const job = await office.assign(worker, terms);
+    model.assign(job);
+    return job;
   };
 
   world.signInOn = async (phone, worker) => {
@@ -115,9 +118,9 @@ export async function createWorld(realServer) {
     [0, 1],
   ].map(([office, worker]) => [offices[office], workers[worker]]);
   for (const seat of seats) await world.hire(...seat);
-  for (const seat of [...seats, seats[0]]) await world.assign(...seat);
-  for (const office of offices)
-    await office.post('/office/catalog-items', { name: 'Towel', kind: 'linen' });
+  const jobs = [];
+  for (const seat of [...seats, seats[0]]) jobs.push(await world.assign(...seat));
+  await addFirstRecords(offices[0], workers[0].seats.get(offices[0]), jobs[0]);
   for (const [name, worker] of [workers[0], workers[0], workers[1]].entries()) {
     const phone = await stage.addPhone({ watch });
     // So that a change which nobody recorded is not mended behind the checks' backs.

@@ -27,7 +27,12 @@ async function tryChange(world, job, outcome, method, path, body) {
 function offerAgain(world, job, terms) {
   const assignee = terms.assigneeId ?? job.assignee;
   const canBeHers = assignee === job.assignee || world.model.isMember(assignee, job.companyId);
-  const outcome = ANSWERABLE.includes(job.status) && canBeHers && { status: 'pending', assignee };
+  const isTakenOver =
+    job.status === 'in_progress' &&
+    assignee !== job.assignee &&
+    !world.model.isMember(job.assignee, job.companyId);
+  const outcome = (ANSWERABLE.includes(job.status) || isTakenOver) &&
+    canBeHers && { status: 'pending', assignee };
   return tryChange(world, job, outcome, 'PATCH', '', terms);
 }
 
@@ -62,11 +67,11 @@ export const OFFICE_JOBS = {
   cancel: onJob(2, [...UNFINISHED, 'completed'], {}, (world, job) =>
     tryChange(world, job, job.status !== 'completed' && { status: 'cancelled' }, 'POST', '/cancel'),
   ),
-  // Seventy days back is before the phone's window, and 30 hours touch two days.
+  // Seventy and 400 days back are before the phone's two windows, and 30 hours touch two days.
   move: onJob(
     3,
     UNFINISHED,
-    { days: fc.constantFrom(0, 0, 1, 40, -70), hours: fc.constantFrom(1, 30) },
+    { days: fc.constantFrom(0, 0, 1, 40, -70, -400), hours: fc.constantFrom(1, 30) },
     (world, job, { days, hours }) => {
       const start = world.timeline.now() + (days * 24 + 1) * HOUR;
       return offerAgain(world, job, {
@@ -95,7 +100,13 @@ export const OFFICE_JOBS = {
     return tryChange(world, job, outcome, 'PATCH', '', terms);
   }),
   reoffer: onJob(1, ['declined', 'accepted', 'in_progress'], {}, (world, job) =>
-    tryChange(world, job, { status: 'pending' }, 'POST', '/reoffer'),
+    tryChange(
+      world,
+      job,
+      world.model.isMember(job.assignee, job.companyId) && { status: 'pending' },
+      'POST',
+      '/reoffer',
+    ),
   ),
   complete: onJob(2, ['in_progress'], {}, async (world, job) => {
     const worker = world.workers.find(({ id }) => id === job.assignee);

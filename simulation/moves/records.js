@@ -76,7 +76,7 @@ export const RECORDS = {
   note: onRecord(4, 'jobs', { text }, (device, job, chosen) =>
     queue(device, job, 'note', { id: randomUUID(), jobId: job.id, text: chosen.text }),
   ),
-  editNote: onRecord(3, 'notes', { text }, (device, note, chosen) =>
+  editNote: onRecord(4, 'notes', { text }, (device, note, chosen) =>
     queue(device, note, 'noteEdit', { id: note.id, jobId: note.jobId, text: chosen.text }),
   ),
   deleteNote: onRecord(1, 'notes', {}, (device, note) =>
