@@ -64,11 +64,12 @@ async function waitForEvents({ database, companyId, now, query, reply }) {
   database.wakeUps.on(companyId, end);
   reply.raw.once('close', end);
   try {
-    for (;;) {
+    while (!hasEnded) {
       const events = await look(database, companyId, query.after, now);
-      if (events.length > 0 || hasEnded || Date.now() >= deadline) return events;
+      if (events.length > 0 || Date.now() >= deadline) return events;
       await sleep(LOOK_EVERY_MS);
     }
+    return [];
   } finally {
     database.wakeUps.off(companyId, end);
   }
