@@ -120,7 +120,7 @@ export async function createWorld(realServer) {
   for (const seat of seats) await world.hire(...seat);
   const jobs = [];
   for (const seat of [...seats, seats[0]]) jobs.push(await world.assign(...seat));
-  await addFirstRecords(offices[0], workers[0].seats.get(offices[0]), jobs[0]);
+  await addFirstRecords(offices[0], await world.elsewhere(offices[0], workers[0]), jobs[0]);
   for (const [name, worker] of [workers[0], workers[0], workers[1]].entries()) {
     const phone = await stage.addPhone({ watch });
     // So that a change which nobody recorded is not mended behind the checks' backs.
