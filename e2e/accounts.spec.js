@@ -37,7 +37,7 @@ inBothLanguages(() => {
     await expect(page.getByText(/A private matter|Test House|Test Company/)).toHaveCount(0);
     await look(page, 'revoked');
 
-    await app.signIn(await office.hireAlso(worker));
+    await app.signIn(await office.hire({ email: worker.email }));
     await expect.poll(() => office.get('/office/photos')).toHaveLength(1);
     await expect.poll(() => office.get('/office/notes')).toHaveLength(1);
   });
@@ -129,4 +129,31 @@ test('a sign-out with no signal ends the session on the server later', async ({
   await app.setOffline(false);
   const status = async () => (await fetch(`${server.url}/me/memberships`, { headers })).status;
   await expect.poll(status, { timeout: 30_000 }).toBe(401);
+});
+
+test('revoked while signed out, she is told which company, and of her photo', async ({
+  app,
+  page,
+  office,
+  addCompany,
+}) => {
+  const first = await office.hire();
+  await office.underWay(first);
+  const worker = await (await addCompany({ name: 'Second Company' })).hireAlso(first);
+  await app.signIn(worker);
+  await app.choose('Test Company');
+  await app.openJob('Test House');
+  await app.setOffline(true);
+  await app.takeProof(1);
+  await app.tap('common.back');
+  await app.tab('profile').click();
+  await app.tap('profile.signOut');
+  await app.tap('profile.signOut', app.dialog());
+  await office.revoke(first);
+  await app.setOffline(false);
+  await app.signIn(worker);
+  const notice = page.getByRole('group', { name: /Test Company/ });
+  await expect(notice).toContainText('You no longer work for Test Company.');
+  await expect(notice).toContainText('1 photo');
+  await look(page, 'lost');
 });

@@ -37,17 +37,29 @@ test('a refused form scrolls to its first error, at every tap', async ({
   await look(page, 'ticket');
 });
 
-test('a supply line says that it was added', async ({ app, page, office, worker }) => {
+test('a supply line outlives a restart, and says that it was added', async ({
+  app,
+  page,
+  office,
+  worker,
+}) => {
   for (let count = 1; count <= 9; count += 1)
     await office.post('/office/catalog-items', { name: `Towel ${count}`, kind: 'linen' });
   await openStartedJob({ app, office, worker });
   await app.tap('supplies.add');
   await app.button('Towel 1').click();
+  await app.field('quantity').fill('3');
+  await app.open();
+  await app.openJob('Test House');
+  await app.tap('supplies.add');
+  await app.button('Towel 1').click();
   await app.tap('common.submit');
-  await expect(app.text(app.t('supplies.added', { quantity: 1, name: 'Towel 1' }))).toBeInViewport({
+  await expect(app.text(app.t('supplies.added', { quantity: 3, name: 'Towel 1' }))).toBeInViewport({
     ratio: 1,
   });
   await page.screenshot({ path: test.info().outputPath('added.png') });
+  await app.button('Towel 1').click();
+  await expect(app.field('quantity')).toHaveValue('1');
 });
 
 test('an incident’s words and photo outlive a restart, and go once it is sent or left', async ({

@@ -61,6 +61,9 @@ test('pictures are kept from the Accept, shown whole with no signal, and purged'
   await expect
     .poll(async () => (await drawnSize(app.button('Towel').locator('img')))[0])
     .toBeGreaterThan(0);
+  await app.button('Towel').click();
+  await app.button(app.t('photos.enlarge', { label: 'Towel' })).click({ trial: true });
+  await look(page, 'supply');
 
   await app.restoreApi();
   await office.cancel(job);
@@ -116,8 +119,12 @@ test('a wrong shot is discarded while it is queued', async ({ app, page, office,
   await discard.first().click();
   await app.tap('common.discard', app.dialog());
   await expect(app.text(app.t('upload.queued'))).toHaveCount(1);
+
+  await app.tap('common.discard');
   await app.setOffline(false);
   await expect(app.text(app.t('upload.uploaded'))).toBeVisible();
+  await app.tap('common.discard', app.dialog());
+  await expect(app.text(app.t('errors.too_late'))).toBeVisible();
   expect(await office.get('/office/photos')).toHaveLength(1);
 });
 

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { byFields } from '../../rules/order';
 import { covers } from '../services/sync/cache/view';
+import { TooLate } from '../services/sync/outbox/corrections';
 import { isOnlyEvidence, photosOf, proofStateOf } from '../stores/selectors/photos';
 import { photoGroupsOf } from '../stores/selectors/queuedPhotos';
 import { useSessionStore } from '../stores/sessionStore';
@@ -34,7 +35,10 @@ export function useJobsAwaitingProof() {
   const { rows: uploaded, windows } = useList('photos');
   const queued = useSyncStore((it) => it.photos);
   return useMemo(() => {
-    const stateOf = (job) => proofStateOf(job, photosOf(job.id, { uploaded, queued, userId }));
+    const byParent = new Map(jobs.map(({ id }) => [id, []]));
+    for (const photo of uploaded) byParent.get(photo.parentId)?.push(photo);
+    const stateOf = (job) =>
+      proofStateOf(job, photosOf(job.id, { uploaded: byParent.get(job.id), queued, userId }));
     return jobs
       .filter(
         ({ status, payCents, day }) =>
@@ -58,6 +62,11 @@ export function planDiscard(photo) {
   const label = [title, when].filter(Boolean);
   return {
     risk: isOnlyEvidence(photo, state, useSessionStore.getState().user.id) && photo.parentType,
-    discard: () => attempt(({ photos }) => photos.discard(photo.id, label)),
+    discard: () =>
+      attempt(({ photos, snapshot }) => {
+        // It can be uploaded while she reads the question.
+        if (!snapshot().photos.some(({ id }) => id === photo.id)) throw new TooLate();
+        return photos.discard(photo.id, label);
+      }),
   };
 }

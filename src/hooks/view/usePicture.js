@@ -23,6 +23,8 @@ export default function usePicture(url, size) {
 
   return {
     source,
+    // A second copy in the library's disk cache would outlive the purge of ours.
+    cachePolicy: local ? 'memory' : 'disk',
     placeholder: local || hasFailed ? undefined : thumb,
     onError: () => setFailure({ uri, at: store.getState().lastSyncAt }),
   };

@@ -4,30 +4,37 @@ import TextField from '../../../components/atoms/TextField';
 import RadioGroup from '../../../components/molecules/RadioGroup';
 import Thumbnail from '../../../components/molecules/Thumbnail';
 import { showMessage } from '../../../helpers/toast';
+import { useDraftForm } from '../../../hooks/useDraft';
 import { queueWithPhotos } from '../../../hooks/useRecords';
 import useI18n from '../../../hooks/view/useI18n';
-import useRuleForm from '../../../hooks/view/useRuleForm';
 import { layout } from '../../../styles';
 import PhotoField from '../shared/PhotoField';
 
 export default function SupplyDialog({ job, item, onClose }) {
   const { t } = useI18n();
-  const form = useRuleForm({
+  const form = useDraftForm({
+    name: `supply/${job.id}/${item.id}`,
     schema: supplyForm,
     initialValues: { itemId: item.id, action: 'request', quantity: '1', photoIds: [] },
     onSubmit: async (line) => {
       if (!(await queueWithPhotos(job, 'supply', { ...line, jobId: job.id }))) return;
-      onClose();
+      close();
       // The new line is below the catalogue, most often out of view.
       showMessage(t('supplies.added', { quantity: line.quantity, name: item.name }));
     },
   });
+
+  function close() {
+    form.discard();
+    onClose();
+  }
+
   const { action, photoIds } = form.values;
   return (
     <AppDialog
       title={item.name}
       holdsInput={form.dirty}
-      onCancel={onClose}
+      onCancel={close}
       confirm={{ label: t('common.submit'), busy: form.busy, onPress: form.submit }}
     >
       <RadioGroup
