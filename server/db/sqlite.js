@@ -1,12 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { SqliteAdapter, SqliteQueryCompiler } from 'kysely';
+import { checkpointsBeside } from './checkpoints.js';
 import { queriesOver } from './queries.js';
 
 const CACHED_STATEMENTS = 500;
 const CACHE_KIB = 48_000;
 const GROUP_WORTH_A_COMMIT = 64;
-const CHECKPOINT_PAGES = 10_000;
 const BUSY_RETRY_MS = 2;
 
 class Compiler extends SqliteQueryCompiler {
@@ -58,10 +58,10 @@ export function openSqlite(file, timeoutMs, onWake) {
   writer.handle.pragma('journal_mode = WAL');
   // A reopened WAL file falls back to NORMAL, which can lose a commit in a power cut.
   writer.handle.pragma('synchronous = FULL');
-  writer.handle.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   writer.handle.pragma('foreign_keys = ON');
   // SQLite's own wait for another process's lock would stop the whole server.
   writer.handle.pragma('busy_timeout = 0');
+  const checkpoints = checkpointsBeside(writer.handle);
   const reader = openSqliteReader(file);
 
   let waiting = [];
@@ -127,6 +127,7 @@ export function openSqlite(file, timeoutMs, onWake) {
       const group = waiting;
       waiting = [];
       await commitAll(group);
+      checkpoints.afterCommit();
     }
     committing = null;
   }
@@ -144,7 +145,7 @@ export function openSqlite(file, timeoutMs, onWake) {
     serialType: 'integer',
     async close() {
       await committing;
-      await reader.close();
+      await Promise.all([checkpoints.close(), reader.close()]);
       writer.handle.close();
     },
   };

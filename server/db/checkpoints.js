@@ -1,0 +1,53 @@
+// SQLite copies its log into the database inside whichever commit finds the log long, and that
+// commit, with all that waits behind it, takes fifty times as long. So a thread does it beforehand.
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+
+const ROWS_BETWEEN_COPIES = 1000;
+const PAGES_WORTH_A_RESTART = 5000;
+// Reached only if the thread cannot keep up.
+const MOST_PAGES = 50_000;
+
+/** `afterCommit` is for the writer to call between transactions. */
+export function checkpointsBeside(writer) {
+  writer.pragma(`wal_autocheckpoint = ${MOST_PAGES}`);
+  const rowsChanged = writer.prepare('select total_changes()').pluck();
+  let thread;
+  let copying;
+  let copiedAt = 0;
+  let isNearlyDone = false;
+
+  async function copy() {
+    thread ??= new Worker(new URL('./checkpointThread.js', import.meta.url), {
+      workerData: writer.name,
+    });
+    thread.postMessage('copy');
+    const [{ log, checkpointed }] = await once(thread, 'message');
+    isNearlyDone = log >= PAGES_WORTH_A_RESTART && checkpointed === log;
+  }
+
+  return {
+    afterCommit() {
+      // The log starts again only once all of it is copied, so the writer does the last few pages.
+      if (isNearlyDone) {
+        isNearlyDone = false;
+        try {
+          writer.pragma('wal_checkpoint(PASSIVE)');
+        } catch {
+          // On a full disk the log keeps every commit, and the next write reports the fault.
+        }
+      }
+      if (copying || rowsChanged.get() < copiedAt + ROWS_BETWEEN_COPIES) return;
+      copiedAt = rowsChanged.get();
+      copying = copy()
+        .catch(() => (thread = undefined))
+        .finally(() => (copying = undefined));
+    },
+    async close() {
+      await copying;
+      if (!thread) return;
+      thread.postMessage('close');
+      await once(thread, 'exit');
+    },
+  };
+}
