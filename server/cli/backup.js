@@ -23,7 +23,9 @@ function reading(dataDir, work) {
 // Pictures come first, since only they can be removed while the copying goes on.
 const filesNamedIn = (dataDir) =>
   reading(dataDir, (db) =>
-    db.prepare('select file from pictures union all select file from photos').pluck().all(),
+    ['pictures', 'photos'].flatMap((table) =>
+      db.prepare(`select file from ${table} order by file`).pluck().all(),
+    ),
   );
 
 /** Removes what killed backups left in `parent`. A running one holds its lock before it has a database. */

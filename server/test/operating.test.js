@@ -3,7 +3,7 @@ import { execFileSync, spawn, spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { chmod, mkdir, readdir, rm, symlink, utimes, writeFile } from 'node:fs/promises';
+import { chmod, mkdir, open, readdir, rm, symlink, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 import { officeCaller } from '../client/caller.js';
@@ -29,6 +29,31 @@ async function withPhotos() {
   const { dataDir } = server.config;
   const photos = rows.map(({ id, file }) => ({ id, location: pathOfFile(dataDir, file) }));
   return { server, office, dataDir, photos, backups: path.join(dataDir, 'backups') };
+}
+
+/** Starts a backup into `backups/one`, which waits at the file at `location` until `goOn`. */
+async function stalledBackup(t, { env }, location) {
+  await rm(location);
+  execFileSync('mkfifo', [location]);
+  const backups = path.join(env.DATA_DIR, 'backups');
+  const child = spawn(process.execPath, [CLI, 'backup', '--to', path.join(backups, 'one')], {
+    env: { ...process.env, ...env },
+  });
+  t.after(() => child.kill('SIGKILL'));
+  const exited = once(child, 'exit');
+  const [partial] = await eventually(async () => {
+    const names = await readdir(backups);
+    assert.ok(existsSync(path.join(backups, names[0], 'photos')));
+    return names;
+  });
+  async function goOn() {
+    // Opened both ways, a pipe lets its reader through whenever it comes.
+    const pipe = await open(location, 'r+');
+    const [code] = await exited;
+    await pipe.close();
+    return code;
+  }
+  return { child, partial, goOn };
 }
 
 const age = (location, ms) => utimes(location, new Date(), new Date(Date.now() - ms));
@@ -57,19 +82,7 @@ test(
   sqliteOnly,
   async (t) => {
     const { server, photos, backups } = await withPhotos();
-    // Copying from a pipe that nobody writes to never ends.
-    await rm(photos[0].location);
-    execFileSync('mkfifo', [photos[0].location]);
-    const env = { ...process.env, ...server.env };
-    const stuck = spawn(process.execPath, [CLI, 'backup', '--to', path.join(backups, 'one')], {
-      env,
-    });
-    t.after(() => stuck.kill('SIGKILL'));
-    const [partial] = await eventually(async () => {
-      const names = await readdir(backups);
-      assert.ok(existsSync(path.join(backups, names[0], 'photos')));
-      return names;
-    });
+    const { child: stuck, partial } = await stalledBackup(t, server, photos[0].location);
 
     const other = await testServer();
     await runCli(['backup', '--to', path.join(backups, 'two')], other.env);
@@ -81,6 +94,31 @@ test(
     assert.deepEqual(await readdir(path.join(backups, 'three')), ['crew.sqlite']);
   },
 );
+
+test('an interrupted backup leaves nothing', sqliteOnly, async (t) => {
+  const { server, photos, backups } = await withPhotos();
+  const { child, goOn } = await stalledBackup(t, server, photos[0].location);
+  child.kill('SIGINT');
+  assert.deepEqual([await goOn(), await readdir(backups)], [1, []]);
+});
+
+test('a picture that the office removes during a backup is not missed', sqliteOnly, async (t) => {
+  const { server, office, dataDir, backups } = await withPhotos();
+  for (const { id } of [office.property, await office.addProperty()])
+    await office.upload('POST', `/office/properties/${id}/photos`, JPEG);
+  const [first, second] = await server.database.read
+    .selectFrom('pictures')
+    .selectAll()
+    .orderBy('file')
+    .execute();
+  const { goOn } = await stalledBackup(t, server, pathOfFile(dataDir, first.file));
+  await office.delete(`/office/properties/${second.propertyId}/photos`);
+  assert.equal(await goOn(), 0);
+
+  const restored = await testServer({ DATA_DIR: path.join(backups, 'one') });
+  const named = await restored.database.read.selectFrom('pictures').select('file').execute();
+  assert.deepEqual(named, [{ file: first.file }]);
+});
 
 test('files that no row names are set aside, put back if one does, and deleted after a month', async (t) => {
   const { server, dataDir, photos } = await withPhotos();
