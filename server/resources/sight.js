@@ -37,6 +37,23 @@ async function granted(db, grant, where) {
   return rows.map(({ assigneeId }) => assigneeId);
 }
 
+/** Asks of each of the crew, since one property can have tens of thousands of jobs. */
+async function grantedAt(db, grant, propertyId) {
+  const herJobsThere = granting(db, grant)
+    .select('granting.id')
+    .whereRef('granting.assigneeId', '=', 'memberships.userId')
+    .whereRef('granting.companyId', '=', 'memberships.companyId')
+    .where('granting.propertyId', '=', propertyId);
+  const company = db.selectFrom('properties').select('companyId').where('id', '=', propertyId);
+  const rows = await db
+    .selectFrom('memberships')
+    .select('userId')
+    .where('companyId', '=', company)
+    .where((it) => it.exists(herJobsThere))
+    .execute();
+  return rows.map(({ userId }) => userId);
+}
+
 const openersOf = async (db, where) =>
   (
     await db
@@ -60,7 +77,7 @@ export const herPropertyIds = (context) =>
     .union(herOpenedTickets(context).select('propertyId'));
 
 export const viewersOfProperty = (db, propertyId) =>
-  together(granted(db, 'holder', { propertyId }), openersOf(db, { propertyId }));
+  together(grantedAt(db, 'holder', propertyId), openersOf(db, { propertyId }));
 
 /** Besides these, tickets need `maintenanceEnabled`. */
 export const herTicketIds = (context) =>
@@ -71,7 +88,7 @@ export const herTicketIds = (context) =>
     .union(herOpenedTickets(context).select('id'));
 
 export const viewersOfTicket = (db, { id, propertyId }) =>
-  together(granted(db, 'tickets', { propertyId }), openersOf(db, { id }));
+  together(grantedAt(db, 'tickets', propertyId), openersOf(db, { id }));
 
 /** `onDays` narrows the granting jobs by their `granting.day`. */
 export const herJobIds = (context, onDays) =>

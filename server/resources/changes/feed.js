@@ -1,5 +1,4 @@
 // One reply of the change feed, with records. docs/feed.md describes it.
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { COLLECTIONS, digestOf, markOf, packPart, windowsAt } from '../../../rules/feed.js';
 import { prepared } from '../../db/queries.js';
 import { activeMembershipsOf, shownMembership } from '../memberships/queries.js';
@@ -38,7 +37,6 @@ async function digestsOf(viewers) {
     digests[companyId] = {};
     for (const collection of COLLECTIONS) {
       digests[companyId][collection] = digestOf(await recordsIn(viewer, collection));
-      await nextTurn();
     }
   }
   return digests;
@@ -90,6 +88,9 @@ function replyOf(opening, { viewers, memberships }, pieces) {
     parts: unlessEmpty(found.parts)?.map(packPart),
   });
 }
+
+/** `feedJson` as a task for the readers. */
+export const FEED_JSON = { module: import.meta.url, name: 'feedJson' };
 
 /**
  * The reply's JSON. `head` was read before this is called, so no record is older than it. `cursor`

@@ -6,7 +6,7 @@ import { anything, boolean, integer, list, maybe, record, string } from '../../h
 import { confirmSession } from '../accounts/sessions.js';
 import { bearer } from '../audiences.js';
 import { ZLIB_OPTIONS } from './budget.js';
-import { feedJson } from './feed.js';
+import { FEED_JSON } from './feed.js';
 import { plainMessages } from './messages.js';
 import { headOf, isKnownMark, noteReceived } from './positions.js';
 
@@ -87,7 +87,7 @@ const listsToFill = (fill) => [
   ).values(),
 ];
 
-async function withRecords({ database, config, userId, query, request, reply }, head, afterNews) {
+async function withRecords({ database, userId, query, request, reply }, head, afterNews) {
   const db = database.read;
   const cursor = { position: query.after, stamp: query.stamp ?? '' };
   const marks = [markOf(cursor.position, cursor.stamp), ...(query.check?.match(/[^,]+/g) ?? [])];
@@ -99,9 +99,7 @@ async function withRecords({ database, config, userId, query, request, reply }, 
   if (isKnown && !fill.some(({ collection }) => ['jobs', 'notices'].includes(collection)))
     await noteReceived(database, userId, head, cursor.position);
 
-  const json = await feedJson({
-    db,
-    config,
+  const json = await request.server.readers.run(FEED_JSON, {
     userId,
     head: isKnown && fill.length === 0 && !withDigests ? await afterNews(head) : head,
     now: request.server.now(),

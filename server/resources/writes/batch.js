@@ -8,6 +8,8 @@ import { anything, integer, list, record, string } from '../../http/shapes.js';
 import { costOf } from '../changes/budget.js';
 import { performWrites } from './perform.js';
 
+const WRITES_A_TRANSACTION = 15;
+
 const writeField = field(
   record({ id: string, companyId: string, method: string, path: string, body: anything }),
   {
@@ -18,9 +20,12 @@ const writeField = field(
   },
 );
 
-/** Gives a function that takes each result in turn, and tells whether the reply has room for more. */
-function roomMeter() {
-  let text = '';
+/**
+ * Gives a function that takes each result after the `earlier` ones in turn, and tells whether the
+ * reply has room for more.
+ */
+function roomMeter(earlier) {
+  let text = earlier.map(({ json }) => json).join('');
   let measureAt = MESSAGE_BYTES.most;
   return ({ json }) => {
     text += json;
@@ -45,30 +50,53 @@ function kindFinder(kinds) {
 }
 
 /**
- * One transaction, so one fsync, for the lot. When a write meets a fault, those before it are run
- * again without it, and those after it are left for the retry.
+ * Runs the writes in one transaction, and tells whether more may follow. When a write meets a fault,
+ * those before it are run again without it, and those after it are left for the retry.
  */
-async function performAll(context, writes) {
+async function performTogether(context, writes, earlier) {
   const { database, request, userId, now } = context;
-  if (writes.length === 0) return [];
+  if (writes.length === 0) return { results: [], goesOn: true };
   let [done, hadRoom] = [0, true];
   try {
-    return await database.write((db) => {
-      const hasRoom = roomMeter();
-      done = 0;
+    const results = await database.write((db) => {
+      const hasRoom = roomMeter(earlier);
+      [done, hadRoom] = [0, true];
       return performWrites(db, { userId, now }, writes, (result) => {
         done += 1;
         return (hadRoom = hasRoom(result));
       });
     });
+    return { results, goesOn: hadRoom };
   } catch (error) {
     if (done === writes.length || !hadRoom) throw error;
     logFault(request, error);
-    const before = await performAll(context, writes.slice(0, done));
-    if (before.length < done || before.at(-1)?.status >= 500) return before;
+    const before = await performTogether(context, writes.slice(0, done), earlier);
+    if (!before.goesOn) return before;
     const { status, body } = asRefusal(error);
-    return [...before, { status, json: JSON.stringify(body) }];
+    return { results: [...before.results, { status, json: JSON.stringify(body) }], goesOn: false };
   }
+}
+
+/** Ten photos that a write names cost about as much as the write. */
+const weightOf = ({ body }) => 1 + (Array.isArray(body?.photoIds) ? body.photoIds.length / 10 : 0);
+
+function* slicesOf(writes) {
+  for (let from = 0, to = 0; from < writes.length; from = to) {
+    for (let weight = 0; to < writes.length && weight < WRITES_A_TRANSACTION; to += 1)
+      weight += weightOf(writes[to]);
+    yield writes.slice(from, to);
+  }
+}
+
+/** Several writes share an fsync, but never so many that other phones wait long for SQLite's writer. */
+async function performAll(context, writes) {
+  const all = [];
+  for (const slice of slicesOf(writes)) {
+    const { results, goesOn } = await performTogether(context, slice, all);
+    all.push(...results);
+    if (!goesOn) break;
+  }
+  return all;
 }
 
 function resultJson(id, { status, json, mark }) {
