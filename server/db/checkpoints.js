@@ -5,6 +5,8 @@ import { Worker } from 'node:worker_threads';
 
 const ROWS_BETWEEN_COPIES = 1000;
 const PAGES_WORTH_A_RESTART = 5000;
+const ROWS_LEFT_TO_THE_WRITER = 100;
+const PASSES = 4;
 // Reached only if the thread cannot keep up.
 const MOST_PAGES = 50_000;
 
@@ -21,9 +23,15 @@ export function checkpointsBeside(writer) {
     thread ??= new Worker(new URL('./checkpointThread.js', import.meta.url), {
       workerData: writer.name,
     });
-    thread.postMessage('copy');
-    const [{ log, checkpointed }] = await once(thread, 'message');
-    isNearlyDone = log >= PAGES_WORTH_A_RESTART && checkpointed === log;
+    // Each pass copies what was written during the last, so less is left each time.
+    for (let pass = 1; !isNearlyDone; pass += 1) {
+      copiedAt = rowsChanged.get();
+      thread.postMessage('copy');
+      const [{ log, checkpointed }] = await once(thread, 'message');
+      // A long read still needs the pages that were not copied.
+      if (log < PAGES_WORTH_A_RESTART || checkpointed < log) return;
+      isNearlyDone = pass === PASSES || rowsChanged.get() - copiedAt <= ROWS_LEFT_TO_THE_WRITER;
+    }
   }
 
   return {
@@ -38,7 +46,6 @@ export function checkpointsBeside(writer) {
         }
       }
       if (copying || rowsChanged.get() < copiedAt + ROWS_BETWEEN_COPIES) return;
-      copiedAt = rowsChanged.get();
       copying = copy()
         .catch(() => (thread = undefined))
         .finally(() => (copying = undefined));
