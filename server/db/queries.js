@@ -1,4 +1,4 @@
-import { Kysely, sql } from 'kysely';
+import { Kysely, PostgresQueryCompiler, sql } from 'kysely';
 
 /**
  * A Kysely instance over one function that runs compiled queries. Transactions and connections
@@ -23,25 +23,54 @@ export function queriesOver({ Adapter, Compiler }, executeQuery) {
 }
 
 class Slot {
-  constructor(name) {
-    this.name = name;
+  constructor(list, name) {
+    Object.assign(this, { list, name });
   }
 }
-const slots = new Proxy({}, { get: (_, name) => sql.val(new Slot(name)) });
+const slotsOf = (list) => new Proxy({}, { get: (_, name) => sql.val(new Slot(list, name)) });
+
+/** Compiles `build(db)` once per dialect. The result takes one object of values per list of slots. */
+function compiledOnce(build) {
+  const compiled = new Map();
+  return async (db, ...values) => {
+    if (!compiled.has(db.Compiler)) compiled.set(db.Compiler, build(db).compile());
+    const { sql: text, parameters } = compiled.get(db.Compiler);
+    const filled = parameters.map((one) =>
+      one instanceof Slot ? values[one.list][one.name] : one,
+    );
+    return (await db.runCompiled({ sql: text, parameters: filled, hot: true })).rows;
+  };
+}
 
 /**
  * A query that is built and compiled once per dialect, for the paths that every request takes.
  * `build` reads its arguments from the second parameter; the result takes their values and gives
  * the rows.
  */
-export function prepared(build) {
-  const compiled = new Map();
-  return async (db, values) => {
-    if (!compiled.has(db.Compiler)) compiled.set(db.Compiler, build(db, slots).compile());
-    const { sql: text, parameters } = compiled.get(db.Compiler);
-    const filled = parameters.map((one) => (one instanceof Slot ? values[one.name] : one));
-    return (await db.runCompiled({ sql: text, parameters: filled, hot: true })).rows;
-  };
+export const prepared = (build) =>
+  Object.assign(
+    compiledOnce((db) => build(db, slotsOf(0))),
+    { build },
+  );
+
+/**
+ * Runs `prepared` changes to different tables, each with its own values. PostgreSQL takes them as
+ * one statement, since sending a statement costs it more than running one.
+ */
+export function together(...changes) {
+  const asOne = compiledOnce((db) =>
+    changes.reduce(
+      (query, { build }, at) =>
+        at < changes.length - 1
+          ? query.with(`change${at}`, () => build(db, slotsOf(at)))
+          : build(query, slotsOf(at)),
+      db,
+    ),
+  );
+  return (db, ...values) =>
+    db.Compiler === PostgresQueryCompiler
+      ? asOne(db, ...values)
+      : Promise.all(changes.map((change, at) => change(db, values[at])));
 }
 
 /** Narrows a query to the rows that equal each filter that was given. */

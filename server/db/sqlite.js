@@ -18,6 +18,17 @@ class Compiler extends SqliteQueryCompiler {
 
 const DIALECT = { Adapter: SqliteAdapter, Compiler };
 
+/** Twice as fast, for a list, as the objects that the driver makes itself. */
+function rowsOf(query, parameters) {
+  const lists = query.raw().all(parameters);
+  const columns = lists.length > 0 ? query.columns() : [];
+  return lists.map((values) => {
+    const row = {};
+    for (let at = 0; at < columns.length; at += 1) row[columns[at].name] = values[at];
+    return row;
+  });
+}
+
 function connect(file, { writes } = {}) {
   const handle = new Database(file);
   handle.pragma(`cache_size = -${CACHE_KIB}`);
@@ -35,7 +46,7 @@ function connect(file, { writes } = {}) {
     // After a full disk has rolled a transaction back, what is left of it must not run on its own.
     if (writes && !handle.inTransaction) throw new Error('The transaction has ended.');
     const query = statement(text);
-    if (query.reader) return { rows: query.all(parameters) };
+    if (query.reader) return { rows: writes ? query.all(parameters) : rowsOf(query, parameters) };
     return { rows: [], numAffectedRows: BigInt(query.run(parameters).changes) };
   });
   return { handle, queries, run: (text) => statement(text).run() };

@@ -1,19 +1,13 @@
 // Rows as the first release stored them, opened by this one.
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { workerCaller } from '../client/worker.js';
-import { readConfig } from '../config.js';
-import { migrate, MIGRATIONS } from '../db/migrate.js';
-import { sqliteFile } from '../db/open.js';
-import { openPostgres } from '../db/postgres.js';
-import { openSqlite } from '../db/sqlite.js';
 import { openSession } from '../resources/accounts/sessions.js';
 import { DAY, later } from '../time.js';
 import { assertRefused } from './support/assertions.js';
-import { scratchSettings } from './support/database.js';
 import { mirrorOf } from './support/mirror.js';
-import { testServer } from './support/server.js';
+import { upgradedServer } from './support/upgraded.js';
 
 const now = new Date().toISOString();
 const [day, nextDay] = [now, later(now, DAY)].map((it) => it.slice(0, 10));
@@ -105,20 +99,7 @@ const RELEASED_ROWS = {
   named_photos: { parentType: 'ticket', parentId: 'ticket', photoId: missingId },
 };
 
-const { env, remove } = await scratchSettings();
-const config = readConfig(env);
-const released = config.databaseUrl
-  ? openPostgres(config, () => {})
-  : openSqlite(sqliteFile(config.dataDir), config.databaseTimeoutMs, () => {});
-await migrate(released, MIGRATIONS.slice(0, 5));
-await released.write(async (db) => {
-  for (const [table, rows] of Object.entries(RELEASED_ROWS))
-    await db.insertInto(table).values(rows).execute();
-});
-await released.close();
-
-const server = await testServer(env);
-after(() => server.stop().then(remove));
+const server = await upgradedServer(RELEASED_ROWS);
 
 async function signedIn(userId) {
   const token = await server.database.write((db) => openSession(db, userId, now));

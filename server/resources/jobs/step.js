@@ -1,12 +1,12 @@
 // A worker's own writes on a job. Her membership's lock is the job's lock too.
 import { instant, required } from '../../../rules/fields.js';
 import { judgeRelease, judgeStep, releaseForm, stepForm, takeStep } from '../../../rules/jobs.js';
-import { prepared } from '../../db/queries.js';
+import { prepared, together } from '../../db/queries.js';
 import { found, Refusal } from '../../http/refusal.js';
 import { recordFor, restate } from '../changes/journal.js';
 import { billJob } from '../invoices/billing.js';
 import { endNotice, openNoticeId } from '../notices/queries.js';
-import { tellOffice } from '../officeFeed/record.js';
+import { addEvent, eventOf, tellOffice } from '../officeFeed/record.js';
 import { hasProofOrToCome, namePhotos } from '../photos/named.js';
 import { dayIsBlocked, liftBlocks } from '../unavailability/queries.js';
 import { tapTime } from '../writes/tapTime.js';
@@ -24,6 +24,8 @@ const EVENTS = {
 
 // The two further columns save most Accepts a statement each.
 const findForStep = prepared((db, by) => jobById(db, by).select([dayIsBlocked, openNoticeId]));
+
+const saveStep = together(saveStatus, addHistory, addEvent);
 
 async function jobOnceHers({ db, userId, companyId, params }) {
   const [row] = await findForStep(db, { companyId, id: params.id });
@@ -69,11 +71,8 @@ async function carryOut(context, { job, verdict, status, reason, at }, change) {
     throw refusalOf(verdict, job);
   }
   const changed = Object.assign(change(), { updatedAt: nextVersion(job, now) });
-  await Promise.all([
-    addHistory(db, entry),
-    saveStatus(db, changed),
-    tellOffice(context, EVENTS[status], changed, { jobId: job.id }),
-  ]);
+  const event = eventOf(context, EVENTS[status], changed, { jobId: job.id });
+  await saveStep(db, changed, entry, event);
   recordFor(context, userId, 'jobs', job.id);
   return changed;
 }

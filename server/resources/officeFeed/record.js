@@ -1,21 +1,23 @@
 import { prepared } from '../../db/queries.js';
 
-const addEvent = prepared((db, { companyId, userId, kind, jobId, record, refusal, at }) =>
+export const addEvent = prepared((db, { companyId, userId, kind, jobId, record, refusal, at }) =>
   db.insertInto('office_events').values({ companyId, userId, kind, jobId, record, refusal, at }),
 );
 
 /**
- * Tells the office what a worker did, if her transaction commits. `record` is what she made or
- * changed, as it then stood. A step that was refused has its `refusal`: `{step, code}`.
+ * `record` is what a worker made or changed, as it then stood. A step that was refused has its
+ * `refusal`: `{step, code}`.
  */
-export function tellOffice({ db, companyId, userId, now }, kind, record, more) {
-  return addEvent(db, {
-    companyId,
-    userId,
-    kind,
-    jobId: more?.jobId ?? record.jobId ?? null,
-    record: JSON.stringify(record),
-    refusal: more?.refusal ? JSON.stringify(more.refusal) : null,
-    at: now,
-  });
-}
+export const eventOf = ({ companyId, userId, now }, kind, record, more) => ({
+  companyId,
+  userId,
+  kind,
+  jobId: more?.jobId ?? record.jobId ?? null,
+  record: JSON.stringify(record),
+  refusal: more?.refusal ? JSON.stringify(more.refusal) : null,
+  at: now,
+});
+
+/** Tells the office what a worker did, if her transaction commits. */
+export const tellOffice = (context, kind, record, more) =>
+  addEvent(context.db, eventOf(context, kind, record, more));
