@@ -12,7 +12,13 @@ const LAYERS = [
 ];
 const SERVER_LAYERS = [
   ['./server/cli', './server/demo'],
-  ['./server/app.js', './server/start.js', './server/client'],
+  [
+    './server/app.js',
+    './server/start.js',
+    './server/upkeep.js',
+    './server/readRoute.js',
+    './server/client',
+  ],
   ['./server/pages'],
   ['./server/resources'],
   ['./server/files'],

@@ -27,12 +27,15 @@ const anyMove = fc.oneof(
   })),
 );
 
+// The colleague accepts her job, which puts her on the team that reads the first note.
+const OPENING = { move: 'tap', phone: 2, pick: 0, answer: 'yes' };
+
 /** Plays random stories. A broken promise throws, with the shortest story that breaks it. */
 export async function simulate(server, { seed, runs }) {
   const fates = {};
   async function play(story) {
     const world = await createWorld(server);
-    for (const details of story) {
+    for (const details of [OPENING, ...story]) {
       await world.timeline.advance(BETWEEN_MOVES_MS);
       await MOVES[details.move][2](world, world.phones[details.phone], details);
     }

@@ -16,7 +16,7 @@ import { NewerFormat } from '../services/storage/format';
 import { createAccount } from '../services/session/account';
 import { NOTHING_SYNCED } from '../services/session/services';
 import { createLocalChannel } from '../services/push/localChannel';
-import { tellOfficeNews } from './officeNews';
+import { showOfficeMessage } from './officeMessages';
 import { useSessionStore } from './sessionStore';
 import { openSettings } from './settingsStore';
 import { useSyncStore } from './syncStore';
@@ -50,7 +50,7 @@ export const account = createAccount({
   files: photoFiles,
   cipher,
   pushChannels: [localChannel],
-  onMessage: tellOfficeNews,
+  onMessage: showOfficeMessage,
   onBug: report,
   onChange: showAccount,
 });

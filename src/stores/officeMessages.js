@@ -5,7 +5,7 @@ import { showNotification } from '../services/device/notifications';
 import { useSyncStore } from './syncStore';
 
 /** The office's message as a local notification, or as a toast where notifications are not allowed. */
-export async function tellOfficeNews({ kind, companyId, title, day, collection, recordId }) {
+export async function showOfficeMessage({ kind, companyId, title, day, collection, recordId }) {
   if (!i18next.exists(`messages.${kind}`)) return;
   const { memberships = [] } = useSyncStore.getState();
   const { companyName } = memberships.find((it) => it.companyId === companyId) ?? {};
