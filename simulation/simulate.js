@@ -20,11 +20,32 @@ const MOVES = {
 // No two moves share an instant, so that the model can tell by the time which came first.
 const BETWEEN_MOVES_MS = 10;
 
-const anyMove = fc.oneof(
-  ...Object.entries(MOVES).map(([name, [weight, details]]) => ({
-    weight,
-    arbitrary: fc.record({ move: fc.constant(name), ...details }, { noNullPrototype: true }),
-  })),
+const oneOf = (moves) =>
+  fc.oneof(
+    ...Object.entries(moves).map(([name, [weight, details]]) => ({
+      weight,
+      arbitrary: fc.record({ move: fc.constant(name), ...details }, { noNullPrototype: true }),
+    })),
+  );
+
+/** With no signal she does several things and then corrects one, which single moves seldom line up. */
+const secondThoughts = fc
+  .tuple(
+    fc.array(oneOf({ ...ANSWERS, ...RECORDS }), { minLength: 2, maxLength: 5 }),
+    oneOf(CORRECTIONS),
+  )
+  .map(([writes, correction]) =>
+    [
+      { move: 'signal', online: false },
+      ...writes,
+      correction,
+      { move: 'signal', online: true },
+    ].map((move) => ({ ...move, phone: 0 })),
+  );
+
+const episode = fc.oneof(
+  { weight: 25, arbitrary: oneOf(MOVES) },
+  { weight: 1, arbitrary: secondThoughts },
 );
 
 // The colleague accepts her job, which puts her on the team that reads the first note.
@@ -35,7 +56,7 @@ export async function simulate(server, { seed, runs }) {
   const fates = {};
   async function play(story) {
     const world = await createWorld(server);
-    for (const details of [OPENING, ...story]) {
+    for (const details of [OPENING, ...story.flat()]) {
       await world.timeline.advance(BETWEEN_MOVES_MS);
       await MOVES[details.move][2](world, world.phones[details.phone], details);
     }
@@ -50,7 +71,7 @@ export async function simulate(server, { seed, runs }) {
       fates[fate] = (fates[fate] ?? 0) + 1;
     }
   }
-  const stories = fc.array(anyMove, { maxLength: 70, size: 'max' });
+  const stories = fc.array(episode, { maxLength: 60, size: 'max' });
   const settings = { seed, numRuns: runs, includeErrorInReport: true };
   await fc.assert(fc.asyncProperty(stories, play), settings);
   return fates;

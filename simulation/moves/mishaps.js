@@ -73,7 +73,11 @@ export const MISHAPS = {
       return world.timeline.advance(12_000);
     },
   ],
-  signal: [6, { phone }, (world, device) => device.setOnline(!device.network.online)],
+  signal: [
+    6,
+    { phone },
+    (world, device, { online = !device.network.online }) => device.setOnline(online),
+  ],
   leaveOrReturn: [3, { phone }, (world, device) => world.setAsleep(device, !device.isAsleep)],
   kill: [1, { phone }, (world, device) => device.run.kill()],
   killAtWrite: [
