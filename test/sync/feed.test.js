@@ -205,3 +205,15 @@ test('lists that a full disk gave up are fetched again after a restart', async (
   await restart();
   assert.deepEqual([chip(job), rows('properties').length], ['cancelled', 1]);
 });
+
+test('an earlier month that she has left does not go on showing a job that the office changed', async () => {
+  const { phone, worker, wait, chip, office, job } = await scene();
+  const old = await office.assign(worker, { startsIn: -70 * DAY });
+  phone.engine().focusOn(old.day);
+  await wait(1000);
+  assert.equal(chip(old), 'pending');
+  phone.engine().focusOn(job.day);
+  await office.cancel(old);
+  await wait(1000);
+  assert.equal(chip(old), undefined);
+});

@@ -92,7 +92,7 @@ export async function openEngine({
     else if (reply.changes || reply.parts || reply.memberships) await cursor.note([reply.head]);
     if (reply.memberships) await cache.setMemberships(reply.memberships);
     await cache.takeReply(reply);
-    await archive.dropOtherCompanies();
+    await archive.takeReply(reply);
     await cursor.advance(reply, asked);
     // A full disk must not hold up the office's news. The next reply tries again.
     await companies.follow(cache.memberships()).catch((error) => {
@@ -123,8 +123,6 @@ export async function openEngine({
       await change(() => storeReply(reply, asked));
       reply.messages.forEach(onMessage);
       if (reply.reset || reply.memberships) sender.run();
-      // A change to an earlier month's record reaches the phone only as `gone`.
-      if (reply.reset || reply.changes?.some(({ gone }) => gone)) archive.refresh();
     },
     onTried(worked) {
       store.setState({ failing: !worked, ...(worked && { lastSyncAt: clock.now() }) });

@@ -31,6 +31,8 @@ export function createArchive({ connection, clock, record, cache, change, onBug 
   const isSameList = (one, other) =>
     one.companyId === other.companyId && one.collection === other.collection;
 
+  const isInFocus = (list) => day < cache.list(list).progress.from;
+
   async function replace(next) {
     pages = next;
     await record.saveOrRemove(pages);
@@ -39,7 +41,7 @@ export function createArchive({ connection, clock, record, cache, change, onBug 
   async function fetchPages() {
     for (const [collection, [list, windowOf]] of Object.entries(DATED_LISTS)) {
       for (const { companyId } of cache.memberships() ?? []) {
-        if (!(day < cache.list({ companyId, collection }).progress.from)) continue;
+        if (!isInFocus({ companyId, collection })) continue;
         const page = { companyId, collection, ...windowOf(day) };
         const { status, body: rows } = await connection.request({ ...list(page), companyId });
         if (status !== 200) throw new Fault('list refused', { status });
@@ -76,7 +78,20 @@ export function createArchive({ connection, clock, record, cache, change, onBug 
         pages.map((page) => ({ ...page, rows: page.rows.flatMap((row) => settled(page, row)) })),
       );
     },
-    dropOtherCompanies: () => !pages.every(cache.isHers) && replace(pages.filter(cache.isHers)),
+
+    /**
+     * The feed tells of an earlier record's change only as `gone`. What she is looking at is then
+     * fetched again, and what she is not is dropped.
+     */
+    async takeReply({ reset, changes = [] }) {
+      const gone = new Set(changes.flatMap((it) => it.gone ?? []));
+      const isOutdated = ({ rows }) => reset || rows.some(({ id }) => gone.has(id));
+      const kept = pages.filter(
+        (page) => cache.isHers(page) && (isInFocus(page) || !isOutdated(page)),
+      );
+      if (kept.length < pages.length) await replace(kept);
+      if (reset || gone.size > 0) task.run();
+    },
     stop: task.stop,
   };
 }
