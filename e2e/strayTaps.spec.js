@@ -155,6 +155,28 @@ onSlowLinkInBothLanguages(() => {
     await expect(app.text(app.t('status.pending'))).toHaveCount(2);
   });
 
+  test('a tap aimed at a toast that has just gone opens its job, not what lay beneath', async ({
+    app,
+    page,
+    office,
+    worker,
+  }) => {
+    await assignAll({ office, worker });
+    await app.signIn(worker);
+    await expect(app.group('Loft')).toBeVisible();
+    await office.assignAt(worker, 'Far', { startsIn: 48 * HOUR });
+    await page.getByRole('alert').evaluate(async (toast) => {
+      const isShown = () => toast.isConnected && getComputedStyle(toast).opacity === '1';
+      let box;
+      while (isShown()) {
+        box = toast.getBoundingClientRect();
+        await new Promise(requestAnimationFrame);
+      }
+      document.elementFromPoint(box.x + box.width * 0.7, box.y + box.height / 2).click();
+    });
+    await expect(app.group(app.t('job.title'))).toContainText('Far');
+  });
+
   test('a newly picked day opens at its top', async ({ app, page, office, worker }) => {
     await assignAll({ office, worker });
     await assignAll({ office, worker }, 25 * HOUR);

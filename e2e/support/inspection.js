@@ -38,7 +38,7 @@ function layoutFaults() {
   for (const control of document.querySelectorAll(
     'button, a, input, textarea, [role=radio], [role=tab], [role=switch]',
   )) {
-    const { width, height } = control.getBoundingClientRect();
+    const { width, height } = (control.closest('label') ?? control).getBoundingClientRect();
     // Seven days across a narrow phone cannot each be 48 wide.
     if (control.checkVisibility() && !control.closest('[inert]') && (height < 47.5 || width < 39))
       faults.push(`small: ${control.outerHTML.slice(0, 120)}`);

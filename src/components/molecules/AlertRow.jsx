@@ -8,7 +8,7 @@ import Touchable from '../atoms/Touchable';
 
 /** Something that needs her, in as little room as a finger allows. A tap opens the whole of it. */
 export default function AlertRow({ tone: { icon, color, tint }, headline, detail, onPress }) {
-  useAnnouncement([headline, detail].filter(Boolean).join(' '));
+  useAnnouncement([headline, detail].filter(Boolean).join(' '), { once: true });
   return (
     <Touchable
       onPress={onPress}

@@ -34,7 +34,8 @@ export default function NoticeCard({ notice, actions: { jobActions, outboxAction
     t(`jobType.${offer.type}`),
     offer.payCents && format.money(offer.payCents),
   ];
-  useAnnouncement(isCompany ? headline : `${headline} ${title}`);
+  const time = noticeTime(notice, i18n);
+  useAnnouncement(isCompany ? headline : `${headline} ${joined([title, time])}`, { once: true });
 
   return (
     <View
@@ -46,7 +47,7 @@ export default function NoticeCard({ notice, actions: { jobActions, outboxAction
         <View style={[layout.fill, styles.heading]}>
           {!isCompany && <StatusLine role="alert" icon={icon} color={color} text={headline} />}
           <AppText variant="title">{title}</AppText>
-          {Boolean(notice.when) && <AppText>{noticeTime(notice, i18n)}</AppText>}
+          {Boolean(time) && <AppText>{time}</AppText>}
           {!isCompany && (
             <AppText variant="small">{joined([...(offerTerms || []), companyName])}</AppText>
           )}

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 /** A tap that lands sooner than this after a change was aimed at what was there before. */
-const SETTLE_MS = 700;
+export const SETTLE_MS = 700;
 const NOTHING = Symbol('nothing settled');
 
 /** False from when `value` changes until she has had time to see that it did. */
