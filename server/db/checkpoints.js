@@ -13,6 +13,10 @@ const MOST_PAGES = 50_000;
 /** `afterCommit` is for the writer to call between transactions. */
 export function checkpointsBeside(writer) {
   writer.pragma(`wal_autocheckpoint = ${MOST_PAGES}`);
+  // An upgrade can leave a log as large as the database.
+  writer.pragma(
+    `journal_size_limit = ${2 * MOST_PAGES * writer.pragma('page_size', { simple: true })}`,
+  );
   const rowsChanged = writer.prepare('select total_changes()').pluck();
   let thread;
   let copying;

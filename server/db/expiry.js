@@ -11,7 +11,7 @@ export const EXPIRING_TABLES = [
 ];
 
 const ROWS_A_SLICE = 50;
-const PAUSE_MS = 10;
+const PAUSE_MS = 25;
 
 function deleteOldest(tx, table, now) {
   const oldest = tx

@@ -3,7 +3,7 @@ import { access, mkdir, readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { lockFile } from '../db/lockFile.js';
 
-const OUR_ENTRIES = /^(crew\.sqlite|(photos|incoming|serve\.lock)$)/;
+const OUR_ENTRIES = /^(crew\.sqlite|(photos|incoming|resized|serve\.lock)$)/;
 
 /** Says at once what the first upload or write would otherwise find out. */
 async function requireWritable(dataDir) {
