@@ -13,7 +13,7 @@ const onPlatform = (platform) => {
       '^axios$': '<rootDir>/node_modules/axios/dist/browser/axios.cjs',
     },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(@fortawesome/react-native-fontawesome|'),
+      pattern.replace('(?!(', '(?!(@fortawesome/react-native-fontawesome|p-limit|yocto-queue|'),
     ),
   };
 };

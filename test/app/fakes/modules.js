@@ -93,11 +93,11 @@ const webBrowser = () => ({
 const notifications = () => ({
   AndroidImportance: { HIGH: 6 },
   setNotificationHandler() {},
-  setNotificationChannelAsync: async () => void (device.hasNotificationChannel = true),
+  setNotificationChannelAsync: async (_id, { name }) => void (device.notificationChannel = name),
   getPermissionsAsync: async () => permission('notifications'),
   // She says yes, if she is asked. Android 13 asks nothing for an app with no channel.
   async requestPermissionsAsync() {
-    const canAsk = isIos() || device.hasNotificationChannel;
+    const canAsk = isIos() || device.notificationChannel;
     if (canAsk && device.permissions.notifications === 'unasked')
       device.permissions.notifications = 'granted';
     return permission('notifications');

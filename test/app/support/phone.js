@@ -3,12 +3,13 @@ import { middayZone, staffOffice } from '../../../server/test/support/company';
 import { scratchSettings } from '../../../server/test/support/database';
 import { addCompanyByCli, spawnServer } from '../../../server/test/support/process';
 import { device, emit, isIos } from '../fakes/device';
+import { dropOverdueTimers } from '../fakes/timers';
 import { openRadio, transport } from './network';
+import { FRAME_MS } from './system';
 
 const PATIENCE_MS = 20_000;
 const COLD_START_MS = 900_000;
 const RETRY_MS = 50;
-const FRAME_MS = 30;
 
 let server;
 let running;
@@ -52,6 +53,7 @@ export async function kill() {
   running = undefined;
   emit('killed');
   device.listeners.clear();
+  dropOverdueTimers();
   jest.resetModules();
 }
 
@@ -73,6 +75,11 @@ const textsOf = (node) =>
     ? [node]
     : (Array.isArray(node) ? node : (node?.children ?? [])).flatMap(textsOf);
 
+const ignoresTaps = ({ pointerEvents, style }) =>
+  [pointerEvents, require('react-native').StyleSheet.flatten(style)?.pointerEvents].includes(
+    'none',
+  );
+
 export async function launch() {
   const App = await loadBundle('active');
   const { createElement } = require('react');
@@ -91,10 +98,11 @@ export async function launch() {
       throw new Error(`No ${name} in ${group ?? 'the app'}, which shows: ${shown}`);
     });
   const press = (role) => async (name, group) => {
+    // A control that has just moved takes no tap for a moment.
+    const takesTaps = (node) => !node || (!ignoresTaps(node.props) && takesTaps(node.parent));
     const control = () =>
-      find((it) => it.queryByRole(role, { name, disabled: false }), name, group);
+      find((it) => [it.queryByRole(role, { name, disabled: false })].find(takesTaps), name, group);
     await control();
-    // No thumb is quicker than the effects of the frame that it sees.
     await sleep(FRAME_MS);
     fireEvent.press(await control());
   };

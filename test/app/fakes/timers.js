@@ -1,0 +1,29 @@
+// Android runs no timer in the background, but for a task's. iOS runs none while the app is suspended.
+import { device, isIos } from './device';
+
+const overdue = new Map();
+
+const arePaused = () =>
+  isIos() ? Boolean(device.suspension) : device.appState !== 'active' && !device.isRunningTask;
+
+export function installTimers() {
+  const { setTimeout: set, clearTimeout: clear } = globalThis;
+  globalThis.setTimeout = (work, ms, ...input) => {
+    const run = () => work(...input);
+    const timer = set(() => (arePaused() ? overdue.set(timer, run) : run()), ms);
+    return timer;
+  };
+  globalThis.clearTimeout = (timer) => {
+    overdue.delete(timer);
+    clear(timer);
+  };
+}
+
+export function runOverdueTimers() {
+  for (const [timer, run] of overdue) {
+    overdue.delete(timer);
+    run();
+  }
+}
+
+export const dropOverdueTimers = () => overdue.clear();

@@ -1,0 +1,162 @@
+// The app and what surrounds it: the background, notifications, the network stack and Back.
+import { historyOf } from '../../server/test/support/company';
+import { device, isIos } from './fakes/device';
+import { connectBy } from './support/network';
+import { eventually, kill, launch, launchHeadless, officeSees, signedIn } from './support/phone';
+import { onStartedJob } from './support/startedJob';
+import {
+  leaveApp,
+  pressBack,
+  returnToApp,
+  runBackgroundTask,
+  suspendApp,
+  tapNotification,
+} from './support/system';
+
+const notificationOf = (text) =>
+  eventually(() => {
+    const notification = device.notifications.find(({ body }) => body.startsWith(text));
+    expect(notification).toBeDefined();
+    return notification;
+  });
+
+describe('in the background', () => {
+  test('the task drains the outbox with no screen, and tells of office news', async () => {
+    const { app, office, worker, job } = await signedIn();
+    await eventually(() =>
+      expect([...device.tasks.values()]).toMatchObject([{ minimumInterval: 15 }]),
+    );
+    connectBy('none');
+    await app.tap('Accept');
+    await app.sees('Not sent yet');
+
+    await launchHeadless();
+    await office.assignAt(worker, 'Barn');
+    connectBy('cellular');
+    expect(await runBackgroundTask()).toBe(1);
+    // The system may suspend the app as soon as the task has ended.
+    expect(device.notifications).toMatchObject([
+      { title: 'Test Company', body: expect.stringMatching(/^New job: Barn/) },
+    ]);
+    expect((await office.job(job)).status).toBe('accepted');
+  });
+
+  test('an Accept that is held for its Undo leaves when she leaves the app', async () => {
+    const { app, office, job } = await signedIn();
+    await app.tap('Accept');
+    await app.sees('Accepted');
+    await suspendApp();
+    await officeSees(office, job, { status: 'accepted' });
+  });
+
+  test('signal that came back during a suspension is used on her return', async () => {
+    const { app, office, job } = await signedIn();
+    connectBy('none');
+    await app.tap('Accept');
+    await app.sees('No connection · 1 queued');
+    await suspendApp();
+    connectBy('wifi');
+    returnToApp();
+    await officeSees(office, job, { status: 'accepted' });
+    await app.misses(/No connection/);
+  });
+});
+
+describe('a notification', () => {
+  test('opens its job when it is tapped', async () => {
+    const { app, office, worker } = await signedIn();
+    await office.assignAt(worker, 'Barn');
+    const notification = await notificationOf('New job: Barn');
+    leaveApp();
+    tapNotification(notification);
+    await app.sees('Barn', 'Job');
+  });
+
+  test('that launches the app opens its job, and only that once', async () => {
+    const { office, worker } = await signedIn();
+    await office.assignAt(worker, 'Barn');
+    const notification = await notificationOf('New job: Barn');
+    await kill();
+    connectBy('none');
+    tapNotification(notification);
+    const app = await launch();
+    await app.sees('Barn', 'Job');
+    expect(device.lastNotificationTap).toBeNull();
+  });
+
+  test('is asked for at sign-in, on a phone that has never been asked', async () => {
+    device.permissions.notifications = 'unasked';
+    await signedIn();
+    await eventually(() => expect(device.permissions.notifications).toBe('granted'));
+    expect(device.notificationChannel).toBe(isIos() ? undefined : 'Office decisions');
+  });
+
+  test('that is not allowed is a message in the app, from either push channel', async () => {
+    device.permissions.notifications = 'denied';
+    const { app, office, job } = await signedIn();
+    require('../../src/stores/account').localChannel.emit({
+      kind: 'job_assigned',
+      title: 'a test',
+    });
+    await app.sees('New job: a test');
+    await office.cancel(job);
+    await app.sees(/^Offer withdrawn: Test House/);
+    expect(device.notifications).toEqual([]);
+  });
+});
+
+test('a backlog goes up compressed once, through this platform’s own networking', async () => {
+  const jobs = [];
+  const { app, office } = await signedIn(async (it) => {
+    for (const name of ['Sótão', 'Barn', 'Loft'])
+      jobs.push(await it.office.assignAt(it.worker, name));
+  });
+  connectBy('none');
+  for (const name of ['Sótão', 'Barn', 'Loft']) {
+    await app.tap('Decline', name);
+    await app.type('Reason', `Não consigo ir a ${name} 😷`);
+    await app.tap('Decline', 'Decline this job?');
+    await app.sees('Not sent yet', name);
+  }
+  connectBy('cellular');
+  await officeSees(office, jobs[2], { declineReason: 'Não consigo ir a Loft 😷' });
+  expect(historyOf(await office.job(jobs[0]))).toEqual(['declined applied']);
+  expect(device.requests.filter(({ method }) => method === 'PATCH')).toEqual([]);
+  expect(device.requests.findLast(({ url }) => url.endsWith('/batch')).headers).toMatchObject({
+    'content-encoding': 'gzip',
+  });
+});
+
+if (!isIos()) {
+  describe('Android’s Back', () => {
+    test('closes a dialog, then the job, and only then leaves the app', async () => {
+      const { app } = await signedIn();
+      await app.tap(/Test House/);
+      await app.tap('Decline', 'Job');
+      await app.sees('Decline this job?');
+      expect(await pressBack()).toBe('stayed');
+      await app.misses('Decline this job?');
+      await app.sees('Test House', 'Job');
+      expect(await pressBack()).toBe('stayed');
+      await app.misses('Directions');
+      expect(await pressBack()).toBe('left');
+    });
+
+    test('does not lose a typed reason', async () => {
+      const { app } = await signedIn();
+      await app.tap('Decline');
+      await app.type('Reason', 'My bus is not running');
+      expect(await pressBack()).toBe('stayed');
+      await app.sees('Decline this job?');
+      expect(app.screen.getByLabelText('Reason').props.value).toBe('My bus is not running');
+    });
+
+    test('asks before a form is left', async () => {
+      const { app } = await onStartedJob();
+      await app.tap('Request extra pay');
+      await app.type('Description', 'Windows');
+      expect(await pressBack()).toBe('stayed');
+      await app.sees('Leave without sending?');
+    });
+  });
+}
