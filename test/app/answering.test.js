@@ -66,7 +66,7 @@ test('she picks a company, switches it and the language, and signs out', async (
   await app.tap('Sair');
   await app.sees('Sign in');
   expect([Object.keys(device.storage).sort(), device.keychain.has('session')]).toEqual([
-    ['format', 'settings'],
+    [`companies/${worker.id}`, 'format', `settings/${worker.id}`],
     false,
   ]);
 });
