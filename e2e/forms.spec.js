@@ -1,7 +1,7 @@
 import { HOUR } from '../server/test/support/company.js';
-import { expect, test } from './support/fixtures.js';
+import { expect, onSlowLinkInBothLanguages, test } from './support/fixtures.js';
 import { look } from './support/look.js';
-import { drawnSize, openStartedJob } from './support/working.js';
+import { drawnSize, openStartedJob, queueTicket } from './support/working.js';
 
 // Portuguese has the longer words.
 test.use({ locale: 'pt-BR' });
@@ -225,13 +225,7 @@ test('a ticket refused while maintenance was off is sent again, with its photo',
   await office.assign(worker);
   await app.signIn(worker);
   await app.tab('maintenance').click();
-  await app.tap('maintenance.add');
-  await app.choose('Test House');
-  await app.setOffline(true);
-  await app.field('title').fill('Leaking tap');
-  await app.field('description').fill('In the kitchen');
-  await app.attachPhoto();
-  await app.tap('common.submit');
+  await queueTicket(app, 'Leaking tap');
   await setMaintenance(office, worker, false);
   await app.tab('profile').click();
   await app.tap('outbox.title');
@@ -242,4 +236,26 @@ test('a ticket refused while maintenance was off is sent again, with its photo',
   await expect
     .poll(() => office.get('/office/tickets'))
     .toMatchObject([{ title: 'Leaking tap', photosToCome: 0 }]);
+});
+
+onSlowLinkInBothLanguages(() => {
+  test('double taps take one photo, open one picture and send one incident', async ({
+    app,
+    office,
+    worker,
+  }) => {
+    await openStartedJob({ app, office, worker });
+    const twice = (key, values) => app.doubleTap(app.button(app.t(key, values)));
+    await twice('incidents.add');
+    await app.field('description').fill('Broken vase');
+    await twice('camera.title');
+    await twice('camera.shoot');
+    await twice('photos.enlarge', { label: app.t('photos.one') });
+    await app.doubleTap(app.button(app.t('common.back'), app.dialog()));
+    await expect(app.button(app.t('common.remove'))).toHaveCount(1);
+    await twice('common.submit');
+    await expect(app.text(app.t('upload.uploaded'))).toBeVisible({ timeout: 30_000 });
+    expect(await office.get('/office/incidents')).toHaveLength(1);
+    expect(await office.get('/office/photos')).toHaveLength(1);
+  });
 });

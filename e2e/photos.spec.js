@@ -1,5 +1,5 @@
 import { JPEG } from '../server/test/support/company.js';
-import { expect, officeSees, test } from './support/fixtures.js';
+import { answering, expect, officeSees, test } from './support/fixtures.js';
 import { look } from './support/look.js';
 import {
   drawnSize,
@@ -7,13 +7,12 @@ import {
   openStartedJob,
   pickFromLibrary,
   picture,
-  replyWith,
 } from './support/working.js';
 
 // Portuguese has the longer words.
 test.use({ locale: 'pt-BR' });
 
-const refusing = replyWith(422, { code: 'photo_not_jpeg' });
+const refusing = answering(422, { code: 'photo_not_jpeg' });
 
 const keptPictures = (page) =>
   page.evaluate(async () => {
@@ -241,7 +240,7 @@ test('a photo that keeps failing says so, and a refused one says why and goes wi
   office,
   worker,
 }) => {
-  await page.route(isUpload, replyWith(500, {}));
+  await page.route(isUpload, answering(500, {}));
   await openStartedJob({ app, office, worker });
   await app.takeProof(1);
   await expect(app.text(app.t('upload.retrying'))).toBeVisible();
@@ -269,13 +268,13 @@ test('a door code that cannot be fetched says so, and an old one carries a warni
     office.patch(`/office/properties/${office.property.id}`, { accessCode });
   const isAccess = ({ pathname }) => pathname.endsWith('/access');
   await setCode('1111');
-  await page.route(isAccess, replyWith(500, {}));
+  await page.route(isAccess, answering(500, {}));
   await openStartedJob({ app, office, worker });
   await expect(app.text(app.t('list.failed'), app.group(app.t('access.title')))).toBeVisible();
   await page.unroute(isAccess);
   await expect(app.text('1111')).toBeVisible({ timeout: 30_000 });
 
-  await page.route(isAccess, replyWith(500, {}));
+  await page.route(isAccess, answering(500, {}));
   await setCode('2222');
   const warning = app.text(app.t('access.outdated'));
   await expect(warning).toBeVisible();

@@ -1,7 +1,13 @@
 import { shiftDay } from '../rules/days.js';
 import { HOUR } from '../server/test/support/company.js';
 import { expect, officeSees, test } from './support/fixtures.js';
-import { drawnSize, openStartedJob, pickFromLibrary, picture } from './support/working.js';
+import {
+  drawnSize,
+  openStartedJob,
+  pickFromLibrary,
+  picture,
+  queueTicket,
+} from './support/working.js';
 
 test('a supply request is checked, and a report carries its photo', async ({
   app,
@@ -69,13 +75,7 @@ test('a ticket is opened, commented on and marked done offline, with before and 
   await app.signIn(worker);
   await app.tab('maintenance').click();
   await expect(app.text('No tickets here.')).toBeVisible();
-  await app.button('New ticket').click();
-  await app.choose('Test House');
-  await app.setOffline(true);
-  await app.field('title').fill('Leaking tap');
-  await app.field('description').fill('In the kitchen');
-  await app.attachPhoto();
-  await app.button('Submit').click();
+  await queueTicket(app, 'Leaking tap');
   await page.getByRole('button', { name: 'Leaking tap' }).click();
   await app.attachPhoto();
   await app.button('Add a comment').click();

@@ -24,6 +24,13 @@ export const drawnSize = (image) => image.evaluate((it) => [it.naturalWidth, it.
 
 export const isUpload = ({ pathname, search }) => pathname === '/photos' && !search;
 
-/** Answers a request as our own server would. */
-export const replyWith = (status, json) => (route) =>
-  route.fulfill({ status, headers: { 'x-crew-field': new Date().toISOString() }, json });
+/** From the Maintenance tab: loses signal on the form, and submits a ticket with a photo. */
+export async function queueTicket(app, title) {
+  await app.tap('maintenance.add');
+  await app.choose('Test House');
+  await app.setOffline(true);
+  await app.field('title').fill(title);
+  await app.field('description').fill('In the kitchen');
+  await app.attachPhoto();
+  await app.tap('common.submit');
+}

@@ -9,6 +9,8 @@ export const pictureName = (url, size) => `${pathOf(url).replace(/\W/g, '-')}-${
 
 export const readPicture = (url, size) => ({
   path: picturePath(url, size),
+  // Or the system's HTTP cache would keep a second copy, which no purge or sign-out reaches.
+  headers: { 'Cache-Control': 'no-store' },
   responseType: 'arraybuffer',
   whileMoving: true,
 });
