@@ -68,6 +68,25 @@ export function movesOf({ office, crew, properties, pick, now, days = [0, 0, 1] 
     moveProperty: editJob(() => ({ propertyId: pick(properties).id })),
     reprice: editJob(() => ({ payCents: pick([50, 100, 150]) })),
     cancel: ofOffice('jobs', (_, path) => send(office, 'POST', `${path}/cancel`)),
+    reoffer: ofOffice('jobs', (_, path) => send(office, 'POST', `${path}/reoffer`)),
+    officeComplete: ofOffice('jobs?status=in_progress', (_, path) =>
+      send(office, 'POST', `${path}/complete`),
+    ),
+    officeNote: ofOffice('jobs', ({ id }) =>
+      send(office, 'POST', '/office/notes', { jobId: id, text: word() }),
+    ),
+    officeExtra: ofOffice('jobs', ({ id }) =>
+      send(office, 'POST', '/office/extras', { jobId: id, description: word(), amountCents: 10 }),
+    ),
+    correctExtra: ofOffice('extras', (_, path) =>
+      send(office, 'PATCH', path, { amountCents: pick([5, 15]) }),
+    ),
+    reopen: ofOffice('invoices', (_, path) => send(office, 'POST', `${path}/reopen`)),
+    voidPayment: ofOffice(
+      'invoices',
+      ({ payments: [first] }, path) =>
+        first && send(office, 'DELETE', `${path}/payments/${first.id}`),
+    ),
     accept: stepping('pending'),
     decline: stepping('pending', 'declined'),
     start: stepping('accepted'),
