@@ -118,6 +118,7 @@ export async function openEngine({
     cursor,
     cache,
     hasWrites: () => outbox.waiting().length > 0,
+    isProofWanted: sender.awaitsProof,
     afterWrites: () => after(clock, [sender.idle()], FEED_PATIENCE_MS),
     async storeReply(reply, asked) {
       await change(() => storeReply(reply, asked));

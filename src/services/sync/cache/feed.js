@@ -17,6 +17,7 @@ export function createFeed({
   cursor,
   cache,
   hasWrites,
+  isProofWanted,
   afterWrites,
   storeReply,
   onTried,
@@ -29,6 +30,7 @@ export function createFeed({
   let heldPoll;
   let checks = [];
   let rest;
+  let isStopped = false;
 
   function nextRequest(isCheck) {
     // Her answers wait for this reply, so it is kept short.
@@ -62,11 +64,7 @@ export function createFeed({
   }
 
   const hasMoreToFetch = () => isBehind || wantsDigests || cache.toFill().length > 0;
-  const isNeeded = () =>
-    isListening ||
-    checks.length > 0 ||
-    hasMoreToFetch() ||
-    (hasWrites() && !connection.isReachable());
+  const isNeeded = () => isListening || checks.length > 0 || hasMoreToFetch() || isProofWanted();
 
   /** Less urgent traffic waits until the feed has nothing more to fetch, or has failed. */
   function awaitRest() {
@@ -109,6 +107,7 @@ export function createFeed({
   return {
     /** Asks the server now, and tells whether it answered. `compare` adds the safety net. */
     check({ compare } = {}) {
+      if (isStopped) return Promise.resolve(false);
       wantsDigests ||= Boolean(compare);
       heldPoll?.abort();
       task.runNow();
@@ -133,7 +132,7 @@ export function createFeed({
     stop() {
       task.stop();
       checks.forEach((answer) => answer(false));
-      isListening = false;
+      isStopped = true;
     },
   };
 }

@@ -103,6 +103,7 @@ export function createSender({
 
   return {
     ...task,
+    awaitsProof: () => awaitsProof,
     onProof: () => awaitsProof && task.run(),
 
     /** Stores a write. One that can leave at once is stored as handed over, which saves a write and a flash of Undo. */
