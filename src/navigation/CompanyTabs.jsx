@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useDeferredValue } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../components/atoms/AppText';
@@ -29,12 +29,10 @@ const renderIcon = (name, { focused }) => (
   </View>
 );
 
-export default function CompanyTabs() {
+const Tabs = memo(function Tabs({ unanswered }) {
   const { t, withUnanswered } = useI18n();
   const membership = useMembership();
-  const unanswered = useDeferredValue(useUnansweredCount());
   const { bottom } = useSafeAreaInsets();
-  useLinkNavigation();
   return (
     <Tab.Navigator
       screenOptions={{
@@ -61,6 +59,12 @@ export default function CompanyTabs() {
       )}
     </Tab.Navigator>
   );
+});
+
+/** The badge follows a frame after the card that she answered. */
+export default function CompanyTabs() {
+  useLinkNavigation();
+  return <Tabs unanswered={useDeferredValue(useUnansweredCount())} />;
 }
 
 const styles = StyleSheet.create({

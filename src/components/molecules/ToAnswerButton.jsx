@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../core/theme';
 import useI18n from '../../hooks/view/useI18n';
@@ -6,7 +7,7 @@ import CountBadge from '../atoms/CountBadge';
 import Touchable from '../atoms/Touchable';
 
 /** For the app bar. It stays there at a count of none, so that the bar never changes its shape. */
-export default function ToAnswerButton({ count, onPress }) {
+function ToAnswerButton({ count, onPress }) {
   const { t, withUnanswered } = useI18n();
   const label = t('toAnswer.title');
   return (
@@ -29,6 +30,8 @@ export default function ToAnswerButton({ count, onPress }) {
     </Touchable>
   );
 }
+
+export default memo(ToAnswerButton);
 
 const styles = StyleSheet.create({
   target: { paddingHorizontal: 4, marginRight: -8, borderRadius: 8 },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, TOUCH_TARGET } from '../../core/theme';
 import useI18n from '../../hooks/view/useI18n';
@@ -16,7 +17,7 @@ const LOOKS = {
 };
 
 /** It is always there and always one line high, so that no change of connection moves the screen. */
-export default function ConnectionBanner({ state, queued, stalled, notices, lastSyncAt, onPress }) {
+function ConnectionBanner({ state, queued, stalled, notices, lastSyncAt, opens, onOpen }) {
   const { t, format } = useI18n();
   const { ground, color, icon } = LOOKS[state];
   const news = [
@@ -34,7 +35,7 @@ export default function ConnectionBanner({ state, queued, stalled, notices, last
       <View style={styles.icon}>
         <Icon name={icon} size={14} color={color} />
       </View>
-      <Touchable onDark testID="banner" onPress={onPress} style={styles.target}>
+      <Touchable onDark testID="banner" onPress={() => onOpen(opens)} style={styles.target}>
         <View aria-live={state === 'idle' ? undefined : 'polite'} style={[layout.row, styles.line]}>
           <AppText
             variant={state === 'idle' ? 'small' : 'smallStrong'}
@@ -52,6 +53,8 @@ export default function ConnectionBanner({ state, queued, stalled, notices, last
     </View>
   );
 }
+
+export default memo(ConnectionBanner);
 
 const styles = StyleSheet.create({
   banner: { height: HEIGHT, flexDirection: 'row', alignItems: 'flex-end' },

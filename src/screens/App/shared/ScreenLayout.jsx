@@ -9,8 +9,7 @@ import { layout } from '../../../styles';
 
 function LiveBanner() {
   const navigation = useNavigation();
-  const { opens, ...banner } = useBanner();
-  return <ConnectionBanner {...banner} onPress={() => navigation.navigate(opens)} />;
+  return <ConnectionBanner {...useBanner()} onOpen={navigation.navigate} />;
 }
 
 /** Every signed-in screen: the app bar with its `action`, the banner, and room for the home bar. */
