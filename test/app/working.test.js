@@ -1,7 +1,8 @@
 import { Platform } from 'react-native';
+import { JPEG } from '../../server/test/support/company';
 import { device } from './fakes/device';
 import { connectBy } from './support/network';
-import { eventually, launch } from './support/phone';
+import { eventually, launch, signedIn } from './support/phone';
 import { onStartedJob, SECRETS } from './support/startedJob';
 
 test('secrets are encrypted with a key in the keychain, and open offline after a restart', async () => {
@@ -20,6 +21,24 @@ test('secrets are encrypted with a key in the keychain, and open offline after a
   await again.tap(/Test House/);
   await again.tap('Copy: Wi-Fi password');
   expect(device.clipboard).toBe(SECRETS.wifiPassword);
+});
+
+test('an accepted job’s house photo is kept as a whole file, until she signs out', async () => {
+  const { app } = await signedIn(async ({ office, worker, job }) => {
+    await office.upload('POST', `/office/properties/${job.propertyId}/photos`, JPEG);
+    await worker.step(job, 'accepted');
+  });
+  const kept = () => [...device.files].filter(([uri]) => uri.includes('/pictures/'));
+  const [, bytes] = await eventually(() => {
+    const full = kept().find(([uri]) => uri.endsWith('-full'));
+    expect(full).toBeDefined();
+    return full;
+  });
+  expect(Buffer.from(bytes).toString('hex')).toMatch(/^ffd8.*ffd9$/);
+
+  await app.openTab('Profile');
+  await app.tap('Sign out');
+  await eventually(() => expect(kept()).toEqual([]));
 });
 
 test('Directions open by position, or from the address when location is denied; a map needs its key', async () => {
