@@ -17,7 +17,7 @@ export function logFault(request, error) {
 
 export function sendError(error, request, reply) {
   const { status, body } = asRefusal(error);
-  if (status >= 500) logFault(request, error);
+  if (status >= 500 && !(error instanceof Refusal)) logFault(request, error);
   return reply.code(status).headers(ownHeaders(request)).type(JSON_TYPE).send(JSON.stringify(body));
 }
 

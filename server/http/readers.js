@@ -17,6 +17,7 @@ function openThread(config) {
   const waiting = new Map();
   let thread;
   let lastId = 0;
+  let isClosed = false;
 
   function start() {
     const { logger, ...plainConfig } = config;
@@ -31,7 +32,8 @@ function openThread(config) {
       .on('error', (error) => (cause = error))
       .on('exit', () => {
         thread = undefined;
-        waiting.forEach(({ reject }) => reject(cause ?? new Error('A reading thread stopped.')));
+        cause ??= isClosed ? new Refusal('unavailable') : new Error('A reading thread stopped.');
+        waiting.forEach(({ reject }) => reject(cause));
         waiting.clear();
       });
   }
@@ -39,12 +41,15 @@ function openThread(config) {
   return {
     run: (task, input) =>
       new Promise((resolve, reject) => {
+        // A request whose phone has hung up can outlast the server.
+        if (isClosed) throw new Refusal('unavailable');
         thread ??= start();
         lastId += 1;
         thread.postMessage({ id: lastId, task, input });
         waiting.set(lastId, { resolve, reject });
       }),
     async close() {
+      isClosed = true;
       if (!thread) return;
       thread.postMessage({ isClosing: true });
       await once(thread, 'exit');

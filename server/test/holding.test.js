@@ -58,3 +58,9 @@ test('a long batch lets another worker’s Accept in before it ends', async () =
   const { events } = await office.get(`/office/changes?after=${cursor}`);
   assert.deepEqual([events.length, events.at(-1).jobId], [BATCH_MAX + 1, jobs.at(-1).id]);
 });
+
+test('a read that outlasts the server is refused, and starts no thread', async () => {
+  const { app, stop } = await testServer();
+  await stop();
+  await assert.rejects(app.readers.run(task('fail'), {}), { status: 503 });
+});
