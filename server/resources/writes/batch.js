@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { MESSAGE_BYTES } from '../../../rules/feed.js';
 import { field, form, invalid, listOf, required } from '../../../rules/fields.js';
 import { BATCH_MAX } from '../../../rules/protocol.js';
@@ -9,6 +10,8 @@ import { costOf } from '../changes/budget.js';
 import { performWrites } from './perform.js';
 
 const WRITES_A_TRANSACTION = 15;
+// Lets whoever arrived during one transaction commit before the next, and not along with it.
+const PAUSE_MS = 2;
 
 const writeField = field(
   record({ id: string, companyId: string, method: string, path: string, body: anything }),
@@ -92,6 +95,7 @@ function* slicesOf(writes) {
 async function performAll(context, writes) {
   const all = [];
   for (const slice of slicesOf(writes)) {
+    if (all.length > 0) await sleep(PAUSE_MS);
     const { results, goesOn } = await performTogether(context, slice, all);
     all.push(...results);
     if (!goesOn) break;
