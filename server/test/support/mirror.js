@@ -3,7 +3,8 @@ import { shiftDay } from '../../../rules/days.js';
 import { COLLECTIONS, sortKeyOf, unpackPart, windowsAt, writeFill } from '../../../rules/feed.js';
 import { byFields } from '../../../rules/order.js';
 
-function restPaths(now) {
+/** The REST call that each of the feed's lists must equal. */
+export function restPaths(now) {
   const { from, yearFrom } = windowsAt(now);
   return {
     jobs: `/jobs?from=${from}&to=${shiftDay(from, 730)}`,
