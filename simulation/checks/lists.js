@@ -1,22 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { shiftDay } from '../../rules/days.js';
-import { windowsAt } from '../../rules/feed.js';
 import { workerCaller } from '../../server/client/worker.js';
-
-const restCalls = ({ from, yearFrom }, { maintenanceEnabled }) => ({
-  jobs: `/jobs?from=${from}&to=${shiftDay(from, 700)}`,
-  notices: '/notices',
-  properties: '/properties',
-  blockedDays: `/unavailability?from=${from}`,
-  notes: `/notes?from=${from}`,
-  catalog: '/catalog-items',
-  supplyLines: `/supply-lines?from=${from}`,
-  extras: `/extras?from=${yearFrom}`,
-  incidents: `/incidents?from=${from}`,
-  tickets: maintenanceEnabled && `/tickets?from=${yearFrom}`,
-  invoices: `/invoices?from=${yearFrom}`,
-  photos: `/photos?from=${from}&ticketsFrom=${yearFrom}`,
-});
+import { restPaths } from '../../server/test/support/mirror.js';
 
 /** A phone's cache must equal what the REST lists give her, record for record. */
 export async function checkLists({ transport, timeline, check }, phone) {
@@ -32,12 +16,11 @@ export async function checkLists({ transport, timeline, check }, phone) {
   )
     return;
 
-  const windows = windowsAt(new Date(timeline.now()).toISOString());
+  const paths = restPaths(new Date(timeline.now()).toISOString());
   for (const membership of hers) {
-    const calls = restCalls(windows, membership);
     for (const [collection, { confirmed }] of Object.entries(lists[membership.companyId])) {
-      const rows =
-        calls[collection] === false ? [] : await ask(calls[collection], membership.companyId);
+      const isOff = collection === 'tickets' && !membership.maintenanceEnabled;
+      const rows = isOff ? [] : await ask(paths[collection], membership.companyId);
       const served = new Map(rows.map((row) => [row.id, row]));
       for (const id of new Set([...served.keys(), ...confirmed.keys()])) {
         const both = { cached: confirmed.get(id), served: served.get(id) };

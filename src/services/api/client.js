@@ -35,7 +35,7 @@ export const authHeaders = ({ token, companyId }) => ({
 });
 
 /** Aborts a request after `ms`, on the given clock, or as soon as `signal` does. */
-export function deadline(clock, ms, signal) {
+function deadline(clock, ms, signal) {
   const request = new AbortController();
   const abort = () => request.abort();
   let timer = clock.setTimeout(abort, ms);
