@@ -18,7 +18,7 @@ export function useStartUp() {
   return { phase, user, retry: startUp };
 }
 
-export const usePictureSource = () => pictureStore;
+export const usePictureStore = () => pictureStore;
 
 /** Why the last session ended by itself, if it did: its `reason`, and how many items it left `unsent`. */
 export const useEndedSession = () => useSessionStore((state) => state.ended);

@@ -4,7 +4,7 @@ import CompanyProvider from '../components/atoms/CompanyProvider';
 import Toasts from '../components/organisms/Toasts';
 import { PictureContext } from '../core/PictureContext';
 import { paperTheme } from '../core/theme';
-import { usePictureSource, useStartUp } from '../hooks/useAccount';
+import { usePictureStore, useStartUp } from '../hooks/useAccount';
 import { useActiveMembership } from '../hooks/useCompanies';
 import { openLink, useMessagesOf } from '../hooks/useRecordLinks';
 import { CannotStartScreen, CompanyPickerScreen, SignInScreen } from '../screens/Auth';
@@ -21,13 +21,13 @@ function screenFor({ phase, user, retry }, membership) {
 export default function RootNavigator() {
   const start = useStartUp();
   const membership = useActiveMembership();
-  const pictureSource = usePictureSource();
+  const pictureStore = usePictureStore();
   useMessagesOf(start.user?.id);
   // Dialogs are drawn by Paper's provider, so these contexts must be outside it.
   return (
     <CompanyProvider membership={membership}>
       <StatusBar style={membership ? 'light' : 'dark'} />
-      <PictureContext value={pictureSource}>
+      <PictureContext value={pictureStore}>
         <PaperProvider theme={paperTheme}>{screenFor(start, membership)}</PaperProvider>
       </PictureContext>
       {/* Outside PaperProvider, so that a failure shows above the dialog that caused it. */}
