@@ -14,7 +14,7 @@ export function isDay(value) {
 
 const calendars = new Map();
 
-/** By Intl's plain numeric format, which Hermes has; the time-zone libraries need more of Intl. */
+/** By this machine's zone rules, so not for the app, which has `companyDayOf`. */
 export function dayOf(instant, timeZone) {
   const digits = { year: 'numeric', month: '2-digit', day: '2-digit' };
   if (!calendars.has(timeZone))

@@ -57,8 +57,8 @@ test('revoked while signed out, she is told which company; hired again, what wai
   await wait(5000);
   const { label, payload } = phone.items().find(({ kind }) => kind === COMPANY_LOST);
   assert.deepEqual(
-    [label, payload.timeZone, photos().map((it) => it.uploadState)],
-    [['Test Company'], 'America/Sao_Paulo', ['parked']],
+    [label, payload.utcOffsets, photos().map((it) => it.uploadState)],
+    [['Test Company'], [{ from: null, minutes: -180 }], ['parked']],
   );
 
   await signIn(phone, await office.hireAlso(signsInAs));

@@ -2,8 +2,9 @@ import { sql } from 'kysely';
 import { ROLES } from '../../../rules/accounts.js';
 import { prepared } from '../../db/queries.js';
 import { found } from '../../http/refusal.js';
-import { boolean, choice, maybe, record, shaped, string } from '../../http/shapes.js';
+import { boolean, choice, instant, integer, list, maybe, record, shaped, string } from '../../http/shapes.js';
 import { pictureUrl } from '../pictures/queries.js';
+import { utcOffsetsOf } from './offsets.js';
 
 export const terms = { displayName: string, role: choice(ROLES), maintenanceEnabled: boolean };
 
@@ -16,13 +17,15 @@ export const membershipShape = record({
   ...terms,
   active: boolean,
   timeZone: string,
+  utcOffsets: list(record({ from: maybe(instant), minutes: integer })),
   currency: string,
 });
 
-export const shownMembership = (config, membership) =>
+export const shownMembership = (config, membership, now) =>
   shaped(membershipShape, {
     active: true,
     logoUrl: pictureUrl(config, membership.logoId),
+    utcOffsets: utcOffsetsOf(membership.timeZone, now),
     ...membership,
   });
 

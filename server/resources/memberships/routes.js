@@ -52,8 +52,8 @@ export const user = [
     path: '/me/memberships',
     summary: 'The companies that she works for',
     reply: list(membershipShape),
-    handle: async ({ db, userId, config }) =>
-      (await activeMembershipsOf(db, userId)).map((it) => shownMembership(config, it)),
+    handle: async ({ db, userId, config, now }) =>
+      (await activeMembershipsOf(db, userId)).map((it) => shownMembership(config, it, now)),
   },
 ];
 

@@ -2,6 +2,7 @@
 import { COPIES_PREFIX, membershipsKey } from './keys.js';
 import { listRecords, shardOf } from './listRecords.js';
 import { entriesUnder, jsonRecord, parsed } from './records.js';
+import { offsetsByPhoneRules } from './upgradeOffsets.js';
 
 const OLD_KEY = /^[^/]+\/(list\/|cursor$)/;
 
@@ -31,17 +32,22 @@ function listsIn(pages) {
 async function saveAnew(storage, userId, pages) {
   const lists = listsIn(pages);
   const disk = listRecords(storage, userId);
+  const jobsOf = (companyId) => lists.get(`${companyId}/jobs`)?.records ?? new Map();
+  const withOffsets = (it) => ({
+    ...it,
+    utcOffsets: offsetsByPhoneRules(it.timeZone, [...jobsOf(it.companyId).values()]),
+  });
   for (const list of lists.values()) {
     const { companyId, collection, records } = list;
     if (collection === 'memberships') {
-      await jsonRecord(storage, membershipsKey(userId)).save([...records.values()]);
+      await jsonRecord(storage, membershipsKey(userId)).save([...records.values()].map(withOffsets));
       continue;
     }
-    const jobs = lists.get(`${companyId}/jobs`)?.records;
+    const jobs = jobsOf(companyId);
     for (const record of records.values())
       Object.assign(
         record,
-        NEW_FIELDS[collection]?.(record, jobs?.get(record.jobId ?? record.parentId)),
+        NEW_FIELDS[collection]?.(record, jobs.get(record.jobId ?? record.parentId)),
       );
     await disk.saveShards(
       list,

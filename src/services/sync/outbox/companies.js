@@ -17,12 +17,12 @@ export function createCompanyWatch({ outbox, record }) {
     }
   }
 
-  async function tellOfLoss({ companyId, companyName, timeZone, currency }) {
+  async function tellOfLoss({ companyId, companyName, utcOffsets, currency }) {
     if (itemsOf(companyId).some(({ kind }) => kind === COMPANY_LOST)) return;
     await outbox.add({
       kind: COMPANY_LOST,
       companyId,
-      payload: { timeZone, currency },
+      payload: { utcOffsets, currency },
       label: [companyName],
       refusal: { code: 'membership_revoked' },
     });
@@ -48,10 +48,10 @@ export function createCompanyWatch({ outbox, record }) {
       for (const company of known.filter((it) => !isHers(it))) await tellOfLoss(company);
       for (const { companyId } of memberships) await resume(companyId);
 
-      const now = memberships.map(({ companyId, companyName, timeZone, currency }) => ({
+      const now = memberships.map(({ companyId, companyName, utcOffsets, currency }) => ({
         companyId,
         companyName,
-        timeZone,
+        utcOffsets,
         currency,
       }));
       if (JSON.stringify(now) === JSON.stringify(known)) return;
