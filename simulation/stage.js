@@ -41,9 +41,9 @@ export function createStage(realServer, onWrite = () => {}) {
   return {
     timeline,
     transport,
-    async addCompany(name) {
+    async addCompany(name, timeZone = TEST_COMPANY.timeZone) {
       const keys = await realServer.database.write((db) =>
-        addCompany(db, { ...TEST_COMPANY, name }),
+        addCompany(db, { ...TEST_COMPANY, name, timeZone }),
       );
       return staffOffice(transport, keys, timeline.now);
     },

@@ -1,10 +1,12 @@
 // A phone of format 1, with a door code, a sent note and photo, and a Decline and a photo waiting.
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { offsetAt } from '../../rules/offsets.js';
 import { JPEG } from '../../server/test/support/company.js';
 import { openServer } from '../../simulation/server.js';
 import { createStage } from '../../simulation/stage.js';
 import { covers } from '../../src/services/sync/cache/view.js';
+import { offsetsByPhoneRules } from '../../src/services/storage/upgradeOffsets.js';
 import { recorded } from './recorded.js';
 
 const server = await openServer();
@@ -23,11 +25,12 @@ async function upgradedOffline(disk) {
 }
 
 function assertWhole(phone) {
-  const { lists, access, items, photos } = phone.services().snapshot();
+  const { memberships, lists, access, items, photos } = phone.services().snapshot();
   const [{ jobs, notes, photos: uploaded }] = Object.values(lists);
   const accepted = jobs.rows.find(({ status }) => status === 'accepted');
   assert.deepEqual(jobs.rows.map(({ status }) => status).sort(), ['accepted', 'declined']);
   assert.ok(covers(jobs, accepted.day));
+  assert.deepEqual(memberships[0].utcOffsets, [{ from: null, minutes: -180 }]);
   assert.equal(access[accepted.propertyId].accessCode, '4321');
   assert.deepEqual(
     notes.rows.map(({ text, day }) => [text, day]),
@@ -50,4 +53,15 @@ test('so it does when it is killed at any write of the upgrade', async () => {
 
 test('and when the disk has no room for both forms', async () => {
   assertWhole(await upgradedOffline({ space: 'tight' }));
+});
+
+test('until it syncs, its jobs keep their hours on both sides of a change of the clocks', () => {
+  const job = { start: '2030-03-10T05:00:30.000Z', end: '2030-03-10T08:00:00.000Z' };
+  const offsets = offsetsByPhoneRules('America/New_York', [job]);
+  assert.deepEqual([offsetAt(job.start, offsets), offsetAt(job.end, offsets)], [-300, -240]);
+});
+
+test('and a zone that the phone does not know is taken for its own', () => {
+  process.env.TZ = 'Asia/Kathmandu';
+  assert.deepEqual(offsetsByPhoneRules('Mars/Base', []), [{ from: null, minutes: 345 }]);
 });

@@ -103,7 +103,7 @@ export async function feedJson({ db, config, userId, now, head, cursor, fill, si
     cursor && rowsAfter(db, userId, cursor.position, head),
   ]);
   const viewers = new Map(active.map((it) => [it.companyId, { db, config, windows, ...it }]));
-  const memberships = active.map((membership) => shownMembership(config, membership));
+  const memberships = active.map((membership) => shownMembership(config, membership, now));
   const { position, stamp } = rows ? cursor : head;
   const opening = {
     cursor: position,
