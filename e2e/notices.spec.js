@@ -186,7 +186,7 @@ onSlowLinkInBothLanguages(() => {
       const [start, end] =
         locale === 'en-US'
           ? [/1:00\sPM GMT-3/, /1:00\sPM – 2:00\sPM GMT-3/]
-          : [/13:00 BRT/, /13:00 – 14:00 BRT/];
+          : [/13:00 GMT-3/, /13:00 – 14:00 GMT-3/];
       await app.signIn(worker);
       await app.choose('Lost Company');
       await app.openToAnswer();

@@ -1,3 +1,5 @@
+import { offsetAt, onClock, phoneOffsetAt } from '../../rules/offsets.js';
+
 const LOCALE_TAGS = { en: 'en-US', pt: 'pt-BR' };
 
 const TIME = { hour: 'numeric', minute: '2-digit' };
@@ -15,34 +17,38 @@ function formatter(Format, language, options) {
   };
 }
 
-/** An instant moved so that its time in UTC is the one on the phone's own clock. */
-const onPhoneClock = (instant) =>
-  new Date(instant).getTime() - new Date(instant).getTimezoneOffset() * 60_000;
+function nameOfOffset(minutes) {
+  if (minutes === 0) return 'GMT';
+  const [hours, rest] = [Math.floor(Math.abs(minutes) / 60), Math.abs(minutes) % 60];
+  return `GMT${minutes < 0 ? '-' : '+'}${hours}${rest ? `:${rest}` : ''}`;
+}
 
 /**
- * Instants in the company's time zone and amounts in its currency, written in her language. A time
- * names its zone when the phone's own clock would read otherwise.
+ * Instants on the company's clock and amounts in its currency, written in her language. A time
+ * names its offset when the phone's own clock would read otherwise.
  */
-export function createFormat(language, { timeZone, currency }) {
+export function createFormat(language, { utcOffsets, currency }) {
+  // With no company, or one that she lost under the first release, there is only the phone's clock.
+  const offsetOf = utcOffsets ? (instant) => offsetAt(instant, utcOffsets) : phoneOffsetAt;
+  const inUtc = (options) =>
+    formatter(Intl.DateTimeFormat, language, { ...options, timeZone: 'UTC' });
   function ofInstant(options) {
-    const write = formatter(Intl.DateTimeFormat, language, { timeZone, ...options });
-    return (instant) => write(new Date(instant));
+    const write = inUtc(options);
+    return (instant) => write(onClock(instant, offsetOf(instant)));
   }
-  // A day has no zone, so it is read and written in the same one.
   function ofDay(options) {
-    const write = ofInstant({ ...options, timeZone: 'UTC' });
-    return (day) => capitalised(write(`${day}T12:00:00Z`));
+    const write = inUtc(options);
+    return (day) => capitalised(write(new Date(`${day}T12:00:00Z`)));
   }
   const time = ofInstant(TIME);
   const date = ofInstant(SHORT_DAY);
   const moment = ofInstant({ ...SHORT_DAY, ...TIME });
-  const momentInUtc = ofInstant({ ...SHORT_DAY, ...TIME, timeZone: 'UTC' });
-  function withZone(options) {
-    const [plain, named] = [ofInstant(options), ofInstant({ ...options, timeZoneName: 'short' })];
-    return (instant) =>
-      (moment(instant) === momentInUtc(onPhoneClock(instant)) ? plain : named)(instant);
-  }
-  const [zonedTime, zonedMoment] = [withZone(TIME), withZone({ ...SHORT_DAY, ...TIME })];
+  const withZone = (write) => (instant) => {
+    const minutes = offsetOf(instant);
+    const text = write(instant);
+    return minutes === phoneOffsetAt(instant) ? text : `${text} ${nameOfOffset(minutes)}`;
+  };
+  const [zonedTime, zonedMoment] = [withZone(time), withZone(moment)];
 
   const endsThatDay = ({ start, end }) => date(start) === date(Date.parse(end) - 1);
   const acrossDays = ({ start, end }) => `${capitalised(moment(start))} – ${zonedMoment(end)}`;

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
-import { dayOf } from '../../rules/days';
 import { touchesDay } from '../../rules/jobs';
+import { companyDayOf } from '../../rules/offsets';
 import { useSyncStore } from '../stores/syncStore';
 import { attempt, queueWrite, writeAbout } from './attempt';
 import { blocksInForce } from './useAgenda';
@@ -25,7 +25,7 @@ const isOnBlockedDay = (job) =>
     touchesDay(job, date),
   );
 
-const isToday = (job) => touchesDay(job, dayOf(Date.now(), membershipOf(job).timeZone));
+const isToday = (job) => touchesDay(job, companyDayOf(Date.now(), membershipOf(job)));
 
 /**
  * Her steps on a job. One that needs a dialog sets `dialog`, for JobDialog, with the job as it was

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { dayOf } from '../../rules/days';
+import { companyDayOf } from '../../rules/offsets';
 import { useMembership } from './useCompanies';
 
 const TICK_MS = 1000;
@@ -18,6 +18,6 @@ export function useNow(read) {
 }
 
 export function useToday() {
-  const { timeZone } = useMembership();
-  return useNow((now) => dayOf(now, timeZone));
+  const membership = useMembership();
+  return useNow((now) => companyDayOf(now, membership));
 }

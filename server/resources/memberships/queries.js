@@ -2,7 +2,17 @@ import { sql } from 'kysely';
 import { ROLES } from '../../../rules/accounts.js';
 import { prepared } from '../../db/queries.js';
 import { found } from '../../http/refusal.js';
-import { boolean, choice, instant, integer, list, maybe, record, shaped, string } from '../../http/shapes.js';
+import {
+  boolean,
+  choice,
+  instant,
+  integer,
+  list,
+  maybe,
+  record,
+  shaped,
+  string,
+} from '../../http/shapes.js';
 import { pictureUrl } from '../pictures/queries.js';
 import { utcOffsetsOf } from './offsets.js';
 

@@ -5,14 +5,14 @@ import { createFormat } from '../../helpers/format';
 export const I18nContext = createContext();
 
 /** Made once for all that lies under a company: `useTranslation` is too slow to call in every card. */
-export function useI18nFor({ timeZone, currency, companyName, isOneOfSeveral } = {}) {
+export function useI18nFor({ utcOffsets, currency, companyName, isOneOfSeveral } = {}) {
   const { t, i18n } = useTranslation();
   const { language } = i18n;
   return useMemo(
     () => ({
       t,
       language,
-      format: createFormat(language, { timeZone, currency }),
+      format: createFormat(language, { utcOffsets, currency }),
       companyName,
       /** The company's name, where she has others that it could be taken for. */
       namedCompany: isOneOfSeveral ? companyName : undefined,
@@ -28,7 +28,7 @@ export function useI18nFor({ timeZone, currency, companyName, isOneOfSeveral } =
       withUnanswered: (label, count) =>
         count ? `${label}, ${t('schedule.unanswered', { count })}` : label,
     }),
-    [t, language, timeZone, currency, companyName, isOneOfSeveral],
+    [t, language, utcOffsets, currency, companyName, isOneOfSeveral],
   );
 }
 

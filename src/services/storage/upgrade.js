@@ -40,7 +40,9 @@ async function saveAnew(storage, userId, pages) {
   for (const list of lists.values()) {
     const { companyId, collection, records } = list;
     if (collection === 'memberships') {
-      await jsonRecord(storage, membershipsKey(userId)).save([...records.values()].map(withOffsets));
+      await jsonRecord(storage, membershipsKey(userId)).save(
+        [...records.values()].map(withOffsets),
+      );
       continue;
     }
     const jobs = jobsOf(companyId);
