@@ -5,7 +5,8 @@ import { checkpointsBeside } from './checkpoints.js';
 import { queriesOver } from './queries.js';
 
 const CACHED_STATEMENTS = 500;
-const CACHE_KIB = 48_000;
+// Every commit empties the readers' caches, so only the writer's is worth much memory.
+const CACHE_KIB = { writer: 48_000, reader: 8000 };
 const GROUP_WORTH_A_COMMIT = 64;
 const BUSY_RETRY_MS = 2;
 
@@ -18,20 +19,27 @@ class Compiler extends SqliteQueryCompiler {
 
 const DIALECT = { Adapter: SqliteAdapter, Compiler };
 
+const columnNames = new WeakMap();
+
 /** Twice as fast, for a list, as the objects that the driver makes itself. */
 function rowsOf(query, parameters) {
   const lists = query.raw().all(parameters);
-  const columns = lists.length > 0 ? query.columns() : [];
+  if (!columnNames.has(query))
+    columnNames.set(
+      query,
+      query.columns().map(({ name }) => name),
+    );
+  const columns = columnNames.get(query);
   return lists.map((values) => {
     const row = {};
-    for (let at = 0; at < columns.length; at += 1) row[columns[at].name] = values[at];
+    for (let at = 0; at < columns.length; at += 1) row[columns[at]] = values[at];
     return row;
   });
 }
 
 function connect(file, { writes } = {}) {
   const handle = new Database(file);
-  handle.pragma(`cache_size = -${CACHE_KIB}`);
+  handle.pragma(`cache_size = -${writes ? CACHE_KIB.writer : CACHE_KIB.reader}`);
   // Sorts would otherwise go through temporary files.
   handle.pragma('temp_store = MEMORY');
   const statements = new Map();
