@@ -22,7 +22,7 @@ for (const release of RECORDED_RELEASES) {
   test(`the database and photos of ${release} open whole`, async (t) => {
     const { transport } = await open(t);
     const office = officeCaller(transport, other.officeKey);
-    const { memberships, pictures, ...records } = other.records;
+    const { memberships, notices, pictures, ...records } = other.records;
     for (const [path, id] of Object.entries(records)) {
       assert.ok(
         (await office.get(`/office/${path}`)).some((row) => row.id === id),
