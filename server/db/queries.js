@@ -42,6 +42,8 @@ function compiledOnce(build) {
   };
 }
 
+let preparedCount = 0;
+
 /**
  * A query that is built and compiled once per dialect, for the paths that every request takes.
  * `build` reads its arguments from the second parameter; the result takes their values and gives
@@ -50,15 +52,14 @@ function compiledOnce(build) {
 export const prepared = (build) =>
   Object.assign(
     compiledOnce((db) => build(db, slotsOf(0))),
-    { build },
+    { build, number: (preparedCount += 1) },
   );
 
-/**
- * Runs `prepared` changes to different tables, each with its own values. PostgreSQL takes them as
- * one statement, since sending a statement costs it more than running one.
- */
-export function together(...changes) {
-  const asOne = compiledOnce((db) =>
+const MOST_IN_A_STATEMENT = 4;
+const combined = new Map();
+
+const asOneStatement = (changes) =>
+  compiledOnce((db) =>
     changes.reduce(
       (query, { build }, at) =>
         at < changes.length - 1
@@ -67,10 +68,19 @@ export function together(...changes) {
       db,
     ),
   );
-  return (db, ...values) =>
-    db.Compiler === PostgresQueryCompiler
-      ? asOne(db, ...values)
-      : Promise.all(changes.map((change, at) => change(db, values[at])));
+
+/**
+ * Runs changes to different rows, each `[prepared, its values]`. PostgreSQL takes a few as one
+ * statement, since sending a statement costs it more than running one.
+ */
+export function runTogether(db, calls) {
+  const canCombine = calls.length > 1 && calls.length <= MOST_IN_A_STATEMENT;
+  if (db.Compiler !== PostgresQueryCompiler || !canCombine)
+    return Promise.all(calls.map(([change, values]) => change(db, values)));
+  const changes = calls.map(([change]) => change);
+  const key = changes.map(({ number }) => number).join();
+  if (!combined.has(key)) combined.set(key, asOneStatement(changes));
+  return combined.get(key)(db, ...calls.map(([, values]) => values));
 }
 
 /** Narrows a query to the rows that equal each filter that was given. */

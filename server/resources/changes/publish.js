@@ -2,7 +2,7 @@
 import { randomInt } from 'node:crypto';
 import { sql } from 'kysely';
 import { markOf } from '../../../rules/feed.js';
-import { prepared } from '../../db/queries.js';
+import { prepared, runTogether } from '../../db/queries.js';
 import { DAY, later } from '../../time.js';
 import { journalOf, openJournal } from './journal.js';
 
@@ -111,7 +111,7 @@ function withoutRepeats(known, found) {
  * rise in commit order, and a cursor cannot skip a late commit. Gives a function from a number of
  * these rows to her mark after them.
  */
-async function appendTo(db, userId, rows, expiresAt, pending) {
+async function appendTo(db, userId, rows, expiresAt, { inserts, pending }) {
   const stamp = randomInt(36 ** 6).toString(36);
   const lastAwaited = rows.findLastIndex(({ keepPosition }) => keepPosition) + 1 || null;
   const [user] = await raise(db, { userId, count: rows.length, stamp, lastAwaited });
@@ -122,7 +122,7 @@ async function appendTo(db, userId, rows, expiresAt, pending) {
     const position = start + at + 1;
     const stampBefore = stampAfter(at);
     const row = { userId, position, stampBefore, companyId, collection, recordId, expiresAt };
-    pending.push(() => addRow(db, Object.assign(row, { kind, title, day, opens })));
+    inserts.push([addRow, Object.assign(row, { kind, title, day, opens })]);
     if (keepPosition) pending.push(() => keepPosition(position));
   });
   pending.push(() => db.wake(userId));
@@ -130,8 +130,9 @@ async function appendTo(db, userId, rows, expiresAt, pending) {
 }
 
 /**
- * Writes out and empties the transaction's journal. `alongside(marksOf)` may store the new marks:
- * `marksOf(userId)` is nothing if she got no rows, or else gives her mark after so many of them.
+ * Writes out and empties the transaction's journal. `alongside(marksOf, inserts)` may store the new marks
+ * by adding to `inserts`. `marksOf(userId)` is nothing if she got no rows, or else gives her mark after
+ * so many of them.
  */
 export async function publishChanges(db, now, alongside) {
   const journal = journalOf(db);
@@ -145,15 +146,16 @@ export async function publishChanges(db, now, alongside) {
   const pending = named
     .filter((row) => row.keepPosition && !rows.includes(row))
     .map((row) => () => row.keepPosition(null));
+  const inserts = [];
   const userIds = [...rowsOf.keys()].sort();
   const expiresAt = later(now, KEPT_MS);
   const marks = await Promise.all(
-    userIds.map((userId) => appendTo(db, userId, rowsOf.get(userId), expiresAt, pending)),
+    userIds.map((userId) =>
+      appendTo(db, userId, rowsOf.get(userId), expiresAt, { inserts, pending }),
+    ),
   );
-  const [result] = await Promise.all([
-    alongside?.((userId) => marks[userIds.indexOf(userId)]),
-    ...pending.map((statement) => statement()),
-  ]);
+  const result = await alongside?.((userId) => marks[userIds.indexOf(userId)], inserts);
+  await Promise.all([runTogether(db, inserts), ...pending.map((statement) => statement())]);
   return result;
 }
 

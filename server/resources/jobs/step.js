@@ -1,7 +1,7 @@
 // A worker's own writes on a job. Her membership's lock is the job's lock too.
 import { instant, required } from '../../../rules/fields.js';
 import { judgeRelease, judgeStep, releaseForm, stepForm, takeStep } from '../../../rules/jobs.js';
-import { prepared, together } from '../../db/queries.js';
+import { prepared, runTogether } from '../../db/queries.js';
 import { found, Refusal } from '../../http/refusal.js';
 import { recordFor, restate } from '../changes/journal.js';
 import { billJob } from '../invoices/billing.js';
@@ -24,8 +24,6 @@ const EVENTS = {
 
 // The two further columns save most Accepts a statement each.
 const findForStep = prepared((db, by) => jobById(db, by).select([dayIsBlocked, openNoticeId]));
-
-const saveStep = together(saveStatus, addHistory, addEvent);
 
 async function jobOnceHers({ db, userId, companyId, params }) {
   const [row] = await findForStep(db, { companyId, id: params.id });
@@ -72,7 +70,11 @@ async function carryOut(context, { job, verdict, status, reason, at }, change) {
   }
   const changed = Object.assign(change(), { updatedAt: nextVersion(job, now) });
   const event = eventOf(context, EVENTS[status], changed, { jobId: job.id });
-  await saveStep(db, changed, entry, event);
+  await runTogether(db, [
+    [saveStatus, changed],
+    [addHistory, entry],
+    [addEvent, event],
+  ]);
   recordFor(context, userId, 'jobs', job.id);
   return changed;
 }

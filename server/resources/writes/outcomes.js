@@ -29,16 +29,11 @@ const insert = prepared((db, { userId, id, fingerprint, status, body, mark, expi
 
 export const findOutcome = async (db, userId, id) => (await find(db, { userId, id }))[0];
 
-export const keepOutcome = (db, { userId, now }, id, { fingerprint, status, body, mark }) =>
-  insert(db, {
-    userId,
-    id,
-    fingerprint,
-    status,
-    body,
-    mark,
-    expiresAt: later(now, OUTCOME_KEPT_MS),
-  });
+/** The call that keeps an outcome, for `runTogether`. */
+export const outcomeInsert = ({ userId, now }, id, { fingerprint, status, body, mark }) => [
+  insert,
+  { userId, id, fingerprint, status, body, mark, expiresAt: later(now, OUTCOME_KEPT_MS) },
+];
 
 /** The same text for the same request, in whatever order its keys came. */
 export function canonical(value, depth = 0) {

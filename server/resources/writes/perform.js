@@ -7,7 +7,7 @@ import { journalOf } from '../changes/journal.js';
 import { currentMark } from '../changes/positions.js';
 import { publishChanges } from '../changes/publish.js';
 import { lockedMembership } from '../memberships/queries.js';
-import { checkWriteId, findOutcome, fingerprintOf, isWriteId, keepOutcome } from './outcomes.js';
+import { checkWriteId, findOutcome, fingerprintOf, isWriteId, outcomeInsert } from './outcomes.js';
 
 const sortedOnce = (names) => [...new Set(names)].sort();
 
@@ -105,18 +105,15 @@ export async function performWrites(db, { userId, now }, writes, goesOn = () => 
     if (!goesOn(result)) break;
   }
 
-  return publishChanges(db, now, async (marksOf) => {
+  return publishChanges(db, now, async (marksOf, inserts) => {
     const markAfter = marksOf(userId);
     const unmoved = markAfter ? undefined : await currentMark(db, userId);
-    const kept = [];
-    const marked = results.map(({ status, json, outcome, isNew, rowsSoFar }, at) => {
+    return results.map(({ status, json, outcome, isNew, rowsSoFar }, at) => {
       if (isNew) {
         outcome.mark = unmoved ?? markAfter(rowsSoFar);
-        kept.push(keepOutcome(db, { userId, now }, writes[at].id, outcome));
+        inserts.push(outcomeInsert({ userId, now }, writes[at].id, outcome));
       }
       return { status, json, mark: outcome?.mark };
     });
-    await Promise.all(kept);
-    return marked;
   });
 }
