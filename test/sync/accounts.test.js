@@ -93,3 +93,18 @@ test('signing out offline ends the session on the server later, across a restart
   await wait(5000);
   assert.deepEqual([await status(), phone.disk.secrets.size], [401, 0]);
 });
+
+test('a company that she lost stays lost after a restart, though the disk failed as it was dropped', async () => {
+  const { phone, wait, office, worker, restart, services } = await withSecondCompany();
+  phone.disk.failingReads = 1;
+  await office.revoke(worker);
+  await wait(5000);
+  phone.disk.failingReads = 0;
+  await restart();
+  assert.deepEqual(
+    services()
+      .snapshot()
+      .memberships.map((it) => it.companyName),
+    ['Second Company'],
+  );
+});

@@ -1,6 +1,6 @@
 import { sortKeyOf } from '../../../rules/feed.js';
 import { listsPrefix } from './keys.js';
-import { asRow, entriesUnder, keysUnder, parsed } from './records.js';
+import { asRow, entriesUnder, parsed } from './records.js';
 
 const PROGRESS = 'progress';
 
@@ -14,6 +14,8 @@ export const shardOf = (collection, record) => sortKeyOf(collection, record)[0];
 export function listRecords(storage, userId) {
   const prefix = listsPrefix(userId);
   const keyOf = ({ companyId, collection }, part) => `${prefix}${companyId}/${collection}/${part}`;
+  // Remembered, so that giving a list up depends on no read.
+  const shardKeys = new Set();
 
   return {
     async load() {
@@ -23,6 +25,7 @@ export function listRecords(storage, userId) {
         const name = `${companyId}/${collection}`;
         if (!lists.has(name)) lists.set(name, { companyId, collection, records: new Map() });
         const [list, value] = [lists.get(name), parsed(text)];
+        if (part !== PROGRESS) shardKeys.add(prefix + key);
         if (part === PROGRESS) list.progress = value;
         else if (Array.isArray(value)) value.forEach((it) => list.records.set(it.id, it));
         else list.isDamaged = true;
@@ -37,6 +40,7 @@ export function listRecords(storage, userId) {
       const rows = new Map([...shards].map((shard) => [shard, []]));
       for (const record of list.records.values())
         rows.get(shardOf(list.collection, record))?.push(record);
+      shards.forEach((shard) => shardKeys.add(keyOf(list, shard)));
       await storage.multiSet([...rows].map(([shard, it]) => [keyOf(list, shard), asRow(it)]));
     },
 
@@ -44,7 +48,9 @@ export function listRecords(storage, userId) {
 
     async remove(list) {
       await storage.removeItem(keyOf(list, PROGRESS));
-      await storage.multiRemove(await keysUnder(storage, keyOf(list, '')));
+      const keys = [...shardKeys].filter((key) => key.startsWith(keyOf(list, '')));
+      if (keys.length > 0) await storage.multiRemove(keys);
+      keys.forEach((key) => shardKeys.delete(key));
     },
   };
 }

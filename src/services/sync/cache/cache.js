@@ -44,10 +44,6 @@ export function createCache({ lists, membershipsRecord, cursor }) {
       draft.setProgress({ after: until, ...(until === null && { isKnown: true }) });
   }
 
-  async function dropOtherCompanies() {
-    for (const list of lists.all()) if (!isHers(list)) await lists.drop(list);
-  }
-
   return {
     memberships: () => memberships,
     isHers,
@@ -59,9 +55,11 @@ export function createCache({ lists, membershipsRecord, cursor }) {
 
     async setMemberships(next) {
       if (JSON.stringify(next) === JSON.stringify(memberships)) return;
-      memberships = next;
-      await dropOtherCompanies();
+      for (const list of lists.all())
+        if (!next.some(({ companyId }) => companyId === list.companyId)) await lists.drop(list);
       await membershipsRecord.saveOrRemove(next);
+      // Last, or a retry after a failure above would find nothing left to do.
+      memberships = next;
     },
 
     /** The lists that are still to be fetched, most needed first. */

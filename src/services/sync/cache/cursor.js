@@ -13,8 +13,8 @@ export function createCursor(record, clock) {
   async function change(changes) {
     const next = { ...state, ...changes };
     if (JSON.stringify(next) === JSON.stringify(state)) return;
+    await record.saveOrRemove({ ...next, savedAt: clock.now() });
     state = next;
-    await record.saveOrRemove({ ...state, savedAt: clock.now() });
   }
 
   const isComparisonDue = () => Math.abs(clock.now() - state.comparedAt) >= DAY_MS;
