@@ -108,3 +108,17 @@ test('a company that she lost stays lost after a restart, though the disk failed
     ['Second Company'],
   );
 });
+
+test('what a full disk kept parked after a re-hire goes out once there is room', async () => {
+  const { phone, job, decline, wait, office, worker, signsInAs, signIn } =
+    await withSecondCompany();
+  await office.revoke(worker);
+  await decline(job);
+  await wait(5000);
+  await signIn(phone, await office.hireAlso(signsInAs));
+  phone.disk.space = 'full';
+  await wait(5000);
+  phone.disk.space = 'free';
+  await wait(30_000);
+  assert.equal((await office.job(job)).status, 'declined');
+});

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { historyOf } from '../../server/test/support/company.js';
+import { historyOf, HOUR } from '../../server/test/support/company.js';
 import { ACCEPT_MS, scene } from './scene.js';
 
 const historiesOf = (office, jobs) =>
@@ -95,4 +95,19 @@ test('an Accept that was parked during its hold goes out when a restore gives he
   await restore();
   await wait(5000);
   assert.deepEqual([(await office.job(job)).status, phone.items()], ['accepted', []]);
+});
+
+test('killed while catching up, the phone does not trust an old cursor that a restore has revived', async () => {
+  const { phone, wait, office, worker, backUp, services, timeline, tidyServer } = await scene();
+  await phone.do(services().sleep);
+  const restore = await backUp();
+  await office.patch(`/office/memberships/${worker.membershipId}`, { displayName: 'Lost Name' });
+  timeline.skip(8 * 24 * HOUR);
+  await tidyServer();
+  services().wake();
+  while (![...phone.disk.data.values()].some((text) => text.includes('Lost Name'))) await wait(1);
+  phone.run.kill();
+  await restore();
+  await wait(5000);
+  assert.equal(services().snapshot().memberships[0].displayName, 'Test Worker');
 });

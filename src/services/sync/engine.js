@@ -88,7 +88,8 @@ export async function openEngine({
   }
 
   async function storeReply(reply, asked) {
-    if (reply.reset) await Promise.all([sentSteps.queueAgain(outbox, reply), onReset()]);
+    if (reply.reset)
+      await Promise.all([cursor.forget(), sentSteps.queueAgain(outbox, reply), onReset()]);
     else if (reply.changes || reply.parts || reply.memberships) await cursor.note([reply.head]);
     if (reply.memberships) await cache.setMemberships(reply.memberships);
     await cache.takeReply(reply);
@@ -121,9 +122,11 @@ export async function openEngine({
     isProofWanted: sender.awaitsProof,
     afterWrites: () => after(clock, [sender.idle()], FEED_PATIENCE_MS),
     async storeReply(reply, asked) {
+      const items = outbox.all();
       await change(() => storeReply(reply, asked));
       reply.messages.forEach(onMessage);
-      if (reply.reset || reply.memberships) sender.run();
+      // A restore or a re-hire puts writes back in the queue.
+      if (outbox.all() !== items) sender.run();
     },
     onTried(worked) {
       store.setState({ failing: !worked, ...(worked && { lastSyncAt: clock.now() }) });

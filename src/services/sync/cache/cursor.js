@@ -42,6 +42,9 @@ export function createCursor(record, clock) {
       return change({ marks });
     },
 
+    /** To be stored before a reset's records, which the old cursor cannot vouch for even if a restore revives it. */
+    forget: () => change({ cursor: undefined, stamp: undefined }),
+
     /** To be stored after the reply's records. `asked` is what the request held. */
     advance({ cursor, stamp, reset }, asked) {
       const isSettled = (mark) =>
