@@ -99,6 +99,7 @@ test('an Accept that was parked during its hold goes out when a restore gives he
 
 test('killed while catching up, the phone does not trust an old cursor that a restore has revived', async () => {
   const { phone, wait, office, worker, backUp, services, timeline, tidyServer } = await scene();
+  phone.network.hasSafetyNet = false;
   await phone.do(services().sleep);
   const restore = await backUp();
   await office.patch(`/office/memberships/${worker.membershipId}`, { displayName: 'Lost Name' });
