@@ -3,9 +3,10 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 
-const ROWS_BETWEEN_COPIES = 1000;
+// A copy's fsync delays the writer's on the same disk, so each is kept small.
+const ROWS_BETWEEN_COPIES = 200;
 const PAGES_WORTH_A_RESTART = 5000;
-const ROWS_LEFT_TO_THE_WRITER = 100;
+const ROWS_LEFT_TO_THE_WRITER = 50;
 const PASSES = 4;
 // Reached only if the thread cannot keep up.
 const MOST_PAGES = 50_000;

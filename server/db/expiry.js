@@ -10,8 +10,8 @@ export const EXPIRING_TABLES = [
   'changes',
 ];
 
-const ROWS_A_SLICE = 50;
-const PAUSE_MS = 25;
+const ROWS_A_SLICE = 20;
+const PAUSE_MS = 50;
 
 function deleteOldest(tx, table, now) {
   const oldest = tx
