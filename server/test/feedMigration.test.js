@@ -138,6 +138,6 @@ test('a stored photo is still proof, and a former assignee is still heard', asyn
 test('the office’s earlier status still wins, and a photo named earlier can be discarded', async () => {
   const done = { status: 'done', updatedAt: earlier };
   await assertRefused(ana.call('PATCH', '/tickets/ticket', done), 409, 'ticket_changed');
-  await ana.delete(`/photos/${missingId}`);
+  await ana.delete(`/photos/${missingId}`, { parentId: 'ticket' });
   assert.deepEqual(await server.database.read.selectFrom('named_photos').selectAll().execute(), []);
 });

@@ -58,8 +58,13 @@ test('the office hears each of her writes once, in order, with the record as it 
   await worker.add('/supply-lines', { ...onJob, itemId: item.id, action: 'torn' });
   await worker.add('/extras', { ...onJob, description: 'Oven clean', amountCents: 500 });
   const photoIds = [randomUUID()];
-  await worker.add('/incidents', { ...onJob, category: 'other', description: 'Leak', photoIds });
-  await twice(() => worker.delete(`/photos/${photoIds[0]}`));
+  const leak = await worker.add('/incidents', {
+    ...onJob,
+    category: 'other',
+    description: 'Leak',
+    photoIds,
+  });
+  await twice(() => worker.delete(`/photos/${photoIds[0]}`, { parentId: leak.id }));
   const { propertyId } = job;
   const ticket = await worker.add('/tickets', {
     propertyId,

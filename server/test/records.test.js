@@ -242,9 +242,9 @@ test('a photo that she discards is no longer to come', async () => {
   const photoIds = photos(2);
   await own.step(job, 'completed', { photoIds });
   await own.addPhoto(JPEG, 'job', job.id, { id: photoIds[0] });
-  await other.delete(`/photos/${photoIds[1]}`);
+  await other.delete(`/photos/${photoIds[1]}`, { parentId: job.id });
   assert.equal((await office.job(job)).photosToCome, 1);
-  for (const id of photoIds) await own.delete(`/photos/${id}`);
+  for (const id of photoIds) await own.delete(`/photos/${id}`, { parentId: job.id });
   assert.deepEqual(
     [(await office.job(job)).photosToCome, (await own.get(`/photos?jobId=${job.id}`)).length],
     [0, 1],

@@ -156,7 +156,6 @@ async function work(tx) {
       .where('parentType', '=', parentType)
       .execute();
   }
-  await addIndex(tx, 'named_photos', ['photoId']);
 
   await addColumn(tx, 'tickets', 'officeStatusAt', 'text');
   await sql`update tickets set "officeStatusAt" = (select max(at) from ticket_events

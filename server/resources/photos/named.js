@@ -9,10 +9,11 @@ export async function namePhotos({ db, userId }, parentType, parentId, photoIds)
     .execute();
 }
 
-/** Gives the records that had named it. */
-export const forgetNamedPhoto = ({ db, userId }, photoId) =>
+/** Gives the record that had named it. It goes by the parent, since an index of random photo ids makes each Complete slow to commit. */
+export const forgetNamedPhoto = ({ db, userId }, parentId, photoId) =>
   db
     .deleteFrom('named_photos')
+    .where('parentId', '=', parentId)
     .where('photoId', '=', photoId)
     .where('userId', '=', userId)
     .returning(['parentType', 'parentId'])

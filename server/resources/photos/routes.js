@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { POSITION_HEADER } from '../../../rules/feed.js';
-import { day, form, id, oneOf } from '../../../rules/fields.js';
+import { day, form, id, oneOf, required } from '../../../rules/fields.js';
 import { byFields } from '../../../rules/order.js';
 import { PARENT_TYPES, photoForm } from '../../../rules/photos.js';
 import { whereGiven } from '../../db/queries.js';
@@ -64,10 +64,11 @@ export const writes = [
     method: 'DELETE',
     path: '/photos/:id',
     summary: 'Say that a photo which she named will not come; one that has arrived stays',
+    body: form({ parentId: required(id()) }),
     reply: record({ id: string }),
     async apply(context) {
       const { id } = context.params;
-      const [parent] = await forgetNamedPhoto(context, id);
+      const [parent] = await forgetNamedPhoto(context, context.body.parentId, id);
       if (parent && !(await photoById(context.db, id))) {
         const jobId = parent.parentType === 'job' ? parent.parentId : null;
         await tellOffice(context, 'photo_discarded', { id, ...parent, jobId });

@@ -103,6 +103,7 @@ const REQUESTS = {
     file: { id: randomUUID(), parentType: 'job', parentId: records.jobs.id },
   }),
   'POST /notes': (it) => adding(it, { text: 'new' }),
+  'DELETE /photos/{id}': ({ records }) => ({ body: { parentId: records.jobs.id } }),
   'PATCH /notes/{id}': () => ({ body: { text: 'new' } }),
   'POST /extras': (it) => adding(it, { description: 'new one', amountCents: 5 }),
   'POST /incidents': (it) =>

@@ -6,7 +6,11 @@ const UPLOAD_FIELDS = ['id', 'parentType', 'parentId', 'phase', 'takenAt', 'area
 export const listPhotos = ({ from, to }) => ({ path: '/photos', query: { from, to } });
 
 /** Tells the office not to wait for a photo that a write has named. */
-export const discardPhoto = ({ id }) => ({ method: 'DELETE', path: `/photos/${id}`, body: {} });
+export const discardPhoto = ({ id, parentId }) => ({
+  method: 'DELETE',
+  path: `/photos/${id}`,
+  body: { parentId },
+});
 
 const lowerCased = (headers) =>
   Object.fromEntries(Object.entries(headers).map(([name, value]) => [name.toLowerCase(), value]));
