@@ -18,7 +18,7 @@ import { createListStore } from './cache/listStore.js';
 import { createView } from './cache/view.js';
 import { createCompanyWatch } from './outbox/companies.js';
 import { createCorrections } from './outbox/corrections.js';
-import { isSameRecord } from './outbox/items.js';
+import { createHolds } from './outbox/holds.js';
 import { KINDS } from './outbox/kinds/index.js';
 import { createOutbox } from './outbox/outbox.js';
 import { storeOutcomes } from './outbox/outcomes.js';
@@ -144,24 +144,14 @@ export async function openEngine({
       return result;
     };
 
-  const endHolds = (isMeant) =>
-    outbox
-      .all()
-      .filter((it) => it.isHeld && isMeant(it))
-      .forEach(({ slot }) => outbox.note(slot, { isHeld: false }));
-  const sendHeld = (isMeant) => thenSend(endHolds)(isMeant).catch(() => {});
+  const holds = createHolds({ outbox, sender, clock, thenSend });
 
-  async function enqueue(write) {
-    const { collection, recordId, isRepeat, holdMs } = KINDS[write.kind];
+  function enqueue(write) {
+    const { collection, recordId, isRepeat } = KINDS[write.kind];
     const shown = store
       .getState()
       .lists[write.companyId]?.[collection].byId.get(recordId(write.payload));
-    if (isRepeat?.(shown, write.payload)) return undefined;
-    const ms = holdMs?.(write.payload) ?? 0;
-    const item = await sender.add({ ...write, isHeld: ms > 0 });
-    if (item.isHeld) clock.setTimeout(() => sendHeld(({ slot }) => slot === item.slot), ms);
-    endHolds((it) => it.seq < item.seq && isSameRecord(it, item));
-    return item;
+    return isRepeat?.(shown, write.payload) ? undefined : holds.add(write);
   }
 
   const [lastSyncAt] = await Promise.all([
@@ -186,7 +176,7 @@ export async function openEngine({
     undo: thenSend(corrections.undo),
     dismiss: (slots) => change(() => corrections.dismiss(slots)),
     /** Ends every Undo that is only being waited out, for when the app may be about to be suspended. */
-    sendHeld: () => sendHeld(() => true),
+    sendHeld: holds.sendAll,
 
     /** Caches a photo that the server has just acknowledged. */
     cachePhoto: (photo, position) =>
