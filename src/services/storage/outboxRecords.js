@@ -3,18 +3,11 @@ import { entriesUnder, parsed } from './records.js';
 
 const ITEM_FORMAT = 1;
 
+/** What she queued, without what has become of it. */
+export const WRITE_FIELDS = ['seq', 'id', 'companyId', 'kind', 'createdAt', 'payload', 'label'];
+
 // An item is stored as [format, ...these], which takes half the bytes of an object.
-const FIELDS = [
-  'seq',
-  'id',
-  'companyId',
-  'kind',
-  'createdAt',
-  'payload',
-  'label',
-  'handedOver',
-  'refusal',
-];
+const FIELDS = [...WRITE_FIELDS, 'handedOver', 'refusal'];
 
 function encode(item) {
   const values = FIELDS.map((name) => item[name] ?? null);

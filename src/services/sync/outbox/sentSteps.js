@@ -1,6 +1,10 @@
+import { WRITE_FIELDS } from '../../storage/outboxRecords.js';
 import { KINDS } from './kinds/index.js';
 
 const KEPT_MS = 7 * 86_400_000;
+
+const copyOf = (item) =>
+  Object.fromEntries(['slot', ...WRITE_FIELDS].map((name) => [name, item[name]]));
 
 /** Copies of the job steps that the server acknowledged lately, in case a restored server has lost them. */
 export function createSentSteps({ record, makingRoom }) {
@@ -19,17 +23,7 @@ export function createSentSteps({ record, makingRoom }) {
           ({ id, kind }) =>
             KINDS[kind].isSentAgainAfterRestore && !copies.some((it) => it.id === id),
         )
-        .map(({ slot, seq, id, companyId, kind, createdAt, payload, label }) => ({
-          slot,
-          seq,
-          id,
-          companyId,
-          kind,
-          createdAt,
-          payload,
-          label,
-          sentAt: serverTime,
-        }));
+        .map((item) => ({ ...copyOf(item), sentAt: serverTime }));
       if (fresh.length === 0) return;
       copies = [...recent(serverTime), ...fresh];
       // A full disk must not keep an acknowledged write in the queue.
