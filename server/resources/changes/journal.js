@@ -1,4 +1,6 @@
 // What one transaction has changed, kept until `publish.js` writes it to the workers' feeds.
+import { COLLECTIONS } from '../../../rules/feed.js';
+
 const journals = new WeakMap();
 
 /**
@@ -46,6 +48,11 @@ export const restate = (context, collection, recordId) =>
 /** Tells every worker of the company of a record or, with no id, to fetch the collection again. */
 export const recordForCrew = (context, collection, recordId, more) =>
   recordFor(context, undefined, collection, recordId, more);
+
+/** Tells one worker to fetch all of the company's lists again. */
+export function recordEveryList(context, userId) {
+  for (const collection of COLLECTIONS) recordFor(context, userId, collection);
+}
 
 export function recordAudience(context, audience) {
   journalOf(context.db).audiences.push(audience);

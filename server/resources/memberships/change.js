@@ -1,6 +1,5 @@
-import { COLLECTIONS } from '../../../rules/feed.js';
 import { lockAccount } from '../accounts/users.js';
-import { recordFor, recordForCrew } from '../changes/journal.js';
+import { recordEveryList, recordFor, recordForCrew } from '../changes/journal.js';
 import { lockCrew } from '../changes/publish.js';
 import { lockWorkers } from './queries.js';
 
@@ -34,19 +33,19 @@ function awaitFrom({ db, companyId }, userId, position) {
 
 function recordDifference(context, userId, before, after) {
   const [wasActive, isActive] = [before, after].map((it) => it?.state === 'active');
-  const stale = (collections) => collections.forEach((it) => recordFor(context, userId, it));
-  if (wasActive || isActive)
-    recordFor(context, userId, 'memberships', undefined, { isChecked: true });
-  if (isActive && !wasActive) {
-    // Her phone may still hold this company from before a revocation that it never heard of.
-    stale(COLLECTIONS.slice(0, -1));
-    const keepPosition = (position) => awaitFrom(context, userId, position);
-    recordFor(context, userId, COLLECTIONS.at(-1), undefined, { keepPosition });
-  } else if (before && before.maintenanceEnabled !== after.maintenanceEnabled) {
-    stale(['tickets', 'photos']);
+  const isJoining = isActive && !wasActive;
+  // A client may still hold this company from before a revocation that it never heard of.
+  if (isJoining) recordEveryList(context, userId);
+  if (wasActive || isActive) {
+    const keepPosition = isJoining && ((position) => awaitFrom(context, userId, position));
+    recordFor(context, userId, 'memberships', undefined, { isChecked: true, keepPosition });
+  }
+  if (before && before.maintenanceEnabled !== after.maintenanceEnabled) {
+    recordFor(context, userId, 'tickets');
+    recordFor(context, userId, 'photos');
   }
   if (before && before.displayName !== after.displayName) {
-    stale(['invoices']);
+    recordFor(context, userId, 'invoices');
     recordForCrew(context, 'notes');
     recordForCrew(context, 'tickets', undefined, { needsMaintenance: true });
   }
