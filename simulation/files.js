@@ -30,7 +30,9 @@ export function createFiles({ timeline, server, network, device, run }) {
       timeline.schedule(takesMs, async () => {
         if (!run.alive || signal.aborted) return;
         if (fault === 'fail') return reject(new Error('reset'));
-        const reply = await server.receiveUpload({ url, headers, bytes, fields });
+        const deliver = () => server.receiveUpload({ url, headers, bytes, fields });
+        if (fault === 'duplicate') await deliver();
+        const reply = await deliver();
         if (fault === 'lostReply') reject(new Error('reset'));
         else resolve({ ...reply, body: reply.data });
       });

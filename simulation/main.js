@@ -1,22 +1,12 @@
-// `npm run simulate`. SEED and RUNS choose which stories and how many, on any number of cores.
+// `npm run simulate`.
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { Worker } from 'node:worker_threads';
+import { runs, seed, shares } from './shares.js';
 
-const SHARE = 25;
 // A thread slows as its server's database and heap grow, so it is replaced.
 const SHARES_A_THREAD = 8;
 
-const [seed, runs] = [Number(process.env.SEED ?? 1), Number(process.env.RUNS ?? 200)];
-if (!Number.isInteger(seed) || !Number.isInteger(runs) || runs < 1) {
-  console.error('SEED and RUNS must be whole numbers, and RUNS at least 1.');
-  process.exit(1);
-}
-
-const shares = Array.from({ length: Math.ceil(runs / SHARE) }, (_, at) => ({
-  seed: seed + at,
-  runs: Math.min(SHARE, runs - at * SHARE),
-}));
 const totals = {};
 
 async function playShares() {

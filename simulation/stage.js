@@ -1,3 +1,4 @@
+import { digest } from '../server/resources/accounts/secrets.js';
 import { addCompany } from '../server/resources/companies/queries.js';
 import { staffOffice, TEST_COMPANY } from '../server/test/support/company.js';
 import { createCaller } from '../server/client/caller.js';
@@ -9,19 +10,35 @@ import { createTimeline } from './timeline.js';
 /** Two days before a month ends, so that a story soon crosses from one window to the next. */
 const START = Date.parse('2030-01-29T11:00:00Z');
 
-/** One run's clock, and its way to the server. `onWrite` sees each write that arrives, with its reply. */
+const asReply = ({ status, headers, bytes }) => ({ status, headers, data: String(bytes) });
+
+/**
+ * One run's clock, and its way to the server. `onWrite` sees each write that arrives, with its reply
+ * and the rows that its sender's feed gained.
+ */
 export function createStage(realServer, onWrite = () => {}) {
   const timeline = createTimeline(START);
   const transport = realServer.beginRun(timeline.now);
+
+  async function watched(request, send) {
+    const sendersFeed = realServer.database.read
+      .selectFrom('changes')
+      .innerJoin('sessions', 'sessions.userId', 'changes.userId')
+      .select(['recordId', 'position'])
+      .where('hash', '=', digest(request.headers.Authorization.split(' ')[1]))
+      .orderBy('position');
+    const { length } = await sendersFeed.execute();
+    const reply = asReply(await send());
+    onWrite(request, reply, (await sendersFeed.execute()).slice(length));
+    return reply;
+  }
+
   const server = {
     connections: new Set(),
-    async receiveUpload({ url, headers, bytes, fields }) {
-      const caller = createCaller(transport, () => headers);
-      const answer = await caller.upload('POST', url, bytes, fields);
-      const reply = { status: answer.status, headers: answer.headers, data: String(answer.bytes) };
-      onWrite({ url, headers, text: JSON.stringify(fields) }, reply);
-      return reply;
-    },
+    receiveUpload: ({ url, headers, bytes, fields }) =>
+      watched({ url, headers, text: JSON.stringify(fields) }, () =>
+        createCaller(transport, () => headers).upload('POST', url, bytes, fields),
+      ),
     onWake(userId, listener) {
       const { wakeUps } = realServer.database;
       wakeUps.on(userId, listener);
@@ -29,10 +46,8 @@ export function createStage(realServer, onWrite = () => {}) {
     },
     async receive(request) {
       const { text, ...sent } = request;
-      const { status, headers, bytes } = await transport(sent);
-      const reply = { status, headers, data: String(bytes) };
-      if (request.method !== 'GET' && !request.url.startsWith('/auth/')) onWrite(request, reply);
-      return reply;
+      const isWrite = request.method !== 'GET' && !request.url.startsWith('/auth/');
+      return isWrite ? watched(request, () => transport(sent)) : asReply(await transport(sent));
     },
   };
 

@@ -1,6 +1,8 @@
+import { POSITION_HEADER } from '../rules/feed.js';
 import { signIn, workerCaller } from '../server/client/worker.js';
 import { HOUR } from '../server/test/support/company.js';
 import { watchAnswers } from './checks/answers.js';
+import { watchOutcomes } from './checks/outcomes.js';
 import { watchQueues } from './checks/queues.js';
 import { addFirstRecords } from './firstRecords.js';
 import { createModel } from './model.js';
@@ -17,14 +19,16 @@ function arrivalsIn({ url, headers, text }, reply) {
         path: url,
         body: sent,
         status: reply.status,
+        mark: reply.headers[POSITION_HEADER],
         answer,
       },
     ];
-  return answer.results.map(({ id, status, body }, at) => ({
+  return answer.results.map(({ id, status, position, body }, at) => ({
     id,
     path: sent.writes[at].path,
     body: sent.writes[at].body,
     status,
+    mark: position,
     answer: body,
   }));
 }
@@ -39,10 +43,11 @@ export async function createWorld(realServer) {
   // The "Got it" taps, by their path and version.
   const acknowledgements = new Map();
 
-  const stage = createStage(realServer, (request, reply) => {
+  const stage = createStage(realServer, (request, reply, feedRows) => {
     for (const arrival of arrivalsIn(request, reply)) {
       answers.onArrival(arrival);
       queues.onArrival(arrival);
+      outcomes.onArrival(arrival, feedRows);
       const seen = acknowledgements.get(arrival.path + arrival.body.updatedAt);
       if (seen && arrival.status === 200) model.see(seen);
     }
@@ -50,6 +55,7 @@ export async function createWorld(realServer) {
   const model = createModel(stage.timeline.now);
   const answers = watchAnswers(model, check);
   const queues = watchQueues(check);
+  const outcomes = watchOutcomes(check);
   const offices = [await stage.addCompany('A'), await stage.addCompany('B')];
   const workers = [{ seats: new Map() }, { seats: new Map() }];
   const world = {

@@ -1,34 +1,48 @@
 import { isDeepStrictEqual } from 'node:util';
 import { workerCaller } from '../../server/client/worker.js';
-import { restPaths } from '../../server/test/support/mirror.js';
+import { mirrorOf, restPaths } from '../../server/test/support/mirror.js';
 
-/** A phone's cache must equal what the REST lists give her, record for record. */
-export async function checkLists({ transport, timeline, check }, phone) {
-  const { memberships, lists } = phone.services().snapshot();
-  const ask = (path, companyId = 'none') =>
-    workerCaller(transport, phone.state.token, companyId).get(path);
-  const hers = await ask('/me/memberships');
-  if (
-    !check(isDeepStrictEqual(memberships, hers), 'a phone has other memberships', [
-      memberships,
-      hers,
-    ])
-  )
-    return;
+/** The app starts afresh at each sign-in. This other client of her feed keeps its cursor. */
+async function mirrorCopy(worker, caller) {
+  worker.caller = caller;
+  worker.mirror ??= mirrorOf({ get: (path) => worker.caller.get(path) });
+  await worker.mirror.catchUp();
+  return { holder: 'another client', records: worker.mirror.records };
+}
 
+const phoneCopy = ({ lists }) => ({
+  holder: 'a phone',
+  records: (companyId, collection) => [...lists[companyId][collection].confirmed.values()],
+});
+
+function firstDifference(...lists) {
+  const [cached, served] = lists.map((rows) => new Map(rows.map((row) => [row.id, row])));
+  return [...cached.keys(), ...served.keys()]
+    .map((id) => ({ cached: cached.get(id), served: served.get(id) }))
+    .find((both) => !isDeepStrictEqual(both.cached, both.served));
+}
+
+/** Wherever she is signed in, the cache must equal what the REST lists give her, record for record. */
+export async function checkLists({ transport, timeline, phones, check }, worker) {
+  const hers = phones.filter((phone) => phone.engine() && phone.state.user.id === worker.id);
+  if (hers.length === 0) return;
+  const callerIn = (companyId) => workerCaller(transport, hers[0].state.token, companyId);
+  const screens = hers.map((phone) => phone.services().snapshot());
+  const memberships = await callerIn('none').get('/me/memberships');
+  for (const { memberships: cached } of screens) {
+    const isEqual = isDeepStrictEqual(cached, memberships);
+    if (!check(isEqual, 'a phone has other memberships', [cached, memberships])) return;
+  }
+
+  const copies = [...screens.map(phoneCopy), await mirrorCopy(worker, callerIn('none'))];
   const paths = restPaths(new Date(timeline.now()).toISOString());
-  for (const membership of hers) {
-    for (const [collection, { confirmed }] of Object.entries(lists[membership.companyId])) {
-      const isOff = collection === 'tickets' && !membership.maintenanceEnabled;
-      const rows = isOff ? [] : await ask(paths[collection], membership.companyId);
-      const served = new Map(rows.map((row) => [row.id, row]));
-      for (const id of new Set([...served.keys(), ...confirmed.keys()])) {
-        const both = { cached: confirmed.get(id), served: served.get(id) };
-        check(
-          isDeepStrictEqual(both.cached, both.served),
-          `a phone’s ${collection} differ from the server’s`,
-          both,
-        );
+  for (const { companyId, maintenanceEnabled } of memberships) {
+    for (const [collection, path] of Object.entries(paths)) {
+      const isOff = collection === 'tickets' && !maintenanceEnabled;
+      const served = isOff ? [] : await callerIn(companyId).get(path);
+      for (const { holder, records } of copies) {
+        const difference = firstDifference(records(companyId, collection), served);
+        check(!difference, `${holder}’s ${collection} differ from the server’s`, difference);
       }
     }
   }

@@ -20,9 +20,9 @@ async function checkOffice({ model, officeOf, check }) {
   }
 }
 
-/** Stops the faults, lets everything settle, and notes the promises that were broken. */
-export async function settleAndJudge(world) {
-  const { timeline, answers, queues, phones, workers, offices, check } = world;
+/** Stops the faults. With no help from her, the queues must then drain and every change arrive. */
+export async function settle(world) {
+  const { timeline, queues, phones, workers } = world;
   for (const phone of phones) {
     Object.assign(phone.disk, { space: 'free', failingReads: 0, killAt: null });
     [...Object.values(phone.network.faults), phone.device.uploadFaults].forEach((it) =>
@@ -32,12 +32,17 @@ export async function settleAndJudge(world) {
     if (phone.isAsleep) world.setAsleep(phone, false);
   }
   await timeline.advance(SETTLE_MS);
-  // With no help from her, the queues have drained and every change has arrived.
   for (const phone of phones.filter((it) => it.engine())) {
     queues.judge(phone);
-    await checkLists(world, phone);
     checkNotices(world, phone);
   }
+  for (const worker of workers) await checkLists(world, worker);
+}
+
+/** Ends a story, and notes the promises that were broken. */
+export async function settleAndJudge(world) {
+  const { timeline, answers, queues, phones, workers, offices, check } = world;
+  await settle(world);
 
   // What was left by a worker who is signed out goes when she is back.
   for (const worker of workers) if (!world.isEmployed(worker)) await world.hire(offices[0], worker);

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { HOUR } from '../../server/test/support/company.js';
+import { settle } from '../checks/verdict.js';
 import { FAULTS } from '../network.js';
 import { phone } from './choices.js';
 
@@ -28,6 +29,8 @@ export const MISHAPS = {
     { ms: fc.constantFrom(1, 45, 90, 200, 500, 2000, 4100, 8000, 21_000) },
     (world, _, { ms }) => world.timeline.advance(ms),
   ],
+  // The caches are checked here too, since a later catching up would hide a change that was missed.
+  calm: [3, {}, settle],
   // Past the feed's week of memory, the end of the month, or the first jobs' place in the window.
   daysPass: [
     1,
@@ -51,7 +54,7 @@ export const MISHAPS = {
   ],
   badUpload: [
     2,
-    { phone, fault: fc.constantFrom('fail', 'lostReply') },
+    { phone, fault: fc.constantFrom('fail', 'lostReply', 'duplicate') },
     (world, { device }, { fault }) =>
       device.uploadFaults.length < 2 && device.uploadFaults.push(fault),
   ],

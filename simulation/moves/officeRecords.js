@@ -58,9 +58,11 @@ const changingRecord = ([list, changes]) => [
 ];
 
 const INVOICE_LIFE = [
-  post('issue'),
+  (office, path, { periodStart }) => office.call('POST', `${path}/issue`, { lastDay: periodStart }),
   post('payments', () => ({ amountCents: 100 })),
   (office, path, { payments }) => office.call('DELETE', `${path}/payments/${payments.at(-1)?.id}`),
+  // This one goes on a new draft, which the reopened invoice then takes in.
+  (office, _, __, job) => addExtra(office, _, job),
   post('reopen'),
 ];
 
@@ -79,7 +81,7 @@ export const OFFICE_RECORDS = {
       const path = `/office/invoices/${invoiceId}`;
       for (const step of INVOICE_LIFE.slice(0, steps)) {
         await world.timeline.advance(200);
-        await step(office, path, await office.get(path));
+        await step(office, path, await office.get(path), job);
       }
     },
   ],
