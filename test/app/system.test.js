@@ -1,5 +1,5 @@
 // The app and what surrounds it: the background, notifications, the network stack and Back.
-import { historyOf } from '../../server/test/support/company';
+import { historyOf, JPEG } from '../../server/test/support/company';
 import { device, isIos } from './fakes/device';
 import { connectBy } from './support/network';
 import { eventually, kill, launch, launchHeadless, officeSees, signedIn } from './support/phone';
@@ -103,6 +103,26 @@ describe('a notification', () => {
     await app.sees(/^Offer withdrawn: Test House/);
     expect(device.notifications).toEqual([]);
   });
+});
+
+test('stalled door codes and pictures leave connections for her answer and the office’s news', async () => {
+  device.stalledUrls = /\/access$|\/pictures\//;
+  const stalled = () => device.requests.filter(({ url }) => device.stalledUrls.test(url));
+  const { app, office, worker, job } = await signedIn(async (scene) => {
+    for (const name of ['A', 'B', 'C', 'D', 'E', 'F']) {
+      const accepted = await scene.office.assignAt(scene.worker, `Flat ${name}`);
+      await scene.office.upload('POST', `/office/properties/${accepted.propertyId}/photos`, JPEG);
+      await scene.worker.step(accepted, 'accepted');
+    }
+  });
+  await eventually(() => expect(stalled().length).toBeGreaterThanOrEqual(2));
+
+  await app.tap('Accept');
+  await officeSees(office, job, { status: 'accepted' });
+  await office.assignAt(worker, 'Barn');
+  await notificationOf('New job: Barn');
+  // One door code and one picture, however often each was tried.
+  expect(new Set(stalled().map(({ url }) => url)).size).toBe(2);
 });
 
 test('a backlog goes up compressed once, through this platform’s own networking', async () => {

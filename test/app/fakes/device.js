@@ -21,6 +21,7 @@ export function factoryReset() {
     files: new Map(),
     documents: 'file:///first/documents',
     requests: [],
+    stalledUrls: undefined,
     uploads: [],
     slowUploads: undefined,
     uploaded: [],

@@ -1,5 +1,6 @@
 // The native side of React Native's XMLHttpRequest (RCTNetworking.mm and NetworkingModule.kt),
 // and of expo-file-system's upload. Both go over the phone's radio to the real server.
+import { once } from 'node:events';
 import http from 'node:http';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { JPEG } from '../../../server/test/support/company';
@@ -41,6 +42,8 @@ export function networking() {
 
   async function exchange({ method, url, headers, data, responseType }, signal) {
     device.requests.push({ method, url, headers });
+    // A request that is never sent keeps its connection until it is aborted.
+    if (device.stalledUrls?.test(url)) await once(http.request(url, { agent, signal }), 'response');
     const reply = await transport({
       method,
       url,
