@@ -115,7 +115,8 @@ export function watchAnswers(model, check) {
     judge(keptCopies) {
       for (const tap of taps) {
         if (tap.takenBack) check(!tap.arrived, 'an undone or unsaved answer arrived', tap);
-        if (tap.isOwedAgain && !tap.wasUnsure && keptCopies(tap.phoneName))
+        // One that was refused when it went again stays so, even if a further restore undoes the cause.
+        if (tap.isOwedAgain && !tap.told && keptCopies(tap.phoneName))
           check(model.outcomeOf(tap), 'an answer that a restore lost was not sent again', tap);
       }
     },

@@ -64,6 +64,14 @@ test('the office still wins over an answer that is sent again, and she is told',
     [chip(job), phone.items().map(({ refusal }) => refusal.code)],
     ['cancelled', ['job_cancelled']],
   );
+
+  // She has been told that it was not delivered, so a further restore leaves her to answer anew.
+  await restore();
+  await wait(5000);
+  assert.deepEqual(
+    [chip(job), (await office.job(job)).status, phone.items().length],
+    ['pending', 'pending', 1],
+  );
 });
 
 test('the copies go at sign-out, and outlive a session that the restore lost', async () => {
