@@ -1,11 +1,14 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { colors, fonts } from '../../core/theme';
 
 /** `variant` names one of the styles below, and `color` one of the theme's colours. */
-export default function AppText({ variant = 'body', color, style, ...props }) {
+function AppText({ variant = 'body', color, style, ...props }) {
   return <Text style={[styles[variant], color && { color: colors[color] }, style]} {...props} />;
 }
+
+export default memo(AppText);
 
 const styles = StyleSheet.create({
   body: { fontSize: 15 },
