@@ -121,6 +121,9 @@ test('no cursor skips a late commit, whatever happens at once', async () => {
 });
 
 test('swapped assignees, renames and crossed backlogs all succeed, with no deadlock', async () => {
+  // The random moves above race to turn this on and off.
+  for (const { membershipId } of crew)
+    await office.patch(`/office/memberships/${membershipId}`, { maintenanceEnabled: true });
   const jobs = [await office.assignAt(ana, 'One'), await office.assignAt(bia, 'Two')];
   const tickets = [];
   for (const [at, job] of jobs.entries()) {
