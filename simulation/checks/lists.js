@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { workerCaller } from '../../server/client/worker.js';
-import { mirrorOf, restPaths } from '../../server/test/support/mirror.js';
+import { mirrorOf, restLists } from '../../server/test/support/mirror.js';
 
 /** The app starts afresh at each sign-in. This other client of her feed keeps its cursor. */
 async function mirrorCopy(worker, caller) {
@@ -26,24 +26,20 @@ function firstDifference(...lists) {
 export async function checkLists({ transport, timeline, phones, check }, worker) {
   const hers = phones.filter((phone) => phone.engine() && phone.state.user.id === worker.id);
   if (hers.length === 0) return;
-  const callerIn = (companyId) => workerCaller(transport, hers[0].state.token, companyId);
+  const caller = workerCaller(transport, hers[0].state.token, 'none');
   const screens = hers.map((phone) => phone.services().snapshot());
-  const memberships = await callerIn('none').get('/me/memberships');
+  const memberships = await caller.get('/me/memberships');
   for (const { memberships: cached } of screens) {
     const isEqual = isDeepStrictEqual(cached, memberships);
     if (!check(isEqual, 'a phone has other memberships', [cached, memberships])) return;
   }
 
-  const copies = [...screens.map(phoneCopy), await mirrorCopy(worker, callerIn('none'))];
-  const paths = restPaths(new Date(timeline.now()).toISOString());
-  for (const { companyId, maintenanceEnabled } of memberships) {
-    for (const [collection, path] of Object.entries(paths)) {
-      const isOff = collection === 'tickets' && !maintenanceEnabled;
-      const served = isOff ? [] : await callerIn(companyId).get(path);
-      for (const { holder, records } of copies) {
-        const difference = firstDifference(records(companyId, collection), served);
-        check(!difference, `${holder}’s ${collection} differ from the server’s`, difference);
-      }
+  const copies = [...screens.map(phoneCopy), await mirrorCopy(worker, caller)];
+  const now = new Date(timeline.now()).toISOString();
+  for await (const { companyId, collection, rows } of restLists(caller, memberships, now)) {
+    for (const { holder, records } of copies) {
+      const difference = firstDifference(records(companyId, collection), rows);
+      check(!difference, `${holder}’s ${collection} differ from the server’s`, difference);
     }
   }
 }

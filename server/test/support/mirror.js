@@ -22,6 +22,19 @@ export function restPaths(now) {
   };
 }
 
+/** Each of her lists as REST gives it, `{companyId, collection, rows}`. */
+export async function* restLists(worker, memberships, now) {
+  const paths = restPaths(now);
+  for (const { companyId, maintenanceEnabled } of memberships) {
+    const headers = { 'x-company-id': companyId };
+    for (const collection of COLLECTIONS) {
+      const isOff = collection === 'tickets' && !maintenanceEnabled;
+      const rows = isOff ? [] : await worker.get(paths[collection], undefined, headers);
+      yield { companyId, collection, rows };
+    }
+  }
+}
+
 const asTexts = (records) => [...records].sort(byFields('id')).map((it) => JSON.stringify(it));
 
 /** The least client of the feed: it keeps what the replies say, and nothing else. */
@@ -91,13 +104,9 @@ export function mirrorOf(worker, { size } = {}) {
   async function assertEqualsRest(now, label = '') {
     await catchUp();
     assert.deepEqual(asTexts(state.memberships), asTexts(await worker.get('/me/memberships')));
-    for (const { companyId, maintenanceEnabled } of state.memberships) {
-      for (const [collection, path] of Object.entries(restPaths(now))) {
-        const isOff = collection === 'tickets' && !maintenanceEnabled;
-        const rest = isOff ? [] : await worker.get(path, undefined, { 'x-company-id': companyId });
-        const [kept, listed] = [listOf(companyId, collection).values(), rest].map(asTexts);
-        assert.deepEqual({ label, [collection]: kept }, { label, [collection]: listed });
-      }
+    for await (const { companyId, collection, rows } of restLists(worker, state.memberships, now)) {
+      const [kept, listed] = [listOf(companyId, collection).values(), rows].map(asTexts);
+      assert.deepEqual({ label, [collection]: kept }, { label, [collection]: listed });
     }
   }
 
