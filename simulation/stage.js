@@ -16,11 +16,12 @@ const asReply = ({ status, headers, bytes }) => ({ status, headers, data: String
  * One run's clock, and its way to the server. `onWrite` sees each write that arrives, with its reply
  * and the rows that its sender's feed gained.
  */
-export function createStage(realServer, onWrite = () => {}) {
+export function createStage(realServer, onWrite) {
   const timeline = createTimeline(START);
   const transport = realServer.beginRun(timeline.now);
 
   async function watched(request, send) {
+    if (!onWrite) return asReply(await send());
     const sendersFeed = realServer.database.read
       .selectFrom('changes')
       .innerJoin('sessions', 'sessions.userId', 'changes.userId')
