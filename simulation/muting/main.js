@@ -35,6 +35,7 @@ await onEveryCore(sample, async (story, play) => {
 });
 
 const recordings = [...storiesReaching.keys()].filter(isChosen).sort();
+if (recordings.length === 0) throw new Error('No recording that a story reaches has that name.');
 const problems = sites
   .filter((site) => isChosen(site) && !recordings.some((it) => it.startsWith(site)))
   .map((site) => `No story reaches ${site}`);
