@@ -13,9 +13,9 @@ import webApp from './http/webApp.js';
 import { manifest } from './manifest.js';
 import pages from './pages/routes.js';
 import { READ_ROUTE } from './readRoute.js';
-import { publishingChanges } from './resources/changes/publish.js';
+import { publishingChanges } from './sync/publish.js';
 import { RESOURCES } from './resources/index.js';
-import { serveWrites } from './resources/writes/routes.js';
+import { serveWrites } from './sync/routes.js';
 
 const BODY_MAX_BYTES = 1024 * 1024;
 // Below this, as for one job, compressing saves less than a packet's headers.

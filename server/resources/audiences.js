@@ -2,7 +2,7 @@ import { ID } from '../../rules/fields.js';
 import { callerOfToken } from './accounts/sessions.js';
 import { companyOfKey } from './companies/queries.js';
 import { activeMembershipsOf } from './memberships/queries.js';
-import { onceForKey } from './writes/officeOutcomes.js';
+import { onceForKey } from '../sync/officeOutcomes.js';
 import { found, Refusal } from '../http/refusal.js';
 import { record, string } from '../http/shapes.js';
 

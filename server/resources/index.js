@@ -1,6 +1,6 @@
 import * as accounts from './accounts/routes.js';
 import * as attention from './attention/routes.js';
-import * as changes from './changes/routes.js';
+import * as changes from '../feed/routes.js';
 import * as companies from './companies/routes.js';
 import * as extras from './extras/routes.js';
 import * as incidents from './incidents/routes.js';

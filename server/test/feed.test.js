@@ -11,7 +11,7 @@ import {
   positionOf,
 } from '../../rules/feed.js';
 import { deleteExpired } from '../db/expiry.js';
-import { ZLIB_OPTIONS } from '../resources/changes/budget.js';
+import { ZLIB_OPTIONS } from '../feed/budget.js';
 import { DAY, later } from '../time.js';
 import { assertRefused } from './support/assertions.js';
 import { JPEG, middayZone } from './support/company.js';

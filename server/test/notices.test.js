@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { signIn, submitPage, workerCaller } from '../client/worker.js';
-import { noticeReceived, offerReceived } from '../resources/changes/positions.js';
+import { noticeReceived, offerReceived } from '../sync/positions.js';
 import { DAY, later } from '../time.js';
 import { assertRefused } from './support/assertions.js';
 import { historyOf, PASSWORD } from './support/company.js';

@@ -12,7 +12,7 @@ import {
   string,
 } from '../../http/shapes.js';
 import { DAY, later } from '../../time.js';
-import { noticeReceived, offerReceived } from '../changes/positions.js';
+import { noticeReceived, offerReceived } from '../../sync/positions.js';
 import { jobsOf } from '../jobs/queries.js';
 import { workerName } from '../memberships/queries.js';
 import { jobHasProof, photosToCome } from '../photos/named.js';

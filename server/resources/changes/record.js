@@ -1,7 +1,7 @@
 // How a write names what it changed, where who sees it depends on the jobs.
 import { companyJob } from '../jobs/queries.js';
 import { holdersOfJob, readersOfNotes, viewersOfProperty, viewersOfTicket } from '../sight.js';
-import { recordAudience, recordFor, rowFor } from './journal.js';
+import { recordAudience, recordFor, rowFor } from '../../sync/journal.js';
 
 /** The writer is always told, even of a record that she cannot see. */
 function recordSeenBy(context, { collection, id, more, viewers, jobLock, propertyLocks }) {

@@ -1,6 +1,6 @@
 import { uploading } from '../../files/upload.js';
 import { maybe, record, string } from '../../http/shapes.js';
-import { recordForCrew } from '../changes/journal.js';
+import { recordForCrew } from '../../sync/journal.js';
 import { dropPictureOf, takePicture } from '../pictures/changes.js';
 import { pictureUrl } from '../pictures/queries.js';
 import { allCompanies, replaceOfficeKey } from './queries.js';

@@ -1,7 +1,7 @@
 // What is on a worker's draft. The caller holds her membership's lock, which guards all her pay.
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../http/refusal.js';
-import { recordFor } from '../changes/journal.js';
+import { recordFor } from '../../sync/journal.js';
 import { proofHasArrived } from '../photos/named.js';
 
 export const draftOf = ({ db, companyId }, userId) =>

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { found, invalidField, Refusal, wrongState } from '../../http/refusal.js';
 import { later, MINUTE } from '../../time.js';
-import { recordFor } from '../changes/journal.js';
+import { recordFor } from '../../sync/journal.js';
 import { recordPrivate } from '../changes/record.js';
 import { lockWorkers } from '../memberships/queries.js';
 import { deleteIfEmpty, draftOf, openDraft } from './billing.js';

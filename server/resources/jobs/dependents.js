@@ -1,7 +1,7 @@
 // A job that enters or leaves a worker's view brings or takes other records with it.
 import { windowsAt } from '../../../rules/feed.js';
 import { prepared } from '../../db/queries.js';
-import { recordAudience, rowFor } from '../changes/journal.js';
+import { recordAudience, rowFor } from '../../sync/journal.js';
 import { grants, herGrants, teamOf } from '../sight.js';
 import { unfinishedSince } from '../tickets/queries.js';
 

@@ -6,7 +6,7 @@ import { billJob } from '../invoices/billing.js';
 import { addPayHistory } from '../invoices/history.js';
 import { lockWorkers } from '../memberships/queries.js';
 import { proofHasArrived } from '../photos/named.js';
-import { tapTime } from '../writes/tapTime.js';
+import { tapTime } from '../../sync/tapTime.js';
 import { addOfficeStep } from './history.js';
 import { recordOfficeChange } from './officeChange.js';
 import { companyJob, lockedJob, nextVersion } from './queries.js';

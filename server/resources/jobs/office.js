@@ -5,7 +5,7 @@ import { whereGiven } from '../../db/queries.js';
 import { paged, pageFields, rangeFields, withinDays } from '../../http/lists.js';
 import { found } from '../../http/refusal.js';
 import * as shape from '../../http/shapes.js';
-import { noticeReceived, offerReceived } from '../changes/positions.js';
+import { noticeReceived, offerReceived } from '../../sync/positions.js';
 import { workerName } from '../memberships/queries.js';
 import { photosToCome } from '../photos/named.js';
 import { historyOf, historyShape } from './history.js';

@@ -1,4 +1,4 @@
-import { recordFor } from '../changes/journal.js';
+import { recordFor } from '../../sync/journal.js';
 import { giveNotice } from '../notices/queries.js';
 import { keepAssignment } from './assignments.js';
 import { recordDependents } from './dependents.js';

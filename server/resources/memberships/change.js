@@ -1,6 +1,6 @@
 import { lockAccount } from '../accounts/users.js';
-import { recordEveryList, recordFor, recordForCrew } from '../changes/journal.js';
-import { lockCrew } from '../changes/publish.js';
+import { recordEveryList, recordFor, recordForCrew } from '../../sync/journal.js';
+import { lockCrew } from '../../sync/publish.js';
 import { lockWorkers } from './queries.js';
 
 const membershipOf = ({ db, companyId }, userId) =>

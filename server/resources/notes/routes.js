@@ -6,15 +6,15 @@ import { withinDays } from '../../http/lists.js';
 import { found, Refusal } from '../../http/refusal.js';
 import { instant, maybe, record, shaped, string } from '../../http/shapes.js';
 import { later } from '../../time.js';
-import { restate } from '../changes/journal.js';
+import { restate } from '../../sync/journal.js';
 import { recordNote } from '../changes/record.js';
 import { referencedJob } from '../jobs/references.js';
 import { workerName } from '../memberships/queries.js';
-import { tellOffice } from '../officeFeed/record.js';
+import { tellOffice } from '../../sync/officeEvents.js';
 import { addingTo } from '../records/adding.js';
 import { feedOf, officeList, recordShape, shownRecord, workerList } from '../records/lists.js';
 import { jobIdsOfHerNotes } from '../sight.js';
-import { tapTime } from '../writes/tapTime.js';
+import { tapTime } from '../../sync/tapTime.js';
 
 const ofItsJob = (column) =>
   sql`(select ${sql.ref(column)} from jobs where jobs.id = notes."jobId")`.as(column);

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { isCommitted, JOB_STATUSES, JOB_TYPES } from '../../../rules/jobs.js';
 import { prepared } from '../../db/queries.js';
 import { choice, instant, integer, maybe, record, shaped, string } from '../../http/shapes.js';
-import { recordFor } from '../changes/journal.js';
+import { recordFor } from '../../sync/journal.js';
 import { nextVersion } from '../jobs/queries.js';
 
 const termsShape = record({

@@ -1,7 +1,7 @@
 import { form, instant } from '../../../rules/fields.js';
 import { list, record, shaped, string } from '../../http/shapes.js';
-import { restate } from '../changes/journal.js';
-import { tellOffice } from '../officeFeed/record.js';
+import { restate } from '../../sync/journal.js';
+import { tellOffice } from '../../sync/officeEvents.js';
 import { asNotice, endNotice, noticeShape, openNoticesOf } from './queries.js';
 
 export const worker = [

@@ -1,17 +1,17 @@
 import { photoForm } from '../../../rules/photos.js';
 import { found, Refusal, valid } from '../../http/refusal.js';
 import { shaped } from '../../http/shapes.js';
-import { restate } from '../changes/journal.js';
-import { currentMark } from '../changes/positions.js';
-import { publishChanges } from '../changes/publish.js';
+import { restate } from '../../sync/journal.js';
+import { currentMark } from '../../sync/positions.js';
+import { publishChanges } from '../../sync/publish.js';
 import { recordOnJob, recordOnTicket, recordPrivate } from '../changes/record.js';
 import { billJob } from '../invoices/billing.js';
 import { propertyAtTap } from '../jobs/assignments.js';
 import { companyJob } from '../jobs/queries.js';
 import { lockedMembership } from '../memberships/queries.js';
-import { tellOffice } from '../officeFeed/record.js';
+import { tellOffice } from '../../sync/officeEvents.js';
 import { herTicket } from '../tickets/queries.js';
-import { tapTime } from '../writes/tapTime.js';
+import { tapTime } from '../../sync/tapTime.js';
 import { photoById, photoShape, withUrl } from './queries.js';
 
 const RECORD_TABLES = { incident: 'incidents', supply: 'supply_lines', extra: 'extras' };

@@ -3,9 +3,9 @@ import { Refusal } from '../../http/refusal.js';
 import { shaped } from '../../http/shapes.js';
 import { requireOnceHers } from '../jobs/assignments.js';
 import { companyJob } from '../jobs/queries.js';
-import { tellOffice } from '../officeFeed/record.js';
+import { tellOffice } from '../../sync/officeEvents.js';
 import { namePhotos } from '../photos/named.js';
-import { tapTime } from '../writes/tapTime.js';
+import { tapTime } from '../../sync/tapTime.js';
 import { shownRecord } from './lists.js';
 
 /** What every new record brings besides its form: its own id, and the time of the tap. */

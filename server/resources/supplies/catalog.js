@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { editOf, form, oneOf, required, text } from '../../../rules/fields.js';
 import { ITEM_KINDS } from '../../../rules/supplies.js';
-import { recordForCrew } from '../changes/journal.js';
+import { recordForCrew } from '../../sync/journal.js';
 import { uploading } from '../../files/upload.js';
 import { paged, pageFields } from '../../http/lists.js';
 import { found } from '../../http/refusal.js';

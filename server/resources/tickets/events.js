@@ -4,7 +4,7 @@ import { windowsAt } from '../../../rules/feed.js';
 import { shaped } from '../../http/shapes.js';
 import { recordOnTicket } from '../changes/record.js';
 import { nextVersion } from '../jobs/queries.js';
-import { tellOffice } from '../officeFeed/record.js';
+import { tellOffice } from '../../sync/officeEvents.js';
 import { insertNew } from '../records/adding.js';
 import { ticketShape, withTimeline } from './queries.js';
 

@@ -3,12 +3,12 @@ import { noteForm } from '../../../rules/notes.js';
 import { ticketForm } from '../../../rules/tickets.js';
 import { found, Refusal } from '../../http/refusal.js';
 import { shaped } from '../../http/shapes.js';
-import { recordFor, restate } from '../changes/journal.js';
+import { recordFor, restate } from '../../sync/journal.js';
 import { hadJobAt } from '../jobs/assignments.js';
 import { namePhotos } from '../photos/named.js';
 import { herProperties } from '../properties/queries.js';
 import { insertNew, newRecordFields } from '../records/adding.js';
-import { tapTime } from '../writes/tapTime.js';
+import { tapTime } from '../../sync/tapTime.js';
 import { addEvent } from './events.js';
 import {
   herTicket,

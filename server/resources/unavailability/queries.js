@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { recordFor } from '../changes/journal.js';
+import { recordFor } from '../../sync/journal.js';
 
 /** A column for rows of `jobs`: whether its assignee has blocked a day that it touches. */
 export const dayIsBlocked = sql`exists (select 1 from unavailability as block

@@ -4,10 +4,10 @@ import { blockForm, blockProblem } from '../../../rules/unavailability.js';
 import { paged, pageFields, rangeFields, withinDays } from '../../http/lists.js';
 import { Refusal } from '../../http/refusal.js';
 import { extended, list, maybe, record, string } from '../../http/shapes.js';
-import { recordFor, restate } from '../changes/journal.js';
+import { recordFor, restate } from '../../sync/journal.js';
 import { herJobs } from '../jobs/queries.js';
 import { workerName } from '../memberships/queries.js';
-import { tellOffice } from '../officeFeed/record.js';
+import { tellOffice } from '../../sync/officeEvents.js';
 import { blocksOf, herBlocks, removeBlocks } from './queries.js';
 
 const blockShape = record({

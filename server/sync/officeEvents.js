@@ -1,4 +1,4 @@
-import { prepared } from '../../db/queries.js';
+import { prepared } from '../db/queries.js';
 
 export const addEvent = prepared((db, { companyId, userId, kind, jobId, record, refusal, at }) =>
   db.insertInto('office_events').values({ companyId, userId, kind, jobId, record, refusal, at }),

@@ -1,12 +1,12 @@
-import { ID } from '../../../rules/fields.js';
-import { Refusal, valid } from '../../http/refusal.js';
-import { checkedParams } from '../../http/routes.js';
-import { shaped } from '../../http/shapes.js';
-import { namedCompany } from '../audiences.js';
-import { journalOf } from '../changes/journal.js';
-import { currentMark } from '../changes/positions.js';
-import { publishChanges } from '../changes/publish.js';
-import { lockedMembership } from '../memberships/queries.js';
+import { ID } from '../../rules/fields.js';
+import { Refusal, valid } from '../http/refusal.js';
+import { checkedParams } from '../http/routes.js';
+import { shaped } from '../http/shapes.js';
+import { namedCompany } from '../resources/audiences.js';
+import { journalOf } from './journal.js';
+import { currentMark } from './positions.js';
+import { publishChanges } from './publish.js';
+import { lockedMembership } from '../resources/memberships/queries.js';
 import { checkWriteId, findOutcome, fingerprintOf, isWriteId, outcomeInsert } from './outcomes.js';
 
 const sortedOnce = (names) => [...new Set(names)].sort();

@@ -1,14 +1,14 @@
-import { CHECKED_MARKS_MAX, markOf, MESSAGE_BYTES, readFill } from '../../../rules/feed.js';
-import { form, matching, wholeNumber } from '../../../rules/fields.js';
-import { POLL_HOLD_MS } from '../../../rules/protocol.js';
-import { JSON_TYPE } from '../../http/routes.js';
-import { anything, boolean, integer, list, maybe, record, string } from '../../http/shapes.js';
-import { confirmSession } from '../accounts/sessions.js';
-import { bearer } from '../audiences.js';
+import { CHECKED_MARKS_MAX, markOf, MESSAGE_BYTES, readFill } from '../../rules/feed.js';
+import { form, matching, wholeNumber } from '../../rules/fields.js';
+import { POLL_HOLD_MS } from '../../rules/protocol.js';
+import { JSON_TYPE } from '../http/routes.js';
+import { anything, boolean, integer, list, maybe, record, string } from '../http/shapes.js';
+import { confirmSession } from '../resources/accounts/sessions.js';
+import { bearer } from '../resources/audiences.js';
 import { ZLIB_OPTIONS } from './budget.js';
 import { FEED_JSON } from './feed.js';
 import { plainMessages } from './messages.js';
-import { headOf, isKnownMark, noteReceived } from './positions.js';
+import { headOf, isKnownMark, noteReceived } from '../sync/positions.js';
 
 // Each byte of a change delays it on a slow link.
 const COMPRESSED_FROM_BYTES = 200;

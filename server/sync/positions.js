@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { markOf, positionOf } from '../../../rules/feed.js';
-import { prepared } from '../../db/queries.js';
+import { markOf, positionOf } from '../../rules/feed.js';
+import { prepared } from '../db/queries.js';
 
 const findHead = prepared((db, by) =>
   db

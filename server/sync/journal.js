@@ -1,5 +1,5 @@
 // What one transaction has changed, kept until `publish.js` writes it to the workers' feeds.
-import { COLLECTIONS } from '../../../rules/feed.js';
+import { COLLECTIONS } from '../../rules/feed.js';
 
 const journals = new WeakMap();
 

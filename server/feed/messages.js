@@ -1,5 +1,5 @@
 // The passing message on a row of the feed, as the app reads it and as a client without records does.
-import { prepared } from '../../db/queries.js';
+import { prepared } from '../db/queries.js';
 
 const NEWEST_MESSAGES = 20;
 const TAKEN_AWAY = ['job_cancelled', 'job_reassigned'];

@@ -1,19 +1,19 @@
 // The lists that the feed carries. Each resource gives its own as `{table, shape, queries, present?}`:
 // `queries(context, windows)` select what she sees, and `present(context, rows)` completes the rows.
-import { sortKeyOf } from '../../../rules/feed.js';
-import { shaped } from '../../http/shapes.js';
-import { extrasFeed } from '../extras/queries.js';
-import { incidentsFeed } from '../incidents/routes.js';
-import { invoicesFeed } from '../invoices/queries.js';
-import { jobsFeed } from '../jobs/queries.js';
-import { notesFeed } from '../notes/routes.js';
-import { noticesFeed } from '../notices/queries.js';
-import { photosFeed } from '../photos/queries.js';
-import { propertiesFeed } from '../properties/queries.js';
-import { catalogFeed } from '../supplies/catalog.js';
-import { supplyLinesFeed } from '../supplies/routes.js';
-import { ticketsFeed } from '../tickets/queries.js';
-import { blockedDaysFeed } from '../unavailability/routes.js';
+import { sortKeyOf } from '../../rules/feed.js';
+import { shaped } from '../http/shapes.js';
+import { extrasFeed } from '../resources/extras/queries.js';
+import { incidentsFeed } from '../resources/incidents/routes.js';
+import { invoicesFeed } from '../resources/invoices/queries.js';
+import { jobsFeed } from '../resources/jobs/queries.js';
+import { notesFeed } from '../resources/notes/routes.js';
+import { noticesFeed } from '../resources/notices/queries.js';
+import { photosFeed } from '../resources/photos/queries.js';
+import { propertiesFeed } from '../resources/properties/queries.js';
+import { catalogFeed } from '../resources/supplies/catalog.js';
+import { supplyLinesFeed } from '../resources/supplies/routes.js';
+import { ticketsFeed } from '../resources/tickets/queries.js';
+import { blockedDaysFeed } from '../resources/unavailability/routes.js';
 
 const FEEDS = {
   jobs: jobsFeed,

@@ -1,8 +1,8 @@
 // The first answer to each of her writes, kept so that sending it again changes nothing.
 import { hash } from 'node:crypto';
-import { prepared } from '../../db/queries.js';
-import { invalidField } from '../../http/refusal.js';
-import { DAY, later } from '../../time.js';
+import { prepared } from '../db/queries.js';
+import { invalidField } from '../http/refusal.js';
+import { DAY, later } from '../time.js';
 
 export const OUTCOME_KEPT_MS = 180 * DAY;
 const DEEPEST_BODY = 4;

@@ -7,8 +7,8 @@ import {
   hkdfSync,
   randomBytes,
 } from 'node:crypto';
-import { Refusal } from '../../http/refusal.js';
-import { later } from '../../time.js';
+import { Refusal } from '../http/refusal.js';
+import { later } from '../time.js';
 import { canonical, checkWriteId, OUTCOME_KEPT_MS } from './outcomes.js';
 
 const CIPHER = 'aes-256-gcm';

@@ -1,9 +1,9 @@
 // What a feed reply can hold, most needed first, as batches of pieces that the budget may cut anywhere.
 // A piece names a `companyId` and may hold a feed `row`, a `record` or a `gone` id of a `collection`,
 // a `day` that is now whole, or the `part` that it extends as far as `until`.
-import { dayOf } from '../../../rules/days.js';
-import { COLLECTIONS } from '../../../rules/feed.js';
-import { withStatus } from '../sight.js';
+import { dayOf } from '../../rules/days.js';
+import { COLLECTIONS } from '../../rules/feed.js';
+import { withStatus } from '../resources/sight.js';
 import { keysAfter, recordsById, recordsIn } from './collections.js';
 
 const BATCH = 100;

@@ -1,9 +1,9 @@
 // The end of every transaction: its journal becomes rows of the workers' feeds.
 import { randomInt } from 'node:crypto';
 import { sql } from 'kysely';
-import { markOf } from '../../../rules/feed.js';
-import { prepared, runTogether } from '../../db/queries.js';
-import { DAY, later } from '../../time.js';
+import { markOf } from '../../rules/feed.js';
+import { prepared, runTogether } from '../db/queries.js';
+import { DAY, later } from '../time.js';
 import { journalOf, openJournal } from './journal.js';
 
 const KEPT_MS = 7 * DAY;

@@ -1,7 +1,7 @@
 // One reply of the change feed, with records. docs/feed.md describes it.
-import { COLLECTIONS, digestOf, markOf, packPart, windowsAt } from '../../../rules/feed.js';
-import { prepared } from '../../db/queries.js';
-import { activeMembershipsOf, shownMembership } from '../memberships/queries.js';
+import { COLLECTIONS, digestOf, markOf, packPart, windowsAt } from '../../rules/feed.js';
+import { prepared } from '../db/queries.js';
+import { activeMembershipsOf, shownMembership } from '../resources/memberships/queries.js';
 import { jsonWithin } from './budget.js';
 import { recordsIn } from './collections.js';
 import { messageOf } from './messages.js';

@@ -1,12 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { MESSAGE_BYTES } from '../../../rules/feed.js';
-import { field, form, invalid, listOf, required } from '../../../rules/fields.js';
-import { BATCH_MAX } from '../../../rules/protocol.js';
-import { logFault } from '../../http/plumbing.js';
-import { asRefusal } from '../../http/refusal.js';
-import { JSON_TYPE } from '../../http/routes.js';
-import { anything, integer, list, record, string } from '../../http/shapes.js';
-import { costOf } from '../changes/budget.js';
+import { MESSAGE_BYTES } from '../../rules/feed.js';
+import { field, form, invalid, listOf, required } from '../../rules/fields.js';
+import { BATCH_MAX } from '../../rules/protocol.js';
+import { logFault } from '../http/plumbing.js';
+import { asRefusal } from '../http/refusal.js';
+import { JSON_TYPE } from '../http/routes.js';
+import { anything, integer, list, record, string } from '../http/shapes.js';
+import { costOf } from '../feed/budget.js';
 import { performWrites } from './perform.js';
 
 const WRITES_A_TRANSACTION = 15;
