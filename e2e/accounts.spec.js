@@ -1,46 +1,44 @@
 import { appIn } from './support/app.js';
-import { expect, inBothLanguages, test } from './support/fixtures.js';
+import { expect, test } from './support/fixtures.js';
 import { look } from './support/look.js';
 import { openStartedJob } from './support/working.js';
 
-inBothLanguages(() => {
-  test('an invited worker who opens the app first is pointed to her link', async ({
-    app,
-    page,
-    office,
-  }) => {
-    const { email } = await office.invite();
-    await app.open();
-    await app.field('email').fill(email);
-    await app.tap('signIn.continue');
-    await expect(app.text(app.t('errors.no_account'))).toBeVisible();
-    await expect(app.text(app.t('signIn.invited'))).toBeVisible();
-    await look(page, 'invited');
-  });
+test('an invited worker who opens the app first is pointed to her link', async ({
+  app,
+  page,
+  office,
+}) => {
+  const { email } = await office.invite();
+  await app.open();
+  await app.field('email').fill(email);
+  await app.tap('signIn.continue');
+  await expect(app.text(app.t('errors.no_account'))).toBeVisible();
+  await expect(app.text(app.t('signIn.invited'))).toBeVisible();
+  await look(page, 'invited');
+});
 
-  test('after a revoke the sign-in screen gives only the cause and a count, and a re-hire sends it all', async ({
-    app,
-    page,
-    office,
-    worker,
-  }) => {
-    await openStartedJob({ app, office, worker });
-    await app.setOffline(true);
-    await app.takeProof(1);
-    await app.tap('notes.add');
-    await app.field('text').fill('A private matter');
-    await app.tap('common.save');
-    await office.revoke(worker);
-    await app.setOffline(false);
-    await expect(app.text(app.t('signIn.ended.membership_revoked'))).toBeVisible();
-    await expect(app.text(app.t('signIn.undelivered', { count: 2 }))).toBeVisible();
-    await expect(page.getByText(/A private matter|Test House|Test Company/)).toHaveCount(0);
-    await look(page, 'revoked');
+test('after a revoke the sign-in screen gives only the cause and a count, and a re-hire sends it all', async ({
+  app,
+  page,
+  office,
+  worker,
+}) => {
+  await openStartedJob({ app, office, worker });
+  await app.setOffline(true);
+  await app.takeProof(1);
+  await app.tap('notes.add');
+  await app.field('text').fill('A private matter');
+  await app.tap('common.save');
+  await office.revoke(worker);
+  await app.setOffline(false);
+  await expect(app.text(app.t('signIn.ended.membership_revoked'))).toBeVisible();
+  await expect(app.text(app.t('signIn.undelivered', { count: 2 }))).toBeVisible();
+  await expect(page.getByText(/A private matter|Test House|Test Company/)).toHaveCount(0);
+  await look(page, 'revoked');
 
-    await app.signIn(await office.hire({ email: worker.email }));
-    await expect.poll(() => office.get('/office/photos')).toHaveLength(1);
-    await expect.poll(() => office.get('/office/notes')).toHaveLength(1);
-  });
+  await app.signIn(await office.hire({ email: worker.email }));
+  await expect.poll(() => office.get('/office/photos')).toHaveLength(1);
+  await expect.poll(() => office.get('/office/notes')).toHaveLength(1);
 });
 
 test('language and Wi-Fi-only are hers, not the phone’s', async ({

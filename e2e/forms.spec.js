@@ -1,5 +1,5 @@
 import { HOUR } from '../server/test/support/company.js';
-import { expect, onSlowLinkInBothLanguages, test } from './support/fixtures.js';
+import { expect, SLOW_LINK, test } from './support/fixtures.js';
 import { look } from './support/look.js';
 import { drawnSize, openStartedJob, queueTicket } from './support/working.js';
 
@@ -238,7 +238,9 @@ test('a ticket refused while maintenance was off is sent again, with its photo',
     .toMatchObject([{ title: 'Leaking tap', photosToCome: 0 }]);
 });
 
-onSlowLinkInBothLanguages(() => {
+test.describe('on a slow link', () => {
+  test.use(SLOW_LINK);
+
   test('double taps take one photo, open one picture and send one incident', async ({
     app,
     office,

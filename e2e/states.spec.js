@@ -1,39 +1,37 @@
-import { answering, expect, inBothLanguages, test } from './support/fixtures.js';
+import { answering, expect, test } from './support/fixtures.js';
 import { inspect } from './support/inspection.js';
 
 // The first reply holds only her companies and today's jobs. These requests bring the rest.
 const LISTS = /\/me\/changes\?.*fill=/;
 
-inBothLanguages(() => {
-  test('a list that has not arrived says loading, failed or offline, and never that it is empty', async ({
-    app,
-    page,
-    worker,
-  }) => {
-    const held = [];
-    await page.route(LISTS, (route) => held.push(route));
-    await app.signIn(worker);
-    await page.getByRole('tab').nth(1).click();
-    const everyTabSays = async (words) => {
-      for (const tab of ['schedule', 'agenda', 'maintenance', 'invoices']) {
-        await app.tab(tab).click();
-        await expect(app.text(app.t(words))).toBeVisible();
-      }
-      await inspect(page, words);
-    };
-    await everyTabSays('list.loading');
+test('a list that has not arrived says loading, failed or offline, and never that it is empty', async ({
+  app,
+  page,
+  worker,
+}) => {
+  const held = [];
+  await page.route(LISTS, (route) => held.push(route));
+  await app.signIn(worker);
+  await page.getByRole('tab').nth(1).click();
+  const everyTabSays = async (words) => {
+    for (const tab of ['schedule', 'agenda', 'maintenance', 'invoices']) {
+      await app.tab(tab).click();
+      await expect(app.text(app.t(words))).toBeVisible();
+    }
+    await inspect(page, words);
+  };
+  await everyTabSays('list.loading');
 
-    const fail = answering(500, {});
-    await page.route(LISTS, fail);
-    await Promise.all(held.map(fail));
-    await everyTabSays('list.failed');
+  const fail = answering(500, {});
+  await page.route(LISTS, fail);
+  await Promise.all(held.map(fail));
+  await everyTabSays('list.failed');
 
-    await app.setOffline(true);
-    await page.unrouteAll({ behavior: 'ignoreErrors' });
-    await everyTabSays('list.offline');
-    await app.setOffline(false);
-    await expect(app.text(app.t('invoice.none'))).toBeVisible();
-  });
+  await app.setOffline(true);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await everyTabSays('list.offline');
+  await app.setOffline(false);
+  await expect(app.text(app.t('invoice.none'))).toBeVisible();
 });
 
 test('with a keyboard taking half the screen, the reason, its error and the buttons stay in view', async ({

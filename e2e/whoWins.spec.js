@@ -2,7 +2,7 @@
 import { historyOf, HOUR } from '../server/test/support/company.js';
 import { submitPage } from '../server/client/worker.js';
 import { overNetwork } from '../server/client/transport.js';
-import { expect, officeSees, onSlowLinkInBothLanguages, test } from './support/fixtures.js';
+import { expect, officeSees, SLOW_LINK, test } from './support/fixtures.js';
 
 const NAME = 'Test House';
 
@@ -29,155 +29,151 @@ const showsChip = (app, status) =>
 const alterNextWrite = (page, change) =>
   page.route('**/status', (route) => route.continue(change(route.request())), { times: 1 });
 
-onSlowLinkInBothLanguages(() => {
-  test('row 1: an ended session returns to Sign-in with the number unsent', async ({
-    app,
-    office,
-    worker,
-    server,
-  }) => {
-    const job = await office.assign(worker);
-    await answerOffline({ app, worker }, async () => {
-      const { resetUrl } = await office.post(`/office/memberships/${worker.membershipId}/reset`);
-      await submitPage(overNetwork(server.url), resetUrl, { password: 'a new password' });
-    });
-    await expect(app.text(app.t('signIn.unsent', { count: 1 }))).toBeVisible();
-    await app.signIn({ ...worker, password: 'a new password' });
-    await expect(app.text(app.t('delivery.sent'))).toBeVisible();
-    expect(historyOf(await office.job(job))).toEqual(['accepted applied']);
-  });
+test.use(SLOW_LINK);
 
-  test('row 2: a revoked company goes, and a notice lists its waiting items', async ({
-    app,
-    page,
-    office,
-    addCompany,
-  }) => {
-    const other = await addCompany({ name: 'Other Company' });
-    const first = await office.hire();
-    const worker = await other.hireAlso(first);
-    await office.assign(worker);
-    await app.signIn(worker);
-    await app.choose('Test Company');
-    await answerOffline({ app }, () => office.revoke(first));
-    const notice = app.notice(app.t('notice.companyLost', { name: 'Test Company' }));
-    await expect(notice).toContainText(app.t('writes.accepted') + NAME);
-    await expect(app.text('Other Company')).toBeVisible();
-
-    await page.reload();
-    await app.tap('common.dismiss', notice);
-    await expect(notice).toHaveCount(0);
-    await other.revoke(worker);
-    await expect(app.field('email')).toBeVisible();
+test('row 1: an ended session returns to Sign-in with the number unsent', async ({
+  app,
+  office,
+  worker,
+  server,
+}) => {
+  const job = await office.assign(worker);
+  await answerOffline({ app, worker }, async () => {
+    const { resetUrl } = await office.post(`/office/memberships/${worker.membershipId}/reset`);
+    await submitPage(overNetwork(server.url), resetUrl, { password: 'a new password' });
   });
+  await expect(app.text(app.t('signIn.unsent', { count: 1 }))).toBeVisible();
+  await app.signIn({ ...worker, password: 'a new password' });
+  await expect(app.text(app.t('delivery.sent'))).toBeVisible();
+  expect(historyOf(await office.job(job))).toEqual(['accepted applied']);
+});
 
-  test('row 3: a repeated write shows nothing new', async ({ app, page, office, worker }) => {
-    const job = await office.assign(worker);
-    await page.route('**/status', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-    await answerOffline({ app, worker }, () => {});
-    await expect(app.text(app.t('delivery.sent'))).toBeVisible();
-    expect(historyOf(await office.job(job))).toEqual(['accepted applied']);
-  });
+test('row 2: a revoked company goes, and a notice lists its waiting items', async ({
+  app,
+  page,
+  office,
+  addCompany,
+}) => {
+  const other = await addCompany({ name: 'Other Company' });
+  const first = await office.hire();
+  const worker = await other.hireAlso(first);
+  await office.assign(worker);
+  await app.signIn(worker);
+  await app.choose('Test Company');
+  await answerOffline({ app }, () => office.revoke(first));
+  const notice = app.notice(app.t('notice.companyLost', { name: 'Test Company' }));
+  await expect(notice).toContainText(app.t('writes.accepted') + NAME);
+  await expect(app.text('Other Company')).toBeVisible();
 
-  test('row 4: a refused reason is not delivered, and her text is kept for editing', async ({
-    app,
-    page,
-    office,
-    worker,
-  }) => {
-    const job = await office.assign(worker);
-    await alterNextWrite(page, (request) => ({
-      postData: { ...request.postDataJSON(), declineReason: 'x' },
-    }));
-    await answerOffline(
-      { app, worker },
-      () => {},
-      () => app.decline(NAME, 'my own words'),
-    );
-    await saysNotDelivered(app, app.t('errors.reason_too_short', { min: 3 }));
-    await app.tap('common.edit', app.notice(NAME));
-    await expect(app.field('declineReason')).toHaveValue('my own words');
-    await app.tap('common.save');
-    await officeSees(office, job, { declineReason: 'my own words' });
-    await expect(app.notice(NAME)).toHaveCount(0);
-  });
+  await page.reload();
+  await app.tap('common.dismiss', notice);
+  await expect(notice).toHaveCount(0);
+  await other.revoke(worker);
+  await expect(app.field('email')).toBeVisible();
+});
 
-  test('row 5: an unknown job is not delivered', async ({ app, page, office, worker }) => {
-    const job = await office.assign(worker);
-    await alterNextWrite(page, (request) => ({ url: request.url().replace(job.id, 'unknown') }));
-    await answerOffline({ app, worker }, () => {});
-    await saysNotDelivered(app, app.t('errors.not_found'));
-    await showsChip(app, 'pending');
-  });
+test('row 3: a repeated write shows nothing new', async ({ app, page, office, worker }) => {
+  const job = await office.assign(worker);
+  await page.route('**/status', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await answerOffline({ app, worker }, () => {});
+  await expect(app.text(app.t('delivery.sent'))).toBeVisible();
+  expect(historyOf(await office.job(job))).toEqual(['accepted applied']);
+});
 
-  test('row 6: a job given to someone else goes, and a notice says why', async ({
-    app,
-    office,
-    worker,
-  }) => {
-    const [job, colleague] = [await office.assign(worker), await office.invite()];
-    await answerOffline({ app, worker }, () => office.change(job, { assigneeId: colleague.id }));
-    await saysNotDelivered(app, app.t('notice.reassigned'));
-    await expect(app.text(app.t('schedule.empty'))).toBeVisible();
-  });
+test('row 4: a refused reason is not delivered, and her text is kept for editing', async ({
+  app,
+  page,
+  office,
+  worker,
+}) => {
+  const job = await office.assign(worker);
+  await alterNextWrite(page, (request) => ({
+    postData: { ...request.postDataJSON(), declineReason: 'x' },
+  }));
+  await answerOffline(
+    { app, worker },
+    () => {},
+    () => app.decline(NAME, 'my own words'),
+  );
+  await saysNotDelivered(app, app.t('errors.reason_too_short', { min: 3 }));
+  await app.tap('common.edit', app.notice(NAME));
+  await expect(app.field('declineReason')).toHaveValue('my own words');
+  await app.tap('common.save');
+  await officeSees(office, job, { declineReason: 'my own words' });
+  await expect(app.notice(NAME)).toHaveCount(0);
+});
 
-  test('row 7: a cancelled job is read-only, with a notice that outlives a restart', async ({
-    app,
-    page,
-    office,
-    worker,
-  }) => {
-    const job = await office.assign(worker);
-    await answerOffline({ app, worker }, () => office.cancel(job));
-    await saysNotDelivered(app, app.t('notice.cancelled'));
-    await page.reload();
-    await showsChip(app, 'cancelled');
-    await expect(app.group(NAME).getByRole('button')).toHaveCount(1);
-    await app.tap('common.dismiss');
-    await expect(app.notice(NAME)).toHaveCount(0);
-  });
+test('row 5: an unknown job is not delivered', async ({ app, page, office, worker }) => {
+  const job = await office.assign(worker);
+  await alterNextWrite(page, (request) => ({ url: request.url().replace(job.id, 'unknown') }));
+  await answerOffline({ app, worker }, () => {});
+  await saysNotDelivered(app, app.t('errors.not_found'));
+  await showsChip(app, 'pending');
+});
 
-  test('row 8: a changed job shows its new terms and asks again', async ({
-    app,
-    office,
-    worker,
-  }) => {
-    const job = await office.assign(worker, { payCents: 20000 });
-    const end = new Date(Date.parse(job.end) + HOUR);
-    await answerOffline({ app, worker }, () => office.change(job, { end, payCents: 12345 }));
-    await saysNotDelivered(app, app.t('notice.changed'));
-    for (const card of [app.notice(NAME), app.group(NAME)])
-      await expect(card).toContainText(/200.00.*123.45/);
-    await app.tap('answer.accept', app.notice(NAME));
-    await expect(app.text(app.t('delivery.sent'), app.group(NAME))).toBeVisible();
-    await expect(app.notice(NAME)).toHaveCount(0);
-    expect(historyOf(await office.job(job)).slice(1)).toEqual([
-      'accepted job_changed',
-      'accepted applied',
-    ]);
-  });
+test('row 6: a job given to someone else goes, and a notice says why', async ({
+  app,
+  office,
+  worker,
+}) => {
+  const [job, colleague] = [await office.assign(worker), await office.invite()];
+  await answerOffline({ app, worker }, () => office.change(job, { assigneeId: colleague.id }));
+  await saysNotDelivered(app, app.t('notice.reassigned'));
+  await expect(app.text(app.t('schedule.empty'))).toBeVisible();
+});
 
-  test('rows 9 and 10: the answer that her other phone also gave is simply sent', async ({
-    app,
-    office,
-    worker,
-  }) => {
-    const job = await office.assign(worker);
-    await answerOffline({ app, worker }, () => worker.step(job, 'accepted'));
-    await expect(app.text(app.t('delivery.sent'))).toBeVisible();
-    await expect(app.notice(NAME)).toHaveCount(0);
-  });
+test('row 7: a cancelled job is read-only, with a notice that outlives a restart', async ({
+  app,
+  page,
+  office,
+  worker,
+}) => {
+  const job = await office.assign(worker);
+  await answerOffline({ app, worker }, () => office.cancel(job));
+  await saysNotDelivered(app, app.t('notice.cancelled'));
+  await page.reload();
+  await showsChip(app, 'cancelled');
+  await expect(app.group(NAME).getByRole('button')).toHaveCount(1);
+  await app.tap('common.dismiss');
+  await expect(app.notice(NAME)).toHaveCount(0);
+});
 
-  test('row 11: her other phone answered first, and its answer stands', async ({
-    app,
-    office,
-    worker,
-  }) => {
-    const job = await office.assign(worker);
-    await answerOffline({ app, worker }, () =>
-      worker.step(job, 'declined', { declineReason: 'other phone' }),
-    );
-    await saysNotDelivered(app, app.t('errors.status_conflict'));
-    await showsChip(app, 'declined');
-  });
+test('row 8: a changed job shows its new terms and asks again', async ({ app, office, worker }) => {
+  const job = await office.assign(worker, { payCents: 20000 });
+  const end = new Date(Date.parse(job.end) + HOUR);
+  await answerOffline({ app, worker }, () => office.change(job, { end, payCents: 12345 }));
+  await saysNotDelivered(app, app.t('notice.changed'));
+  for (const card of [app.notice(NAME), app.group(NAME)])
+    await expect(card).toContainText(/200.00.*123.45/);
+  await app.tap('answer.accept', app.notice(NAME));
+  await expect(app.text(app.t('delivery.sent'), app.group(NAME))).toBeVisible();
+  await expect(app.notice(NAME)).toHaveCount(0);
+  expect(historyOf(await office.job(job)).slice(1)).toEqual([
+    'accepted job_changed',
+    'accepted applied',
+  ]);
+});
+
+test('rows 9 and 10: the answer that her other phone also gave is simply sent', async ({
+  app,
+  office,
+  worker,
+}) => {
+  const job = await office.assign(worker);
+  await answerOffline({ app, worker }, () => worker.step(job, 'accepted'));
+  await expect(app.text(app.t('delivery.sent'))).toBeVisible();
+  await expect(app.notice(NAME)).toHaveCount(0);
+});
+
+test('row 11: her other phone answered first, and its answer stands', async ({
+  app,
+  office,
+  worker,
+}) => {
+  const job = await office.assign(worker);
+  await answerOffline({ app, worker }, () =>
+    worker.step(job, 'declined', { declineReason: 'other phone' }),
+  );
+  await saysNotDelivered(app, app.t('errors.status_conflict'));
+  await showsChip(app, 'declined');
 });

@@ -14,5 +14,6 @@ export const LAUNCH_OPTIONS = {
 export const SMALL_PHONE = {
   viewport: { width: 360, height: 640 },
   hasTouch: true,
-  locale: 'en-US',
+  // `LOCALE=pt-BR` runs the tests in Portuguese.
+  locale: process.env.LOCALE ?? 'en-US',
 };

@@ -8,7 +8,7 @@ import { appIn, isApi } from './app.js';
 
 export { expect };
 
-const SLOW_LINK_MS = 400;
+export const SLOW_LINK = { latency: 400 };
 
 export const test = base.extend({
   timezoneId: middayZone(),
@@ -47,13 +47,6 @@ export function inBothLanguages(defineTests) {
       defineTests();
     });
   }
-}
-
-export function onSlowLinkInBothLanguages(defineTests) {
-  inBothLanguages(() => {
-    test.use({ latency: SLOW_LINK_MS });
-    defineTests();
-  });
 }
 
 /** Answers a request as our own server would. */
