@@ -15,6 +15,7 @@ exports.WORDS = {
     require('./en/common.json'),
     require('./en/account.json'),
     require('./en/answering.json'),
+    require('./en/notifications.json'),
     require('./en/work.json'),
   ),
   pt: joined(
@@ -22,6 +23,7 @@ exports.WORDS = {
     require('./pt/common.json'),
     require('./pt/account.json'),
     require('./pt/answering.json'),
+    require('./pt/notifications.json'),
     require('./pt/work.json'),
   ),
 };

@@ -7,9 +7,27 @@ import feed from './migrations/6-feed.js';
 import pictures from './migrations/7-pictures.js';
 import office from './migrations/8-office.js';
 import indexes from './migrations/9-indexes.js';
+import offers from './migrations/10-offers.js';
+import records from './migrations/11-records.js';
+import attention from './migrations/12-attention.js';
+import access from './migrations/13-access.js';
 
 // The format version is the number of migrations applied. A released migration never changes.
-export const MIGRATIONS = [accounts, jobs, work, reports, pay, feed, pictures, office, indexes];
+export const MIGRATIONS = [
+  accounts,
+  jobs,
+  work,
+  reports,
+  pay,
+  feed,
+  pictures,
+  office,
+  indexes,
+  offers,
+  records,
+  attention,
+  access,
+];
 
 /**
  * Brings the database to this release's format in one transaction, or leaves it untouched. With
