@@ -51,6 +51,7 @@ export const ERRORS = {
 
   key_reused: [422, 'This id was already used for another request.'],
   not_found: [404, 'The office has no such record for you.'],
+  app_too_old: [426, 'This app is too old for the server. Update the app.'],
   bad_request: [400, 'The request could not be read.'],
   body_too_large: [413, 'The request is too large.'],
   too_many_requests: [429, 'Too many attempts. Wait a few minutes and try again.'],
