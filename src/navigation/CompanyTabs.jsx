@@ -6,7 +6,7 @@ import AppText from '../components/atoms/AppText';
 import Icon from '../components/atoms/Icon';
 import { colors, fonts, TAB_BAR_HEIGHT } from '../core/theme';
 import { useMembership, useUnansweredCount } from '../hooks/useCompanies';
-import { useLinkNavigation } from '../hooks/useRecordLinks';
+import useLinkNavigation from '../hooks/useLinkNavigation';
 import useI18n from '../hooks/view/useI18n';
 import { TABS } from './screenTables';
 

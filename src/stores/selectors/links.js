@@ -7,7 +7,8 @@ function jobOf(record, { jobs }) {
 }
 
 /** The route and params that show a message's record, or the nearest place once that is gone. */
-export function routeOf({ collection, recordId, day }, lists) {
+export function routeOf({ screen, collection, recordId, day }, lists) {
+  if (screen) return [screen];
   if (collection === 'tickets') return ['Ticket', { ticketId: recordId }];
   if (collection === 'invoices') return ['Invoice', { invoiceId: recordId }];
   if (collection === 'notices' && lists.notices.rows.some(({ jobId }) => jobId === recordId))
