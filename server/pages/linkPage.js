@@ -46,6 +46,7 @@ async function savePassword(request, link, token) {
 
 const showForm = (reply, link, problem) =>
   showPage(reply, {
+    user: link.user,
     title: link.purpose,
     companyName: link.companyName,
     email: link.user.email,
@@ -56,8 +57,8 @@ const showForm = (reply, link, problem) =>
     problem,
   });
 
-const showDone = (reply, link) =>
-  showPage(reply, { title: 'doneTitle', text: link.leadsToWork ? 'done' : 'doneUninvited' });
+const showDone = (reply, { user, leadsToWork }) =>
+  showPage(reply, { user, title: 'doneTitle', text: leadsToWork ? 'done' : 'doneUninvited' });
 
 /** The page behind an invite or a reset link. Opening it uses nothing up, so a link preview is harmless. */
 export const linkPage = (purpose) => async (request, reply, token) => {

@@ -31,6 +31,8 @@ export const WORDS = {
     askOperator:
       'Forgot it? This company cannot reset it, because you have worked for another. Ask whoever runs this server for a reset link, then open this invite again.',
     wrong_password: 'Wrong password.',
+    password_reset:
+      'Your password was reset. Open the reset link that you were sent and choose a new one. If you have no link, ask your company for one.',
     too_many_guesses: 'Too many attempts. Wait 15 minutes and try again.',
     bad_length: `The password needs ${min} to ${max} characters.`,
     same_password: 'The new password must differ from the current one.',
@@ -63,6 +65,8 @@ export const WORDS = {
     askOperator:
       'Esqueceu? Esta empresa não pode redefini-la, porque você já trabalhou para outra. Peça um link de nova senha a quem administra este servidor e abra este convite de novo.',
     wrong_password: 'Senha incorreta.',
+    password_reset:
+      'A sua senha foi redefinida. Abra o link que enviaram para você e escolha uma nova. Se não tiver o link, peça um à sua empresa.',
     too_many_guesses: 'Muitas tentativas. Espere 15 minutos e tente de novo.',
     bad_length: `A senha precisa ter de ${min} a ${max} caracteres.`,
     same_password: 'A nova senha precisa ser diferente da atual.',
