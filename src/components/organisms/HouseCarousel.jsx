@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import useI18n from '../../hooks/view/useI18n';
 import { layout } from '../../styles';
@@ -39,8 +39,9 @@ export default function HouseCarousel({ urls }) {
     .onStart(() => setIsOpen(true));
   const labelOf = (at) => t('access.housePhoto', { number: at + 1 });
 
+  // The gestures' root is here and not around the app, so that start-up does not load their code.
   return (
-    <View>
+    <GestureHandlerRootView style={styles.root}>
       <GestureDetector gesture={Gesture.Race(swipe, tap)} touchAction="pan-y">
         <View
           collapsable={false}
@@ -84,11 +85,12 @@ export default function HouseCarousel({ urls }) {
       {isOpen && (
         <PictureViewer url={urls[shown]} label={labelOf(shown)} onClose={() => setIsOpen(false)} />
       )}
-    </View>
+    </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
+  root: { flexGrow: 0 },
   window: { borderRadius: 8, overflow: 'hidden' },
   film: { flexDirection: 'row' },
   photo: { width: '100%', aspectRatio: 4 / 3 },
