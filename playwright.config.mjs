@@ -11,6 +11,8 @@ export default defineConfig({
   use: {
     ...SMALL_PHONE,
     launchOptions: LAUNCH_OPTIONS,
+    // Saves each test the caching of the whole build. installed.spec.js turns it on.
+    serviceWorkers: 'block',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },

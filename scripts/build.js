@@ -7,17 +7,24 @@ const SOURCES = [
   'i18n.js',
   'app.config.js',
   'babel.config.js',
+  'metro.config.js',
   'package.json',
   'assets',
   'locales',
+  'public',
   'rules',
+  'scripts/installable.js',
   'src',
 ];
 
 const exportApp = (options) =>
   run(`npx expo export ${options}`, { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' });
 
-whenStale('dist/web.stamp', SOURCES, () => exportApp('--platform web --output-dir dist/web'));
+await whenStale('dist/web.stamp', SOURCES, async () => {
+  exportApp('--platform web --output-dir dist/web');
+  const { makeInstallable } = await import('./installable.js');
+  await makeInstallable('dist/web');
+});
 
 if (process.argv.includes('--phones')) {
   // Hermes ships its compiler for x86-64 only on Linux.

@@ -22,11 +22,11 @@ const filesUnder = (entry) =>
     : [entry];
 
 /** Runs `make` unless `stamp` shows that it has already run on these very inputs. */
-export function whenStale(stamp, inputs, make) {
+export async function whenStale(stamp, inputs, make) {
   const hash = createHash('sha1');
   for (const file of inputs.flatMap(filesUnder)) hash.update(file).update(readFileSync(file));
   const digest = hash.digest('hex');
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === digest) return;
-  make();
+  await make();
   writeFileSync(stamp, digest);
 }

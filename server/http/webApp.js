@@ -6,11 +6,13 @@ export default async function webApp(app) {
   await securePages(app, {
     'script-src': ["'self'"],
     'connect-src': ["'self'", 'blob:', 'data:'],
+    'manifest-src': ["'self'"],
     'img-src': ["'self'", 'blob:', 'data:'],
   });
   await app.register(fastifyStatic, {
     root: app.config.webDir,
     wildcard: false,
+    preCompressed: true,
     cacheControl: false,
     schemaHide: true,
     decorateReply: false,

@@ -7,6 +7,7 @@ import { createClient } from '../services/api/client';
 import { cipher } from '../services/device/cipher';
 import { clock } from '../services/device/clock';
 import { report } from '../services/device/crashReports';
+import { keepStorage, takeUpRelease } from '../services/device/installation';
 import { keychain } from '../services/device/keychain';
 import { clearNotifications } from '../services/device/notifications';
 import { photoFiles } from '../services/device/photoFiles';
@@ -34,7 +35,8 @@ function showAccount(account) {
   useSyncStore.setState(opened?.snapshot() ?? NOTHING_SYNCED, true);
   stopFollowing = opened?.subscribe((state) => useSyncStore.setState(state, true));
   useSessionStore.setState({ ...account, phase: 'ready' }, true);
-  if (!user)
+  if (user) keepStorage().catch(report);
+  else
     Promise.all([clearNotifications(), Image.clearDiskCache(), Image.clearMemoryCache()]).catch(
       report,
     );
@@ -69,7 +71,7 @@ export async function startUp() {
   if (IS_INSECURE_PAGE) return useSessionStore.setState({ phase: 'insecure' });
   await (soleInstance ??= becomeSoleInstance(() =>
     useSessionStore.setState({ phase: 'otherTab' }),
-  ));
+  ).then(takeUpRelease));
   await openStorage().catch((error) => {
     useSessionStore.setState({
       phase: error instanceof NewerFormat ? 'newerFormat' : 'unreadable',
