@@ -25,6 +25,7 @@ const OFFICE_ERRORS = {
   invoice_issued: [409, 'This is on an issued invoice. Reopen {{invoiceId}} first.'],
   invoice_has_payments: [409, 'This invoice has payments. Void them first.'],
   nothing_to_issue: [409, 'This draft has nothing up to {{lastDay}}.'],
+  property_exists: [409, 'The company already has a property with this name and address ({{id}}).'],
   wrong_state: [409, 'This cannot be done to a record that is {{state}}.{{advice}}'],
 };
 const CATALOGUE = { ...ERRORS, ...OFFICE_ERRORS };
