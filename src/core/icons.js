@@ -33,3 +33,4 @@ export { faClockRotateLeft as timeline } from '@fortawesome/free-solid-svg-icons
 export { faWifi as wifi } from '@fortawesome/free-solid-svg-icons/faWifi';
 export { faCloudArrowUp as uploading } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
 export { faExpand as enlarge } from '@fortawesome/free-solid-svg-icons/faExpand';
+export { faBell as notifications } from '@fortawesome/free-solid-svg-icons/faBell';

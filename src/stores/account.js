@@ -9,7 +9,6 @@ import { clock } from '../services/device/clock';
 import { report } from '../services/device/crashReports';
 import { keepStorage, takeUpRelease } from '../services/device/installation';
 import { keychain } from '../services/device/keychain';
-import { clearNotifications } from '../services/device/notifications';
 import { photoFiles } from '../services/device/photoFiles';
 import { isSignInWindow } from '../services/device/signInBrowser';
 import { becomeSoleInstance } from '../services/device/soleInstance';
@@ -36,10 +35,7 @@ function showAccount(account) {
   stopFollowing = opened?.subscribe((state) => useSyncStore.setState(state, true));
   useSessionStore.setState({ ...account, phase: 'ready' }, true);
   if (user) keepStorage().catch(report);
-  else
-    Promise.all([clearNotifications(), Image.clearDiskCache(), Image.clearMemoryCache()]).catch(
-      report,
-    );
+  else Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]).catch(report);
 }
 
 export const account = createAccount({
