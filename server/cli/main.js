@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import { manifest } from '../manifest.js';
 import { addOfficeCommands } from './office/commands.js';
+import { refuseRepeatedOptions } from './office/repeats.js';
 import { addOperatorCommands } from './operator.js';
 import { plain } from './output.js';
 
@@ -11,6 +12,7 @@ const program = new Command('cleaning-crew-field')
   .showHelpAfterError('Add --help to see the options.');
 addOperatorCommands(program);
 addOfficeCommands(program);
+refuseRepeatedOptions(program);
 
 // A reader such as `head` may close the pipe before the table ends.
 process.stdout.on('error', () => process.exit());

@@ -32,12 +32,14 @@ export function addOperatorCommands(program) {
   command(company, 'add', 'add a company and print its office key', 'createCompany')
     .requiredOption('--name <name>', 'the name that workers see')
     .requiredOption('--time-zone <zone>', 'such as America/Sao_Paulo')
-    .requiredOption('--currency <code>', 'such as BRL');
+    .requiredOption('--currency <code>', 'such as BRL')
+    .option('--locale <locale>', 'such as pt-BR: its country says whether 08/01 is in January');
   command(company, 'list', 'list the companies', 'listCompanies', {
     Id: 'id',
     Name: 'name',
     'Time zone': 'timeZone',
     Currency: 'currency',
+    Locale: 'locale',
   });
   command(company, 'new-key', 'replace a lost or leaked office key', 'newOfficeKey').requiredOption(
     '--id <id>',

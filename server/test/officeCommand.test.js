@@ -64,7 +64,7 @@ test('lists show earlier days when asked for a status, and whose each photo is',
   assert.doesNotMatch(await text`jobs list`, new RegExp(job.id));
   assert.match(
     await text`photos list --job ${short(job)}`,
-    new RegExp(`${short(job)} +Test House +Test Late`),
+    new RegExp(`${job.id} +Test House +Test Late`),
   );
 });
 
@@ -161,7 +161,7 @@ test('a mistake is named by its option, as it was typed', async () => {
     [() => text`jobs edit ${id} --type garden`, /--type "garden": It must be one of cleaning/],
     [
       () => text`jobs edit ${id} --start ${'2031-03-10 25:00'}`,
-      /--start "2031-03-10 25:00": Write a day and a time/,
+      /--start "2031-03-10 25:00": "25:00" was not understood/,
     ],
     [
       () => text`jobs edit ${id} --end ${'2020-03-10 9h'}`,

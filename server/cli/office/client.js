@@ -5,6 +5,7 @@ import { dayOf } from '../../../rules/days.js';
 import { OWN_REPLY_HEADER, PAGE_MAX } from '../../../rules/protocol.js';
 import { bodyOf, officeCaller } from '../../client/caller.js';
 import { overNetwork } from '../../client/transport.js';
+import { weekdayOf } from './phrases.js';
 
 const RETRY_WAITS_MS = [200, 1000];
 
@@ -46,6 +47,7 @@ export async function connect({ url, key }) {
   const money = new Intl.NumberFormat('en', { style: 'currency', currency });
   // Swedish writes a time as 2030-01-31 09:00.
   const times = new Intl.DateTimeFormat('sv', { timeZone, dateStyle: 'short', timeStyle: 'short' });
+  const withWeekday = (day) => `${weekdayOf(day.slice(0, 10)).slice(0, 3)} ${day}`;
 
   /** Fetches page after page, up to `filters.limit` rows if that is given. */
   async function list(path, { limit = Infinity, ...filters } = {}) {
@@ -66,7 +68,8 @@ export async function connect({ url, key }) {
     today: dayOf(now, timeZone),
     sendPicture: async (method, path, file) =>
       bodyOf(await api.upload(method, path, await readFile(file))),
-    showTime: (instant) => instant && times.format(new Date(instant)),
+    showTime: (instant) => instant && withWeekday(times.format(new Date(instant))),
+    showDay: withWeekday,
     showMoney: (cents) => (cents == null ? '' : money.format(cents / 100)),
   };
 }

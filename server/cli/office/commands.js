@@ -1,11 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Option } from 'commander';
-import { plain, print } from '../output.js';
+import { oneLine, plain, print } from '../output.js';
 import attention from './attention.js';
 import { connect } from './client.js';
 import extras from './extras.js';
 import invoices from './invoices.js';
-import { asTyped, readInput, typedInto } from './input.js';
+import { asTyped, readBack, readInput, typedInto } from './input.js';
 import jobs from './jobs.js';
 import people from './people.js';
 import properties from './properties.js';
@@ -24,6 +24,8 @@ async function perform(entry, command, settings) {
   const office = await connect(settings);
   const given = typedInto(command);
   const input = await readInput(given, office);
+  const reading = !settings.json && readBack(given, input, office);
+  if (reading) console.log(oneLine(reading));
   let result;
   try {
     result = await entry.run(office, input, settings);
@@ -33,8 +35,9 @@ async function perform(entry, command, settings) {
   print(result, settings, entry.columns(office));
   if (!settings.json) entry.printMore?.(result, office);
 
-  const before = input[entry.edits];
-  const changedNothing = before && !Array.isArray(result) && isAsBefore(before, result);
+  const [edited, results] = [[input[entry.edits] ?? []].flat(), [result].flat()];
+  const changedNothing =
+    edited.length > 0 && edited.every((before) => results.some((it) => isAsBefore(before, it)));
   const remark = changedNothing
     ? `Nothing changed: it was already so. ${entry.hint?.(result) || ''}`.trim()
     : entry.remark?.(result, input, office);

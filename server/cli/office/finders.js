@@ -1,49 +1,61 @@
-// A record is named by its id, the start of its id, or, where it has a name, any part of that.
+// A record is named by the start of its id or, where it has a name, by whole words of that.
 import { ID } from '../../../rules/fields.js';
+import { folded, hasWords, nearest } from './names.js';
 
-const CANDIDATES_SHOWN = 10;
+const MATCHES_SHOWN = 10;
+const NEAREST_SHOWN = 5;
+/** Anything shorter, such as "bea" or "1204", is more likely a name that is missing. */
+const ID_START_MIN = 6;
 
-const folded = (text) =>
-  text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase().trim().replace(/\s+/g, ' ');
-
-function onlyOne(noun, typed, matches, describe) {
-  if (matches.length === 1) return matches[0];
-  if (matches.length === 0) throw new Error(`No ${noun} matches "${typed.trim()}".`);
-  const lines = matches.slice(0, CANDIDATES_SHOWN).map((it) => `\n  ${it.id}  ${describe(it)}`);
-  const rest = matches.length > CANDIDATES_SHOWN ? '\n  and more' : '';
-  throw new Error(`"${typed.trim()}" matches more than one ${noun}:${lines.join('')}${rest}`);
+function listed(rows, most, describe) {
+  const lines = rows.slice(0, most).map((it) => `\n  ${it.id}  ${describe(it)}`);
+  return lines.join('') + (rows.length > most ? '\n  and more' : '');
 }
 
-/** A whole name wins over part of one, and both over the start of an id, which "bea" could be. */
+function onlyOne(noun, typed, matches, describe, near = []) {
+  if (matches.length === 1) return matches[0];
+  const quoted = `"${typed.trim()}"`;
+  if (matches.length > 1)
+    throw new Error(
+      `${quoted} matches more than one ${noun}:${listed(matches, MATCHES_SHOWN, describe)}`,
+    );
+  const hint = near.length > 0 ? ` The nearest:${listed(near, NEAREST_SHOWN, describe)}` : '';
+  throw new Error(`No ${noun} matches ${quoted}.${hint}`);
+}
+
 const byName =
-  (noun, path, { name, keys = [], detail }) =>
+  (noun, path, { name, ids = ['id'], detail }) =>
   async (typed, office) => {
     const wanted = folded(typed);
-    const rows = wanted ? await office.list(path) : [];
-    const codesOf = (row) => ['id', ...keys].map((field) => folded(row[field]));
+    const rows = await office.list(path);
     const tests = [
-      (row) => [folded(row[name]), ...codesOf(row)].includes(wanted),
-      (row) => folded(row[name]).includes(wanted),
-      (row) => codesOf(row).some((code) => code.startsWith(wanted)),
+      (row) => [row[name], row.email].some((it) => it && folded(it) === wanted),
+      (row) => hasWords(row[name], typed),
+      (row) => wanted.length >= ID_START_MIN && ids.some((id) => row[id].startsWith(wanted)),
     ];
     const matches = tests.map((fits) => rows.filter(fits)).find((found) => found.length > 0);
-    return onlyOne(noun, typed, matches ?? [], (row) => `${row[name]}  ${row[detail]}`);
+    const describe = (row) => `${row[name]}  ${row[detail]}`;
+    const near = matches ? [] : nearest(rows, (row) => row[name], typed);
+    return onlyOne(noun, typed, matches ?? [], describe, near);
   };
 
 /** These lists are too long to fetch, so the server looks. */
-const byId = (noun, collection) => async (typed, office) => {
-  const prefix = typed.trim();
-  const query = new URLSearchParams({ collection, prefix });
-  const matches = ID.test(prefix) ? await office.api.get(`/office/lookup?${query}`) : [];
-  return onlyOne(noun, typed, matches, ({ at, label, status }) =>
-    [office.showTime(at), label, status].filter(Boolean).join('  '),
-  );
-};
+const byId =
+  (noun, ...collections) =>
+  async (typed, office) => {
+    const prefix = folded(typed);
+    const lookUp = (collection) =>
+      office.api.get(`/office/lookup?${new URLSearchParams({ collection, prefix })}`);
+    const matches = ID.test(prefix) ? await Promise.all(collections.map(lookUp)) : [];
+    return onlyOne(noun, typed, matches.flat(), ({ at, label, status }) =>
+      [office.showTime(at), label, status].filter(Boolean).join('  '),
+    );
+  };
 
 export const FINDERS = {
   worker: byName('worker', '/office/workers', {
     name: 'displayName',
-    keys: ['membershipId', 'email'],
+    ids: ['id', 'membershipId'],
     detail: 'email',
   }),
   property: byName('property', '/office/properties', { name: 'name', detail: 'address' }),
@@ -54,14 +66,13 @@ export const FINDERS = {
   line: byId('supply line', 'supply-lines'),
   photo: byId('photo', 'photos'),
   ticket: byId('ticket', 'tickets'),
+  incident: byId('incident', 'incidents'),
+  parentId: byId('record', 'jobs', 'incidents', 'tickets', 'supply-lines', 'extras'),
 };
 
-export function findPayment(typed, { payments }, office) {
+/** The one of `rows` whose id starts as typed. */
+export function findAmong(noun, typed, rows, describe) {
   const prefix = folded(typed);
-  return onlyOne(
-    'payment',
-    typed,
-    payments.filter(({ id }) => prefix && id.startsWith(prefix)),
-    ({ paidAt, amountCents }) => `${office.showTime(paidAt)}  ${office.showMoney(amountCents)}`,
-  );
+  const matches = rows.filter(({ id }) => prefix && id.startsWith(prefix));
+  return onlyOne(noun, typed, matches, describe);
 }

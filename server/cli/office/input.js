@@ -4,7 +4,7 @@ import { readAmount } from '../../../rules/money.js';
 import { FINDERS } from './finders.js';
 import { readDay, readEnd, readMoment, readStart } from './times.js';
 
-const calendarOf = ({ now, company: { timeZone } }) => ({ now, timeZone });
+const calendarOf = ({ now, company: { timeZone, locale } }) => ({ now, timeZone, locale });
 const day = (typed, office) => readDay(typed, calendarOf(office));
 
 function amount(typed, { company }) {
@@ -32,6 +32,22 @@ const READERS = {
   limit: count,
 };
 
+const time = (instant, office) => office.showTime(instant);
+const date = (day, office) => office.showDay(day);
+
+/** The inputs that could have been misread, and how each is printed back. */
+const SHOWN = {
+  worker: ({ displayName }) => displayName,
+  property: ({ name }) => name,
+  item: ({ name }) => name,
+  start: time,
+  end: time,
+  on: time,
+  from: date,
+  to: date,
+  lastDay: date,
+};
+
 /** The API's fields that the commands call by another name. */
 const NAME_OF_FIELD = {
   amountCents: 'amount',
@@ -51,7 +67,7 @@ export function typedInto(command) {
   ]);
   const args = command.registeredArguments.map((it, at) => [
     it.name(),
-    { label: it.name(), typed: command.args[at] },
+    { label: it.name(), typed: command.processedArgs[at] },
   ]);
   return Object.fromEntries([...options, ...args].filter(([, it]) => it.typed !== undefined));
 }
@@ -62,13 +78,24 @@ export async function readInput(given, office) {
   const input = Object.fromEntries(Object.entries(given).map(([name, it]) => [name, it.typed]));
   for (const [name, read] of Object.entries(READERS).filter(([name]) => name in given)) {
     try {
-      input[name] = await read(given[name].typed, office, input);
+      const { typed } = given[name];
+      const readOne = (it) => read(it, office, input);
+      input[name] = await (Array.isArray(typed) ? Promise.all(typed.map(readOne)) : readOne(typed));
     } catch (error) {
       // A finder's message quotes what was typed already.
       throw name in FINDERS ? error : new Error(`${quoted(given[name])}: ${error.message}`);
     }
   }
   return input;
+}
+
+/** One line that says what the names, days and times were read as. */
+export function readBack(given, input, office) {
+  const names = Object.keys(SHOWN).filter((name) => name in given);
+  const readings = names.map(
+    (name) => `${quoted(given[name])} as ${SHOWN[name](input[name], office)}`,
+  );
+  return readings.length > 0 && `Read ${readings.join(', ')}.`;
 }
 
 function reworded({ code, field, params, message }, { showMoney }) {

@@ -1,6 +1,6 @@
 import { printTableBelow } from '../output.js';
 import { pathOf } from './client.js';
-import { findPayment } from './finders.js';
+import { findAmong } from './finders.js';
 import { moneyIn, newest, timeIn, WORKER } from './listing.js';
 
 function printPayments({ payments }, office) {
@@ -87,7 +87,9 @@ export default {
       async run(office, { invoice, payment }) {
         const path = pathOf('invoices', invoice);
         const before = await office.api.get(path);
-        const { id, voidedAt } = findPayment(payment, before, office);
+        const { id, voidedAt } = findAmong('payment', payment, before.payments, (it) =>
+          [office.showTime(it.paidAt), office.showMoney(it.amountCents)].join('  '),
+        );
         if (voidedAt) console.error('Nothing changed: that payment was already void.');
         return voidedAt ? before : office.api.delete(`${path}/payments/${id}`);
       },

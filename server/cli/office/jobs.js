@@ -13,11 +13,11 @@ const more = {
 const days = { '--from <day>': 'first day, such as 2030-01-31', '--to <day>': 'last day' };
 const filters = { ...WORKER, ...PROPERTY, ...days };
 
+/** The time alone, if the job ends on the day that it starts. */
 function endOf(job, { showTime }) {
-  const [[startDay], [endDay, endClock]] = [job.start, job.end].map((it) =>
-    showTime(it).split(' '),
-  );
-  return endDay === startDay ? endClock : showTime(job.end);
+  const [start, end] = [job.start, job.end].map(showTime);
+  const clockAt = end.lastIndexOf(' ') + 1;
+  return start.startsWith(end.slice(0, clockAt)) ? end.slice(clockAt) : end;
 }
 
 export const jobColumns = (office) => ({
@@ -69,7 +69,12 @@ const termsOf = (input) => ({
   payCents: input.pay,
 });
 
-const change = ({ api }, input) => api.patch(pathOf('jobs', input.job), termsOf(input));
+/** A new start keeps the job's length, unless an end is given. */
+function change({ api }, input) {
+  const { job, start } = input;
+  const end = start && later(start, Date.parse(job.end) - Date.parse(job.start));
+  return api.patch(pathOf('jobs', job), termsOf({ end, ...input }));
+}
 
 const editing = {
   edits: 'job',
@@ -147,15 +152,12 @@ export default {
       about: 'change the time, keeping the length unless an end is given; she answers again',
       needs: start,
       takes: end,
-      run(office, input) {
-        const length = Date.parse(input.job.end) - Date.parse(input.job.start);
-        return change(office, { end: later(input.start, length), ...input });
-      },
     },
     'reassign <job>': { ...editing, about: 'give the job to someone else', needs: WORKER },
     'edit <job>': {
       ...editing,
-      about: 'change any of the terms; once a job has started, only its pay',
+      about:
+        'change any of the terms, keeping the length unless an end is given; once a job has started, only its pay',
       takes: { ...PROPERTY, ...WORKER, ...start, ...end, ...more },
     },
     'reoffer <job>': acting(

@@ -1,21 +1,22 @@
 const NEWEST = 100;
 
 export const BY_JOB = { '--job <job>': 'only this job’s' };
-export const WORKER = { '--worker <worker>': 'email, id or part of her name' };
-export const PROPERTY = { '--property <property>': 'id or part of its name' };
+export const WORKER = { '--worker <worker>': 'her email, her id, or whole words of her name' };
+export const PROPERTY = { '--property <property>': 'its id, or whole words of its name' };
 export const byStatus = (statuses) => ({ '--status <status>': statuses.join(', ') });
 
 /** The `list` command of something that the office reads newest first. */
 export const newest = (collection, takes) => ({
   about: 'list the newest',
   takes: { ...takes, '--limit <count>': `how many (default ${NEWEST})` },
-  run: (office, { job, worker, invoice, limit = NEWEST, ...filters }) =>
+  run: (office, { job, worker, invoice, parentId, limit = NEWEST, ...filters }) =>
     office.list(`/office/${collection}`, {
       ...filters,
       limit,
       jobId: job?.id,
       userId: worker?.id,
       invoiceId: invoice?.id,
+      parentId: parentId?.id,
     }),
 });
 

@@ -39,7 +39,7 @@ function printHeldJobs({ jobs }, office) {
 
 const workers = {
   name: 'workers',
-  about: 'invite, edit and revoke workers; name one by email, id or part of her name',
+  about: 'invite, edit and revoke workers; name one by email, id or whole words of her name',
   columns: () => columns,
   commands: {
     list: { about: 'list the workers', run: (office) => office.list('/office/workers') },
@@ -86,10 +86,16 @@ const company = {
     Name: 'name',
     'Time zone': 'timeZone',
     Currency: 'currency',
+    Locale: 'locale',
     Logo: 'logoUrl',
   }),
   commands: {
     show: { about: 'show the company', run: (office) => office.company },
+    edit: {
+      about: 'say how the company writes dates',
+      needs: { '--locale <locale>': 'a language and a country, such as pt-BR or en-US' },
+      run: ({ api }, changes) => api.patch('/office/company', changes),
+    },
     'logo <file>': {
       about: 'set the logo, a JPEG, PNG or WebP',
       run: (office, { file }) => office.sendPicture('PUT', '/office/logo', file),

@@ -39,7 +39,7 @@ const allColumns = () => ({
 export default [
   {
     name: 'properties',
-    about: 'the places where jobs happen; name one by id or part of its name',
+    about: 'the places where jobs happen; name one by id or whole words of its name',
     columns: allColumns,
     commands: {
       list: {

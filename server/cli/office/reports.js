@@ -40,7 +40,7 @@ const photos = {
   columns: (office) => ({
     Id: 'id',
     Taken: timeIn(office, 'takenAt'),
-    Job: ({ jobId }) => jobId?.slice(0, 8),
+    Job: 'jobId',
     Property: 'propertyName',
     Worker: 'workerName',
     Of: 'parentType',

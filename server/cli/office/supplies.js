@@ -10,7 +10,7 @@ const pathOfItem = (item) => pathOf('catalog-items', item);
 
 const catalog = {
   name: 'catalog',
-  about: 'the items that workers pick from; name one by id or part of its name',
+  about: 'the items that workers pick from; name one by id or whole words of its name',
   columns: () => ({
     Id: 'id',
     Name: 'name',

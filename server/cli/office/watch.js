@@ -7,7 +7,7 @@ const PAUSE_MS = 500;
 function detailOf({ kind, record, refusal }, { showMoney }) {
   if (refusal) return `her "${refusal.step}" was refused (${refusal.code})`;
   if (kind === 'extra_requested')
-    return `${showMoney(record.amountCents)}, ${record.description} (${record.id.slice(0, 8)})`;
+    return `${showMoney(record.amountCents)}, ${record.description} (${record.id})`;
   if (kind === 'supply_line_added')
     return `${record.action}: ${record.quantity} × ${record.itemName}`;
   if (kind === 'day_blocked') return [record.date, record.reason].filter(Boolean).join(', ');
@@ -17,7 +17,7 @@ function detailOf({ kind, record, refusal }, { showMoney }) {
 
 function describe(event, office) {
   const { at, workerName, kind, jobId, jobStart, propertyName } = event;
-  const job = jobId && `${propertyName}, ${office.showTime(jobStart)} (${jobId.slice(0, 8)})`;
+  const job = jobId && `${propertyName}, ${office.showTime(jobStart)} (${jobId})`;
   const parts = [
     workerName,
     kind.replaceAll('_', ' '),

@@ -19,7 +19,25 @@ const hasCents = (currency) =>
   new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions()
     .maximumFractionDigits === 2;
 
+/** The usual spelling of a language with its country, or nothing. People also write pt_br. */
+function localeNamed(typed) {
+  const [, language, region] = /^([a-z]{2,3})[-_]([a-z]{2})$/i.exec(String(typed).trim()) ?? [];
+  const countries = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
+  return (
+    region && countries.of(region.toUpperCase()) && new Intl.Locale(language, { region }).baseName
+  );
+}
+
+export const localeField = field(
+  { type: 'string' },
+  {
+    read: (locale) => localeNamed(locale) ?? locale,
+    fault: (locale) => !localeNamed(locale) && invalid('a language and a country, such as pt-BR'),
+  },
+);
+
 const companyForm = form({
+  locale: localeField,
   name: required(text({ max: 100 })),
   timeZone: required(
     field(
@@ -64,7 +82,7 @@ export async function replaceOfficeKey(db, id) {
 }
 
 export const allCompanies = (db) =>
-  db.selectFrom('companies').select(['id', 'name', 'timeZone', 'currency', 'logoId']);
+  db.selectFrom('companies').select(['id', 'name', 'timeZone', 'currency', 'locale', 'logoId']);
 
 const byKey = prepared((db, by) =>
   db

@@ -1,15 +1,17 @@
+import { form, required } from '../../../rules/fields.js';
 import { uploading } from '../../files/upload.js';
 import { maybe, record, string } from '../../http/shapes.js';
 import { recordForCrew } from '../../sync/journal.js';
 import { dropPictureOf, takePicture } from '../pictures/changes.js';
 import { pictureUrl } from '../pictures/queries.js';
-import { allCompanies, replaceOfficeKey } from './queries.js';
+import { allCompanies, localeField, replaceOfficeKey } from './queries.js';
 
 const companyShape = record({
   id: string,
   name: string,
   timeZone: string,
   currency: string,
+  locale: maybe(string),
   logoUrl: maybe(string),
 });
 
@@ -33,6 +35,18 @@ export const office = [
     summary: 'The company that this key belongs to',
     reply: companyShape,
     handle: ownCompany,
+  },
+  {
+    method: 'PATCH',
+    path: '/office/company',
+    summary: 'Set the locale, whose country says how the commands read a date such as 08/01',
+    body: form({ locale: required(localeField) }),
+    reply: companyShape,
+    async handle(context) {
+      const { db, companyId, body } = context;
+      await db.updateTable('companies').set(body).where('id', '=', companyId).execute();
+      return ownCompany(context);
+    },
   },
   {
     method: 'PUT',

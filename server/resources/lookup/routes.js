@@ -10,7 +10,7 @@ const MATCHES_MAX = 20;
 
 const named = (table, column) => workerName(table, column).as('label');
 
-/** What tells each kind of record from its neighbours, and whether a command then changed it. */
+/** For each kind of record: the columns that tell two apart, and those that a command can change. */
 const COLUMNS = {
   jobs: [
     sql`(select name from properties where properties.id = jobs."propertyId") || ', ' || ${workerName('jobs', 'assigneeId')}`.as(
@@ -20,6 +20,7 @@ const COLUMNS = {
     ...['status', 'start', 'end', 'updatedAt'],
   ],
   extras: ['description as label', 'createdAt as at', 'status', 'amountCents', 'rejectionReason'],
+  incidents: ['description as label', 'createdAt as at', 'acknowledgedAt'],
   invoices: [named('invoices', 'userId'), 'createdAt as at', 'status'],
   photos: [named('photos', 'userId'), 'takenAt as at'],
   'supply-lines': [named('supply_lines', 'userId'), 'createdAt as at', 'status'],
@@ -58,6 +59,7 @@ export const office = [
         updatedAt: instant,
         amountCents: integer,
         rejectionReason: maybe(string),
+        acknowledgedAt: maybe(instant),
       }),
     ),
     async handle(context) {

@@ -1,6 +1,7 @@
 import { mock } from 'node:test';
 import { Command } from 'commander';
 import { addOfficeCommands } from '../../cli/office/commands.js';
+import { refuseRepeatedOptions } from '../../cli/office/repeats.js';
 
 /**
  * The `office` commands, from the typed words to what they print, against a server's real address.
@@ -14,8 +15,9 @@ export function officeCommands({ url }, { officeKey }) {
       mock.method(console, 'error', (line) => (printed.stderr += `${line}\n`)),
     ];
     try {
-      const program = new Command().exitOverride();
+      const program = new Command().exitOverride().configureOutput({ writeErr() {} });
       addOfficeCommands(program);
+      refuseRepeatedOptions(program);
       const line = ['office', '--url', url, '--key', officeKey, ...words];
       await program.parseAsync(line, { from: 'user' });
       return printed;
@@ -32,6 +34,7 @@ export function officeCommands({ url }, { officeKey }) {
     ]);
 
   return {
+    run,
     text: async (texts, ...values) => (await run(...wordsOf(texts, values))).stdout,
     json: async (texts, ...values) =>
       JSON.parse((await run(...wordsOf(texts, values), '--json')).stdout),
