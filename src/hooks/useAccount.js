@@ -25,8 +25,17 @@ export const useEndedSession = () => useSessionStore((state) => state.ended);
 
 function problemOf(error) {
   if (error instanceof SignInRefused) return error.problem;
-  if (error instanceof Fault) return { code: 'no_connection' };
+  if (error instanceof Fault)
+    return { code: error.replyStatus >= 500 ? 'server_error' : 'no_connection' };
   return { code: error.code === 'ERR_WEB_BROWSER_BLOCKED' ? 'popup_blocked' : 'unknown' };
+}
+
+/** The server never tells that an email once had access. This phone knows, if she was its last user. */
+function problemWithEmail(error, email) {
+  const problem = problemOf(error);
+  const hadAccess =
+    problem.code === 'no_account' && useSessionStore.getState().ended?.email === email;
+  return { ...problem, ...(hadAccess && { code: 'access_ended' }), field: 'email' };
 }
 
 /** A sign-in that comes back by its link, after she left the page or the system ended the app. */
@@ -50,8 +59,7 @@ export function useAccount() {
   return {
     user: useSessionStore((state) => state.user),
     /** Gives the problem to show under the email, if there is one. */
-    signIn: ({ email }) =>
-      signIn(email).catch((error) => ({ ...problemOf(error), field: 'email' })),
+    signIn: ({ email }) => signIn(email).catch((error) => problemWithEmail(error, email)),
     signOut: () => attempt(signOut),
   };
 }

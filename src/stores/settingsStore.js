@@ -6,8 +6,9 @@ import { loadSettings, removeUnownedSettings, saveSettings } from '../services/s
 import { useSessionStore } from './sessionStore';
 
 /**
- * The choices of whoever is signed in: `language`, `wifiOnly` and `companyId`. `isLanguageUnsent`
- * holds until the server has her language. With nobody signed in, a choice is not kept.
+ * The choices of whoever is signed in: `language`, `wifiOnly`, `remindersOff` and `companyId`. `isLanguageUnsent`
+ * holds until the server has her language. The sign-in screen keeps the language of whoever was
+ * signed in last, until another is picked there.
  */
 export const useSettingsStore = create(() => ({}));
 
@@ -15,6 +16,9 @@ export const useSettingsStore = create(() => ({}));
 export const activeMembershipOf = (memberships = [], companyId) =>
   memberships.find((it) => it.companyId === companyId) ??
   (memberships.length === 1 ? memberships[0] : undefined);
+
+// The sign-in screen's settings are stored as a user's are, under this id.
+const NOBODY = 'nobody';
 
 let stored;
 let phoneLanguage;
@@ -25,13 +29,19 @@ export async function openSettings() {
   stored ??= await loadSettings(AsyncStorage);
 }
 
+/** The phone's own language, and the one that was picked on the sign-in screen, if any. */
+export function signInLanguages() {
+  const { language, isLanguageUnsent } = stored.byUser.get(NOBODY) ?? {};
+  return { phoneLanguage, pickedLanguage: isLanguageUnsent ? language : undefined };
+}
+
 async function apply(settings) {
-  const { user } = useSessionStore.getState();
+  const owner = useSessionStore.getState().user?.id ?? NOBODY;
   const language = settings.language ?? phoneLanguage;
   useSettingsStore.setState(settings, true);
-  if (user) stored.byUser.set(user.id, settings);
+  stored.byUser.set(owner, settings);
   if (language !== i18next.language) await i18next.changeLanguage(language);
-  if (user) await saveSettings(AsyncStorage, user.id, stored.byUser.get(user.id));
+  await saveSettings(AsyncStorage, owner, stored.byUser.get(owner));
 }
 
 /** A setting applies at once. Failing to keep it for the next start is not worth stopping her for. */
@@ -42,10 +52,14 @@ export const changeSettings = (changes) =>
     ...changes,
   }).catch(report);
 
-/** She chooses her company anew, and gets her account's language unless this phone has a newer one. */
+/**
+ * She chooses her company anew. Her account has her latest language, also one picked for this sign-in,
+ * unless this phone never got to send it.
+ */
 function settingsAtSignIn({ id, locale }) {
-  const { wifiOnly, language, isLanguageUnsent } = stored.byUser.get(id) ?? {};
-  return { wifiOnly, isLanguageUnsent, language: isLanguageUnsent ? language : locale };
+  const { companyId, ...kept } = stored.byUser.get(id) ?? {};
+  const isOwnNewer = kept.isLanguageUnsent && !signInLanguages().pickedLanguage;
+  return isOwnNewer ? kept : { ...kept, language: locale, isLanguageUnsent: false };
 }
 
 /** The first release's settings are those of whoever was signed in at the upgrade. */
@@ -58,8 +72,9 @@ const settingsAtStart = ({ id }) =>
 async function followSession({ phase, user }, before) {
   const isStart = before.phase !== 'ready';
   if (phase !== 'ready' || (!isStart && user === before.user)) return;
-  const settingsOf = isStart ? settingsAtStart : settingsAtSignIn;
-  await apply(user ? settingsOf(user) : {});
+  if (user) await apply(isStart ? settingsAtStart(user) : settingsAtSignIn(user));
+  else if (isStart) await apply(stored.byUser.get(NOBODY) ?? {});
+  else await apply({ language: useSettingsStore.getState().language });
   if (isStart && stored.unowned) await removeUnownedSettings(AsyncStorage);
 }
 

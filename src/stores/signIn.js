@@ -1,10 +1,10 @@
-import i18next from 'i18next';
 import {
   openSignInPage,
   sessionFromLink,
   watchSignInLinks,
 } from '../services/device/signInBrowser';
 import { account, call } from './account';
+import { signInLanguages } from './settingsStore';
 
 async function signInFrom(link) {
   const session = await sessionFromLink(call, link);
@@ -20,7 +20,7 @@ function finishSignIn(link) {
 }
 
 export async function signIn(email) {
-  const link = await openSignInPage(call, { email, locale: i18next.language });
+  const link = await openSignInPage(call, { email, ...signInLanguages() });
   if (link) await finishSignIn(link);
 }
 

@@ -27,12 +27,15 @@ export default function SignInScreen() {
     },
   });
   const email = form.field('email');
+  const refusal = form.problems.email?.code;
+  // What the server has just said about this email replaces how the last session ended.
+  const showsEnded = ended && refusal !== 'no_account' && refusal !== 'access_ended';
   return (
     <AuthLayout heading={t('signIn.heading')}>
       <AppText color="muted" style={layout.centredText}>
         {t('signIn.lead')}
       </AppText>
-      {ended && (
+      {showsEnded && (
         <ErrorLine
           text={t(`signIn.ended.${ended.reason}`)}
           detail={ended.unsent > 0 && t(UNSENT_WORDS[ended.reason], { count: ended.unsent })}
@@ -49,9 +52,7 @@ export default function SignInScreen() {
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
-      {form.problems.email?.code === 'no_account' && (
-        <AppText variant="small">{t('signIn.invited')}</AppText>
-      )}
+      {refusal === 'no_account' && <AppText variant="small">{t('signIn.invited')}</AppText>}
       <AppButton
         label={t('signIn.continue')}
         busy={form.busy || fromLink.busy}

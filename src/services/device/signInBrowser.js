@@ -31,20 +31,21 @@ async function challengeOf(verifier) {
  * Opens the server's own sign-in page, with PKCE. Gives the link that the page ends on, or nothing
  * if she left it. On Android the page then stays open, and its link comes to `watchSignInLinks`.
  */
-export async function openSignInPage(call, { email, locale }) {
+export async function openSignInPage(call, { email, phoneLanguage, pickedLanguage }) {
   const codeVerifier = Crypto.randomUUID() + Crypto.randomUUID();
   const state = Crypto.randomUUID();
   const codeChallenge = await challengeOf(codeVerifier);
   const { url } = await requestSignInPage(call, {
     email,
-    locale,
+    locale: phoneLanguage,
     state,
     codeChallenge,
     redirectUri: REDIRECT_URI,
   });
   // The system may end the app while she is on the page.
   await keychain.set(PENDING, JSON.stringify({ state, codeVerifier }));
-  const result = await WebBrowser.openAuthSessionAsync(url, REDIRECT_URI, {
+  const page = pickedLanguage ? `${url}?lang=${pickedLanguage}` : url;
+  const result = await WebBrowser.openAuthSessionAsync(page, REDIRECT_URI, {
     preferEphemeralSession: true,
   });
   return result.type === 'success' ? result.url : undefined;
