@@ -18,7 +18,7 @@ export function blocksInForce({ jobs, blockedDays }) {
 const isInMonth = (day, month) => day.slice(0, 7) === month.slice(0, 7);
 const isOnTheAgenda = ({ status }) => status !== 'cancelled' && status !== 'declined';
 
-/** One month's jobs and blocked days. `toggle` gives the code of what stops her, if anything does. */
+/** One month's jobs and blocked days. */
 export default function useAgenda(month) {
   const { companyId } = useMembership();
   const today = useToday();
@@ -33,18 +33,15 @@ export default function useAgenda(month) {
   }, [byDay, month]);
   const blocks = blocksInForce({ jobs, blockedDays: { rows: records } }).sort(byFields('date'));
 
-  // The day is the block's id, so that her two phones mean the same block.
-  const block = ({ date, id = date }, reason, title) =>
-    queueWrite({ companyId, title }, 'block', { id, date, reason });
-
-  function toggle(date, title) {
-    const blocked = blocks.find((it) => it.date === date);
-    // A past block is part of her record, so the same rule also keeps her from lifting it.
-    const problem = blockProblem(date, { today, jobs: jobs.rows });
-    if (problem) return problem;
-    if (blocked) queueWrite({ companyId, title }, 'unblock', { id: blocked.id });
-    else block({ date }, undefined, title);
-  }
-
-  return { jobsByDay, blocks, state: state === 'ready' ? jobs.state : state, toggle, block };
+  return {
+    jobsByDay,
+    blocks,
+    state: state === 'ready' ? jobs.state : state,
+    /** The code of what keeps her from blocking or freeing this day, if anything does. */
+    problemWith: (date) => blockProblem(date, { today, jobs: jobs.rows }),
+    // The day is a new block's id, so that her two phones mean the same block.
+    block: ({ date, id = date, reason }) =>
+      queueWrite({ companyId }, 'block', { id, date, reason }),
+    unblock: ({ id, date }) => queueWrite({ companyId }, 'unblock', { id, date }),
+  };
 }

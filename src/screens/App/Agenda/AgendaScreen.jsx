@@ -8,6 +8,7 @@ import RecordRow from '../../../components/molecules/RecordRow';
 import MonthGrid from '../../../components/organisms/MonthGrid';
 import TextDialog from '../../../components/organisms/TextDialog';
 import useAgenda from '../../../hooks/useAgenda';
+import { useCompanyOf, useMembership } from '../../../hooks/useCompanies';
 import { useToday } from '../../../hooks/useNow';
 import useI18n from '../../../hooks/view/useI18n';
 import RecordSection from '../shared/RecordSection';
@@ -16,9 +17,10 @@ import PickedDay from './PickedDay';
 
 export default function AgendaScreen({ navigation }) {
   const { t, format } = useI18n();
+  const { companyName, isOneOfSeveral } = useCompanyOf(useMembership()) ?? {};
   const today = useToday();
   const [month, setMonth] = useState(monthStart(today));
-  const { jobsByDay, blocks, state, toggle, block } = useAgenda(month);
+  const { jobsByDay, blocks, state, problemWith, block, unblock } = useAgenda(month);
   const [picked, setPicked] = useState();
   const [explaining, setExplaining] = useState();
 
@@ -27,26 +29,49 @@ export default function AgendaScreen({ navigation }) {
     setMonth(to);
   }
 
-  const jobCount = jobsByDay.get(picked?.day)?.length ?? 0;
-  const footer = (picked?.problem || jobCount > 0) && (
-    <PickedDay
-      {...picked}
-      jobCount={jobCount}
-      onOpen={() => navigation.navigate('Schedule', { day: picked.day })}
-    />
-  );
+  const jobsOn = (day) => jobsByDay.get(day) ?? [];
+  const blockOn = (day) => blocks.find(({ date }) => date === day);
+
+  /** Blocking the day that she has just freed brings its reason back. */
+  function toggle(day) {
+    const blocked = blockOn(day);
+    if (blocked) unblock(blocked);
+    else block((picked?.day === day && picked.freed) || { date: day });
+    setPicked({ day, freed: blocked });
+  }
+
+  // She taps a day with jobs to look at them, so only its button blocks or frees it.
+  const pick = (day) =>
+    jobsOn(day).length > 0 || problemWith(day) ? setPicked({ day }) : toggle(day);
+
+  function footerFor({ day, freed }) {
+    const [jobs, problem] = [jobsOn(day), problemWith(day)];
+    const canUndo = Boolean(freed?.reason) && !blockOn(day);
+    if (jobs.length === 0 && !problem && !canUndo) return undefined;
+    return (
+      <PickedDay
+        {...{ day, jobs, problem, canUndo }}
+        isBlocked={Boolean(blockOn(day))}
+        onToggle={() => toggle(day)}
+        onOpen={() => navigation.navigate('Schedule', { day })}
+      />
+    );
+  }
 
   return (
     <ScreenLayout isTab title={t('tabs.agenda')}>
-      <PageScrollView footer={footer}>
+      <PageScrollView footer={picked && footerFor(picked)}>
         <AppText variant="small">{t('agenda.hint')}</AppText>
+        {isOneOfSeveral && (
+          <AppText variant="smallStrong">{t('agenda.forCompany', { name: companyName })}</AppText>
+        )}
         <MonthGrid
           month={month}
           today={today}
           jobsByDay={jobsByDay}
           blocks={blocks}
           onTurn={turn}
-          onPick={(day) => setPicked({ day, problem: toggle(day, format.date(day)) })}
+          onPick={pick}
         />
         <RecordSection
           name="blockedDays"
@@ -78,7 +103,7 @@ export default function AgendaScreen({ navigation }) {
           schema={blockForm}
           initialText={explaining.reason ?? ''}
           confirm={{ label: t('common.save') }}
-          onSave={({ reason }) => block(explaining, reason, format.date(explaining.date))}
+          onSave={({ reason }) => block({ ...explaining, reason })}
           onClose={() => setExplaining()}
         />
       )}
