@@ -7,14 +7,13 @@ import { watchAppState } from '../services/device/connection';
 import { openSettings } from '../services/device/otherApps';
 import { photoFiles } from '../services/device/photoFiles';
 
-/** Keeps the picture that `take` gives, and hands its id to `onPhoto`. She is told if that fails. */
+/** Keeps the picture that `take` gives, and hands its id to `onPhoto`. Gives an error code if that fails. */
 async function capture(take, onPhoto) {
   try {
     const uri = await take();
     if (uri) await onPhoto(await keepShot(uri));
   } catch (error) {
-    const isUnreadable = error instanceof UnreadablePicture;
-    showFailure(i18next.t(isUnreadable ? 'errors.picture_unreadable' : 'errors.photo_not_saved'));
+    return error instanceof UnreadablePicture ? 'picture_unreadable' : 'photo_not_saved';
   }
 }
 

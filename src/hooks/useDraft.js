@@ -1,9 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { removeDraft, saveDraft, useDraftStore } from '../stores/draftStore';
 import useRuleForm from './view/useRuleForm';
 
-export const useHasDraft = (name) => useDraftStore((drafts) => name in drafts);
+export { removeDraft };
+
+/** The names of the forms that she has begun and not sent. */
+export const useDraftNames = () => useDraftStore(useShallow(Object.keys));
 
 /**
  * The draft of this `name` as it was when its form opened: the `values` that she had entered, if any,

@@ -18,12 +18,14 @@ const findingIn = (kept) => (url, size) => (isRemote(url) ? kept[pictureName(url
  * One that failed is worth another try when `lastSyncAt` has moved.
  */
 export const pictureStore = createStore(() => ({
+  isOffline: true,
   localUri: findingIn({}),
   remoteUri: (url, size) => API_URL + picturePath(url, size),
 }));
 
-useSyncStore.subscribe(({ lastSyncAt }, before) => {
-  if (lastSyncAt !== before.lastSyncAt) pictureStore.setState({ lastSyncAt });
+useSyncStore.subscribe(({ lastSyncAt, reachable }, before) => {
+  if (lastSyncAt !== before.lastSyncAt || reachable !== before.reachable)
+    pictureStore.setState({ lastSyncAt, isOffline: !reachable });
 });
 
 const showKept = (kept) => pictureStore.setState({ localUri: findingIn(kept) });

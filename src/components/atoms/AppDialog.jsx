@@ -1,23 +1,43 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog, Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, fonts } from '../../core/theme';
 import { holdOfficeMessages } from '../../helpers/toast';
+import useAnnouncement from '../../hooks/view/useAnnouncement';
 import useBottomInset from '../../hooks/view/useBottomInset';
 import useI18n from '../../hooks/view/useI18n';
 import { layout } from '../../styles';
 import AppButton from './AppButton';
+import AppText from './AppText';
 
 const MARGIN = 12;
 
+/** Takes the place of a dialog's buttons when she is about to lose what she entered. */
+function LeaveQuestion({ onStay, onLeave }) {
+  const { t } = useI18n();
+  const { title, text, stay, label } = t('confirm.leave', { returnObjects: true });
+  return (
+    <>
+      <View {...useAnnouncement(title)} style={styles.question}>
+        <AppText variant="strong">{title}</AppText>
+        <AppText>{text}</AppText>
+      </View>
+      <AppButton mode="plain" label={stay} onPress={onStay} />
+      <AppButton color="danger" label={label} onPress={onLeave} />
+    </>
+  );
+}
+
 /**
- * A tap outside does not close it, and Back does only while it holds nothing to lose. It puts Paper's
+ * A tap outside does not close it. Cancel and Back do, after asking if it `holdsInput`. It puts Paper's
  * dialog parts in Paper's Modal, because Dialog itself names its backdrop in English only.
  */
 export default function AppDialog({ title, confirm, onCancel, holdsInput, children }) {
   const { t } = useI18n();
   useEffect(() => holdOfficeMessages(), []);
+  const [isAsking, setIsAsking] = useState(false);
+  const cancel = holdsInput ? () => setIsAsking(true) : onCancel;
   const bottom = useBottomInset();
   // In points, since on iOS Paper gives a percentage to an inner view that has no height to share.
   const maxHeight = useWindowDimensions().height - useSafeAreaInsets().top - bottom - 2 * MARGIN;
@@ -26,8 +46,8 @@ export default function AppDialog({ title, confirm, onCancel, holdsInput, childr
       <Modal
         visible
         dismissable={false}
-        dismissableBackButton={!holdsInput}
-        onDismiss={onCancel}
+        dismissableBackButton
+        onDismiss={cancel}
         overlayAccessibilityLabel={t('common.behindDialog')}
         style={{ marginBottom: bottom }}
         contentContainerStyle={styles.sheet}
@@ -38,8 +58,14 @@ export default function AppDialog({ title, confirm, onCancel, holdsInput, childr
             {children}
           </ScrollView>
           <View style={[layout.wrap, styles.buttons]}>
-            <AppButton mode="plain" label={t('common.cancel')} onPress={onCancel} />
-            <AppButton {...confirm} />
+            {isAsking ? (
+              <LeaveQuestion onStay={() => setIsAsking(false)} onLeave={onCancel} />
+            ) : (
+              <>
+                <AppButton mode="plain" label={t('common.cancel')} onPress={cancel} />
+                <AppButton {...confirm} />
+              </>
+            )}
           </View>
         </View>
       </Modal>
@@ -64,5 +90,6 @@ const styles = StyleSheet.create({
     fontSize: 20,
     color: colors.primary,
   },
+  question: { width: '100%', paddingHorizontal: 4 },
   buttons: { justifyContent: 'flex-end', padding: 12 },
 });

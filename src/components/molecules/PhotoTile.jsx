@@ -19,19 +19,20 @@ const LOOKS = {
 /** A photo with its area and where its upload stands. One in trouble takes a row, to say why. */
 export default function PhotoTile({ photo, actions }) {
   const { t, explain } = useI18n();
-  const { uri, area, caption, uploadState, attempts, failure } = photo;
+  const { uri, area, uploadState, attempts, failure, isStuck, isNotProof } = photo;
   const name = area && areaName(t, area);
   const state = uploadState === 'queued' && attempts > 0 ? 'retrying' : uploadState;
-  const trouble = failure
-    ? explain(failure)
-    : attempts > 0 && t('upload.attempts', { count: attempts });
+  const trouble =
+    (failure && explain(failure)) ||
+    (isStuck && t('upload.stuck')) ||
+    (attempts > 0 && t('upload.attempts', { count: attempts }));
   return (
     <View style={trouble ? styles.wide : layout.tile}>
       <Thumbnail url={uri} label={name || t('photos.one')} style={trouble && styles.small} />
       <View style={[styles.words, trouble && layout.fill]}>
-        {Boolean(caption) && <AppText variant="small">{caption}</AppText>}
         {Boolean(name) && <AppText variant="smallStrong">{name}</AppText>}
         <StatusLine {...LOOKS[state]} text={t(`upload.${state}`)} detail={trouble} />
+        {isNotProof && <StatusLine color="secondary" text={t('proof.notProof')} />}
         {state !== 'uploaded' && (
           <View style={layout.wrap}>
             {trouble && (

@@ -1,9 +1,11 @@
 import useI18n from '../../hooks/view/useI18n';
 import StripedCard from '../atoms/StripedCard';
 import CardSummary from '../molecules/CardSummary';
+import DetailRow from '../molecules/DetailRow';
 
+/** In a list, a partly paid invoice says what is owed. Its own page gives its `children` instead. */
 export default function InvoiceCard({ invoice, onPress, children }) {
-  const { format } = useI18n();
+  const { t, format } = useI18n();
   const period = [...new Set([invoice.periodStart, invoice.periodEnd])]
     .map(format.date)
     .join(' – ');
@@ -15,7 +17,13 @@ export default function InvoiceCard({ invoice, onPress, children }) {
         detail={period}
         onPress={onPress}
       />
-      {children}
+      {children ??
+        (invoice.status === 'partially_paid' && (
+          <DetailRow
+            label={t('invoice.owed')}
+            value={format.money(invoice.totalCents - invoice.paidCents)}
+          />
+        ))}
     </StripedCard>
   );
 }

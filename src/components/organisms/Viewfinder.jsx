@@ -12,7 +12,8 @@ import ListState from '../molecules/ListState';
 
 /**
  * A page's body with the camera, or why there is none. The shutter and its `captions` stay in view,
- * however long the `children` are. `onShutter` gets the camera.
+ * however long the `children` are. `onShutter` gets the camera, and may give an error code, which
+ * stays in view until the next shot.
  */
 export default function Viewfinder({
   granted,
@@ -24,6 +25,7 @@ export default function Viewfinder({
   const { t } = useI18n();
   const camera = useRef();
   const [stage, setStage] = useState('starting');
+  const [failure, setFailure] = useState();
   if (granted === undefined) return <ListState state="loading" />;
   if (!granted) {
     return (
@@ -36,15 +38,17 @@ export default function Viewfinder({
 
   async function shoot() {
     setStage('saving');
-    await onShutter(camera.current);
+    setFailure(undefined);
+    setFailure(await onShutter(camera.current));
     setStage('ready');
   }
 
   const shutter = (
     <>
+      {failure && <ErrorLine text={t(`errors.${failure}`)} />}
       <View aria-live="polite" style={[layout.wrap, styles.captions]}>
         {captions.map((caption) => (
-          <AppText key={caption} variant="small" style={layout.shrink}>
+          <AppText key={caption} variant="small" style={styles.caption}>
             {caption}
           </AppText>
         ))}
@@ -77,5 +81,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.viewfinder,
   },
+  caption: { maxWidth: '100%' },
   captions: { justifyContent: 'space-between', rowGap: 0 },
 });

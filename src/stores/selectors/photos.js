@@ -11,17 +11,6 @@ export function photosOf(parentId, { uploaded, queued, userId }) {
   return [...new Map(all.map((photo) => [photo.id, photo])).values()].sort(byFields('takenAt'));
 }
 
-/**
- * Why a completed job is not on her invoice, given its photos: its proof is `coming` from this phone,
- * or is `missing`. Nothing once the office has it.
- */
-export function proofStateOf(job, photos) {
-  const proof = photos.filter((photo) => isProofOf(photo, job));
-  if (job.status !== 'completed' || proof.some((it) => it.uploadState === 'uploaded'))
-    return undefined;
-  return proof.some(({ failure }) => !failure) ? 'coming' : 'missing';
-}
-
 /** Whether a queued photo is the only one of an incident or a completed job, which must have one. */
 export function isOnlyEvidence({ id, companyId, parentId }, { lists, photos: queued }, userId) {
   if (!lists[companyId]) return false;

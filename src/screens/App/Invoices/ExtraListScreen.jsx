@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/atoms/AppText';
 import { CARD_SHADOW } from '../../../core/theme';
+import { joined } from '../../../helpers/wording';
 import { useList } from '../../../hooks/useList';
 import { useRecords } from '../../../hooks/useRecords';
 import useI18n from '../../../hooks/view/useI18n';
@@ -15,8 +16,11 @@ export default function ExtraListScreen() {
   const { t, format } = useI18n();
   const { records, state } = useRecords('extras', () => true);
   const jobs = useList('jobs').byId;
-  const aboutOf = ({ jobId, createdAt }) =>
-    [jobs.get(jobId)?.propertyName, format.moment(createdAt)].filter(Boolean).join(' · ');
+  // One that is still in her outbox has only its job's id.
+  function aboutOf(extra) {
+    const { propertyName, day } = { ...jobs.get(extra.jobId), ...extra };
+    return joined([propertyName, day && format.shortDay(day)]);
+  }
   return (
     <ScreenLayout title={t('extras.all')}>
       <CardList

@@ -4,9 +4,11 @@ import AppText from '../../../components/atoms/AppText';
 import TitledSection from '../../../components/atoms/TitledSection';
 import ProofLine from '../../../components/molecules/ProofLine';
 import RecordRow from '../../../components/molecules/RecordRow';
+import StatusLine from '../../../components/molecules/StatusLine';
 import InvoiceCard from '../../../components/organisms/InvoiceCard';
+import { joined } from '../../../helpers/wording';
 import { useFromList, useList } from '../../../hooks/useList';
-import { useJobsAwaitingProof } from '../../../hooks/usePhotos';
+import useUnbilledJobs from '../../../hooks/useUnbilledJobs';
 import useI18n from '../../../hooks/view/useI18n';
 import CardList from '../shared/CardList';
 import ScreenLayout from '../shared/ScreenLayout';
@@ -17,18 +19,22 @@ const draftThenNewest = (a, b) =>
 
 function NotInvoiced({ navigation }) {
   const { t, format } = useI18n();
-  const jobs = useJobsAwaitingProof();
+  const jobs = useUnbilledJobs();
   if (jobs.length === 0) return null;
   return (
     <TitledSection title={t('invoice.notYet')} icon="waiting">
-      {jobs.map(({ id, propertyName, day, payCents, proofState }) => (
+      {jobs.map(({ id, propertyName, day, payCents, waitsFor }) => (
         <RecordRow
           key={id}
           title={propertyName}
-          detail={`${format.shortDay(day)} · ${format.money(payCents)}`}
+          detail={joined([format.shortDay(day), payCents && format.money(payCents)])}
           onPress={() => navigation.navigate('Job', { jobId: id })}
         >
-          <ProofLine state={proofState} hasPay />
+          {['unsent', 'noPay'].includes(waitsFor) ? (
+            <StatusLine icon="waiting" color="secondary" text={t(`invoice.${waitsFor}`)} />
+          ) : (
+            <ProofLine state={waitsFor} hasPay />
+          )}
         </RecordRow>
       ))}
     </TitledSection>

@@ -1,11 +1,12 @@
 import RecordRow from '../../../components/molecules/RecordRow';
 import StatusLine from '../../../components/molecules/StatusLine';
+import { useMembership } from '../../../hooks/useCompanies';
 import { queuePhoto, usePhotos } from '../../../hooks/usePhotos';
 import useI18n from '../../../hooks/view/useI18n';
 import PhotoButtons from '../shared/PhotoButtons';
 import PhotoList from '../shared/PhotoList';
 
-/** An incident needs a photo, so one that has lost its last asks for another. */
+/** An incident needs a photo, so one that has lost its last asks its reporter for another. */
 export default function IncidentRow({ incident, job }) {
   const { t, format } = useI18n();
   const { id, category, createdAt, description, standing } = incident;
@@ -16,6 +17,9 @@ export default function IncidentRow({ incident, job }) {
     parentId: id,
     phase: 'proof',
   };
+  const { userId } = useMembership();
+  // One that is still in her outbox has no `userId` yet.
+  const canAdd = (incident.userId ?? userId) === userId && job.status !== 'cancelled';
   const hasNone = state === 'ready' && photos.length === 0;
   return (
     <RecordRow
@@ -26,9 +30,7 @@ export default function IncidentRow({ incident, job }) {
     >
       <PhotoList photos={photos} />
       {hasNone && <StatusLine text={t('incidents.noPhoto')} />}
-      {hasNone && job.status !== 'cancelled' && (
-        <PhotoButtons onPhoto={(photoId) => queuePhoto(photoId, details)} />
-      )}
+      {hasNone && canAdd && <PhotoButtons onPhoto={(photoId) => queuePhoto(photoId, details)} />}
     </RecordRow>
   );
 }

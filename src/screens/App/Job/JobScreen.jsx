@@ -37,7 +37,7 @@ function JobPage({ answer, navigation, onWriteNote }) {
     <ScreenLayout title={t('job.title')}>
       <PageScrollView>
         <JobHeader answer={answer}>
-          {isCommitted(job) && <NextStep key={job.status} job={job} />}
+          {isCommitted(job) && <NextStep job={job} onOpenCamera={opens('ProofCamera')} />}
           {job.status === 'completed' && <AwaitedProof job={job} />}
         </JobHeader>
         <AccessSection job={job} />

@@ -2,14 +2,39 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { canChangeNote } from '../../../../rules/notes';
 import AppButton from '../../../components/atoms/AppButton';
+import DraftLine from '../../../components/molecules/DraftLine';
 import RecordRow from '../../../components/molecules/RecordRow';
 import ConfirmDialog from '../../../components/organisms/ConfirmDialog';
 import { useMembership } from '../../../hooks/useCompanies';
+import { removeDraft, useDraftNames } from '../../../hooks/useDraft';
 import { useNow } from '../../../hooks/useNow';
 import { queueRecord, useJobNotes } from '../../../hooks/useRecords';
 import useI18n from '../../../hooks/view/useI18n';
 import { layout } from '../../../styles';
 import RecordSection from '../shared/RecordSection';
+
+/** An edit that she began can be opened at any time, since it can still go as a new note. */
+function NoteButtons({ note, canChange, onEdit, onDelete }) {
+  const { t } = useI18n();
+  const hasDraft = useDraftNames().includes(`note/${note.id}`);
+  if (!canChange && !hasDraft) return null;
+  return (
+    <>
+      {hasDraft && <DraftLine state="unfinishedEdit" />}
+      <View style={layout.wrap}>
+        <AppButton mode="plain" label={t('common.edit')} onPress={onEdit} />
+        {canChange && (
+          <AppButton
+            mode="plain"
+            color="danger"
+            label={t('confirm.deleteNote.label')}
+            onPress={onDelete}
+          />
+        )}
+      </View>
+    </>
+  );
+}
 
 /** The thread. `onWrite` gets the note to edit, or none for a new one; without it, it is read-only. */
 export default function NotesSection({ job, onWrite }) {
@@ -21,12 +46,16 @@ export default function NotesSection({ job, onWrite }) {
   );
   const [deleting, setDeleting] = useState();
 
+  async function remove({ id, jobId }) {
+    if (await queueRecord(job, 'noteDelete', { id, jobId })) removeDraft(`note/${id}`);
+  }
+
   return (
     <RecordSection
       name="notes"
       state={state}
       isEmpty={records.length === 0}
-      draft={`note/${job.id}`}
+      drafts={[`note/${job.id}`]}
       onAdd={onWrite && (() => onWrite())}
     >
       {records.map((it) => (
@@ -39,25 +68,20 @@ export default function NotesSection({ job, onWrite }) {
           text={it.text}
           standing={it.standing}
         >
-          {onWrite && changeable.includes(it.id) && (
-            <View style={layout.wrap}>
-              <AppButton mode="plain" label={t('common.edit')} onPress={() => onWrite(it)} />
-              <AppButton
-                mode="plain"
-                color="danger"
-                label={t('confirm.deleteNote.label')}
-                onPress={() => setDeleting(it)}
-              />
-            </View>
+          {onWrite && (
+            <NoteButtons
+              note={it}
+              canChange={changeable.includes(it.id)}
+              onEdit={() => onWrite(it)}
+              onDelete={() => setDeleting(it)}
+            />
           )}
         </RecordRow>
       ))}
       {deleting && (
         <ConfirmDialog
           {...t('confirm.deleteNote', { returnObjects: true })}
-          onConfirm={() =>
-            queueRecord(job, 'noteDelete', { id: deleting.id, jobId: deleting.jobId })
-          }
+          onConfirm={() => remove(deleting)}
           onClose={() => setDeleting()}
         />
       )}

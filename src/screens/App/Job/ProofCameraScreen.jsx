@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { isProofOf } from '../../../../rules/photos';
 import { AREA_MAX, OTHER_AREA } from '../../../../rules/properties';
 import { cleanText } from '../../../../rules/text';
 import TextField from '../../../components/atoms/TextField';
@@ -30,12 +31,20 @@ function useAreaChoice(job, areas) {
 
 function ProofCamera({ job }) {
   const { t } = useI18n();
-  const { id: parentId, companyId, propertyId } = job;
-  const { photos } = usePhotos(job.id);
+  const { id: parentId, companyId, propertyId, offerId } = job;
+  const count = usePhotos(job.id).photos.filter((photo) => isProofOf(photo, job)).length;
   const areas = areaChoices(t, useList('properties').byId.get(propertyId)?.areas);
   const { chosen, typed, change } = useAreaChoice(job, areas);
   const area = (chosen === OTHER_AREA && cleanText(typed)) || chosen;
-  const details = { companyId, propertyId, parentType: 'job', parentId, phase: 'proof', area };
+  const details = {
+    companyId,
+    propertyId,
+    offerId,
+    parentType: 'job',
+    parentId,
+    phase: 'proof',
+    area,
+  };
   return (
     <ScreenLayout title={t('photos.title')}>
       <Viewfinder
@@ -43,7 +52,7 @@ function ProofCamera({ job }) {
         onShutter={(camera) => captureFromCamera(camera, (id) => queuePhoto(id, details))}
         captions={[
           t('photos.area', { area: areaName(t, area) }),
-          photos.length > 0 ? t('photos.taken', { count: photos.length }) : t('photos.empty'),
+          count > 0 ? t('photos.taken', { count }) : t('photos.empty'),
         ]}
       >
         <RadioGroup

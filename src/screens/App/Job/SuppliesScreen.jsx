@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../../components/atoms/AppText';
 import Picture from '../../../components/atoms/Picture';
 import Touchable from '../../../components/atoms/Touchable';
+import DraftLine from '../../../components/molecules/DraftLine';
+import { useDraftNames } from '../../../hooks/useDraft';
 import { useList } from '../../../hooks/useList';
 import useI18n from '../../../hooks/view/useI18n';
 import { layout } from '../../../styles';
@@ -18,6 +20,7 @@ function Supplies({ job }) {
   const { t } = useI18n();
   const { rows, state } = useList('catalog');
   const [chosen, setChosen] = useState();
+  const drafts = useDraftNames();
   return (
     <ScreenLayout title={t('supplies.add')}>
       <CardList
@@ -33,6 +36,7 @@ function Supplies({ job }) {
             <AppText variant="strong" style={layout.centredText}>
               {item.name}
             </AppText>
+            {drafts.includes(`supply/${job.id}/${item.id}`) && <DraftLine />}
           </Touchable>
         )}
         ListFooterComponent={<SuppliesSection job={job} />}

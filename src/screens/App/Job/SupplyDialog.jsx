@@ -1,6 +1,7 @@
 import { SUPPLY_ACTIONS, supplyForm } from '../../../../rules/supplies';
 import AppDialog from '../../../components/atoms/AppDialog';
 import TextField from '../../../components/atoms/TextField';
+import DraftLine from '../../../components/molecules/DraftLine';
 import RadioGroup from '../../../components/molecules/RadioGroup';
 import Thumbnail from '../../../components/molecules/Thumbnail';
 import { showMessage } from '../../../helpers/toast';
@@ -37,6 +38,7 @@ export default function SupplyDialog({ job, item, onClose }) {
       onCancel={close}
       confirm={{ label: t('common.submit'), busy: form.busy, onPress: form.submit }}
     >
+      {form.isRestored && <DraftLine state="restored" />}
       <RadioGroup
         {...form.field('action')}
         hideLabel

@@ -1,6 +1,7 @@
 // The job's sections that only list records; each adds through a page of its own.
 import { useNavigation } from '@react-navigation/native';
 import { EXTRA_STATUSES } from '../../../../rules/extras';
+import { isProofOf } from '../../../../rules/photos';
 import AppText from '../../../components/atoms/AppText';
 import TitledSection from '../../../components/atoms/TitledSection';
 import RecordRow from '../../../components/molecules/RecordRow';
@@ -25,7 +26,7 @@ export function PhotosSection({ job, onAdd }) {
       isEmpty={photos.length === 0}
       onAdd={onAdd}
     >
-      <PhotoList photos={photos} />
+      <PhotoList photos={photos.map((it) => ({ ...it, isNotProof: !isProofOf(it, job) }))} />
     </RecordSection>
   );
 }
@@ -35,7 +36,13 @@ export function SuppliesSection({ job, onAdd }) {
   const catalog = useList('catalog');
   const { records, state } = useJobRecords('supplyLines', job);
   return (
-    <RecordSection name="supplies" state={state} isEmpty={records.length === 0} onAdd={onAdd}>
+    <RecordSection
+      name="supplies"
+      state={state}
+      isEmpty={records.length === 0}
+      drafts={catalog.rows.map(({ id }) => `supply/${job.id}/${id}`)}
+      onAdd={onAdd}
+    >
       {records.map(({ id, itemId, itemName, action, quantity, status, standing }) => (
         <RecordRow
           key={id}
@@ -59,7 +66,7 @@ export function ExtrasSection({ job, onAdd }) {
       name="extras"
       state={state}
       isEmpty={records.length === 0}
-      draft={`extra/${job.id}`}
+      drafts={[`extra/${job.id}`]}
       onAdd={onAdd}
     >
       {byStatus.map((extra) => (
@@ -77,7 +84,7 @@ export function IncidentsSection({ job, onAdd }) {
       icon="problem"
       state={state}
       isEmpty={records.length === 0}
-      draft={`incident/${job.id}`}
+      drafts={[`incident/${job.id}`]}
       onAdd={onAdd}
     >
       {records.map((incident) => (
@@ -103,7 +110,7 @@ export function TicketsSection({ job, onAdd }) {
       name="maintenance"
       state={state}
       isEmpty={tickets.length === 0}
-      draft={`ticket/${job.propertyId}`}
+      drafts={[`ticket/${job.propertyId}`]}
       onAdd={onAdd}
     >
       {tickets.map(({ id, title, priority, status, standing }) => (

@@ -6,10 +6,12 @@ import AppText from '../../../components/atoms/AppText';
 import StripedCard from '../../../components/atoms/StripedCard';
 import CardSummary from '../../../components/molecules/CardSummary';
 import DeliveryLine from '../../../components/molecules/DeliveryLine';
+import DraftLine from '../../../components/molecules/DraftLine';
 import RadioGroup from '../../../components/molecules/RadioGroup';
-import StatusLine from '../../../components/molecules/StatusLine';
+import RecordRow from '../../../components/molecules/RecordRow';
 import { useMembership } from '../../../hooks/useCompanies';
-import { useHasDraft } from '../../../hooks/useDraft';
+import { useDraftNames } from '../../../hooks/useDraft';
+import { useList } from '../../../hooks/useList';
 import useTickets from '../../../hooks/useTickets';
 import useI18n from '../../../hooks/view/useI18n';
 import { layout } from '../../../styles';
@@ -22,12 +24,32 @@ const byPropertyThenStatus = (a, b) =>
   TICKET_STATUSES.indexOf(a.status) - TICKET_STATUSES.indexOf(b.status) ||
   b.createdAt.localeCompare(a.createdAt);
 
+/** The ticket that she began here, and the way to each that she began on a job. */
+function TicketDrafts({ navigation }) {
+  const { companyId } = useMembership();
+  const drafts = useDraftNames();
+  const properties = useList('properties').rows.filter(({ id }) => drafts.includes(`ticket/${id}`));
+  return (
+    <>
+      {drafts.includes(`ticket/${companyId}`) && <DraftLine />}
+      {properties.map(({ id, name }) => (
+        <RecordRow
+          key={id}
+          title={name}
+          onPress={() => navigation.navigate('NewTicket', { propertyId: id })}
+        >
+          <DraftLine />
+        </RecordRow>
+      ))}
+    </>
+  );
+}
+
 export default function MaintenanceListScreen({ navigation }) {
   const { t, format } = useI18n();
   const [status, setStatus] = useState('all');
   const { tickets, state } = useTickets((ticket) => status === 'all' || ticket.status === status);
   tickets.sort(byPropertyThenStatus);
-  const hasDraft = useHasDraft(`ticket/${useMembership().companyId}`);
 
   const renderItem = ({ item, index }) => (
     <View style={layout.stack}>
@@ -68,9 +90,7 @@ export default function MaintenanceListScreen({ navigation }) {
               label={t('maintenance.add')}
               onPress={() => navigation.navigate('NewTicket', {})}
             />
-            {hasDraft && (
-              <StatusLine icon="waiting" color="secondary" text={t('form.unfinished')} />
-            )}
+            <TicketDrafts navigation={navigation} />
             <RadioGroup
               hideLabel
               label={t('labels.status')}

@@ -78,7 +78,7 @@ function TicketPage({ ticket, onComment }) {
         <RecordSection
           name="timeline"
           state="ready"
-          draft={`comment/${ticketId}`}
+          drafts={[`comment/${ticketId}`]}
           onAdd={onComment}
         >
           {ticket.timeline.map(({ id, authorName, at, status, text }) => (

@@ -21,7 +21,8 @@ export default function NewTicketScreen({ route: { params } }) {
   const { t } = useI18n();
   const { companyId, maintenanceEnabled } = useMembership();
   const { properties: all, state } = useTicketProperties();
-  const properties = all.filter(({ id }) => !params.propertyId || id === params.propertyId);
+  const ofJob = all.filter(({ id }) => id === params.propertyId);
+  const properties = ofJob.length > 0 ? ofJob : all;
   const form = useDraftForm({
     name: `ticket/${params.propertyId ?? companyId}`,
     schema: ticketForm,
@@ -33,7 +34,9 @@ export default function NewTicketScreen({ route: { params } }) {
       photoIds: [],
     },
     onSubmit: (ticket) =>
-      queueWithPhotos({ companyId, title: ticket.title }, 'ticket', ticket, 'before'),
+      properties.some(({ id }) => id === ticket.propertyId)
+        ? queueWithPhotos({ companyId, title: ticket.title }, 'ticket', ticket, 'before')
+        : { code: 'property_gone', field: 'propertyId' },
   });
   return (
     <FormPage

@@ -8,7 +8,7 @@ export default function DraftTextDialog({
   title,
   about,
   label,
-  initialText,
+  initialText = '',
   onSave,
   onClose,
 }) {
@@ -22,9 +22,12 @@ export default function DraftTextDialog({
       title={title}
       about={about}
       schema={noteForm}
-      initialText={draft.values?.text ?? initialText}
+      initialText={initialText}
+      draftText={draft.values?.text || undefined}
       confirm={{ label }}
-      onChangeText={(text) => draft.save({ text })}
+      onChangeText={(text) =>
+        text.trim() && text !== initialText ? draft.save({ text }) : draft.remove()
+      }
       onSave={({ text }) => onSave({ id: draft.id, text })}
       onClose={close}
     />

@@ -1,5 +1,6 @@
 import DetailRow from '../../../components/molecules/DetailRow';
 import RecordRow from '../../../components/molecules/RecordRow';
+import { joined } from '../../../helpers/wording';
 import useI18n from '../../../hooks/view/useI18n';
 import ParentPhotos from './ParentPhotos';
 
@@ -7,15 +8,19 @@ import ParentPhotos from './ParentPhotos';
 export default function ExtraRow({ extra, about }) {
   const { t, format } = useI18n();
   const { id, amountCents, minutes, description, status, standing, rejectionReason } = extra;
-  const detail = [about, minutes && t('extras.minutes', { count: minutes })];
+  const { requestedCents } = extra;
+  const isCorrected = requestedCents && requestedCents !== amountCents;
   return (
     <RecordRow
       title={format.money(amountCents)}
-      detail={detail.filter(Boolean).join(' · ')}
+      detail={joined([about, minutes && t('extras.minutes', { count: minutes })])}
       text={description}
       status={status}
       standing={standing}
     >
+      {isCorrected && (
+        <DetailRow label={t('extras.requested')} value={format.money(requestedCents)} />
+      )}
       <DetailRow label={t('extras.rejectionReason')} value={rejectionReason} />
       <ParentPhotos parentId={id} />
     </RecordRow>

@@ -2,8 +2,8 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import AppButton from '../../../components/atoms/AppButton';
 import PageScrollView from '../../../components/atoms/PageScrollView';
+import DraftLine from '../../../components/molecules/DraftLine';
 import ErrorLine from '../../../components/molecules/ErrorLine';
-import StatusLine from '../../../components/molecules/StatusLine';
 import ConfirmDialog from '../../../components/organisms/ConfirmDialog';
 import useI18n from '../../../hooks/view/useI18n';
 import ScreenLayout from './ScreenLayout';
@@ -29,9 +29,7 @@ export default function FormPage({ title, form, closedBy, children }) {
   return (
     <ScreenLayout title={title}>
       <PageScrollView footer={closedBy && <ErrorLine text={closedBy} detail={t('form.closed')} />}>
-        {form.isRestored && (
-          <StatusLine icon="waiting" color="secondary" text={t('form.restored')} />
-        )}
+        {form.isRestored && <DraftLine state="restored" />}
         {children}
         {!closedBy && (
           <AppButton

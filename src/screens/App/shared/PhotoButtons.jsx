@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppButton from '../../../components/atoms/AppButton';
 import FullScreenModal from '../../../components/atoms/FullScreenModal';
+import ErrorLine from '../../../components/molecules/ErrorLine';
 import Viewfinder from '../../../components/organisms/Viewfinder';
 import { captureFromCamera, captureFromLibrary, useCameraAccess } from '../../../hooks/useCamera';
 import useI18n from '../../../hooks/view/useI18n';
@@ -24,16 +25,23 @@ export default function PhotoButtons({ onPhoto, onPreparing }) {
   const { t } = useI18n();
   const [shooting, setShooting] = useState(false);
   const [isPreparing, setIsPreparing] = useState(false);
+  const [failure, setFailure] = useState();
 
   async function prepare(capturing) {
     const tell = (isUnderWay) => [setIsPreparing, onPreparing].forEach((it) => it?.(isUnderWay));
     tell(true);
-    await capturing;
+    setFailure(undefined);
+    setFailure(await capturing);
     tell(false);
   }
 
   return (
     <View style={layout.wrap}>
+      {failure && (
+        <View style={styles.failure}>
+          <ErrorLine text={t(`errors.${failure}`)} />
+        </View>
+      )}
       {isPreparing ? (
         <AppButton mode="outlined" busy label={t('camera.preparing')} style={styles.share} />
       ) : (
@@ -64,4 +72,4 @@ export default function PhotoButtons({ onPhoto, onPreparing }) {
   );
 }
 
-const styles = StyleSheet.create({ share: { flexGrow: 1 } });
+const styles = StyleSheet.create({ failure: { width: '100%' }, share: { flexGrow: 1 } });

@@ -1,34 +1,32 @@
 import AppButton from '../../../components/atoms/AppButton';
 import AppText from '../../../components/atoms/AppText';
 import TitledSection from '../../../components/atoms/TitledSection';
-import StatusLine from '../../../components/molecules/StatusLine';
-import { useHasDraft } from '../../../hooks/useDraft';
+import DraftLine from '../../../components/molecules/DraftLine';
+import { useDraftNames } from '../../../hooks/useDraft';
 import useI18n from '../../../hooks/view/useI18n';
 
 /**
  * A section of rows, with why there are none, and the button that adds one. `name` keys its words and
- * icon, and `draft` names the draft that this button would open.
+ * icon, and `drafts` names the drafts that this button leads to.
  */
 export default function RecordSection({
   name,
   icon = name,
   state,
   isEmpty,
-  draft,
+  drafts = [],
   onAdd,
   children,
 }) {
   const { t } = useI18n();
-  const hasDraft = useHasDraft(draft);
+  const hasDraft = useDraftNames().some((it) => drafts.includes(it));
   return (
     <TitledSection title={t(`${name}.title`)} icon={icon}>
       {children}
       {(isEmpty || state !== 'ready') && (
         <AppText color="muted">{t(state === 'ready' ? `${name}.empty` : `list.${state}`)}</AppText>
       )}
-      {onAdd && hasDraft && (
-        <StatusLine icon="waiting" color="secondary" text={t('form.unfinished')} />
-      )}
+      {onAdd && hasDraft && <DraftLine />}
       {onAdd && <AppButton mode="outlined" icon="add" label={t(`${name}.add`)} onPress={onAdd} />}
     </TitledSection>
   );
