@@ -1,10 +1,9 @@
 import { deleteExpired } from './db/expiry.js';
-import { sweepUnnamed } from './files/leftovers.js';
 import { sweepIncoming } from './files/store.js';
 import { expireOfficeEvents } from './resources/officeFeed/expiry.js';
 import { DAY } from './time.js';
 
-/** Clears away what has expired or was left over, now and once a day. Gives the function that stops it. */
+/** Deletes expired rows and unfinished uploads, now and once a day. Gives the function that stops it. */
 export function startUpkeep({ database, config, now, log }) {
   const stopper = new AbortController();
   const { signal } = stopper;
@@ -12,7 +11,6 @@ export function startUpkeep({ database, config, now, log }) {
     () => sweepIncoming(config.dataDir),
     () => deleteExpired(database, now(), signal),
     () => expireOfficeEvents(database, now(), signal),
-    () => sweepUnnamed(database.read, config.dataDir, signal),
   ];
 
   async function doChores() {

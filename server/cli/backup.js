@@ -4,6 +4,7 @@ import path from 'node:path';
 import Database from 'better-sqlite3';
 import { lockFile } from '../db/lockFile.js';
 import { sqliteFile } from '../db/open.js';
+import { FILE_TABLES } from '../files/leftovers.js';
 import { pathOfFile, syncToDisk } from '../files/store.js';
 
 const PARTIAL = /\.partial-[\dA-Za-z]{6}$/;
@@ -23,7 +24,7 @@ function reading(dataDir, work) {
 // Pictures come first, since only they can be removed while the copying goes on.
 const filesNamedIn = (dataDir) =>
   reading(dataDir, (db) =>
-    ['pictures', 'photos'].flatMap((table) =>
+    FILE_TABLES.flatMap((table) =>
       db.prepare(`select file from ${table} order by file`).pluck().all(),
     ),
   );

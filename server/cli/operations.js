@@ -3,21 +3,26 @@ import { issueLink } from '../resources/accounts/links.js';
 import { endPassword, userByEmail } from '../resources/accounts/users.js';
 import { addCompany, allCompanies, replaceOfficeKey } from '../resources/companies/queries.js';
 import { readConfig } from '../config.js';
+import { findUnnamed, restoreUnclaimed } from '../files/leftovers.js';
+import { pathOfFile, removeFile } from '../files/store.js';
 import { valid } from '../http/refusal.js';
 import { openConfiguredDatabase, serveUntilStopped } from '../start.js';
 import { backUp } from './backup.js';
 import { plain } from './output.js';
 
 /** Only the first company may make a database: anywhere else, an empty one is a mistyped setting. */
-async function inTransaction(work, { mustExist = true } = {}) {
+async function withDatabase(work, { mustExist = true } = {}) {
   const config = readConfig(process.env);
   const database = await openConfiguredDatabase(config, { mustExist });
-  try {
-    return await database.write((db) => work({ db, config, now: new Date().toISOString() }));
-  } finally {
-    await database.close();
-  }
+  return work(database, config).finally(database.close);
 }
+
+const inTransaction = (work, options) =>
+  withDatabase(
+    (database, config) =>
+      database.write((db) => work({ db, config, now: new Date().toISOString() })),
+    options,
+  );
 
 export async function serve() {
   const { url } = await serveUntilStopped(readConfig(process.env));
@@ -59,3 +64,15 @@ export async function backup({ to }) {
   if (missing.length > 0) process.exitCode = 1;
   return { folder, files };
 }
+
+export const prune = ({ yes }) =>
+  withDatabase(async (database, { dataDir }) => {
+    await restoreUnclaimed(dataDir);
+    const { unnamed, others } = await findUnnamed(database.read, dataDir);
+    if (yes) for (const { file } of unnamed) await removeFile(dataDir, file);
+    const files = unnamed.map(({ file, ...about }) => ({
+      path: pathOfFile(dataDir, file),
+      ...about,
+    }));
+    return { files, kept: others, deleted: Boolean(yes) };
+  });

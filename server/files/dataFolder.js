@@ -2,6 +2,7 @@ import { constants } from 'node:fs';
 import { access, mkdir, readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { lockFile } from '../db/lockFile.js';
+import { restoreUnclaimed } from './leftovers.js';
 
 const OUR_ENTRIES = /^(crew\.sqlite|(photos|incoming|resized|serve\.lock)$)/;
 
@@ -20,6 +21,7 @@ async function requireWritable(dataDir) {
 export async function claimDataFolder({ dataDir, databaseUrl }) {
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
   await requireWritable(dataDir);
+  await restoreUnclaimed(dataDir);
   if (databaseUrl) return () => {};
   // A second server would not wake the first one's phones.
   const unlock = lockFile(path.join(dataDir, 'serve.lock'));

@@ -4,12 +4,16 @@ import path from 'node:path';
 import { DAY } from '../time.js';
 import { SIDES } from './formats.js';
 
-const filesFolder = (dataDir) => path.join(dataDir, 'photos');
+export const filesFolder = (dataDir) => path.join(dataDir, 'photos');
 const incomingFolder = (dataDir) => path.join(dataDir, 'incoming');
 export const pathOfFile = (dataDir, file) =>
   path.join(filesFolder(dataDir), file.slice(0, 2), file);
 export const pathOfResized = (dataDir, file, size) =>
   path.join(dataDir, 'resized', file.slice(0, 2), `${file}.${size}`);
+
+export function unlessMissing(error) {
+  if (error.code !== 'ENOENT') throw error;
+}
 
 export const isStored = (dataDir, file) =>
   access(pathOfFile(dataDir, file)).then(
