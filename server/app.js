@@ -4,14 +4,16 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
 import { AUDIENCES } from './resources/audiences.js';
+import { healthChecks } from './healthChecks.js';
+import { limitInFlight } from './http/fairness.js';
 import { healthRoute } from './http/health.js';
 import { installPlumbing, sendError } from './http/plumbing.js';
-import { inlineReaders } from './http/readers.js';
 import { serve } from './http/routes.js';
 import { anything } from './http/shapes.js';
 import webApp from './http/webApp.js';
 import { manifest } from './manifest.js';
 import pages from './pages/routes.js';
+import { inlineReaders } from './readers.js';
 import { READ_ROUTE } from './readRoute.js';
 import { publishingChanges } from './sync/publish.js';
 import { RESOURCES } from './resources/index.js';
@@ -25,7 +27,7 @@ const SIGN_IN_CALLS_A_MINUTE = 600;
 const tableOf = (name) => RESOURCES.flatMap((resource) => resource[name] ?? []);
 
 const aboutTheServer = (app) => [
-  healthRoute(),
+  healthRoute(healthChecks(app)),
   {
     method: 'GET',
     path: '/openapi.json',
@@ -58,11 +60,15 @@ export async function buildApp({ database, config, clock = Date.now, readers }) 
   app.decorate('now', () => new Date(clock()).toISOString());
   app.decorate('database', publishingChanges(database, app.now));
   app.decorate('readers', readers ?? inlineReaders(database, config));
+  app.decorateRequest('read', function (task, input) {
+    return app.readers.run(task, input, () => this.socket.destroyed);
+  });
   // The readers have the settings already.
-  app.decorate('readRoute', ({ path }, { config: _, ...input }) =>
-    app.readers.run(READ_ROUTE, { routePath: path, ...input }),
-  );
+  app.decorateRequest('readRoute', function ({ path }, { config: _, ...input }) {
+    return this.read(READ_ROUTE, { routePath: path, ...input });
+  });
   installPlumbing(app);
+  limitInFlight(app);
 
   const bearer = { type: 'http', scheme: 'bearer' };
   await app.register(swagger, {

@@ -3,8 +3,10 @@ import { field, form, invalid, text, wholeNumber } from '../rules/fields.js';
 import { PASSWORD_COST } from './resources/accounts/secrets.js';
 import { valid } from './http/refusal.js';
 
-// With half of it again to get a connection, a 503 still comes within the phone's 20 s.
+// For a query. With the 5 s wait for a connection, a 503 still comes within the phone's 20 s.
 const DATABASE_TIMEOUT_MS = 10_000;
+// For one read in a thread, and for decoding one picture.
+const TASK_TIMEOUT_MS = 20_000;
 
 const address = (expected, accepts) =>
   field(
@@ -35,6 +37,7 @@ export function readConfig(env) {
     dataDir: path.resolve(values.DATA_DIR ?? 'data'),
     databaseUrl: values.DATABASE_URL,
     databaseTimeoutMs: DATABASE_TIMEOUT_MS,
+    taskTimeoutMs: TASK_TIMEOUT_MS,
     trustProxy: values.TRUST_PROXY ?? 'loopback',
     webDir: path.resolve(import.meta.dirname, '../dist/web'),
     passwordCost: PASSWORD_COST,

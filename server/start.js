@@ -2,7 +2,7 @@ import { buildApp } from './app.js';
 import { addressesOf } from './config.js';
 import { openDatabase } from './db/open.js';
 import { claimDataFolder } from './files/dataFolder.js';
-import { threadedReaders } from './http/readers.js';
+import { threadedReaders } from './readers.js';
 import { startUpkeep } from './upkeep.js';
 
 const SHUTDOWN_GRACE_MS = 10_000;

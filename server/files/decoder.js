@@ -1,10 +1,14 @@
-// The process that `images.js` starts. It answers each job with `{bytes}` or `{problem}`.
+// The process that `images.js` starts. It answers each job with `{bytes}`, with the picture's
+// `{problem}`, or with a `{fault}` of its own.
+import { open } from 'node:fs/promises';
 import sharp from 'sharp';
 
 // An ordinary JPEG is decoded a few lines at a time. Any other kind can need memory for every pixel,
 // and a PNG or WebP for hundreds of whole lines while it is resized.
 const ORDINARY_JPEG_MEGAPIXELS = 120;
 const WIDTH_MAX = 10_000;
+// libvips gives no error codes, so a fault of the machine's is told by its words.
+const MACHINE_FAULT = /memory|allocat|thread|too many open files|input\/output|no space/i;
 
 // No other decoder in libvips is ever given a stranger's bytes.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -27,6 +31,8 @@ function sizeProblem({ format, width, height, channels, depth, isProgressive }, 
 
 /** A picture upright, in sRGB, without metadata and within `side`: a JPEG, or a WebP if it has transparency. */
 async function shrink({ location, side, failOn, decodedMegabytes }) {
+  // libvips would call a file that it cannot open an unknown format.
+  await (await open(location)).close();
   const image = sharp(location, { failOn, limitInputPixels: false, autoOrient: true });
   const header = await image.metadata();
   const problem = sizeProblem(header, decodedMegabytes);
@@ -38,7 +44,15 @@ async function shrink({ location, side, failOn, decodedMegabytes }) {
   return { bytes };
 }
 
+const answerFor = ({ syscall, message }) =>
+  syscall || MACHINE_FAULT.test(message)
+    ? { fault: message }
+    : { problem: { code: 'photo_unreadable' } };
+
 process.on('message', async (job) => {
-  const answer = await shrink(job).catch(() => ({ problem: { code: 'photo_unreadable' } }));
+  const answer = job.isProbe ? {} : await shrink(job).catch(answerFor);
   if (process.connected) process.send(answer);
 });
+
+// systemd and Ctrl-C signal the whole process group, while the server still has uploads to finish.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});

@@ -4,7 +4,7 @@ import { form, oneOf } from '../../rules/fields.js';
 import { found } from '../http/refusal.js';
 import { extensionOf, MEDIA_TYPES, SIDES } from './formats.js';
 import { shrinkStored } from './images.js';
-import { isStored, pathOfFile, pathOfResized, storeResized } from './store.js';
+import { isStored, pathOfFile, pathOfResized, storeResized, unlessMissing } from './store.js';
 
 export const imageQuery = form({ size: oneOf(Object.keys(SIDES)) });
 
@@ -12,10 +12,6 @@ const asImage = (reply, extension) =>
   reply
     .type(MEDIA_TYPES[extension])
     .headers({ 'cache-control': 'private, max-age=86400', vary: 'Authorization' });
-
-function unlessMissing(error) {
-  if (error.code !== 'ENOENT') throw error;
-}
 
 async function sendAsStored({ config, reply }, file) {
   const handle = found(await open(pathOfFile(config.dataDir, file)).catch(unlessMissing));
@@ -25,11 +21,12 @@ async function sendAsStored({ config, reply }, file) {
     .send(handle.createReadStream());
 }
 
-async function resizedBytes(dataDir, file, size) {
+async function resizedBytes(context, file, size) {
+  const { dataDir } = context.config;
   const kept = await readFile(pathOfResized(dataDir, file, size)).catch(unlessMissing);
   if (kept || !(await isStored(dataDir, file))) return kept;
-  const made = await shrinkStored(pathOfFile(dataDir, file), size);
-  // A full disk must not stop her seeing it; the next request makes it again.
+  const made = await shrinkStored(context, pathOfFile(dataDir, file), size);
+  // A full disk must not stop the picture being shown; the next request makes it again.
   if (made) await storeResized(dataDir, file, size, made).catch(() => {});
   return made;
 }
@@ -37,16 +34,16 @@ async function resizedBytes(dataDir, file, size) {
 // A whole crew asks for a new picture at the same moment.
 const underWay = new Map();
 
-async function sendResized({ config: { dataDir }, reply }, file, size) {
-  const key = pathOfResized(dataDir, file, size);
+async function sendResized(context, file, size) {
+  const key = pathOfResized(context.config.dataDir, file, size);
   if (!underWay.has(key)) {
     underWay.set(
       key,
-      resizedBytes(dataDir, file, size).finally(() => underWay.delete(key)),
+      resizedBytes(context, file, size).finally(() => underWay.delete(key)),
     );
   }
   const bytes = found(await underWay.get(key));
-  return asImage(reply, extensionOf(bytes)).send(bytes);
+  return asImage(context.reply, extensionOf(bytes)).send(bytes);
 }
 
 /** A worker's photo as she sent it, or its thumbnail. The route's query is `imageQuery`. */
@@ -55,7 +52,7 @@ export const sendPhoto = (context, file) =>
     ? sendResized(context, file, 'thumb')
     : sendAsStored(context, file);
 
-/** One of the office's pictures, which never leaves as it came. */
+/** One of the office's pictures, always as a copy without its metadata. */
 export function sendPicture(context, { file, isClean }) {
   const size = context.query.size ?? 'full';
   return isClean && size === 'full'

@@ -12,9 +12,9 @@ const LIMITS = { fileSize: PHOTO_MAX_BYTES, files: 1, fields: 20, fieldSize: 204
 export const JPEG = {
   extensions: ['jpg'],
   refusal: 'photo_not_jpeg',
-  async keep(dataDir, incoming) {
-    await shrinkUpload(incoming, 'thumb');
-    return keepFile(dataDir, incoming, 'jpg');
+  async keep(context, incoming) {
+    await shrinkUpload(context, incoming, 'thumb');
+    return keepFile(context.config.dataDir, incoming, 'jpg');
   },
 };
 
@@ -22,8 +22,9 @@ export const JPEG = {
 export const PICTURE = {
   extensions: ['jpg', 'png', 'webp'],
   refusal: 'picture_unsupported',
-  async keep(dataDir, incoming) {
-    const bytes = await shrinkUpload(incoming, 'full');
+  async keep(context, incoming) {
+    const { dataDir } = context.config;
+    const bytes = await shrinkUpload(context, incoming, 'full');
     return withIncoming(dataDir, bytes, (clean) => keepFile(dataDir, clean, extensionOf(bytes)));
   },
 };
@@ -42,13 +43,22 @@ export const uploading = (form) => ({
   },
 });
 
+/** The parts of a form, or a part's bytes. Only a failure to read these is the request's fault. */
+async function* fromRequest(source) {
+  try {
+    yield* source;
+  } catch {
+    throw new Refusal('bad_request');
+  }
+}
+
 /** Passes a file's chunks on. One of the wrong type is refused on its first bytes. */
 async function* checked(stream, { extensions, refusal }) {
   let head = Buffer.alloc(0);
   const checkType = () => {
     if (!extensions.includes(extensionOf(head))) throw aboutFile(refusal);
   };
-  for await (const chunk of stream) {
+  for await (const chunk of fromRequest(stream)) {
     if (head.length < HEAD_BYTES) head = Buffer.concat([head, chunk.subarray(0, HEAD_BYTES)]);
     if (head.length >= HEAD_BYTES) checkType();
     if (stream.truncated) break;
@@ -58,25 +68,25 @@ async function* checked(stream, { extensions, refusal }) {
   checkType();
 }
 
-const storeChecked = (dataDir, stream, accepted) =>
-  withIncoming(dataDir, checked(stream, accepted), (incoming) => accepted.keep(dataDir, incoming));
+const storeChecked = (context, stream, accepted) =>
+  withIncoming(context.config.dataDir, checked(stream, accepted), (incoming) =>
+    accepted.keep(context, incoming),
+  );
 
-async function receive(request, dataDir, accepted, received) {
+async function receive(context, accepted, received) {
+  const { request } = context;
   if (!request.isMultipart()) throw aboutFile('field_required');
   if (request.headers['content-length'] > PHOTO_MAX_BYTES + FORM_OVERHEAD_BYTES)
     throw aboutFile('photo_too_large');
   try {
-    for await (const part of request.parts({ limits: LIMITS })) {
-      if (part.type === 'file') received.file = await storeChecked(dataDir, part.file, accepted);
+    for await (const part of fromRequest(request.parts({ limits: LIMITS }))) {
+      if (part.type === 'file') received.file = await storeChecked(context, part.file, accepted);
       else received.fields[part.fieldname] = part.value;
     }
   } catch (error) {
     // The rest is read and dropped, so that the client gets the answer and not a broken pipe.
     request.raw.unpipe().resume();
-    // Only our own disk's errors are faults; any other is the form's.
-    throw error instanceof Refusal || (error.syscall && error.syscall !== 'read')
-      ? error
-      : new Refusal('bad_request');
+    throw error;
   }
   if (!received.file) throw aboutFile('field_required');
 }
@@ -95,12 +105,12 @@ export async function removeUnlessNamed({ database, config }, table, file) {
  * Takes an upload, and once its file is durable runs `save(db, {file, fields})` in a transaction.
  * Unless a row of `table` then names the file, the file is removed.
  */
-export async function takeUpload({ request, database, config }, { accepted, table }, save) {
+export async function takeUpload(context, { accepted, table }, save) {
   const received = { fields: Object.create(null) };
   try {
-    await receive(request, config.dataDir, accepted, received);
-    return await database.write((db) => save(db, received));
+    await receive(context, accepted, received);
+    return await context.database.write((db) => save(db, received));
   } finally {
-    if (received.file) await removeUnlessNamed({ database, config }, table, received.file);
+    if (received.file) await removeUnlessNamed(context, table, received.file);
   }
 }

@@ -1,4 +1,4 @@
-import { OWN_REPLY_HEADER } from '../../rules/protocol.js';
+import { OLDEST_PROTOCOL, OWN_REPLY_HEADER, PROTOCOL_HEADER } from '../../rules/protocol.js';
 import { asRefusal, Refusal } from './refusal.js';
 import { JSON_TYPE } from './routes.js';
 
@@ -28,7 +28,9 @@ export function installPlumbing(app) {
   app.addHook('onRequest', (request, reply, done) => {
     request.arrivedAt = app.now();
     reply.headers(ownHeaders(request));
-    done();
+    // Clients other than the app send no protocol, and are served.
+    const isTooOld = Number(request.headers[PROTOCOL_HEADER]) < OLDEST_PROTOCOL;
+    done(isTooOld ? new Refusal('app_too_old') : undefined);
   });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(new Refusal('not_found'), request, reply));

@@ -1,8 +1,16 @@
 import { ID } from '../../rules/fields.js';
 import { Refusal, refuseUnknown, valid } from './refusal.js';
-import { errorShape, shapeOf } from './shapes.js';
+import { errorShape, image, record, shapeOf, string } from './shapes.js';
 
 export const JSON_TYPE = 'application/json; charset=utf-8';
+
+export const bearer = (request) =>
+  /^Bearer +(\S+)$/i.exec(request.headers.authorization)?.[1] ?? '';
+
+export const requiredHeaders = (...names) => ({
+  ...record(Object.fromEntries(names.map((name) => [name, string]))),
+  required: names,
+});
 
 /** The OpenAPI description of one entry in a table of routes. */
 export function describe(
@@ -24,13 +32,6 @@ export function describe(
 export function checkedParams(params) {
   if (!Object.values(params).every((value) => ID.test(value))) throw new Refusal('not_found');
   return params;
-}
-
-function sendUnlessUnchanged(request, reply, { bytes, etag }) {
-  reply.header('etag', etag);
-  // A compressing proxy may hand the tag back with `W/` in front.
-  if (request.headers['if-none-match']?.includes(etag)) return reply.code(304).send();
-  return reply.type(JSON_TYPE).send(Buffer.from(bytes.buffer));
 }
 
 const hasBody = ({ headers }) => headers['content-length'] > 0 || 'transfer-encoding' in headers;
@@ -60,7 +61,7 @@ export function serve(app, audience, table) {
       method: route.method,
       url: route.path,
       schema: { ...describe(route, audience), ...route.schema },
-      config: route.config,
+      config: { ...route.config, isPicture: route.reply === image },
       compress: route.compress,
       decompress: route.decompress,
       onRequest: audience.guard,
@@ -69,7 +70,6 @@ export function serve(app, audience, table) {
           refuseUnknown(route.query, request.query);
           refuseUnknown(route.body, request.body);
         }
-        // Spreads come last: in Node 20, fields that follow a leading spread are slow to add.
         const input = {
           config,
           now: route.method === 'GET' ? request.arrivedAt : app.now(),
@@ -82,7 +82,7 @@ export function serve(app, audience, table) {
         reply.code(route.status ?? 200);
         if (route.unmanaged) return route.handle({ database, request, reply, ...input });
         if (route.method !== 'GET') return database.write((db) => route.handle({ db, ...input }));
-        return sendUnlessUnchanged(request, reply, await app.readRoute(route, input));
+        return reply.type(JSON_TYPE).send(await request.readRoute(route, input));
       },
     });
   }
