@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { Image } from 'expo-image';
+import { Platform } from 'react-native';
 import { API_URL, IS_INSECURE_PAGE } from '../core/config';
 import { createClient } from '../services/api/client';
 import { cipher } from '../services/device/cipher';
@@ -21,7 +22,7 @@ import { useSessionStore } from './sessionStore';
 import { openSettings } from './settingsStore';
 import { useSyncStore } from './syncStore';
 
-export const call = createClient({ baseUrl: API_URL, clock });
+export const call = createClient({ baseUrl: API_URL, clock, systemGzips: Platform.OS !== 'web' });
 
 /** Test messages emitted here take the same path as the office's. */
 export const localChannel = createLocalChannel();
