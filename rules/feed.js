@@ -18,20 +18,24 @@ export const COLLECTIONS = [
   'photos',
 ];
 
-/** A write's reply carries her feed's mark in this header. */
+/** A write's reply carries her feed's cursor in this header. */
 export const POSITION_HEADER = 'x-crew-position';
 
 /** Compressed bytes in a reply or a batch. The largest takes 16 s at 20 kbit/s. */
 export const MESSAGE_BYTES = { least: 2000, most: 40_000 };
 
-export const CHECKED_MARKS_MAX = 20;
+export const CHECKED_CURSORS_MAX = 20;
 
 /**
- * A mark names one moment of her feed: its position, and the random stamp that the server gave it.
+ * A cursor names one moment of her feed: its position, and the random stamp that the server gave it.
  * A restored server can reach the same position again, but not with the same stamp.
  */
-export const markOf = (position, stamp) => `${position}.${stamp}`;
-export const positionOf = (mark) => (mark ? Number(mark.split('.')[0]) : 0);
+export const cursorOf = (position, stamp) => `${position}.${stamp}`;
+export const positionOf = (cursor) => (cursor ? Number(cursor.split('.')[0]) : 0);
+
+// OLD
+export const markOf = cursorOf;
+export const CHECKED_MARKS_MAX = CHECKED_CURSORS_MAX;
 
 /**
  * Jobs, their records and blocked days are kept `from` the start of last month; invoices, tickets

@@ -1,7 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { SqliteAdapter, SqliteQueryCompiler } from 'kysely';
-import { checkpointsBeside } from './checkpoints.js';
 import { queriesOver } from './queries.js';
 
 const CACHED_STATEMENTS = 500;
@@ -9,6 +8,7 @@ const CACHED_STATEMENTS = 500;
 const CACHE_KIB = { writer: 48_000, reader: 8000 };
 const GROUP_WORTH_A_COMMIT = 64;
 const BUSY_RETRY_MS = 2;
+const LOG_KEPT_BYTES = 64 * 1024 * 1024;
 
 class Compiler extends SqliteQueryCompiler {
   // There is one writer at a time, so `FOR UPDATE` and `FOR SHARE` have nothing to lock.
@@ -69,8 +69,7 @@ export function openSqliteReader(file) {
 
 /**
  * SQLite with group commit: the writes that arrive together share one fsync, and none resolves
- * before that COMMIT returns. A write must wait on nothing but its own queries, and may be run
- * more than once.
+ * before that COMMIT returns. A write must wait on nothing but its own queries.
  */
 export function openSqlite(file, timeoutMs, onWake) {
   const writer = connect(file, { writes: true });
@@ -80,7 +79,8 @@ export function openSqlite(file, timeoutMs, onWake) {
   writer.handle.pragma('foreign_keys = ON');
   // SQLite's own wait for another process's lock would stop the whole server.
   writer.handle.pragma('busy_timeout = 0');
-  const checkpoints = checkpointsBeside(writer.handle);
+  // An upgrade can leave a log as large as the database.
+  writer.handle.pragma(`journal_size_limit = ${LOG_KEPT_BYTES}`);
   const reader = openSqliteReader(file);
 
   let waiting = [];
@@ -103,33 +103,35 @@ export function openSqlite(file, timeoutMs, onWake) {
     }
   }
 
-  /** Gives the units that are still to be run. */
-  async function commitGroup(group) {
-    const results = [];
-    let running;
+  /** A write that throws is undone alone. Gives the function that settles it after the commit. */
+  async function runOne({ work, resolve, reject }) {
+    writer.run('SAVEPOINT unit');
     try {
-      await begin();
-      for (running of group) results.push(await running.work(tx));
-      running = undefined;
-      writer.run('COMMIT');
+      const result = await work(tx);
+      writer.run('RELEASE unit');
+      return () => resolve(result);
     } catch (error) {
-      // A full disk may have rolled it back already.
-      if (writer.handle.inTransaction) writer.run('ROLLBACK');
-      woken.clear();
-      // Those before the one that threw are run again without it, which is cheaper than a savepoint for each.
-      const failed = running ? [running] : group;
-      if (running) await commitAll(group.slice(0, results.length));
-      failed.forEach(({ reject }) => reject(error));
-      return running ? group.slice(results.length + 1) : [];
+      // A full disk may have rolled the whole group back already.
+      if (!writer.handle.inTransaction) throw error;
+      writer.run('ROLLBACK TO unit');
+      writer.run('RELEASE unit');
+      return () => reject(error);
     }
-    group.forEach(({ resolve }, at) => resolve(results[at]));
-    woken.forEach((name) => onWake(name));
-    woken.clear();
-    return [];
   }
 
-  async function commitAll(units) {
-    for (let rest = units; rest.length > 0;) rest = await commitGroup(rest);
+  async function commitGroup(group) {
+    try {
+      await begin();
+      const settlers = [];
+      for (const unit of group) settlers.push(await runOne(unit));
+      writer.run('COMMIT');
+      settlers.forEach((settle) => settle());
+      woken.forEach((name) => onWake(name));
+    } catch (error) {
+      if (writer.handle.inTransaction) writer.run('ROLLBACK');
+      group.forEach(({ reject }) => reject(error));
+    }
+    woken.clear();
   }
 
   /** Waits while each turn of the event loop brings more writes. A lone write waits for one turn. */
@@ -145,8 +147,7 @@ export function openSqlite(file, timeoutMs, onWake) {
       await gather();
       const group = waiting;
       waiting = [];
-      await commitAll(group);
-      checkpoints.afterCommit();
+      await commitGroup(group);
     }
     committing = null;
   }
@@ -164,7 +165,7 @@ export function openSqlite(file, timeoutMs, onWake) {
     serialType: 'integer',
     async close() {
       await committing;
-      await Promise.all([checkpoints.close(), reader.close()]);
+      await reader.close();
       writer.handle.close();
     },
   };

@@ -1,5 +1,5 @@
 // One reply of the change feed, with records. docs/feed.md describes it.
-import { COLLECTIONS, digestOf, markOf, packPart, windowsAt } from '../../rules/feed.js';
+import { COLLECTIONS, digestOf, packPart, windowsAt } from '../../rules/feed.js';
 import { prepared } from '../db/queries.js';
 import { activeMembershipsOf, shownMembership } from '../resources/memberships/queries.js';
 import { jsonWithin } from './budget.js';
@@ -21,13 +21,13 @@ const rowsBetween = prepared((db, by) =>
 );
 
 /** The rows after her cursor, each with the `stamp` that follows it. Nothing if some have expired. */
-async function rowsAfter(db, userId, after, head) {
-  if (after === head.position) return [];
+async function rowsAfter(db, userId, after, end) {
+  if (after === end.position) return [];
   // One row more than is sent, since each row's stamp is kept on the next.
-  const until = Math.min(head.position, after + ROWS_A_REPLY + 1);
+  const until = Math.min(end.position, after + ROWS_A_REPLY + 1);
   const rows = await rowsBetween(db, { userId, after, until });
   if (rows.length !== until - after) return undefined;
-  rows.forEach((row, at) => (row.stamp = rows[at + 1]?.stampBefore ?? head.stamp));
+  rows.forEach((row, at) => (row.stamp = rows[at + 1]?.stampBefore ?? end.stamp));
   return rows.slice(0, ROWS_A_REPLY);
 }
 
@@ -93,24 +93,26 @@ function replyOf(opening, { viewers, memberships }, pieces) {
 export const FEED_JSON = { module: import.meta.url, name: 'feedJson' };
 
 /**
- * The reply's JSON. `head` was read before this is called, so no record is older than it. `cursor`
+ * The reply's JSON. Her feed's `end` was read before this is called, so no record is older than it. `cursor`
  * is the phone's `{position, stamp}` if the server knows it; without one she starts again.
  */
-export async function feedJson({ db, config, userId, now, head, cursor, fill, size, withDigests }) {
+export async function feedJson({ db, config, userId, now, end, cursor, ...asked }) {
+  const { isRestored, fill, size, withDigests } = asked;
   const windows = windowsAt(now);
   const [active, rows] = await Promise.all([
     activeMembershipsOf(db, userId),
-    cursor && rowsAfter(db, userId, cursor.position, head),
+    cursor && rowsAfter(db, userId, cursor.position, end),
   ]);
   const viewers = new Map(active.map((it) => [it.companyId, { db, config, windows, ...it }]));
   const memberships = active.map((membership) => shownMembership(config, membership, now));
-  const { position, stamp } = rows ? cursor : head;
+  const { position, stamp } = rows ? cursor : end;
   const opening = {
     cursor: position,
     stamp,
-    head: markOf(head.position, head.stamp),
+    head: end.cursor,
     from: windows.from,
     reset: rows ? undefined : true,
+    restored: isRestored || undefined,
     memberships: !rows || withDigests ? memberships : undefined,
     digests: rows && withDigests ? await digestsOf(viewers) : undefined,
   };

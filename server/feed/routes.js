@@ -1,4 +1,4 @@
-import { CHECKED_MARKS_MAX, markOf, MESSAGE_BYTES, readFill } from '../../rules/feed.js';
+import { CHECKED_CURSORS_MAX, cursorOf, MESSAGE_BYTES, readFill } from '../../rules/feed.js';
 import { form, matching, wholeNumber } from '../../rules/fields.js';
 import { POLL_HOLD_MS } from '../../rules/protocol.js';
 import { JSON_TYPE } from '../http/routes.js';
@@ -7,24 +7,26 @@ import { confirmSession } from '../resources/accounts/sessions.js';
 import { bearer } from '../resources/audiences.js';
 import { ZLIB_OPTIONS } from './budget.js';
 import { FEED_JSON } from './feed.js';
-import { plainMessages } from './messages.js';
-import { headOf, isKnownMark, noteReceived } from '../sync/positions.js';
+import { newestMessages } from './messages.js';
+import { confirmDelivery } from '../sync/delivery.js';
+import { feedEndOf, judgeCursor } from '../sync/positions.js';
 
 // Each byte of a change delays it on a slow link.
 const COMPRESSED_FROM_BYTES = 200;
 
-const MARK = String.raw`\d{1,15}\.\w{0,16}`;
-const MARKS = new RegExp(`^(${MARK}(,${MARK}){0,${CHECKED_MARKS_MAX - 1}})?$`);
+const CURSOR = String.raw`\d{1,15}\.\w{0,16}`;
+const CURSORS = new RegExp(`^(${CURSOR}(,${CURSOR}){0,${CHECKED_CURSORS_MAX - 1}})?$`);
 
 const feedQuery = form({
   after: wholeNumber(0, 1e15),
   wait: wholeNumber(0, POLL_HOLD_MS / 1000),
   records: wholeNumber(0, 1),
   stamp: matching(/^\w{0,16}$/, 'the stamp that came with the cursor'),
-  check: matching(MARKS, `up to ${CHECKED_MARKS_MAX} marks, with commas between`),
+  check: matching(CURSORS, `up to ${CHECKED_CURSORS_MAX} cursors, with commas between`),
   fill: matching(/^[\w:,~!/-]{0,8000}$/, 'lists, as in company:jobs,notes~key'),
   size: wholeNumber(MESSAGE_BYTES.least, MESSAGE_BYTES.most),
   digests: wholeNumber(0, 1),
+  stored: wholeNumber(0, 1),
 });
 
 const aboutList = { companyId: string, collection: string };
@@ -35,6 +37,7 @@ const feedShape = record({
   head: string,
   from: string,
   reset: boolean,
+  restored: boolean,
   memberships: list(anything),
   digests: anything,
   messages: list(
@@ -70,14 +73,14 @@ function waitForNews(wakeUps, userId, response, holdMs) {
   return wait;
 }
 
-// `afterNews(head)` gives her head, after holding the request if she is already there.
-async function withoutRecords({ database, userId, query }, head, afterNews) {
-  if (query.after == null) return { cursor: head.position, messages: [] };
-  const { after } = query;
-  await noteReceived(database, userId, head, after);
-  const { position: cursor } = await afterNews(head);
-  const range = { userId, after, cursor };
-  return { cursor, messages: after < cursor ? await plainMessages(database.read, range) : [] };
+// `afterNews(end)` gives the end of her feed, after holding the request if she is already there.
+async function withoutRecords({ database, userId, query: { after } }, end, afterNews) {
+  if (after == null) return { cursor: end.position, messages: [] };
+  const { position } = await afterNews(end);
+  return {
+    cursor: position,
+    messages: await newestMessages(database.read, { userId, after, until: position }),
+  };
 }
 
 /** Each list once, however often it was named. */
@@ -87,23 +90,26 @@ const listsToFill = (fill) => [
   ).values(),
 ];
 
-async function withRecords({ database, userId, query, request, reply }, head, afterNews) {
-  const db = database.read;
-  const cursor = { position: query.after, stamp: query.stamp ?? '' };
-  const marks = [markOf(cursor.position, cursor.stamp), ...(query.check?.match(/[^,]+/g) ?? [])];
-  const isKnown =
-    query.after != null &&
-    (await Promise.all(marks.map((mark) => isKnownMark(db, userId, head, mark)))).every(Boolean);
+async function withRecords({ database, userId, query, request, reply }, end, afterNews) {
+  const { after: position, stamp = '' } = query;
+  const cursors = [
+    ...(position == null ? [] : [cursorOf(position, stamp)]),
+    ...(query.check?.match(/[^,]+/g) ?? []),
+  ];
+  const verdicts = await Promise.all(
+    cursors.map((it) => judgeCursor(database.read, userId, end, it)),
+  );
+  const isKnown = position != null && verdicts.every((verdict) => verdict === 'known');
+  if (isKnown && query.stored) await confirmDelivery(database, { userId, position });
+
   const fill = listsToFill(query.fill);
   const withDigests = Boolean(query.digests);
-  if (isKnown && !fill.some(({ collection }) => ['jobs', 'notices'].includes(collection)))
-    await noteReceived(database, userId, head, cursor.position);
-
-  const json = await request.server.readers.run(FEED_JSON, {
+  const json = await request.read(FEED_JSON, {
     userId,
-    head: isKnown && fill.length === 0 && !withDigests ? await afterNews(head) : head,
+    end: isKnown && fill.length === 0 && !withDigests ? await afterNews(end) : end,
     now: request.server.now(),
-    cursor: isKnown ? cursor : undefined,
+    cursor: isKnown ? { position, stamp } : undefined,
+    isRestored: verdicts.includes('lost'),
     fill,
     size: query.size ?? MESSAGE_BYTES.most,
     withDigests,
@@ -125,19 +131,19 @@ export const user = [
       const holdMs = query.wait == null ? POLL_HOLD_MS : query.wait * 1000;
       // Listening starts before the first look, so a commit between the two still wakes her.
       const news = waitForNews(database.wakeUps, userId, reply.raw, holdMs);
-      const currentHead = () => headOf(database.read, userId);
-      async function afterNews(head) {
-        if (head.position !== query.after || holdMs === 0) return head;
+      const currentEnd = () => feedEndOf(database.read, userId);
+      async function afterNews(end) {
+        if (end.position !== query.after || holdMs === 0) return end;
         await news.ended;
-        const [newHead] = await Promise.all([
-          currentHead(),
+        const [newEnd] = await Promise.all([
+          currentEnd(),
           confirmSession(database.read, bearer(request)),
         ]);
-        return newHead;
+        return newEnd;
       }
       try {
         const answer = query.records ? withRecords : withoutRecords;
-        return await answer(context, await currentHead(), afterNews);
+        return await answer(context, await currentEnd(), afterNews);
       } finally {
         news.end();
       }

@@ -3,6 +3,7 @@ import { callerOfToken } from './accounts/sessions.js';
 import { companyOfKey } from './companies/queries.js';
 import { activeMembershipsOf } from './memberships/queries.js';
 import { onceForKey } from '../sync/officeOutcomes.js';
+import { namedCompany } from '../sync/perform.js';
 import { found, Refusal } from '../http/refusal.js';
 import { record, string } from '../http/shapes.js';
 
@@ -13,12 +14,6 @@ export const requiredHeaders = (...names) => ({
   ...record(Object.fromEntries(names.map((name) => [name, string]))),
   required: names,
 });
-
-/** A missing company is a bad request, not a 403: the app drops the company on a 403. */
-export function namedCompany(companyId, field = 'X-Company-Id') {
-  if (typeof companyId === 'string' && ID.test(companyId)) return companyId;
-  throw new Refusal('field_required', { field });
-}
 
 async function identify(request, companyId = null) {
   const { server, arrivedAt: now } = request;

@@ -6,12 +6,13 @@ import { logFault } from '../http/plumbing.js';
 import { asRefusal } from '../http/refusal.js';
 import { JSON_TYPE } from '../http/routes.js';
 import { anything, integer, list, record, string } from '../http/shapes.js';
-import { costOf } from '../feed/budget.js';
 import { performWrites } from './perform.js';
 
 const WRITES_A_TRANSACTION = 15;
 // Lets whoever arrived during one transaction commit before the next, and not along with it.
 const PAUSE_MS = 2;
+// Replies compress to a third or less, which keeps them within one message's budget.
+const REPLY_CHARACTERS = 3 * MESSAGE_BYTES.most;
 
 const writeField = field(
   record({ id: string, companyId: string, method: string, path: string, body: anything }),
@@ -22,22 +23,6 @@ const writeField = field(
       ) && invalid('a list of {id, companyId, method, path, body}'),
   },
 );
-
-/**
- * Gives a function that takes each result after the `earlier` ones in turn, and tells whether the
- * reply has room for more.
- */
-function roomMeter(earlier) {
-  let text = earlier.map(({ json }) => json).join('');
-  let measureAt = MESSAGE_BYTES.most;
-  return ({ json }) => {
-    text += json;
-    if (text.length <= measureAt) return true;
-    const room = MESSAGE_BYTES.most - costOf(text);
-    measureAt = text.length + room;
-    return room > 0;
-  };
-}
 
 function kindFinder(kinds) {
   const patterns = kinds.map((kind) => [
@@ -52,34 +37,6 @@ function kindFinder(kinds) {
   };
 }
 
-/**
- * Runs the writes in one transaction, and tells whether more may follow. When a write meets a fault,
- * those before it are run again without it, and those after it are left for the retry.
- */
-async function performTogether(context, writes, earlier) {
-  const { database, request, userId, now } = context;
-  if (writes.length === 0) return { results: [], goesOn: true };
-  let [done, hadRoom] = [0, true];
-  try {
-    const results = await database.write((db) => {
-      const hasRoom = roomMeter(earlier);
-      [done, hadRoom] = [0, true];
-      return performWrites(db, { userId, now }, writes, (result) => {
-        done += 1;
-        return (hadRoom = hasRoom(result));
-      });
-    });
-    return { results, goesOn: hadRoom };
-  } catch (error) {
-    if (done === writes.length || !hadRoom) throw error;
-    logFault(request, error);
-    const before = await performTogether(context, writes.slice(0, done), earlier);
-    if (!before.goesOn) return before;
-    const { status, body } = asRefusal(error);
-    return { results: [...before.results, { status, json: JSON.stringify(body) }], goesOn: false };
-  }
-}
-
 /** Ten photos that a write names cost about as much as the write. */
 const weightOf = ({ body }) => 1 + (Array.isArray(body?.photoIds) ? body.photoIds.length / 10 : 0);
 
@@ -92,19 +49,27 @@ function* slicesOf(writes) {
 }
 
 /** Several writes share an fsync, but never so many that other phones wait long for SQLite's writer. */
-async function performAll(context, writes) {
+async function performAll({ database, request, userId, now }, writes) {
   const all = [];
+  let room = REPLY_CHARACTERS;
+  const onFault = (error) => {
+    logFault(request, error);
+    return asRefusal(error);
+  };
   for (const slice of slicesOf(writes)) {
     if (all.length > 0) await sleep(PAUSE_MS);
-    const { results, goesOn } = await performTogether(context, slice, all);
+    const results = await database.write((db) =>
+      performWrites({ db, userId, now }, slice, { room, onFault }),
+    );
     all.push(...results);
-    if (!goesOn) break;
+    for (const { json } of results) room -= json.length;
+    if (room <= 0 || results.at(-1).status >= 500) break;
   }
   return all;
 }
 
-function resultJson(id, { status, json, mark }) {
-  const position = mark ? `"position":${JSON.stringify(mark)},` : '';
+function resultJson(id, { status, json, cursor }) {
+  const position = cursor ? `"position":${JSON.stringify(cursor)},` : '';
   return `{"id":${JSON.stringify(id)},"status":${status},${position}"body":${json}}`;
 }
 

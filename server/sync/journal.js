@@ -1,59 +1,73 @@
-// What one transaction has changed, kept until `publish.js` writes it to the workers' feeds.
-import { COLLECTIONS } from '../../rules/feed.js';
+// What one transaction has changed, kept until publish.js writes it to the workers' feeds.
+import { sql } from 'kysely';
 
 const journals = new WeakMap();
 
-/**
- * `rows` are changes whose worker is known. `audiences` are worked out at the end, under their
- * locks: each is `{jobLock?, propertyLocks?(), rows()}`, and a lock is `{id, shared}`.
- */
-export const openJournal = (db) => journals.set(db, { rows: [], audiences: [] });
+export const openJournal = (db) =>
+  journals.set(db, { changes: [], lockedCompanies: new Set(), audiences: [] });
 
 export const journalOf = (db) => journals.get(db);
 
-/**
- * One row of a worker's feed. With no `recordId` the whole collection is stale, and with no `userId`
- * it is for the whole crew. `more` may hold:
- * - `message`: `{kind, title?, day?, opens?}`, which the writer herself never gets;
- * - `needsMaintenance`: only for a worker who has it;
- * - `keepPosition(position)`: stores where the row went, or null, so that the office can tell later
- *   whether her phone has it.
- */
-export function rowFor(context, userId, collection, recordId, more) {
-  const isWriter = Boolean(userId) && userId === context.userId;
-  return {
-    userId,
-    companyId: context.companyId,
-    collection,
-    recordId,
-    // The writer's membership is locked and was checked, and anyone else's is checked at the end.
-    isChecked: isWriter && !more?.needsMaintenance,
-    ...more,
-    message: isWriter ? undefined : more?.message,
-  };
-}
-
-/** Tells one worker of a record. The caller holds her membership's lock. */
-export function recordFor(context, userId, collection, recordId, more) {
-  journalOf(context.db).rows.push(rowFor(context, userId, collection, recordId, more));
+/** A change is `{userId, collection, recordId}`. With a null id, she must fetch the whole list again. */
+export function record({ db, companyId }, changes) {
+  for (const change of changes) journalOf(db).changes.push({ ...change, companyId });
 }
 
 /**
- * Names to the writer a record that her write met but did not change. Her phone takes it from the
- * reply, and relies on the feed to say the last word on it.
+ * Adds a passing message, `{kind, title?, day?, opens?}`, to a record that this transaction has
+ * changed. It goes to each worker for whom the record changed, or only `to` one, and never to the
+ * writer.
  */
-export const restate = (context, collection, recordId) =>
-  recordFor(context, context.userId, collection, recordId);
-
-/** Tells every worker of the company of a record or, with no id, to fetch the collection again. */
-export const recordForCrew = (context, collection, recordId, more) =>
-  recordFor(context, undefined, collection, recordId, more);
-
-/** Tells one worker to fetch all of the company's lists again. */
-export function recordEveryList(context, userId) {
-  for (const collection of COLLECTIONS) recordFor(context, userId, collection);
+export function sendMessage(context, collection, recordId, { to, ...message }) {
+  const readers = journalOf(context.db)
+    .changes.filter((it) => it.collection === collection && it.recordId === recordId)
+    .map(({ userId }) => userId)
+    .filter((userId) => userId !== context.userId && userId === (to ?? userId));
+  record(
+    context,
+    [...new Set(readers)].map((userId) => ({ userId, collection, recordId, message })),
+  );
 }
 
-export function recordAudience(context, audience) {
-  journalOf(context.db).audiences.push(audience);
+/** If `work` throws, what it wrote is undone, in the database and in the journal. */
+export async function inSavepoint(db, work) {
+  const { changes } = journalOf(db);
+  const { length } = changes;
+  await sql`savepoint write`.execute(db);
+  let result;
+  try {
+    result = await work();
+  } catch (error) {
+    changes.length = length;
+    // A fault that has ended the whole transaction is the one to report.
+    await sql`rollback to write`.execute(db).catch(() => Promise.reject(error));
+    await sql`release write`.execute(db);
+    throw error;
+  }
+  await sql`release write`.execute(db);
+  return result;
 }
+
+// OLD: these go as soon as their callers have moved to rows.js.
+export const rowFor = (context, userId, collection, recordId = null, more) => ({
+  userId,
+  companyId: context.companyId,
+  collection,
+  recordId,
+  message: (userId !== context.userId && more?.message) || undefined,
+});
+export const recordFor = (context, ...row) =>
+  journalOf(context.db).changes.push(rowFor(context, ...row));
+export const restate = (context, ...row) => recordFor(context, context.userId, ...row);
+export const recordAudience = (context, it) => journalOf(context.db).audiences.push(it);
+export const recordForCrew = (context, ...row) =>
+  recordAudience(context, {
+    rows: async () =>
+      (
+        await context.db
+          .selectFrom('memberships')
+          .select('userId')
+          .where('companyId', '=', context.companyId)
+          .execute()
+      ).map(({ userId }) => rowFor(context, userId, ...row)),
+  });

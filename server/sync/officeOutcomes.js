@@ -9,6 +9,7 @@ import {
 } from 'node:crypto';
 import { Refusal } from '../http/refusal.js';
 import { later } from '../time.js';
+import { lockCompany } from './members.js';
 import { canonical, checkWriteId, OUTCOME_KEPT_MS } from './outcomes.js';
 
 const CIPHER = 'aes-256-gcm';
@@ -36,13 +37,14 @@ function unseal(key, sealed) {
 }
 
 /**
- * Runs `work` in the transaction of `context`, unless this key has run it before. A refusal rolls
+ * Runs `work` under the company's lock, unless this key has run it before. A refusal rolls
  * back and leaves the key free. A route whose reply grows with its record gives `reread(context)`,
  * and a long reply is then read afresh and not stored.
  */
 export async function onceForKey(context, { route, request, officeKey }, work) {
   const { db, companyId, now } = context;
   const { 'idempotency-key': key, 'content-length': length } = request.headers;
+  await lockCompany(db, companyId);
   if (key === undefined) return work();
   checkWriteId(key);
   const id = hash('sha256', `${companyId} ${key}`, 'base64url');
@@ -51,7 +53,6 @@ export async function onceForKey(context, { route, request, officeKey }, work) {
   const secret = sealingKey(officeKey, id);
   const fingerprint = createHmac('sha256', secret).update(canonical(sent)).digest('base64url');
 
-  await db.lock(`office write:${id}`);
   const first = await db
     .selectFrom('office_outcomes')
     .selectAll()

@@ -9,7 +9,7 @@ const DEEPEST_BODY = 4;
 
 const WRITE_ID = /^[!-~]{1,128}$/;
 
-export const isWriteId = (id) => typeof id === 'string' && WRITE_ID.test(id);
+const isWriteId = (id) => typeof id === 'string' && WRITE_ID.test(id);
 
 export function checkWriteId(id) {
   if (!isWriteId(id)) throw invalidField('Idempotency-Key', '1 to 128 visible ASCII characters');
@@ -18,22 +18,20 @@ export function checkWriteId(id) {
 const find = prepared((db, by) =>
   db
     .selectFrom('outcomes')
-    .select(['fingerprint', 'status', 'body', 'mark'])
+    .select(['fingerprint', 'status', 'body', 'mark as cursor'])
     .where('userId', '=', by.userId)
     .where('id', '=', by.id),
 );
 
-const insert = prepared((db, { userId, id, fingerprint, status, body, mark, expiresAt }) =>
+const insert = prepared((db, { userId, id, fingerprint, status, body, cursor: mark, expiresAt }) =>
   db.insertInto('outcomes').values({ userId, id, fingerprint, status, body, mark, expiresAt }),
 );
 
-export const findOutcome = async (db, userId, id) => (await find(db, { userId, id }))[0];
+export const findOutcome = async (db, userId, id) =>
+  isWriteId(id) ? (await find(db, { userId, id }))[0] : undefined;
 
-/** The call that keeps an outcome, for `runTogether`. */
-export const outcomeInsert = ({ userId, now }, id, { fingerprint, status, body, mark }) => [
-  insert,
-  { userId, id, fingerprint, status, body, mark, expiresAt: later(now, OUTCOME_KEPT_MS) },
-];
+export const keepOutcome = ({ db, userId, now }, id, outcome) =>
+  insert(db, { userId, id, expiresAt: later(now, OUTCOME_KEPT_MS), ...outcome });
 
 /** The same text for the same request, in whatever order its keys came. */
 export function canonical(value, depth = 0) {

@@ -1,119 +1,113 @@
+// The one path of a worker's write, whether it came to its own route or in `/batch`.
 import { ID } from '../../rules/fields.js';
 import { Refusal, valid } from '../http/refusal.js';
 import { checkedParams } from '../http/routes.js';
 import { shaped } from '../http/shapes.js';
-import { namedCompany } from '../resources/audiences.js';
-import { journalOf } from './journal.js';
-import { currentMark } from './positions.js';
-import { publishChanges } from './publish.js';
-import { lockedMembership } from '../resources/memberships/queries.js';
-import { checkWriteId, findOutcome, fingerprintOf, isWriteId, outcomeInsert } from './outcomes.js';
+import { collectionAt, COLLECTIONS } from './collections.js';
+import { inSavepoint } from './journal.js';
+import { lockMember } from './members.js';
+import { checkWriteId, findOutcome, fingerprintOf, keepOutcome } from './outcomes.js';
+import { cursorAfterWrite, nameToWriter } from './publish.js';
 
-const sortedOnce = (names) => [...new Set(names)].sort();
+const isId = (value) => typeof value === 'string' && ID.test(value);
+
+/** A missing company is a bad request, not a 403: the app drops the company on a 403. */
+export function namedCompany(companyId) {
+  if (isId(companyId)) return companyId;
+  throw new Refusal('field_required', { field: 'X-Company-Id' });
+}
+
+/** A refusal for a worker's write to throw. `keep` runs after the rollback, so what it writes stays. */
+export const keeping = (refusal, keep) => Object.assign(refusal, { keep });
 
 function refused(error) {
   if (!(error instanceof Refusal)) throw error;
   return { status: error.status, reply: error.body };
 }
 
-/**
- * Takes every lock that the writes need, in the one order, and then finds the outcomes that they
- * already have. Her membership's lock puts her writes, their duplicates, the office's changes to her
- * work and a revocation in one order.
- */
-async function prepare(db, userId, writes) {
-  const companyIds = sortedOnce(writes.map(({ companyId }) => companyId ?? '')).filter((id) =>
-    ID.test(id),
-  );
-  const locks = writes
-    .filter(({ kind, companyId, params }) => kind?.lock && ID.test(companyId) && ID.test(params.id))
-    .map(({ kind, companyId, params }) => kind.lock(companyId, params.id));
-  const ids = sortedOnce(writes.map(({ id }) => id).filter(isWriteId));
-  const [members, , outcomes] = await Promise.all([
-    Promise.all(companyIds.map((companyId) => lockedMembership(db, { userId, companyId }))),
-    Promise.all(sortedOnce(locks).map((name) => db.lock(name))),
-    Promise.all(ids.map((id) => findOutcome(db, userId, id))),
-  ]);
-  return {
-    members: new Map(companyIds.map((id, at) => [id, members[at]])),
-    outcomes: new Map(ids.map((id, at) => [id, outcomes[at]])),
-  };
+async function lockMembers(db, userId, writes) {
+  const shared = writes.every(({ kind }) => COLLECTIONS[collectionAt(kind?.path)]?.isPersonal);
+  const members = new Map();
+  for (const companyId of new Set(
+    writes
+      .map((it) => it.companyId)
+      .filter(isId)
+      .sort(),
+  ))
+    members.set(companyId, await lockMember(db, { userId, companyId, shared }));
+  return members;
 }
 
-/** A refusal commits like any outcome, so a kind must refuse before it changes anything. */
-async function apply(db, { now, member }, { kind, params, body }) {
+async function apply(context, { kind, params, body }) {
   const sent = kind.isBodyOptional ? (body ?? {}) : body;
   try {
-    const result = await kind.apply({
-      db,
-      now,
-      body: kind.body && valid(kind.body, sent),
-      params: checkedParams(params),
-      ...member,
-    });
+    const input = { body: kind.body && valid(kind.body, sent), params: checkedParams(params) };
+    const result = await inSavepoint(context.db, () => kind.apply({ ...input, ...context }));
     return { status: kind.status ?? 200, reply: shaped(kind.reply, result) };
   } catch (error) {
+    await error.keep?.();
     return refused(error);
   }
 }
 
-/** Gives `{status, json}` with the `outcome` that is kept for it, and `isNew` the first time. */
-async function performOne(db, { now, members, outcomes }, write) {
-  const { id, kind, companyId } = write;
+/** Gives `{status, json, outcome}`. An outcome that is new also goes into `newOutcomes`, by its id. */
+async function performOne({ db, userId, now, members, newOutcomes }, write) {
+  const { id, kind, companyId, params, body } = write;
   if (!kind) throw new Refusal('not_found');
   const member = members.get(namedCompany(companyId));
-  const first = outcomes.get(id);
+  const first = newOutcomes.get(id) ?? (await findOutcome(db, userId, id));
   if (!member) throw new Refusal('membership_revoked', first && { arrived: true });
   if (id == null) throw new Refusal('field_required', { field: 'Idempotency-Key' });
   checkWriteId(id);
 
   const fingerprint = fingerprintOf(write);
-  if (first && first.fingerprint !== fingerprint) throw new Refusal('key_reused');
   if (first) {
-    const whole = kind.kept && (await kind.kept.restore(db, JSON.parse(first.body)));
-    return {
-      status: first.status,
-      json: whole ? JSON.stringify(whole) : first.body,
-      outcome: first,
-    };
+    if (first.fingerprint !== fingerprint) throw new Refusal('key_reused');
+    const whole = await kind.kept?.restore(db, JSON.parse(first.body));
+    const json = whole ? JSON.stringify(whole) : first.body;
+    return { status: first.status, json, outcome: first };
   }
 
-  const { status, reply } = await apply(db, { now, member }, write);
+  const context = { db, now, ...member };
+  const { status, reply } = await apply(context, write);
+  const [collection, recordId] = [collectionAt(kind.path), params.id ?? body?.id];
+  if (collection && isId(recordId)) nameToWriter(context, collection, recordId);
   const json = JSON.stringify(reply);
-  const body = kind.kept ? JSON.stringify(kind.kept.shrink(reply)) : json;
-  const outcome = { fingerprint, status, body };
-  outcomes.set(id, outcome);
-  return { status, json, outcome, isNew: true };
+  const kept = kind.kept ? JSON.stringify(kind.kept.shrink(reply)) : json;
+  newOutcomes.set(id, { fingerprint, status, body: kept });
+  return { status, json, outcome: newOutcomes.get(id) };
 }
 
 /**
- * Runs a worker's writes in order inside one transaction, for their own routes and `/batch` alike.
- * A write is `{id, companyId, kind, params, body}`. Gives `{status, json, mark}` for each, as far as
- * `goesOn(result)` allows. The outcomes commit with the changes. A write that never reached its kind
- * has no outcome, and so no mark.
+ * Runs a worker's writes, each `{id, companyId, kind, params, body}`, in order inside one transaction.
+ * Gives `{status, json, cursor}` for each, and stops once the replies take more than `room`
+ * characters. A write that never reached its kind has no outcome, and so no cursor. If a write meets
+ * a fault, `onFault` may give its result: that write is undone, and those before it still commit.
  */
-export async function performWrites(db, { userId, now }, writes, goesOn = () => true) {
-  const { members, outcomes } = await prepare(db, userId, writes);
+export async function performWrites(context, writes, { room = Infinity, onFault } = {}) {
+  const { db, userId } = context;
+  const members = await lockMembers(db, userId, writes);
+  const newOutcomes = new Map();
   const results = [];
   for (const write of writes) {
-    const result = await performOne(db, { now, members, outcomes }, write).catch((error) => {
-      const { status, reply } = refused(error);
+    const result = await performOne({ members, newOutcomes, ...context }, write).catch((error) => {
+      const { status, reply } = refused(
+        error instanceof Refusal ? error : (onFault?.(error) ?? error),
+      );
       return { status, json: JSON.stringify(reply) };
     });
-    result.rowsSoFar = journalOf(db).rows.filter((row) => row.userId === userId).length;
     results.push(result);
-    if (!goesOn(result)) break;
+    room -= result.json.length;
+    if (room <= 0 || result.status >= 500) break;
   }
 
-  return publishChanges(db, now, async (marksOf, inserts) => {
-    const markAfter = marksOf(userId);
-    const unmoved = markAfter ? undefined : await currentMark(db, userId);
-    return results.map(({ status, json, outcome, isNew, rowsSoFar }, at) => {
-      if (isNew) {
-        outcome.mark = unmoved ?? markAfter(rowsSoFar);
-        inserts.push(outcomeInsert({ userId, now }, writes[at].id, outcome));
-      }
-      return { status, json, mark: outcome?.mark };
-    });
-  });
+  const cursor = await cursorAfterWrite(context);
+  await Promise.all(
+    [...newOutcomes].map(([id, outcome]) => keepOutcome(context, id, { ...outcome, cursor })),
+  );
+  return results.map(({ status, json, outcome }) => ({
+    status,
+    json,
+    cursor: outcome && ('cursor' in outcome ? outcome.cursor : cursor),
+  }));
 }

@@ -1,22 +1,20 @@
 // The end of every transaction: its journal becomes rows of the workers' feeds.
 import { randomInt } from 'node:crypto';
 import { sql } from 'kysely';
-import { markOf } from '../../rules/feed.js';
-import { prepared, runTogether } from '../db/queries.js';
+import { cursorOf } from '../../rules/feed.js';
+import { checking, prepared } from '../db/queries.js';
 import { DAY, later } from '../time.js';
-import { journalOf, openJournal } from './journal.js';
+import { awaitDelivery } from './delivery.js';
+import { journalOf, openJournal, record } from './journal.js';
+import { feedEndOf } from './positions.js';
+import { refuseUnrecorded } from './rows.js';
 
 const KEPT_MS = 7 * DAY;
 
-const raise = prepared((db, { userId, count, stamp, lastAwaited }) =>
+const raise = prepared((db, { userId, count, stamp }) =>
   db
     .updateTable('users')
-    .set({
-      changeCount: sql`"changeCount" + ${count}`,
-      awaited: sql`coalesce("changeCount" + ${lastAwaited}, awaited)`,
-      stampBefore: sql.ref('stamp'),
-      stamp,
-    })
+    .set({ changeCount: sql`"changeCount" + ${count}`, stampBefore: sql.ref('stamp'), stamp })
     .where('id', '=', userId)
     .returning(['changeCount', 'stampBefore']),
 );
@@ -28,146 +26,86 @@ const addRow = prepared((db, row) => {
   return db.insertInto('changes').values({ ...change, kind, title, day, opens });
 });
 
-/** Takes each lock once, in the order of its id, and shares it only if all who ask for it do. */
-function lockAll(db, kind, locks) {
-  const exclusive = new Set(locks.filter(({ shared }) => !shared).map(({ id }) => id));
-  const ids = [...new Set(locks.map(({ id }) => id))].sort();
-  return Promise.all(ids.map((id) => db.lock(`${kind}:${id}`, { shared: !exclusive.has(id) })));
-}
-
-/** Held by a change to a membership, so that no audience is checked against a state about to end. */
-export const lockCrew = (db, id) => lockAll(db, 'crew', [{ id }]);
-
-/**
- * Of two transactions, one of which changes a record while the other changes who sees it, the second
- * must see the first. So each waits here for the jobs and properties that it touched.
- */
-async function rowsOfAudiences(db, audiences) {
-  const jobLocks = audiences.flatMap(({ jobLock }) => jobLock ?? []);
-  const [, ...propertyLocks] = await Promise.all([
-    lockAll(db, 'job', jobLocks),
-    ...audiences.map((audience) => audience.propertyLocks?.() ?? []),
-  ]);
-  const [, ...rows] = await Promise.all([
-    lockAll(db, 'property', propertyLocks.flat()),
-    ...audiences.map((audience) => audience.rows()),
-  ]);
-  return rows.flat();
-}
-
-function activeMembers(db, companyId, rows) {
-  const userIds = [...new Set(rows.map(({ userId }) => userId))];
-  return db
-    .selectFrom('memberships')
-    .select(['userId', 'companyId', 'maintenanceEnabled'])
-    .where('companyId', '=', companyId)
-    .where('state', '=', 'active')
-    .$if(userIds.every(Boolean), (members) => members.where('userId', 'in', userIds))
-    .execute();
-}
-
-/** Keeps the rows whose worker's membership allows them, and gives the crew's to each member. */
-async function forMembers(db, rows) {
-  const unchecked = rows.filter(({ isChecked }) => !isChecked);
-  if (unchecked.length === 0) return rows;
-  const companyIds = [...new Set(unchecked.map(({ companyId }) => companyId))];
-  const [, ...crews] = await Promise.all([
-    lockAll(
-      db,
-      'crew',
-      companyIds.map((id) => ({ id, shared: true })),
-    ),
-    ...companyIds.map((id) =>
-      activeMembers(
-        db,
-        id,
-        unchecked.filter(({ companyId }) => companyId === id),
-      ),
-    ),
-  ]);
-  const crewOf = new Map(
-    companyIds.map((id, at) => [id, new Map(crews[at].map((it) => [it.userId, it]))]),
-  );
-  return rows.flatMap((row) => {
-    if (row.isChecked) return row;
-    const crew = crewOf.get(row.companyId);
-    const allows = (member) => member && (member.maintenanceEnabled || !row.needsMaintenance);
-    if (row.userId) return allows(crew.get(row.userId)) ? row : [];
-    return [...crew.values()].filter(allows).map(({ userId }) => ({ ...row, userId }));
-  });
-}
-
-const keyOf = (row) => `${row.userId} ${row.companyId} ${row.collection} ${row.recordId}`;
-
-function withoutRepeats(known, found) {
-  if (found.length === 0) return known;
-  const named = new Set(known.map(keyOf));
-  const isNew = (row) => !named.has(keyOf(row)) && named.add(keyOf(row));
-  return [...known, ...found.filter((row) => isNew(row) || row.message)];
+/** Each worker's changes, with each record once unless it has several messages. */
+function byWorker(changes) {
+  const workers = new Map();
+  const first = new Map();
+  for (const change of changes) {
+    const { userId, companyId, collection, recordId } = change;
+    const key = `${userId} ${companyId} ${collection} ${recordId}`;
+    const earlier = first.get(key);
+    if (earlier && !(earlier.message && change.message)) {
+      Object.assign(earlier, change);
+      continue;
+    }
+    first.set(key, change);
+    workers.get(userId)?.push(change) ?? workers.set(userId, [change]);
+  }
+  return workers;
 }
 
 /**
- * Each worker's counter is raised under her row's lock, which is held until the commit. So positions
- * rise in commit order, and a cursor cannot skip a late commit. Gives a function from a number of
- * these rows to her mark after them.
+ * Her counter is raised under her row's lock, which is held until the commit. So positions rise in
+ * commit order, and a phone cannot skip a late commit. Gives her new cursor.
  */
-async function appendTo(db, userId, rows, expiresAt, { inserts, pending }) {
+async function append(db, userId, changes, expiresAt) {
   const stamp = randomInt(36 ** 6).toString(36);
-  const lastAwaited = rows.findLastIndex(({ keepPosition }) => keepPosition) + 1 || null;
-  const [user] = await raise(db, { userId, count: rows.length, stamp, lastAwaited });
-  const start = user.changeCount - rows.length;
-  const stampAfter = (count) => (count === 0 ? user.stampBefore : stamp);
-  rows.forEach(({ companyId, collection, recordId = null, message, keepPosition }, at) => {
+  const [user] = await raise(db, { userId, count: changes.length, stamp });
+  const rows = changes.map(({ message, ...change }, at) => {
     const { kind = null, title = null, day = null, opens = null } = message ?? {};
-    const position = start + at + 1;
-    const stampBefore = stampAfter(at);
-    const row = { userId, position, stampBefore, companyId, collection, recordId, expiresAt };
-    inserts.push([addRow, Object.assign(row, { kind, title, day, opens })]);
-    if (keepPosition) pending.push(() => keepPosition(position));
+    const position = user.changeCount - changes.length + at + 1;
+    const stampBefore = at === 0 ? user.stampBefore : stamp;
+    return { ...change, position, stampBefore, expiresAt, kind, title, day, opens };
   });
-  pending.push(() => db.wake(userId));
-  return (count) => markOf(start + count, stampAfter(count));
+  await Promise.all(rows.flatMap((row) => [addRow(db, row), awaitDelivery(db, row)]));
+  await db.wake(userId);
+  return cursorOf(user.changeCount, stamp);
+}
+
+/** Writes out and empties the journal. Gives the new cursor of each worker who got a change. */
+export async function publishChanges(db, now) {
+  for (const audience of journalOf(db).audiences.splice(0)) {
+    await audience.propertyLocks?.();
+    journalOf(db).changes.push(...(await audience.rows()));
+  }
+  const workers = byWorker(journalOf(db).changes.splice(0));
+  const cursors = [...workers.keys()]
+    .sort()
+    .map(async (id) => [id, await append(db, id, workers.get(id), later(now, KEPT_MS))]);
+  return new Map(await Promise.all(cursors));
 }
 
 /**
- * Writes out and empties the transaction's journal. `alongside(marksOf, inserts)` may store the new marks
- * by adding to `inserts`. `marksOf(userId)` is nothing if she got no rows, or else gives her mark after
- * so many of them.
+ * Names the record of her write to her, even if it did not change or she cannot see it. Her phone
+ * takes it from the reply, and relies on the feed to correct that.
  */
-export async function publishChanges(db, now, alongside) {
-  const journal = journalOf(db);
-  openJournal(db);
-  const found = journal.audiences.length > 0 ? await rowsOfAudiences(db, journal.audiences) : [];
-  const named = withoutRepeats(journal.rows, found);
-  const rows = await forMembers(db, named);
+export const nameToWriter = (context, collection, recordId) =>
+  record(context, [{ userId: context.userId, collection, recordId, isInReply: true }]);
 
-  const rowsOf = new Map();
-  for (const row of rows) rowsOf.get(row.userId)?.push(row) ?? rowsOf.set(row.userId, [row]);
-  const pending = named
-    .filter((row) => row.keepPosition && !rows.includes(row))
-    .map((row) => () => row.keepPosition(null));
-  const inserts = [];
-  const userIds = [...rowsOf.keys()].sort();
-  const expiresAt = later(now, KEPT_MS);
-  const marks = await Promise.all(
-    userIds.map((userId) =>
-      appendTo(db, userId, rowsOf.get(userId), expiresAt, { inserts, pending }),
-    ),
-  );
-  const result = await alongside?.((userId) => marks[userIds.indexOf(userId)], inserts);
-  await Promise.all([runTogether(db, inserts), ...pending.map((statement) => statement())]);
-  return result;
+/** Publishes the journal, and gives her cursor after it. */
+export async function cursorAfterWrite({ db, userId, now }) {
+  const cursors = await publishChanges(db, now);
+  return cursors.get(userId) ?? (await feedEndOf(db, userId)).cursor;
+}
+
+/** Both of those, for a worker's write that does not go through perform.js. */
+export function answerWrite(context, collection, recordId) {
+  nameToWriter(context, collection, recordId);
+  return cursorAfterWrite(context);
 }
 
 /** The same database, whose every write keeps a journal and publishes it before the commit. */
 export const publishingChanges = (database, now) => ({
   ...database,
   write: (work) =>
-    database.write(async (db) => {
+    database.write(async (tx) => {
+      const db = checking(tx, refuseUnrecorded.later ?? (() => {}));
       openJournal(db);
       const result = await work(db);
-      const { rows, audiences } = journalOf(db);
-      if (rows.length + audiences.length > 0) await publishChanges(db, now());
+      await publishChanges(db, now());
       return result;
     }),
 });
+
+// OLD
+export const lockCrew = async () => {};

@@ -13,7 +13,6 @@ const WRITER = { ...AUDIENCES.user, headers: requiredHeaders('X-Company-Id', 'Id
  * Gives each kind of write, `{method, path, summary, body, status, reply, apply}`, its own route and
  * a place in `/batch`. A kind may also have:
  * - `isBodyOptional`;
- * - `lock(companyId, id)`: the name to lock, for a record that several workers write to;
  * - `kept`: `{shrink(reply), restore(db, shrunk)}`, for a reply too large to keep whole.
  */
 export function serveWrites(app, kinds) {
@@ -27,10 +26,10 @@ export function serveWrites(app, kinds) {
       async handler({ caller: { userId }, headers, params, body }, reply) {
         const { 'idempotency-key': id, 'x-company-id': companyId } = headers;
         const write = { id, companyId, kind, params, body };
-        const [{ status, json, mark }] = await app.database.write((db) =>
-          performWrites(db, { userId, now: app.now() }, [write]),
+        const [{ status, json, cursor }] = await app.database.write((db) =>
+          performWrites({ db, userId, now: app.now() }, [write]),
         );
-        if (mark) reply.header(POSITION_HEADER, mark);
+        if (cursor) reply.header(POSITION_HEADER, cursor);
         return reply.code(status).type(JSON_TYPE).send(json);
       },
     });

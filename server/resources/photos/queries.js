@@ -12,6 +12,7 @@ export const photoShape = record({
   jobId: maybe(string),
   // Where a job's own photo was taken.
   propertyId: maybe(string),
+  offerId: maybe(string),
   area: maybe(string),
   phase: choice(PHASES),
   takenAt: instant,

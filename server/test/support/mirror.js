@@ -35,6 +35,8 @@ export async function* restLists(worker, memberships, now) {
   }
 }
 
+const isOfferList = ({ collection }) => ['jobs', 'notices'].includes(collection);
+
 const asTexts = (records) => [...records].sort(byFields('id')).map((it) => JSON.stringify(it));
 
 /** The least client of the feed: it keeps what the replies say, and nothing else. */
@@ -83,6 +85,7 @@ export function mirrorOf(worker, { size } = {}) {
       ...(state.from && { after: state.cursor, stamp: state.stamp }),
       ...(toFill.size > 0 && { fill: writeFill([...toFill.values()]) }),
       ...(size && { size }),
+      ...(![...toFill.values()].some(isOfferList) && { stored: 1 }),
       ...more,
     })}`;
 

@@ -1,0 +1,71 @@
+// A company's lock, and what a change to a company or a membership means for the feeds.
+import { prepared } from '../db/queries.js';
+import { COLLECTIONS } from './collections.js';
+import { journalOf } from './journal.js';
+
+/**
+ * A company's writes take turns, so that a change to a record and a change to who sees it cannot
+ * miss each other. Writes that no colleague sees may share the lock. It comes before any other lock,
+ * and several are taken in the order of their ids.
+ */
+export async function lockCompany(db, companyId, { shared } = {}) {
+  const { lockedCompanies } = journalOf(db);
+  if (lockedCompanies.has(companyId)) return;
+  lockedCompanies.add(companyId);
+  await db.lock(`company ${companyId}`, { shared });
+}
+
+const lockMembership = prepared((db, by) =>
+  db
+    .selectFrom('memberships')
+    .innerJoin('companies', 'companies.id', 'memberships.companyId')
+    .select(['userId', 'companyId', 'maintenanceEnabled', 'timeZone', 'currency'])
+    .where('userId', '=', by.userId)
+    .where('companyId', '=', by.companyId)
+    .where('state', '=', 'active')
+    .forUpdate('memberships'),
+);
+
+/**
+ * Who she is in a company for the length of a write, or nothing if she does not work there. Her
+ * membership's row makes her own writes take turns while they share the company's lock.
+ */
+export async function lockMember(db, { userId, companyId, shared }) {
+  await lockCompany(db, companyId, { shared });
+  return (await lockMembership(db, { userId, companyId }))[0];
+}
+
+const wholeLists = (userId, collections) =>
+  collections.map((collection) => ({ userId, collection, recordId: null }));
+
+async function wholeListsOfCrew({ db, companyId }, collections) {
+  const crew = await db
+    .selectFrom('memberships')
+    .select('userId')
+    .where('companyId', '=', companyId)
+    .where('state', '=', 'active')
+    .execute();
+  return crew.flatMap(({ userId }) => wholeLists(userId, collections));
+}
+
+async function membershipChanges(context, old, next) {
+  const [wasActive, isActive] = [old, next].map(({ state }) => state === 'active');
+  const differs = (name) => old[name] !== next[name];
+  const own = [
+    // A phone may still hold this company from before a revocation that it never heard of.
+    isActive && !wasActive && Object.keys(COLLECTIONS),
+    (isActive || wasActive) && 'memberships',
+    isActive && differs('maintenanceEnabled') && ['tickets', 'photos'],
+    isActive && differs('displayName') && 'invoices',
+  ];
+  return [
+    ...wholeLists(next.userId, own.filter(Boolean).flat()),
+    ...(differs('displayName') ? await wholeListsOfCrew(context, ['notes', 'tickets']) : []),
+  ];
+}
+
+/** By table: the lists that workers must fetch again after its row has changed. */
+export const MEMBER_CHANGES = {
+  memberships: membershipChanges,
+  companies: (context) => wholeListsOfCrew(context, ['memberships']),
+};

@@ -1,0 +1,109 @@
+// Works out whose records a write changed, by asking collections.js before it and after it.
+import { sql } from 'kysely';
+import { windowsAt } from '../../rules/feed.js';
+import { prepared } from '../db/queries.js';
+import { COLLECTIONS, keptDays } from './collections.js';
+
+/** Past this many records of one list, she is told to fetch the list again. */
+const NAMED_ONE_BY_ONE = 300;
+
+// A record's own row comes first, so that it reaches her ahead of what depends on it.
+const LINKS = Object.entries(COLLECTIONS)
+  .flatMap(([collection, { table, match = { [`${table}.id`]: 'id' }, rules }]) =>
+    rules.flatMap(({ pairs, links = [] }) =>
+      [{ table, match, isShown: true, isOwn: true }, ...links].map((link) => ({
+        ...link,
+        collection,
+        pairs,
+      })),
+    ),
+  )
+  .sort((one, other) => Boolean(other.isOwn) - Boolean(one.isOwn));
+
+export const LINKED_TABLES = LINKS.map(({ table }) => table);
+
+/** The pairs of worker and record that match either version of a row. */
+function pairsMatching(db, link, slots) {
+  const { collection, match, isOwn } = link;
+  // A change to a record itself is told however old the record is.
+  const all = link.pairs(db, isOwn ? {} : keptDays(collection, slots));
+  return Object.entries(match)
+    .reduce(
+      (pairs, [theirs, its]) =>
+        pairs.where(theirs, 'in', [slots[`old ${its}`], slots[`new ${its}`]]),
+      all.where('viewerCompanyId', '=', slots.companyId),
+    )
+    .select([
+      sql.lit(LINKS.indexOf(link)).as('link'),
+      'viewerId as userId',
+      `${COLLECTIONS[collection].table}.id as recordId`,
+    ]);
+}
+
+const statements = new Map();
+
+function statementFor(links) {
+  const key = links.map((link) => LINKS.indexOf(link)).join();
+  const build = (db, slots) =>
+    links.map((link) => pairsMatching(db, link, slots)).reduce((all, one) => all.unionAll(one));
+  return statements.get(key) ?? statements.set(key, prepared(build)).get(key);
+}
+
+/** The statement's values for each `[old row, new row]`, with no repeats. */
+function valuesFor({ companyId, now }, links, versions) {
+  const columns = links.flatMap(({ match }) => Object.values(match));
+  const all = versions.map(([old, next]) =>
+    Object.fromEntries(
+      columns.flatMap((name) => [
+        [`old ${name}`, old[name]],
+        [`new ${name}`, next[name]],
+      ]),
+    ),
+  );
+  const distinct = new Map(all.map((values) => [JSON.stringify(values), values]));
+  return [...distinct.values()].map((values) => ({ ...values, ...windowsAt(now), companyId }));
+}
+
+/** A record changed for her if it shows the row, or if she saw it on only one side of the write. */
+function differences(before, after) {
+  const records = new Map();
+  for (const [side, pairs] of Object.entries({ before, after })) {
+    for (const { link, userId, recordId } of pairs) {
+      const { collection, isShown, isOwn } = LINKS[link];
+      const key = `${userId} ${collection} ${recordId}`;
+      if (!records.has(key)) records.set(key, { userId, collection, recordId, link, isOwn });
+      records.get(key)[side] = true;
+      records.get(key).isShown ||= isShown;
+    }
+  }
+  return [...records.values()]
+    .filter((it) => it.isShown || it.before !== it.after)
+    .sort((one, other) => one.link - other.link);
+}
+
+function shortened(changes) {
+  const listOf = ({ userId, collection }) => `${userId} ${collection}`;
+  const counts = {};
+  for (const change of changes) counts[listOf(change)] = (counts[listOf(change)] ?? 0) + 1;
+  return changes.map(({ userId, collection, recordId, isOwn }) => {
+    const isNamed = isOwn || counts[listOf({ userId, collection })] <= NAMED_ONE_BY_ONE;
+    return { userId, collection, recordId: isNamed ? recordId : null };
+  });
+}
+
+/**
+ * Runs `write`, which turns each `[old row, new row]` of `versions` from the one into the other.
+ * Gives its `result`, and its `changes` as `{userId, collection, recordId}`.
+ */
+export async function changesMadeBy(context, table, versions, write) {
+  const differs = (name) => versions.some(([old, next]) => old[name] !== next[name]);
+  const links = LINKS.filter(
+    (link) => link.table === table && (link.columns?.some(differs) ?? true),
+  );
+  const calls = links.length > 0 ? valuesFor(context, links, versions) : [];
+  const look = async () =>
+    (await Promise.all(calls.map((values) => statementFor(links)(context.db, values)))).flat();
+  const before = await look();
+  const result = await write();
+  return { result, changes: shortened(differences(before, await look())) };
+}
