@@ -35,12 +35,16 @@ export function signInLanguages() {
   return { phoneLanguage, pickedLanguage: isLanguageUnsent ? language : undefined };
 }
 
-async function apply(settings) {
-  const owner = useSessionStore.getState().user?.id ?? NOBODY;
+async function show(settings) {
   const language = settings.language ?? phoneLanguage;
   useSettingsStore.setState(settings, true);
-  stored.byUser.set(owner, settings);
   if (language !== i18next.language) await i18next.changeLanguage(language);
+}
+
+async function apply(settings) {
+  const owner = useSessionStore.getState().user?.id ?? NOBODY;
+  stored.byUser.set(owner, settings);
+  await show(settings);
   await saveSettings(AsyncStorage, owner, stored.byUser.get(owner));
 }
 
@@ -73,7 +77,7 @@ async function followSession({ phase, user }, before) {
   const isStart = before.phase !== 'ready';
   if (phase !== 'ready' || (!isStart && user === before.user)) return;
   if (user) await apply(isStart ? settingsAtStart(user) : settingsAtSignIn(user));
-  else if (isStart) await apply(stored.byUser.get(NOBODY) ?? {});
+  else if (isStart) await show(stored.byUser.get(NOBODY) ?? {});
   else await apply({ language: useSettingsStore.getState().language });
   if (isStart && stored.unowned) await removeUnownedSettings(AsyncStorage);
 }
