@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { manifest } from '../manifest.js';
+import { addDataCommands } from './dataCommands.js';
 import { addOfficeCommands } from './office/commands.js';
 import { refuseRepeatedOptions } from './office/repeats.js';
 import { addOperatorCommands } from './operator.js';
@@ -11,6 +12,7 @@ const program = new Command('cleaning-crew-field')
   .version(manifest.version)
   .showHelpAfterError('Add --help to see the options.');
 addOperatorCommands(program);
+addDataCommands(program);
 addOfficeCommands(program);
 refuseRepeatedOptions(program);
 

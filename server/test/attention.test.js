@@ -1,13 +1,34 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { DAY } from '../time.js';
+import { DAY, MINUTE } from '../time.js';
 import { HOUR, JPEG } from './support/company.js';
 import { mirrorOf } from './support/mirror.js';
 import { testServer } from './support/server.js';
 
 const server = await testServer();
 const NEXT_WEEK = { startsIn: 7 * DAY };
+// At 09:00 in the company's zone, so that a job some hours from now is today's.
+server.advance(Date.parse('2031-03-10T09:00-03:00') - server.clock());
+
+const accepted = async (office, worker, terms) =>
+  worker.step(await office.assign(worker, terms), 'accepted');
+const causesIn = async (office) =>
+  (await office.get('/office/attention')).map(({ cause }) => cause);
+const report = (worker, job) =>
+  worker.add('/incidents', {
+    jobId: job.id,
+    category: 'damage',
+    description: 'Cracked mirror',
+    photoIds: [randomUUID()],
+  });
+const openTicket = (office, worker, priority) =>
+  worker.add('/tickets', {
+    propertyId: office.property.id,
+    title: 'Gas leak',
+    description: 'By the stove',
+    priority,
+  });
 
 /** For each cause, what brings it about. Each gives its job, and what ends it. */
 const CAUSES = {
@@ -29,6 +50,37 @@ const CAUSES = {
   async overdue(office, worker) {
     const job = await office.assign(worker, { startsIn: -HOUR });
     return [job, () => office.cancel(job)];
+  },
+  async not_started(office, worker) {
+    await accepted(office, worker, { startsIn: -14 * MINUTE });
+    const job = await accepted(office, worker, { startsIn: -15 * MINUTE });
+    return [job, () => worker.step(job, 'in_progress')];
+  },
+  async wrong_day(office, worker) {
+    await office.underWay(worker, { startsIn: 12 * HOUR });
+    const job = await office.underWay(worker, NEXT_WEEK);
+    async function offerAgain() {
+      await worker.step(await office.post(`/office/jobs/${job.id}/reoffer`), 'accepted');
+    }
+    return [job, offerAgain];
+  },
+  async incident(office, worker) {
+    const job = await office.underWay(worker);
+    const { id } = await report(worker, job);
+    return [job, () => office.post(`/office/incidents/${id}/acknowledge`), 'Cracked mirror'];
+  },
+  async urgent_ticket(office, worker) {
+    await office.underWay(worker);
+    await openTicket(office, worker, 'normal');
+    const { id } = await openTicket(office, worker, 'urgent');
+    const takeUp = () => office.patch(`/office/tickets/${id}`, { status: 'in_progress' });
+    return [{ id: null }, takeUp, 'Gas leak'];
+  },
+  async extra_pending(office, worker) {
+    const job = await office.underWay(worker);
+    const extra = { jobId: job.id, description: 'Oven clean', amountCents: 500 };
+    const { id } = await worker.add('/extras', extra);
+    return [job, () => office.post(`/office/extras/${id}/reject`), 'Oven clean'];
   },
   async change_unseen(office, worker) {
     const job = await office.cancel(await worker.step(await office.assign(worker), 'accepted'));
@@ -110,4 +162,31 @@ test('rows come soonest first, and say whether her phone has the offer or the no
   await phone.poll();
   await assertDelivered(true);
   assert.equal((await office.get('/office/attention?offset=1&limit=1'))[0].jobId, changed.id);
+});
+
+test('jobs to cover come first, then reports, then bookkeeping; what is past mending goes', async () => {
+  const office = await server.company();
+  const worker = await office.hire();
+  const unpaid = await office.underWay(worker);
+  await worker.addPhoto(JPEG, 'job', unpaid.id);
+  await worker.step(unpaid, 'completed');
+  await report(worker, unpaid);
+  const decline = async (terms) =>
+    worker.step(await office.assign(worker, terms), 'declined', { declineReason: 'Busy' });
+  await decline();
+  await office.cancel(await accepted(office, worker));
+  const { id, updatedAt } = await accepted(office, worker, { startsIn: 2 * HOUR });
+  await worker.post(`/jobs/${id}/release-request`, { reason: 'Fever', updatedAt });
+  const early = await office.underWay(worker, { startsIn: DAY, payCents: 1 });
+  await worker.addPhoto(JPEG, 'job', early.id);
+  await worker.step(early, 'completed');
+  await decline({ startsIn: 20 * DAY });
+
+  const threats = ['declined', 'change_unseen', 'release_requested', 'wrong_day', 'declined'];
+  assert.deepEqual(await causesIn(office), [...threats, 'incident', 'no_pay']);
+  server.advance(2 * DAY);
+  const lasting = ['declined', 'incident', 'no_pay'];
+  assert.deepEqual(await causesIn(office), [...lasting, 'declined', 'not_started']);
+  server.advance(11 * DAY);
+  assert.deepEqual(await causesIn(office), [...lasting, 'not_started']);
 });

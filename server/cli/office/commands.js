@@ -32,7 +32,7 @@ async function perform(entry, command, settings) {
   } catch (error) {
     throw asTyped(error, given, office);
   }
-  print(result, settings, entry.columns(office));
+  print(result, settings, entry.columns(office, result));
   if (!settings.json) entry.printMore?.(result, office);
 
   const [edited, results] = [[input[entry.edits] ?? []].flat(), [result].flat()];
@@ -49,7 +49,7 @@ async function perform(entry, command, settings) {
  * `office <group> <command>`, from tables. A command has:
  * - `about`, and the options that it `needs` and `takes`;
  * - `run(office, input)`, where `input` holds its options and arguments as input.js reads them;
- * - `columns(office)`, or its group's, and perhaps `printMore` and a closing `remark`;
+ * - `columns(office, result)`, or its group's, and perhaps `printMore` and a closing `remark`;
  * - `edits`: the input to compare with the result, so as to say when nothing changed, with a `hint`.
  */
 export function addOfficeCommands(program) {

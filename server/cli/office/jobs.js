@@ -30,6 +30,9 @@ export const jobColumns = (office) => ({
   Status: 'status',
 });
 
+const messagesOf = (list) => list?.map(({ message }) => message).join('\n');
+const WARNING = { Warning: ({ warnings }) => messagesOf(warnings) };
+
 const fullColumns = (office) => ({
   ...jobColumns(office),
   End: timeIn(office, 'end'),
@@ -39,7 +42,8 @@ const fullColumns = (office) => ({
   Started: timeIn(office, 'startedAt'),
   Completed: timeIn(office, 'completedAt'),
   ...TO_COME,
-  Warning: ({ warnings }) => warnings?.map(({ message }) => message).join('\n'),
+  'Completed on the office’s word': 'completionReason',
+  ...WARNING,
 });
 
 const TERM_NAMES = { assigneeId: 'worker', propertyId: 'property', payCents: 'pay' };
@@ -86,8 +90,23 @@ const editing = {
 const acting = (verb, about) => ({
   about,
   edits: 'job',
-  run: ({ api }, { job }) => api.post(`${pathOf('jobs', job)}/${verb}`),
+  run: ({ api }, { job, ...body }) => api.post(`${pathOf('jobs', job)}/${verb}`, body),
 });
+
+/** One job is printed in full. Several are changed in one call, all or none, and listed. */
+const forSeveral = (verb, runOne) => async (office, input) => {
+  const jobIds = [...new Set(input.job.map(({ id }) => id))];
+  if (input.job.length === 1) return runOne(office, { ...input, job: input.job[0] });
+  try {
+    return await office.api.post(`/office/jobs/${verb}`, { jobIds, assigneeId: input.worker?.id });
+  } catch (error) {
+    const { jobId, field, message } = error.body ?? {};
+    throw jobId && !field ? new Error(`No job was changed. ${jobId}: ${message}`) : error;
+  }
+};
+
+const oneOrSeveral = (office, result) =>
+  Array.isArray(result) ? { ...jobColumns(office), ...WARNING } : fullColumns(office);
 
 const fromToday = ({ today }, { from, to }) => ({ from: from ?? (to ? undefined : today), to });
 
@@ -153,7 +172,24 @@ export default {
       needs: start,
       takes: end,
     },
-    'reassign <job>': { ...editing, about: 'give the job to someone else', needs: WORKER },
+    'candidates <job>': {
+      about: 'list who could take a job, the free ones first',
+      columns: () => ({
+        Id: 'id',
+        Worker: 'displayName',
+        Role: 'role',
+        Free: ({ free, hasIt }) => (free ? `yes${hasIt ? ', and has it now' : ''}` : 'no'),
+        'Why not': ({ reasons }) => messagesOf(reasons),
+      }),
+      run: ({ api }, { job }) => api.get(`${pathOf('jobs', job)}/candidates`),
+    },
+    'reassign <job...>': {
+      ...editing,
+      about: 'give one or more jobs to someone else, all or none',
+      needs: WORKER,
+      columns: oneOrSeveral,
+      run: forSeveral('reassign', change),
+    },
     'edit <job>': {
       ...editing,
       about:
@@ -162,9 +198,21 @@ export default {
     },
     'reoffer <job>': acting(
       'reoffer',
-      'offer a declined, accepted or started job to her again, on the same terms',
+      'offer a job to her again on the same terms, also one completed or cancelled by mistake',
     ),
-    'complete <job>': acting('complete', 'complete a job in progress that has a proof photo'),
-    'cancel <job>': acting('cancel', 'cancel a job that is not completed'),
+    'refuse-release <job>': {
+      ...acting('release-refusal', 'turn down her "I can’t make it"; the job stays hers'),
+      needs: { '--message <text>': 'she sees it' },
+    },
+    'complete <job>': {
+      ...acting('complete', 'complete a job in progress that has a proof photo'),
+      takes: { '--reason <text>': 'your word stands in for the photo, also if she never started' },
+    },
+    'cancel <job...>': {
+      about: 'cancel one or more jobs that are not completed, all or none',
+      edits: 'job',
+      columns: oneOrSeveral,
+      run: forSeveral('cancel', acting('cancel').run),
+    },
   },
 };

@@ -17,7 +17,10 @@ const columns = {
   State: 'state',
 };
 
-const terms = ({ name, role, maintenance: maintenanceEnabled }) => ({
+const withInvite = () => ({ ...columns, 'Invite link': 'inviteUrl' });
+
+const terms = ({ email, name, role, maintenance: maintenanceEnabled }) => ({
+  email,
   displayName: name,
   role,
   maintenanceEnabled,
@@ -31,7 +34,9 @@ async function revoke({ api, list }, { worker }) {
   return { ...revoked, jobs: (await Promise.all(held)).flat() };
 }
 
-function printHeldJobs({ jobs }, office) {
+function printLooseEnds({ jobs, properties = [] }, office) {
+  if (properties.length > 0) console.log('\nShe was given the door codes of these. Change them:');
+  printTableBelow(properties, { Id: 'id', Property: 'name' });
   if (jobs.length === 0) return console.log('\nShe holds no jobs.');
   console.log('\nShe still holds these jobs. Reassign or cancel them:');
   printTableBelow(jobs, jobColumns(office));
@@ -47,28 +52,28 @@ const workers = {
       about: 'invite a worker and print the link to send her',
       needs: { '--email <email>': 'she signs in with it', '--name <name>': 'her name' },
       takes: { '--role <role>': 'cleaner (the default) or technician', ...maintenance },
-      columns: () => ({ ...columns, 'Invite link': 'inviteUrl' }),
+      columns: withInvite,
       run: ({ api }, options) =>
-        api.post('/office/workers', {
-          email: options.email,
-          ...terms({ role: 'cleaner', ...options }),
-        }),
+        api.post('/office/workers', terms({ role: 'cleaner', ...options })),
     },
     'edit <worker>': {
-      about: 'change her name, role or access to maintenance',
+      about: 'change her name, role, access to maintenance, or a mistyped email',
       takes: {
         '--name <name>': 'her name',
         '--role <role>': 'cleaner or technician',
+        '--email <email>': 'only until she uses her invite; prints a new link',
         ...maintenance,
       },
+      columns: withInvite,
       edits: 'worker',
       run: ({ api }, input) => api.patch(membership(input.worker), terms(input)),
     },
     'revoke <worker>': {
-      about: 'end her access to this company, and list the jobs that she still holds',
+      about:
+        'end her access to this company, and list the door codes that she had and the jobs that she holds',
       edits: 'worker',
       run: revoke,
-      printMore: printHeldJobs,
+      printMore: printLooseEnds,
     },
     'reset <worker>': {
       about: 'end her sessions and password, and print a link that sets a new one',

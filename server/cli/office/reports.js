@@ -11,16 +11,33 @@ const notes = {
   columns: (office) => ({
     ...whoAndWhere(office),
     Worker: ({ authorName }) => authorName ?? 'the office',
+    For: ({ team }) => (team ? 'the team' : 'her'),
+    Read: ({ authorId, readAt }) => (authorId ? '' : (office.showTime(readAt) ?? 'not yet')),
     Note: 'text',
   }),
   commands: {
     list: newest('notes', BY_JOB),
     'add <job> <text>': {
       about: 'answer her, or leave instructions, in the job’s thread',
-      run: ({ api }, { job, text }) => api.post('/office/notes', { jobId: job.id, text }),
+      takes: { '--team': 'show it to her colleagues at that property too' },
+      run: ({ api }, { job, ...note }) => api.post('/office/notes', { jobId: job.id, ...note }),
     },
   },
 };
+
+const acknowledged = (office) => ({ Acknowledged: timeIn(office, 'acknowledgedAt') });
+
+async function acknowledgeIncidents({ api, list }, { incident, all }) {
+  if (incident.length > 0 === Boolean(all)) throw new Error('Give either incidents or --all.');
+  const waiting = all ? await list('/office/attention') : [];
+  const ids = [
+    ...incident.map(({ id }) => id),
+    ...waiting.filter(({ cause }) => cause === 'incident').map(({ recordId }) => recordId),
+  ];
+  const done = [];
+  for (const id of ids) done.push(await api.post(`${pathOf('incidents', { id })}/acknowledge`));
+  return done;
+}
 
 const incidents = {
   name: 'incidents',
@@ -29,9 +46,19 @@ const incidents = {
     ...whoAndWhere(office),
     Category: 'category',
     Description: 'description',
+    ...acknowledged(office),
     ...TO_COME,
   }),
-  commands: { list: newest('incidents', BY_JOB) },
+  commands: {
+    list: newest('incidents', BY_JOB),
+    'acknowledge [incident...]': {
+      about: 'take incidents off `attention`',
+      takes: { '--all': 'every one that is there' },
+      edits: 'incident',
+      columns: (office) => ({ Id: 'id', Description: 'description', ...acknowledged(office) }),
+      run: acknowledgeIncidents,
+    },
+  },
 };
 
 const photos = {

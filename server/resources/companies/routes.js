@@ -1,7 +1,7 @@
 import { form, required } from '../../../rules/fields.js';
 import { uploading } from '../../files/upload.js';
 import { maybe, record, string } from '../../http/shapes.js';
-import { recordForCrew } from '../../sync/journal.js';
+import { updateRows } from '../../sync/rows.js';
 import { dropPictureOf, takePicture } from '../pictures/changes.js';
 import { pictureUrl } from '../pictures/queries.js';
 import { allCompanies, localeField, replaceOfficeKey } from './queries.js';
@@ -23,8 +23,7 @@ async function ownCompany({ db, companyId, config }) {
 async function setLogo(context, logoId) {
   const { db, companyId } = context;
   await dropPictureOf(context, companyId, db.selectFrom('companies').select('logoId as pictureId'));
-  await db.updateTable('companies').set({ logoId }).where('id', '=', companyId).execute();
-  recordForCrew(context, 'memberships');
+  await updateRows(context, 'companies', companyId, { logoId });
   return ownCompany(context);
 }
 
@@ -43,8 +42,7 @@ export const office = [
     body: form({ locale: required(localeField) }),
     reply: companyShape,
     async handle(context) {
-      const { db, companyId, body } = context;
-      await db.updateTable('companies').set(body).where('id', '=', companyId).execute();
+      await updateRows(context, 'companies', context.companyId, context.body);
       return ownCompany(context);
     },
   },

@@ -1,25 +1,62 @@
 import { shiftDay } from '../../../rules/days.js';
 import { isCommitted } from '../../../rules/jobs.js';
 import { DAY } from '../../time.js';
-import { blockWarnings } from '../unavailability/queries.js';
-import { herJobs, inScheduleOrder } from './queries.js';
+import { workerName } from '../memberships/queries.js';
+import { inScheduleOrder, jobsOf } from './queries.js';
 
 const OVERLAPS_NAMED = 5;
 /** A job that began longer ago than this was warned about for its own length. */
 const LOOK_BACK_DAYS = 92;
 
-async function overlapWarnings({ db, companyId }, job) {
-  const others = herJobs({ db, companyId, userId: job.assigneeId })
-    .where('day', '>=', shiftDay(job.day, -LOOK_BACK_DAYS))
-    .where('day', '<=', job.lastDay)
-    .where('start', '<', job.end)
-    .where('end', '>', job.start)
-    .where('status', 'not in', ['declined', 'cancelled'])
+/** The company's other jobs that take up some of the same time. */
+export const jobsDuring = ({ db, companyId }, job) =>
+  inScheduleOrder(jobsOf(db, companyId))
+    .select(workerName('jobs', 'assigneeId').as('assigneeName'))
+    .where('jobs.day', '>=', shiftDay(job.day, -LOOK_BACK_DAYS))
+    .where('jobs.day', '<=', job.lastDay)
+    .where('jobs.start', '<', job.end)
+    .where('jobs.end', '>', job.start)
+    .where('jobs.status', 'not in', ['declined', 'cancelled'])
     .where('jobs.id', '!=', job.id);
-  return (await inScheduleOrder(others).limit(OVERLAPS_NAMED).execute()).map((other) => ({
-    code: 'overlap',
-    message: `It overlaps her ${other.status.replace('_', ' ')} job at ${other.propertyName} (${other.id}).`,
+
+/** A warning, with its worker's `userId`, for each block on a day that the job touches. */
+export async function blocksDuring({ db, companyId }, job) {
+  const blocks = await db
+    .selectFrom('unavailability')
+    .selectAll()
+    .where('companyId', '=', companyId)
+    .where((it) => it.between('date', job.day, job.lastDay))
+    .orderBy('date')
+    .execute();
+  return blocks.map(({ userId, date, reason }) => ({
+    userId,
+    code: 'day_blocked',
+    message: `She has blocked ${date}${reason ? `: ${reason}` : '.'}`,
   }));
+}
+
+export const clashWarning = ({ id, status, propertyName }) => ({
+  code: 'overlap',
+  message: `It overlaps her ${status.replace('_', ' ')} job at ${propertyName} (${id}).`,
+});
+
+const sharedPropertyWarning = ({ id, assigneeName, propertyName }) => ({
+  code: 'property_overlap',
+  message: `${assigneeName} is also booked at ${propertyName} at that time (${id}).`,
+});
+
+async function bookingWarnings(context, job) {
+  const others = jobsDuring(context, job).limit(OVERLAPS_NAMED);
+  const own = await others.where('jobs.assigneeId', '=', job.assigneeId).execute();
+  const colleagues = await others
+    .where('jobs.propertyId', '=', job.propertyId)
+    .where('jobs.assigneeId', '!=', job.assigneeId)
+    .execute();
+  return [
+    ...(await blocksDuring(context, job)).filter(({ userId }) => userId === job.assigneeId),
+    ...own.map(clashWarning),
+    ...colleagues.map(sharedPropertyWarning),
+  ];
 }
 
 /** What looks like a slip in a job that the office has just offered or changed. It is saved all the same. */
@@ -32,8 +69,7 @@ export async function warningsFor(context, job) {
     job.payCents == null && ['no_pay', 'It has no pay.'],
   ];
   return [
-    ...(isOpen ? await blockWarnings(context, job) : []),
-    ...(isOpen ? await overlapWarnings(context, job) : []),
+    ...(isOpen ? await bookingWarnings(context, job) : []),
     ...slips.filter(Boolean).map(([code, message]) => ({ code, message })),
   ];
 }
