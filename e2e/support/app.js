@@ -16,7 +16,8 @@ function translator(lng) {
   return words.t;
 }
 
-export const isApi = ({ pathname }) => !/^\/($|_expo|assets|favicon)/.test(pathname);
+export const isApi = ({ pathname }) =>
+  !/^\/($|_expo|assets|icons|favicon|manifest|sw\.js|index\.html)/.test(pathname);
 
 /** The app in a page, driven as she would: by what the screen says, in her language. */
 export function appIn(page, url, language = 'en') {

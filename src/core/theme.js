@@ -1,4 +1,4 @@
-import { configureFonts, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 
 export const colors = {
   primary: '#003F75',
@@ -51,18 +51,24 @@ export const STATUS_TONES = {
 };
 
 const bad = { color: 'danger', tint: 'dangerTint' };
-const needsAnswer = { color: 'warning', tint: 'warningTint' };
+const needsAttention = { color: 'warning', tint: 'warningTint' };
 const good = { color: 'success', tint: 'successTint' };
 
-/** The icon and the colours' names of each kind of notice, and of the row for unfinished jobs. */
+/** The icon and the colours' names of each kind of notice, and of the rows that point to other jobs. */
 export const NOTICE_TONES = {
   cancelled: { ...bad, icon: 'blocked' },
   reassigned: { ...bad, icon: 'blocked' },
   companyLost: { ...bad, icon: 'company' },
   undelivered: { ...bad, icon: 'problem' },
-  changed: { ...needsAnswer, icon: 'problem' },
-  reoffered: { ...needsAnswer, icon: 'synced' },
-  unfinished: { ...needsAnswer, icon: 'waiting' },
+  restored: { ...bad, icon: 'timeline' },
+  changed: { ...needsAttention, icon: 'problem' },
+  addressChanged: { ...needsAttention, icon: 'directions' },
+  payCorrected: { ...needsAttention, icon: 'extras' },
+  releaseRefused: { ...needsAttention, icon: 'problem' },
+  reoffered: { ...needsAttention, icon: 'synced' },
+  reopened: { ...needsAttention, icon: 'synced' },
+  unfinished: { ...needsAttention, icon: 'waiting' },
+  otherCompany: { ...needsAttention, icon: 'company' },
   raised: { ...good, icon: 'extras' },
   completed: { ...good, icon: 'sent' },
 };
@@ -77,7 +83,7 @@ export const TAB_BAR_HEIGHT = 60;
 export const CARD_SHADOW = '0 1px 4px rgba(0, 0, 0, 0.25)';
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   roundness: 2,
   fonts: configureFonts({
     config: {
@@ -88,7 +94,7 @@ export const paperTheme = {
     },
   }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.primary,
     secondary: colors.secondary,
     error: colors.danger,

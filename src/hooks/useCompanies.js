@@ -1,4 +1,5 @@
 import { useContext } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { CompanyContext } from '../core/CompanyContext';
 import { scheduleOf } from '../stores/selectors/schedule';
 import { activeMembershipOf, changeSettings, useSettingsStore } from '../stores/settingsStore';
@@ -29,6 +30,17 @@ const countUnanswered = ({ jobs }) => scheduleOf(jobs).unanswered.length;
 export function useUnansweredCount() {
   const { companyId } = useMembership();
   return useSyncStore(({ lists }) => (lists[companyId] ? countUnanswered(lists[companyId]) : 0));
+}
+
+/** How many jobs wait for her answer in each of her other companies that has any. */
+export function useUnansweredElsewhere() {
+  const { companyId } = useMembership();
+  return useSyncStore(
+    useShallow(({ lists }) => {
+      const counts = Object.entries(lists).map(([id, own]) => [id, countUnanswered(own)]);
+      return Object.fromEntries(counts.filter(([id, count]) => id !== companyId && count > 0));
+    }),
+  );
 }
 
 /** Her companies with their unanswered jobs counted; undefined until they have been fetched. */

@@ -1,9 +1,9 @@
 // Each hook follows as little of the store as it can, so that an answer redraws one card.
-import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { isCommitted, isOverdue, overlaps } from '../../rules/jobs';
 import { byFields } from '../../rules/order';
 import { deliveryOf } from '../stores/selectors/delivery';
+import { unreadNotesOf } from '../stores/selectors/notes';
 import { noticesOf } from '../stores/selectors/notices';
 import { scheduleOf, unfinishedOf } from '../stores/selectors/schedule';
 import { useSyncStore } from '../stores/syncStore';
@@ -11,7 +11,7 @@ import { useMembership } from './useCompanies';
 import { useFocusDay, useFromList, useListState } from './useList';
 import { useNow } from './useNow';
 
-/** Her time is one, whichever company holds it. */
+/** Whether the job overlaps one that she has accepted, in any of her companies. */
 const clashes = (job, lists) =>
   (job.status === 'pending' || isCommitted(job)) &&
   Object.values(lists).some(({ jobs }) =>
@@ -21,19 +21,20 @@ const clashes = (job, lists) =>
 const idsInOrder = (jobs) => [...jobs].sort(byFields('start', 'id')).map(({ id }) => id);
 
 /** A job with what its card says about her answer; `job` is undefined once it is no longer hers. */
-export function useAnswer(jobId) {
-  const { companyId } = useMembership();
+export function useAnswer(jobId, companyId) {
+  const active = useMembership();
   const answer = useSyncStore(
     useShallow((state) => {
-      const own = state.lists[companyId];
+      const own = state.lists[companyId ?? active.companyId];
       const job = own?.jobs.byId.get(jobId);
       return (
         job && {
           job,
-          address: own.properties.byId.get(job.propertyId)?.address,
+          address: job.address ?? own.properties.byId.get(job.propertyId)?.address,
           delivery: deliveryOf(job, state),
           clashes: clashes(job, state.lists),
-          termsBefore: noticesOf(state).find(({ offer }) => offer === job)?.before,
+          termsBefore: noticesOf(state).find(({ offer }) => offer === job)?.known,
+          unreadNotes: unreadNotesOf(job, own).length,
         }
       );
     }),
@@ -52,16 +53,11 @@ export function useSchedule(day) {
 export const useUnansweredByDay = () =>
   useFromList('jobs', (jobs) => scheduleOf(jobs).unansweredByDay);
 
-/** Her pending jobs, soonest first. One that she answers keeps its place, and its Undo, until she leaves. */
-export function useJobsToAnswer() {
-  const [listed, setListed] = useState([]);
-  const jobIds = useFromList('jobs', (jobs) => {
-    const kept = listed.flatMap((id) => jobs.byId.get(id) ?? []);
-    return idsInOrder(new Set([...kept, ...scheduleOf(jobs).unanswered]));
-  });
-  if (jobIds.some((id) => !listed.includes(id))) setListed(jobIds);
-  return { jobIds, state: useListState('jobs') };
-}
+/** Her pending jobs, soonest first. */
+export const useJobsToAnswer = () => ({
+  jobIds: useFromList('jobs', (jobs) => idsInOrder(scheduleOf(jobs).unanswered)),
+  state: useListState('jobs'),
+});
 
 export const useUnfinishedJobs = (today) =>
   useFromList('jobs', (jobs) => unfinishedOf(jobs, today).sort(byFields('start', 'id')));

@@ -22,10 +22,19 @@ export function useOutbox() {
   };
 }
 
-function tellResult(answered) {
-  const { offline, items, photos } = useSyncStore.getState();
-  if (offline) return showFailure(i18next.t('outbox.noConnection'));
-  if (!answered || items.some(isWaiting)) return showFailure(i18next.t('outbox.serverFailing'));
+const PROBLEM_WORDS = {
+  noSignal: 'outbox.noConnection',
+  noReply: 'outbox.noReply',
+  noServer: 'outbox.serverFailing',
+  appTooOld: 'outbox.appTooOld',
+};
+
+function tellResult() {
+  const { problem, items, photos } = useSyncStore.getState();
+  const forWifi = photos.filter(({ uploadState }) => uploadState === 'wifi').length;
+  if (problem) return showFailure(i18next.t(PROBLEM_WORDS[problem]));
+  if (items.some(isWaiting)) return showFailure(i18next.t('outbox.stuck'));
+  if (forWifi > 0) return showMessage(i18next.t('upload.wifiOnly', { count: forWifi }));
   if (photos.length > 0)
     return showMessage(i18next.t('outbox.photosLeft', { count: photos.length }));
   showMessage(i18next.t('outbox.synced'));
@@ -38,7 +47,8 @@ export function useSendNow() {
     const services = currentServices();
     setSending(true);
     await attempt(({ engine, photos }) => Promise.all([engine.sendHeld(), photos.retryAll()]));
-    tellResult(await services.sync());
+    await services.sync();
+    tellResult();
     setSending(false);
   }
   return { sending, sendNow };

@@ -3,6 +3,7 @@ import { dependentsOf } from '../services/sync/outbox/dependents';
 import { entryOf } from '../stores/selectors/entries';
 import { useSyncStore } from '../stores/syncStore';
 import { attempt, writeAbout } from './attempt';
+import { rearrangeLists } from './view/useArrangement';
 
 /** The other writes, and the number of photos, that go when those in these `slots` do. */
 function lossesOf(slots) {
@@ -17,9 +18,13 @@ function lossesOf(slots) {
   };
 }
 
+/** Runs a change by which she takes a row out of a list, and then lets the list close the gap. */
+const removeRow = (change) => attempt(change).then(rearrangeLists);
+
 /** "Got it" names the version that she read, so that a later change is still news. */
-const dismissNotice = ({ slots, change, companyId, title, when }) =>
-  attempt(async ({ engine }) => {
+const dismissNotice = ({ kind, slots, change, companyId, title, when }) =>
+  removeRow(async ({ engine }) => {
+    if (kind === 'restored') return engine.dismissRestore();
     if (change) {
       const seen = { id: change.id, updatedAt: change.updatedAt };
       await engine.enqueue(writeAbout({ companyId, title, start: when }, 'noticeSeen', seen));
@@ -41,16 +46,20 @@ export default function useOutboxActions() {
       ask({ name, losses, onConfirm });
     }
     const edit = (slot, text) => attempt(({ engine }) => engine.edit(slot, text));
+    const undoWith = (run, { slot }) =>
+      askIfMoreGoes('undo', [slot], () => run(({ engine }) => engine.undo(slot)));
     return {
-      undo: ({ slot }) =>
-        askIfMoreGoes('undo', [slot], () => attempt(({ engine }) => engine.undo(slot))),
+      /** On a job's card, which stays. */
+      undoAnswer: (entry) => undoWith(attempt, entry),
+      undo: (entry) => undoWith(removeRow, entry),
+      retry: ({ slot }) => attempt(({ engine }) => engine.retry(slot)),
       edit: (entry) => ask({ name: 'edit', entry, onConfirm: (text) => edit(entry.slot, text) }),
       sendAgain: ({ slot }) => edit(slot),
       discard: ({ slot }) =>
         ask({
           name: 'discard',
           losses: lossesOf([slot]),
-          onConfirm: () => attempt(({ engine }) => engine.discard(slot)),
+          onConfirm: () => removeRow(({ engine }) => engine.discard(slot)),
         }),
       dismiss: (notice) => askIfMoreGoes('dismiss', notice.slots, () => dismissNotice(notice)),
     };

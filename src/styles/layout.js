@@ -2,6 +2,9 @@ import { StyleSheet } from 'react-native';
 
 export default StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  // Stays at the bottom of a card that is taller than its text.
+  foot: { marginTop: 'auto' },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },

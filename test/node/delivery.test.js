@@ -16,11 +16,11 @@ function lineOf({ confirmed, shown, waiting }) {
   const job = { id: 'job', companyId: 'company', offeredAt: '1', updatedAt: '2' };
   const jobs = { confirmed: new Map([[job.id, { ...job, status: confirmed }]]) };
   const lists = { company: { jobs, catalog: { byId: new Map() } } };
-  const { action, standing } = deliveryOf(
+  const { action, state } = deliveryOf(
     { ...job, status: shown },
     { items: waiting.map(step), lists },
   );
-  return `${action} ${standing}`;
+  return `${action} ${state}`;
 }
 
 test('a card says Sent only when the office has the status that it shows', () => {

@@ -1,30 +1,24 @@
 import { StyleSheet } from 'react-native';
-import { Chip } from 'react-native-paper';
-import { colors, fonts } from '../../core/theme';
+import AppText from './AppText';
 
-/** A label on a colour. Paper's chip is a button, so this one is told to let taps through. */
+/** A label on a colour. Paper's chip is an animated button, too costly to draw on every card. */
 export default function AppChip({ label, color }) {
   return (
-    <Chip
-      accessible
-      accessibilityRole="text"
-      pointerEvents="none"
-      style={[styles.chip, { backgroundColor: color }]}
-      textStyle={styles.label}
-    >
+    <AppText variant="smallStrong" color="onDark" style={[styles.chip, { backgroundColor: color }]}>
       {label}
-    </Chip>
+    </AppText>
   );
 }
 
 const styles = StyleSheet.create({
-  chip: { alignSelf: 'flex-start', borderRadius: 14, borderWidth: 0 },
-  label: {
-    marginVertical: 4,
-    marginLeft: 10,
-    marginRight: 10,
-    fontFamily: fonts.bold,
-    fontSize: 13,
-    color: colors.onDark,
+  chip: {
+    alignSelf: 'flex-start',
+    // Wide enough for a job's chip before and after her answer, so the title beside it wraps the same.
+    minWidth: 82,
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    borderRadius: 14,
+    overflow: 'hidden',
+    textAlign: 'center',
   },
 });

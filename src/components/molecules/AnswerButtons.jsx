@@ -1,14 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import useI18n from '../../hooks/view/useI18n';
-import useSettled from '../../hooks/view/useSettled';
 import { layout } from '../../styles';
 import AppButton from '../atoms/AppButton';
 
-/** They rest for a moment when the terms change, so that she never answers ones that she has not seen. */
 export default function AnswerButtons({ job, jobActions }) {
   const { t } = useI18n();
   return (
-    <View pointerEvents={useSettled(job.offeredAt) ? undefined : 'none'} style={layout.wrap}>
+    <View style={[layout.wrap, layout.foot]}>
       <AppButton
         mode="outlined"
         color="danger"

@@ -5,27 +5,29 @@ import { layout } from '../../styles';
 import AppButton from '../atoms/AppButton';
 import DeliveryLine from './DeliveryLine';
 
-/** Where her answer stands. It is as tall as the buttons that it replaces, so no other card moves. */
-export default function AnswerStatus({ delivery, named, outboxActions }) {
+/** The one thing that she can do about her answer now, as `[label, onPress]`. */
+function buttonFor(job, delivery, { jobActions, outboxActions }) {
+  if (delivery.canUndo) return ['common.undo', () => outboxActions.undoAnswer(delivery)];
+  if (job.releaseReason) return ['release.takeBack', () => jobActions.takeBackRelease(job)];
+  if (delivery.canRetry) return ['common.retry', () => outboxActions.retry(delivery)];
+  return [];
+}
+
+/** Whether the office has her answer. It is as tall as Accept and Decline, whose place it takes. */
+export default function AnswerStatus({ job, delivery, action, actions }) {
   const { t } = useI18n();
-  const { standing, cause, action, canUndo, canEdit } = delivery;
+  const [label, onPress] = buttonFor(job, delivery, actions);
   return (
-    <View style={[layout.wrap, styles.row]}>
-      {canUndo && (
-        <AppButton
-          mode="outlined"
-          label={t('common.undo')}
-          onPress={() => outboxActions.undo(delivery)}
-        />
-      )}
+    <View style={[layout.wrap, layout.foot, styles.row]}>
+      {label && <AppButton key={label} mode="outlined" label={t(label)} onPress={onPress} />}
       <View aria-live="polite" style={styles.line}>
-        <DeliveryLine standing={standing} cause={cause} action={named && action} />
+        <DeliveryLine state={delivery.state} cause={delivery.cause} action={action} />
       </View>
-      {canEdit && (
+      {delivery.canEdit && (
         <AppButton
           mode="plain"
           label={t('common.edit')}
-          onPress={() => outboxActions.edit(delivery)}
+          onPress={() => actions.outboxActions.edit(delivery)}
         />
       )}
     </View>

@@ -1,19 +1,17 @@
+import { joined } from '../../helpers/wording';
 import useI18n from '../../hooks/view/useI18n';
 import ConfirmDialog from './ConfirmDialog';
 import ReasonDialog from './ReasonDialog';
 
 /** The dialog that `useJobActions` asks for. */
-export default function JobDialog({ name, job, onConfirm, onClose }) {
+export default function JobDialog(props) {
   const { t, format } = useI18n();
-  const about = `${job.propertyName} · ${format.moment(job.start)}`;
-  if (name === 'decline' || name === 'release')
-    return <ReasonDialog purpose={name} about={about} onSave={onConfirm} onClose={onClose} />;
+  const { name, job, onConfirm, onClose } = props;
+  if (name === 'decline' || name === 'release') return <ReasonDialog {...props} />;
   return (
     <ConfirmDialog
-      title={t(`ask.${name}.title`)}
-      about={about}
-      text={t(`ask.${name}.text`)}
-      label={t(`ask.${name}.label`)}
+      {...t(`ask.${name}`, { returnObjects: true })}
+      about={joined([job.propertyName, format.moment(job.start)])}
       color="primary"
       onConfirm={onConfirm}
       onClose={onClose}

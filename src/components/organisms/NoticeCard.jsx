@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, NOTICE_TONES } from '../../core/theme';
-import { joined, noticeHeadline, noticeTime } from '../../helpers/wording';
+import { joined, noticeWords, timeOf, titleOf, typeAndPay } from '../../helpers/wording';
 import useAnnouncement from '../../hooks/view/useAnnouncement';
 import useI18n from '../../hooks/view/useI18n';
 import { layout } from '../../styles';
@@ -8,34 +8,36 @@ import AppButton from '../atoms/AppButton';
 import AppText from '../atoms/AppText';
 import IconButton from '../atoms/IconButton';
 import AnswerButtons from '../molecules/AnswerButtons';
-import AnswerStatus from '../molecules/AnswerStatus';
+import NoticeLine from '../molecules/NoticeLine';
 import StatusLine from '../molecules/StatusLine';
-import TermChanges from '../molecules/TermChanges';
 import OutboxEntry from './OutboxEntry';
 
-/** The headline has already given these causes. */
-const isInHeadline = ({ cause }, kind) =>
-  [`job_${kind}`, 'membership_revoked'].includes(cause?.code);
+/** A lost company or a restore is about no one job, so it has a title of its own and no time. */
+function headingOf(notice, { headline, subject }, i18n) {
+  if (notice.kind === 'companyLost') return { title: headline };
+  if (notice.kind === 'restored') return { headline, title: subject };
+  return {
+    headline,
+    title: titleOf(notice, i18n) ?? i18n.t('notice.untitled'),
+    time: timeOf(notice, i18n),
+    detail: joined([notice.offer && typeAndPay(notice.offer, i18n), i18n.companyName]),
+  };
+}
 
-/** What the office did to one job, and what of hers did not get through; or a company that she lost. */
-export default function NoticeCard({ notice, actions: { jobActions, outboxActions } }) {
+/** What the office did, and what of hers it did not take. */
+export default function NoticeCard({ notice, actions: { jobActions, outboxActions }, children }) {
   const i18n = useI18n();
-  const { t, format, companyName } = i18n;
-  const { kind, terms, before, offer, heldAnswer, entries, photoCount } = notice;
-  const isCompany = kind === 'companyLost';
-  const headline = noticeHeadline(notice, i18n);
-  const title = isCompany ? headline : (notice.title ?? t('notice.untitled'));
+  const { t } = i18n;
+  const { kind, lines, offer, entries, photoCount } = notice;
+  const words = noticeWords(notice, i18n);
+  const { headline, title, time, detail } = headingOf(notice, words, i18n);
   const { icon, color, tint } = NOTICE_TONES[kind];
+  const message = lines.find((line) => line.message)?.message;
   const dismissal = {
-    label: t(notice.change ? 'notice.gotIt' : 'common.dismiss'),
+    label: t(notice.change || kind === 'restored' ? 'notice.gotIt' : 'common.dismiss'),
     onPress: () => outboxActions.dismiss(notice),
   };
-  const offerTerms = offer && [
-    t(`jobType.${offer.type}`),
-    offer.payCents && format.money(offer.payCents),
-  ];
-  const time = noticeTime(notice, i18n);
-  useAnnouncement(isCompany ? headline : `${headline} ${joined([title, time])}`, { once: true });
+  useAnnouncement(`${words.headline} ${words.subject}`.trim(), { once: true });
 
   return (
     <View
@@ -45,36 +47,44 @@ export default function NoticeCard({ notice, actions: { jobActions, outboxAction
     >
       <View style={styles.top}>
         <View style={[layout.fill, styles.heading]}>
-          {!isCompany && <StatusLine role="alert" icon={icon} color={color} text={headline} />}
+          {headline && <StatusLine role="alert" icon={icon} color={color} text={headline} />}
           <AppText variant="title">{title}</AppText>
           {Boolean(time) && <AppText>{time}</AppText>}
-          {!isCompany && (
-            <AppText variant="small">{joined([...(offerTerms || []), companyName])}</AppText>
-          )}
+          {Boolean(detail) && <AppText variant="small">{detail}</AppText>}
         </View>
         {/* Beside Accept, a "Got it" button would read as a yes. */}
         {offer && <IconButton icon="remove" color="muted" {...dismissal} style={styles.close} />}
       </View>
-      {before && terms && <TermChanges before={before} after={terms} />}
+      {/* The buttons stand for the line that asks her to answer, and the entries for her refused answer. */}
+      {lines
+        .slice(1)
+        .filter(({ type }) => type !== 'refused' && !(offer && type === 'answerAgain'))
+        .map((line) => (
+          <NoticeLine key={line.term ?? line.type} line={line} />
+        ))}
+      {message && <AppText variant="strong">{t('notice.message', { message })}</AppText>}
+      {children}
       {entries.map((entry) => (
         <OutboxEntry
           key={entry.slot}
           entry={entry}
-          showsSubject={isCompany}
-          showsCause={!isInHeadline(entry, kind)}
+          showsSubject={kind === 'companyLost'}
+          showsCause={entry.cause?.code !== 'membership_revoked'}
           outboxActions={outboxActions}
         />
       ))}
       {photoCount > 0 && <StatusLine text={t('notice.photos', { count: photoCount })} />}
-      {heldAnswer && <AnswerStatus named delivery={heldAnswer} outboxActions={outboxActions} />}
-      {offer && <AnswerButtons job={offer} jobActions={jobActions} />}
-      {!offer && !heldAnswer && <AppButton mode="outlined" {...dismissal} />}
+      {offer ? (
+        <AnswerButtons job={offer} jobActions={jobActions} />
+      ) : (
+        <AppButton mode="outlined" {...dismissal} style={layout.foot} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: 12, gap: 8, borderWidth: 1, borderRadius: 10 },
+  notice: { flexGrow: 1, padding: 12, gap: 8, borderWidth: 1, borderRadius: 10 },
   top: { flexDirection: 'row', alignItems: 'flex-start' },
   heading: { gap: 2 },
   close: { marginTop: -12, marginRight: -12, alignItems: 'center', borderRadius: 10 },

@@ -1,4 +1,4 @@
-import { joined, writeName } from '../../helpers/wording';
+import { joined, titleOf, writeName } from '../../helpers/wording';
 import useI18n from '../../hooks/view/useI18n';
 import AppText from '../atoms/AppText';
 import ConfirmDialog from './ConfirmDialog';
@@ -12,7 +12,7 @@ export default function OutboxDialog({ name, entry, losses, onConfirm, onClose }
     return (
       <TextDialog
         title={t('common.edit')}
-        about={entry.title}
+        about={titleOf(entry, i18n)}
         schema={entry.textForm}
         initialText={entry.text ?? ''}
         confirm={{ label: t('common.save') }}

@@ -13,6 +13,7 @@ export default function OutboxEntry({ entry, showsSubject, showsCause = true, ou
     entry.canSendAgain && 'sendAgain',
     entry.canEdit && 'edit',
     entry.canUndo && 'undo',
+    entry.canRetry && 'retry',
     entry.canDiscard && 'discard',
   ].filter(Boolean);
   return (
@@ -22,7 +23,7 @@ export default function OutboxEntry({ entry, showsSubject, showsCause = true, ou
         {showsSubject && <AppText variant="small">{subjectName(entry, i18n)}</AppText>}
         {Boolean(entry.text) && <AppText selectable>{entry.text}</AppText>}
       </View>
-      <DeliveryLine standing={entry.standing} cause={showsCause && entry.cause} />
+      <DeliveryLine state={entry.state} cause={showsCause && entry.cause} />
       {offered.length > 0 && (
         <View style={layout.wrap}>
           {offered.map((action) => (

@@ -1,6 +1,7 @@
 import { createContext, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createFormat } from '../../helpers/format';
+import { problemWords } from '../../helpers/wording';
 
 export const I18nContext = createContext();
 
@@ -16,14 +17,7 @@ export function useI18nFor({ utcOffsets, currency, companyName, isOneOfSeveral }
       companyName,
       /** The company's name, where she has others that it could be taken for. */
       namedCompany: isOneOfSeveral ? companyName : undefined,
-      /** Words a coded problem. */
-      explain: ({ code, field, params }) =>
-        t([`errors.${code}`, 'errors.unknown'], {
-          ...params,
-          // A code can have words of its own for one field, under `<code>_<field>`.
-          context: field,
-          field: field && t(`fields.${field}`, field),
-        }),
+      explain: (problem) => problemWords(problem, { t }),
       /** Adds a badge's count to its control's label, for screen readers. */
       withUnanswered: (label, count) =>
         count ? `${label}, ${t('schedule.unanswered', { count })}` : label,

@@ -1,4 +1,4 @@
-// Outbox items as she is told of them.
+// An entry is an outbox item as the screens show it.
 import {
   canEdit,
   canSendAgain,
@@ -10,52 +10,58 @@ import {
 } from '../../services/sync/outbox/items.js';
 import { KINDS } from '../../services/sync/outbox/kinds/index.js';
 
-/** What the phone can truthfully say of the office's copy. Each has its words under `delivery`. */
-function standingOf(item, lists) {
+/** What the phone knows of whether the office has the item. Each state has its words under `delivery`. */
+function stateOf(item, lists) {
   if (!isWaiting(item) && !mayHaveArrived(item)) return 'refused';
   if (hasTakenEffect(item, lists)) return 'sent';
   if (!isWaiting(item)) return 'unsure';
   if (isStuck(item)) return 'stuck';
-  return item.handedOver ? 'unconfirmed' : 'unsent';
+  if (item.handedOver) return 'unconfirmed';
+  return item.isBlocked ? 'blocked' : 'unsent';
 }
 
-function describe(item, standing, lists) {
-  const { slot, companyId, payload = {}, refusal, label: [title, when] = [] } = item;
+function describe(item, state, lists) {
+  const { slot, seq, companyId, payload = {}, refusal, label: [title, when] = [] } = item;
   const kind = KINDS[item.kind];
   const textForm = kind?.textForm?.(payload);
   const [textField] = Object.keys(textForm?.fields ?? {});
-  const isOpen = standing !== 'sent';
+  const isOpen = state !== 'sent';
   const isTextAtFault = refusal?.field === textField || canSendAgain(item);
   return {
     slot,
+    seq,
     companyId,
     title,
     when,
+    date: payload.date,
     payload,
     action: kind?.actionOf?.(payload) ?? item.kind ?? 'unreadable',
     itemName: lists[companyId]?.catalog.byId.get(payload.itemId)?.name,
-    standing,
+    state,
     cause: isOpen ? refusal : undefined,
     text: payload[textField],
     textForm,
     canUndo: isOpen && canUndo(item),
     canEdit: isOpen && Boolean(textForm) && canEdit(item) && (!refusal || isTextAtFault),
     canSendAgain: canSendAgain(item),
+    canRetry: isOpen && isStuck(item),
     canDiscard: isStuck(item),
   };
 }
 
-const known = new WeakMap();
+const entries = new WeakMap();
 
-/** An item that stands as it did gives the same entry, so that its card is not drawn again. */
+/** An unchanged item gives the same entry, so that its card is not drawn again. */
 export function entryOf(item, lists = {}) {
-  const standing = standingOf(item, lists);
-  const last = known.get(item);
-  if (last?.standing !== standing || (item.payload?.itemId && !last.itemName))
-    known.set(item, describe(item, standing, lists));
-  return known.get(item);
+  const state = stateOf(item, lists);
+  const last = entries.get(item);
+  if (last?.state !== state || (item.payload?.itemId && !last.itemName))
+    entries.set(item, describe(item, state, lists));
+  return entries.get(item);
 }
 
-/** One of her steps on this job, or her request to be released from it. */
+const ANSWER_KINDS = ['step', 'release', 'releaseWithdrawn'];
+
+/** One of her steps on this job, her request to be released from it, or taking that back. */
 export const isAnswerTo = (jobId, { kind, payload }) =>
-  (kind === 'step' || kind === 'release') && payload.jobId === jobId;
+  ANSWER_KINDS.includes(kind) && payload.jobId === jobId;

@@ -1,109 +1,164 @@
-// A notice joins what the office changed about a job to what of hers did not get through on it.
+// The notices on her screen. One job has at most one: what the office changed, and what of hers it refused.
+import { describeNotice } from '../../../rules/notices.js';
 import { byFields } from '../../../rules/order.js';
+import { covers } from '../../services/sync/cache/view.js';
 import { COMPANY_LOST, isOfLostCompany, isWaiting } from '../../services/sync/outbox/items.js';
+import { isAnswered } from './delivery.js';
 import { entryOf, isAnswerTo } from './entries.js';
 
-const KIND_OF_REFUSAL = {
-  job_cancelled: 'cancelled',
-  job_reassigned: 'reassigned',
-  job_changed: 'changed',
-};
+/** The app queues these by itself, so their failure is nothing for her to act on. */
+const AUTOMATIC_KINDS = [COMPANY_LOST, 'noticeSeen', 'noteRead', 'restoreReport'];
+const isOwnWork = ({ kind }) => !AUTOMATIC_KINDS.includes(kind);
 
-const OFFERS = ['changed', 'reoffered'];
+/** These say what the office had done at the time. The notice's other lines say how it is now. */
+const OFFICE_CODES = ['job_cancelled', 'job_reassigned', 'job_changed'];
 
-/** An item that only told the office what she had read is of no interest to her. */
-const isHerWork = ({ kind }) => kind !== COMPANY_LOST && kind !== 'noticeSeen';
-
-const asksForAnswer = (change) => change.after?.status === 'pending';
-
-function kindOf({ change, refused }) {
-  if (change?.kind === 'changed' && !asksForAnswer(change)) return 'raised';
-  const causes = refused.map(({ refusal }) => KIND_OF_REFUSAL[refusal.code]);
-  return change?.kind ?? causes.filter(Boolean).at(-1) ?? 'undelivered';
-}
+const headlineOnly = (kind) => ({ kind, lines: [{ type: kind }] });
+const slotsOf = (items) => items.map(({ slot }) => slot);
 
 function lostCompanyNotice({ key, companyId, refused }, { lists, photos }) {
   const loss = refused.find(({ kind }) => kind === COMPANY_LOST);
   return {
+    ...headlineOnly('companyLost'),
     key,
     companyId,
-    kind: 'companyLost',
     title: loss?.label[0],
     company: loss?.payload,
-    entries: refused.filter(isHerWork).map((item) => entryOf(item, lists)),
+    entries: refused.filter(isOwnWork).map((item) => entryOf(item, lists)),
     photoCount: photos.filter((photo) => photo.companyId === companyId).length,
-    slots: refused.map(({ slot }) => slot),
+    slots: slotsOf(refused),
   };
 }
 
-/** What is left of a notice after her waiting `answer`, and after one that the office already has. */
-function stillOpen({ key, refused, change }, job, answer) {
-  const isAnswered = change && asksForAnswer(change) && job && job.status !== 'pending';
+/** The terms that she last acted on: those in the office's notice, or those of a later refused answer. */
+function knownTerms(before, answer) {
+  const answered = answer?.label?.[2];
+  if (!before || !answered) return before ?? answered;
+  const isLater =
+    answered.offerId !== before.offerId && answer.payload.updatedAt >= before.offeredAt;
+  return isLater ? answered : before;
+}
+
+/** The job as it is now: null if it is no longer hers, and undefined if the phone cannot tell. */
+function currentJob(jobId, jobs, change, known) {
+  if (jobs?.byId.has(jobId)) return jobs.byId.get(jobId);
+  if (change) return change.after;
+  return jobs && covers(jobs, known?.day) ? null : undefined;
+}
+
+/** A refused answer's entry, with a cause that is still true of the job. */
+function withCurrentCause(entry, job) {
+  const code = entry.cause?.code;
+  if (code === 'status_conflict' && job)
+    return { ...entry, cause: { code, params: { status: job.status } } };
+  return OFFICE_CODES.includes(code) ? { ...entry, cause: undefined } : entry;
+}
+
+/** Leaves out what she has dealt with by answering again, whether or not the office has that answer yet. */
+function stillOpen({ key, change, refused }, job, items) {
+  const waiting = items.findLast((item) => isWaiting(item) && isAnswerTo(key, item));
   return {
-    change: isAnswered ? undefined : change,
-    refused: refused.filter((item) => !(isAnswerTo(key, item) && item.seq < answer?.seq)),
+    change: change?.after?.status === 'pending' && job && isAnswered(job) ? undefined : change,
+    refused: refused.filter((item) => !(isAnswerTo(key, item) && item.seq < waiting?.seq)),
   };
 }
 
-/** Gives nothing once she has answered again, except while that Accept is held for its Undo. */
+/** The notice of one job, ticket or other record, or none if nothing is left to tell. */
 function recordNotice(group, { items, lists }) {
   const { key, companyId } = group;
-  const job = lists[companyId]?.jobs.byId.get(key);
-  const answer = items.filter((item) => isWaiting(item) && isAnswerTo(key, item)).at(-1);
-  const open = stillOpen(group, job, answer);
-  const isHeld = Boolean(answer?.isHeld) && OFFERS.includes(kindOf(group));
-  const { change, refused } = isHeld ? group : open;
-  if (!change && refused.length === 0) return [];
+  const jobs = lists[companyId]?.jobs;
+  const { change, refused } = stillOpen(group, jobs?.byId.get(key), items);
+  const answer = refused.findLast((item) => isAnswerTo(key, item));
+  const known = knownTerms(change?.before, answer);
+  const job = currentJob(key, jobs, change, known);
+  const entries = refused.map((item) =>
+    isAnswerTo(key, item) ? withCurrentCause(entryOf(item, lists), job) : entryOf(item, lists),
+  );
+  const entry = entries[refused.indexOf(answer)];
+  const described =
+    (change || answer) &&
+    describeNotice({
+      known,
+      job,
+      refused: answer && { step: entry.action, code: answer.refusal.code },
+      releaseRefusal: change?.releaseRefusal,
+    });
+  if (!described && refused.length === 0) return [];
 
-  const kind = kindOf({ change, refused });
-  const isOffer = OFFERS.includes(kind);
-  const terms = (isOffer && job) || change?.after || change?.before;
-  const [title, when] = terms ? [terms.propertyName, terms.start] : (refused[0].label ?? []);
-  // A step's label holds the terms that it answered.
-  const before = change?.before ?? refused.find(({ kind }) => kind === 'step')?.label?.[2];
+  const { kind, terms, lines } = described ?? headlineOnly('undelivered');
+  const asksForAnswer = lines.some(({ type }) => type === 'answerAgain');
   return {
     key,
     companyId,
     kind,
-    title,
-    when,
     terms,
-    before: isOffer || kind === 'raised' ? before : undefined,
-    change: open.change,
-    offer: isOffer && job?.status === 'pending' ? job : undefined,
-    heldAnswer: isHeld ? entryOf(answer, lists) : undefined,
-    entries: open.refused.map((item) => entryOf(item, lists)),
-    slots: open.refused.map(({ slot }) => slot),
+    lines: lines.map((line) => (line.type === 'refused' ? { ...line, entry } : line)),
+    title: terms?.propertyName ?? entries[0]?.title,
+    when: terms?.start ?? entries[0]?.when,
+    date: entries[0]?.date,
+    known,
+    change,
+    offer: asksForAnswer ? jobs?.byId.get(key) : undefined,
+    entries,
+    slots: slotsOf(refused),
   };
 }
 
+function restoredJob({ jobId, companyId, had, now = null }) {
+  const [, ...lines] = describeNotice({ known: had, job: now, isRestored: true }).lines;
+  return {
+    jobId,
+    companyId,
+    terms: had ?? now,
+    lines: had ? lines : [{ type: 'returned' }, ...lines],
+  };
+}
+
+/** One for all her companies, since they share the server that was restored. */
+const restoreNotice = ({ restore: { id, jobs, missing }, memberships }) => ({
+  ...headlineOnly('restored'),
+  key: `restore ${id}`,
+  companyId: (jobs[0] ?? memberships?.[0])?.companyId,
+  jobs: jobs.map(restoredJob),
+  missing,
+  entries: [],
+  slots: [],
+});
+
+/** The office's notices and her refused writes, by record. All that is left of a lost company is one group. */
 function groupsOf({ items, lists }) {
   const groups = new Map();
   const groupAt = (key, companyId) =>
     groups.get(key) ?? groups.set(key, { key, companyId, refused: [] }).get(key);
   for (const [companyId, { notices }] of Object.entries(lists))
     for (const change of notices.rows) groupAt(change.jobId, companyId).change = change;
+  const lost = new Set(items.filter(isOfLostCompany).map(({ companyId }) => companyId));
   for (const item of items.filter((it) => !isWaiting(it))) {
     const { companyId, payload, slot } = item;
-    const key = isOfLostCompany(item) ? companyId : (payload?.jobId ?? payload?.ticketId ?? slot);
+    const isLeftOver = isOfLostCompany(item) || (lost.has(companyId) && !lists[companyId]);
+    const key = isLeftOver ? companyId : (payload?.jobId ?? payload?.ticketId ?? slot);
     groupAt(key, companyId).refused.push(item);
   }
   return [...groups.values()];
 }
 
-const known = new WeakMap();
+function allNotices(state) {
+  const notices = groupsOf(state).flatMap((group) =>
+    group.refused.some(isOfLostCompany)
+      ? lostCompanyNotice(group, state)
+      : recordNotice(group, state),
+  );
+  return [
+    ...(state.restore ? [restoreNotice(state)] : []),
+    ...notices.filter(({ when }) => !when),
+    ...notices.filter(({ when }) => when).sort(byFields('when', 'key')),
+  ];
+}
+
+const noticesByState = new WeakMap();
 
 /** Every notice in a snapshot of the store, of all her companies, soonest job first. */
 export function noticesOf(state) {
-  if (!known.has(state)) {
-    const notices = groupsOf(state).flatMap((group) =>
-      group.refused.some(isOfLostCompany)
-        ? lostCompanyNotice(group, state)
-        : recordNotice(group, state),
-    );
-    const undated = notices.filter(({ when }) => !when);
-    const dated = notices.filter(({ when }) => when).sort(byFields('when', 'key'));
-    known.set(state, [...undated, ...dated]);
-  }
-  return known.get(state);
+  if (!noticesByState.has(state)) noticesByState.set(state, allNotices(state));
+  return noticesByState.get(state);
 }

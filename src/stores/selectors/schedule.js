@@ -1,7 +1,7 @@
 import { shiftDay } from '../../../rules/days.js';
 import { isCommitted, touchesDay } from '../../../rules/jobs.js';
 
-const known = new WeakMap();
+const schedules = new WeakMap();
 
 function daysOf(job) {
   const days = [job.day];
@@ -9,14 +9,16 @@ function daysOf(job) {
   return days;
 }
 
-function indexed(jobs) {
+function indexed({ rows, windows }) {
   const index = { byDay: new Map(), unansweredByDay: new Map(), unanswered: [], committed: [] };
-  for (const job of jobs) {
+  // Earlier jobs that she took on are here only while she looks at their month, so they are not counted.
+  const from = windows.find(({ to }) => !to)?.from;
+  for (const job of rows) {
     for (const day of daysOf(job)) {
       if (!index.byDay.has(day)) index.byDay.set(day, []);
       index.byDay.get(day).push(job);
     }
-    if (isCommitted(job)) index.committed.push(job);
+    if (isCommitted(job) && !(job.lastDay < from)) index.committed.push(job);
     if (job.status !== 'pending') continue;
     index.unansweredByDay.set(job.day, (index.unansweredByDay.get(job.day) ?? 0) + 1);
     index.unanswered.push(job);
@@ -28,9 +30,9 @@ function indexed(jobs) {
  * What the screens ask of a list of jobs, worked out once for each version of the list. A job is
  * listed on every day that it touches, and counted on its first.
  */
-export function scheduleOf({ rows }) {
-  if (!known.has(rows)) known.set(rows, indexed(rows));
-  return known.get(rows);
+export function scheduleOf(jobs) {
+  if (!schedules.has(jobs)) schedules.set(jobs, indexed(jobs));
+  return schedules.get(jobs);
 }
 
 /** The jobs that she took on for a day before `today`, and has not completed. */

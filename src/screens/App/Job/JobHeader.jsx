@@ -1,20 +1,19 @@
 import { useContext } from 'react';
-import { View } from 'react-native';
 import StripedCard from '../../../components/atoms/StripedCard';
 import CardSummary from '../../../components/molecules/CardSummary';
 import DetailRow from '../../../components/molecules/DetailRow';
 import JobAnswer from '../../../components/organisms/JobAnswer';
+import SteadyCard from '../../../components/organisms/SteadyCard';
 import { ActionsContext } from '../../../core/ActionsContext';
 import useI18n from '../../../hooks/view/useI18n';
-import useSettled from '../../../hooks/view/useSettled';
 
-/** A new offer can put Accept where Start was, so the header then takes no taps for a moment. */
+/** A new offer can put Accept where Start was, so she is first asked to look at it. */
 export default function JobHeader({ answer, children }) {
   const { t, format } = useI18n();
   const actions = useContext(ActionsContext);
   const { job } = answer;
   return (
-    <View pointerEvents={useSettled(job.offeredAt) ? undefined : 'none'}>
+    <SteadyCard job={job} delivery={answer.delivery}>
       <StripedCard status={job.status} role="group" aria-label={t('job.title')}>
         <CardSummary title={job.propertyName} status={job.status} detail={format.dayAndSpan(job)} />
         <DetailRow label={t('job.type')} value={t(`jobType.${job.type}`)} />
@@ -28,6 +27,6 @@ export default function JobHeader({ answer, children }) {
         <JobAnswer answer={answer} actions={actions} />
         {children}
       </StripedCard>
-    </View>
+    </SteadyCard>
   );
 }

@@ -1,16 +1,16 @@
 import { useNotices } from '../../../hooks/useNotices';
 import useI18n from '../../../hooks/view/useI18n';
-import CardList from '../shared/CardList';
 import LiveNoticeCard from '../shared/LiveNoticeCard';
 import ScreenLayout from '../shared/ScreenLayout';
+import SteadyList from '../shared/SteadyList';
 
 export default function NoticesScreen() {
   const { t } = useI18n();
   return (
     <ScreenLayout title={t('notice.title')}>
-      <CardList
-        data={useNotices()}
-        renderItem={({ item }) => <LiveNoticeCard notice={item} />}
+      <SteadyList
+        rows={useNotices()}
+        renderRow={(notice) => <LiveNoticeCard notice={notice} isGone={notice.isGone} />}
         state="ready"
         icon="sent"
         empty={t('notice.none')}

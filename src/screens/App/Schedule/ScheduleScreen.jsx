@@ -2,14 +2,12 @@ import { useCallback, useDeferredValue, useState } from 'react';
 import ToAnswerButton from '../../../components/molecules/ToAnswerButton';
 import DayStrip from '../../../components/organisms/DayStrip';
 import { useUnansweredCount } from '../../../hooks/useCompanies';
-import { useSchedule, useUnansweredByDay, useUnfinishedJobs } from '../../../hooks/useJobs';
-import { useHasNotices } from '../../../hooks/useNotices';
+import { useSchedule, useUnansweredByDay } from '../../../hooks/useJobs';
 import { useToday } from '../../../hooks/useNow';
 import useI18n from '../../../hooks/view/useI18n';
-import CardList from '../shared/CardList';
-import LiveJobCard from '../shared/LiveJobCard';
 import ScreenLayout from '../shared/ScreenLayout';
-import ScheduleAlerts from './ScheduleAlerts';
+import { useNoticeRows, useOtherCompanyRows, useUnfinishedRows } from './alerts';
+import JobList from './JobList';
 
 // The counts follow the store themselves, and a frame after the card that she answered.
 function LiveDayStrip(props) {
@@ -30,15 +28,18 @@ function useDay(today, params) {
   return [(picked.params === params ? picked.day : params?.day) ?? today, pick];
 }
 
+function DayList({ day, today }) {
+  const { t } = useI18n();
+  const alerts = [...useNoticeRows(), ...useOtherCompanyRows(), ...useUnfinishedRows(day, today)];
+  return (
+    <JobList {...useSchedule(day)} alerts={alerts} icon="schedule" empty={t('schedule.empty')} />
+  );
+}
+
 export default function ScheduleScreen({ navigation, route }) {
   const { t } = useI18n();
   const today = useToday();
   const [day, pick] = useDay(today, route.params);
-  const { jobIds, state } = useSchedule(day);
-  const earlier = useUnfinishedJobs(today);
-  const unfinished = day === today ? earlier : [];
-  const hasAlerts = useHasNotices() || unfinished.length > 0;
-
   return (
     <ScreenLayout
       isTab
@@ -46,17 +47,8 @@ export default function ScheduleScreen({ navigation, route }) {
       action={<LiveToAnswerButton onPress={() => navigation.navigate('ToAnswer')} />}
     >
       <LiveDayStrip day={day} today={today} onPick={pick} />
-      <CardList
-        // Each day has its own list, which starts at the top.
-        key={day}
-        data={jobIds}
-        keyExtractor={String}
-        renderItem={({ item }) => <LiveJobCard jobId={item} />}
-        state={state}
-        icon="schedule"
-        empty={t('schedule.empty')}
-        header={hasAlerts && <ScheduleAlerts unfinished={unfinished} />}
-      />
+      {/* Each day has its own list, which starts at the top. */}
+      <DayList key={day} day={day} today={today} />
     </ScreenLayout>
   );
 }

@@ -1,47 +1,35 @@
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import ListState from '../../../components/molecules/ListState';
 import { syncNow, usePullToRefresh } from '../../../hooks/useList';
-import useMovedRows from '../../../hooks/view/useMovedRows';
+import { rearrangeLists } from '../../../hooks/view/useArrangement';
 import { layout } from '../../../styles';
 
-const HEADER = 'header';
-const ownKey = (item) => item.key ?? item.id;
-
 /**
- * A list of cards: virtualised, refreshed by a pull, and saying why when it has no rows. A row that
- * has just moved takes no taps, since they were aimed at what was there before.
+ * A list of cards: virtualised, refreshed by a pull, and saying why when it has no rows. One that
+ * has other rows than its own kind says itself whether it `isEmpty`.
  */
 export default function CardList({
   data,
-  keyExtractor = ownKey,
-  renderItem,
+  isEmpty = data.length === 0,
   state,
   icon,
   empty,
   header,
+  footer,
   ...props
 }) {
-  const rows = useMovedRows([...(header ? [HEADER] : []), ...data.map(keyExtractor)]);
-  const asRow = (key, content) => (
-    <View
-      pointerEvents={rows.hasMoved(key) ? 'none' : undefined}
-      onLayout={({ nativeEvent }) => rows.onRowLayout(key, nativeEvent.layout)}
-      style={layout.stack}
-    >
-      {content}
-    </View>
-  );
-  // A grid's tiles size themselves, and a tap on one only opens it.
-  const renderRow = (row) => asRow(keyExtractor(row.item), renderItem(row));
+  const { refreshing, onRefresh } = usePullToRefresh();
+  const why = isEmpty && <ListState state={state} icon={icon} empty={empty} onRetry={syncNow} />;
   return (
     <FlatList
-      {...usePullToRefresh()}
+      refreshing={refreshing}
+      onRefresh={() => onRefresh().then(rearrangeLists)}
       data={data}
-      keyExtractor={keyExtractor}
-      renderItem={props.numColumns ? renderItem : renderRow}
       contentContainerStyle={layout.content}
-      ListHeaderComponent={header ? asRow(HEADER, header) : undefined}
-      ListEmptyComponent={<ListState state={state} icon={icon} empty={empty} onRetry={syncNow} />}
+      ListHeaderComponent={header || undefined}
+      ListHeaderComponentStyle={layout.stack}
+      ListFooterComponent={why || footer || undefined}
+      ListFooterComponentStyle={[layout.stack, layout.grow]}
       {...props}
     />
   );

@@ -1,0 +1,22 @@
+// A list with answers is arranged (sorted, and its cards sized) only at moments that she chooses.
+// In between nothing in it moves, so a tap always lands on what she aimed at.
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, useEffect } from 'react';
+import { AppState, useWindowDimensions } from 'react-native';
+import { create } from 'zustand';
+
+export const ArrangementContext = createContext();
+
+const useRequests = create(() => ({ count: 0 }));
+
+export const rearrangeLists = () => useRequests.setState(({ count }) => ({ count: count + 1 }));
+
+/** A value that changes when she leaves or returns to the screen or the app, or on `rearrangeLists`. */
+export default function useArrangement() {
+  const { width, fontScale } = useWindowDimensions();
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', rearrangeLists);
+    return () => subscription.remove();
+  }, []);
+  return [useIsFocused(), useRequests(({ count }) => count), width, fontScale].join();
+}
