@@ -40,6 +40,8 @@ module.exports = {
     // Plugins finish in reverse order, so this one has the last word.
     './plugins/withoutPushEntitlement',
     './plugins/withBackgroundLaunch',
+    './plugins/withoutDocumentsBackup',
+    './plugins/withConnectionPing',
     // iOS 27 ends an app at launch unless it has the scene life cycle.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: NAVY }],

@@ -130,6 +130,18 @@ function testEveryBuild() {
     ]);
   });
 
+  test('Android pings its HTTP/2 connections, from before React Native makes its client', () => {
+    const application = read('android/app/src/main/java/com/cleaningcrew/field/MainApplication.kt');
+    assert.deepEqual(application.match(/pingInterval\(20,|loadReactNative\(/g), [
+      'pingInterval(20,',
+      'loadReactNative(',
+    ]);
+  });
+
+  test('iOS keeps the queued photos out of its backup', () => {
+    assert.equal(read(`${IOS}/AppDelegate.swift`).match(/isExcludedFromBackup = true/g).length, 1);
+  });
+
   test('both open on the sign-in redirect', () => {
     const scheme = 'com.cleaningcrew.field';
     assert.ok(infoPlist.CFBundleURLTypes.some((it) => it.CFBundleURLSchemes.includes(scheme)));

@@ -1,7 +1,7 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-// The documents folder, which unlike the cache the system never empties.
+// The documents folder, which unlike the cache the system never empties. A config plugin keeps it out of iCloud.
 const folder = () => new Directory(Paths.document, 'photos');
 const fileOf = (id) => new File(folder(), `${id}.jpg`);
 

@@ -1,17 +1,25 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-// The documents folder, which unlike the cache the system never empties.
-const folder = () => new Directory(Paths.document, 'pictures');
+// iCloud backs up the documents folder, but not the cache. What the system clears is fetched again.
+const folder = () => new Directory(Paths.cache, 'pictures');
 const fileOf = (name) => new File(folder(), name);
+
+/** Up to 0.2.0 the pictures were kept in the documents folder. */
+async function moveFromDocuments() {
+  const old = new Directory(Paths.document, 'pictures');
+  if (!old.exists) return;
+  folder().create({ idempotent: true });
+  for (const file of old.list()) if (!fileOf(file.name).exists) await file.move(fileOf(file.name));
+  old.delete();
+}
 
 /** The office's pictures that are kept for when she has no signal. */
 export const pictureFiles = {
-  list: async () =>
-    (folder().exists ? folder().list() : []).map(({ name, uri, size }) => ({
-      name,
-      uri,
-      bytes: size,
-    })),
+  async list() {
+    await moveFromDocuments();
+    const files = folder().exists ? folder().list() : [];
+    return files.map(({ name, uri, size }) => ({ name, uri, bytes: size }));
+  },
   /** Gives its URI. It gets its name once it is whole, so a kill never leaves half a picture. */
   async save(name, bytes) {
     folder().create({ idempotent: true });
