@@ -1,3 +1,5 @@
+import { proxyPage } from './network.js';
+
 const UPLOAD_MS = 200;
 const SLOW_UPLOAD_MS = 600_000;
 const NEVER = new Promise(() => {});
@@ -30,6 +32,8 @@ export function createFiles({ timeline, server, network, device, run }) {
       timeline.schedule(takesMs, async () => {
         if (!run.alive || signal.aborted) return;
         if (fault === 'fail') return reject(new Error('reset'));
+        const page = proxyPage(network, { method: 'POST', url });
+        if (page) return resolve({ ...page, body: page.data });
         const deliver = () => server.receiveUpload({ url, headers, bytes, fields });
         if (fault === 'duplicate') await deliver();
         const reply = await deliver();

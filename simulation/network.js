@@ -39,6 +39,22 @@ export const FAULTS = {
   portal403: ({ answer }) => answer(portal(403)),
 };
 
+/** What a proxy in front of the server refuses, every time, with a page of its own. Each gives that page's status. */
+export const PROXIES = {
+  none: () => undefined,
+  firewall: ({ text }) => text?.includes('../') && 403,
+  noPatch: ({ method }) => method === 'PATCH' && 405,
+  noBatch: ({ url }) => url === '/batch' && 404,
+  noUploads: ({ url }) => url === '/photos' && 413,
+  noWrites: ({ method, url }) => method !== 'GET' && !url.startsWith('/auth/') && 403,
+  serverDown: () => 502,
+};
+
+export function proxyPage(network, request) {
+  const status = PROXIES[network.proxy](request);
+  return status && { status, headers: { 'content-type': 'text/html' }, data: '<h1>Refused</h1>' };
+}
+
 function trafficOf({ method, url }) {
   if (url.startsWith('/me/changes')) return 'feed';
   return method === 'GET' || url.startsWith('/auth/') ? 'read' : 'write';
@@ -48,6 +64,7 @@ function trafficOf({ method, url }) {
 export function createNetwork(timeline, server, userId) {
   const network = {
     online: true,
+    proxy: 'none',
     faults: { read: [], write: [], feed: [] },
     hasSafetyNet: true,
     log: [],
@@ -82,7 +99,7 @@ export function createNetwork(timeline, server, userId) {
           url: config.url,
           params: network.hasSafetyNet ? config.params : params,
         }),
-        headers: { ...config.headers },
+        headers: { ...config.headers, ...network.headers },
         body: isPacked ? Buffer.from(config.data) : config.data,
         text: isPacked ? String(gunzipSync(config.data)) : config.data,
       };
@@ -113,7 +130,9 @@ export function createNetwork(timeline, server, userId) {
       config.signal.addEventListener('abort', () => finish(reject, new Error('aborted')));
       server.connections.add(drop);
       const fault = network.online ? (network.faults[traffic].shift() ?? 'none') : 'lostRequest';
-      FAULTS[fault]({ deliver, answer, drop });
+      const page = proxyPage(network, request);
+      if (page) answer(page);
+      else FAULTS[fault]({ deliver, answer, drop });
     });
 
   return network;

@@ -8,15 +8,20 @@ import { useMembership } from './useCompanies';
 
 const NO_LIST = { rows: [], byId: new Map(), confirmed: new Map(), windows: [] };
 
+const STATE_OF_PROBLEM = {
+  noSignal: 'offline',
+  noReply: 'offline',
+  noServer: 'failed',
+  appTooOld: 'failed',
+};
+
 const services = () => useSessionStore.getState().services;
 
 export const syncNow = () => services()?.sync();
 
 /** Why something that has not been fetched is not here: `loading`, `offline` or `failed`. */
 export const useMissingState = (isHere) =>
-  useSyncStore(({ offline, failing }) =>
-    isHere ? 'ready' : offline ? 'offline' : failing ? 'failed' : 'loading',
-  );
+  useSyncStore(({ problem }) => (isHere ? 'ready' : (STATE_OF_PROBLEM[problem] ?? 'loading')));
 
 /** What `pick` makes of one of the company's lists. Its user is drawn again only when that changes. */
 export function useFromList(collection, pick) {

@@ -15,7 +15,7 @@ async function withSecondCompany() {
 
 const stepsOf = (phone) => phone.items().filter(({ kind }) => kind === 'step');
 
-test('after a revoke, whoever holds the phone sees only a count and the cause', async () => {
+test('after a revoke, nothing is left open but a count, the cause, and whose session it was', async () => {
   const { phone, job, decline, addProof, wait, office, worker, restart } = await scene();
   phone.setOnline(false);
   await decline(job);
@@ -24,7 +24,9 @@ test('after a revoke, whoever holds the phone sees only a count and the cause', 
   phone.setOnline(true);
   await wait(1000);
   await restart();
-  assert.deepEqual(phone.state, { ended: { reason: 'membership_revoked', unsent: 2 } });
+  assert.deepEqual(phone.state, {
+    ended: { reason: 'membership_revoked', email: worker.email, unsent: 2 },
+  });
 });
 
 test('a write refused with 403 at its first try was not delivered; after a lost reply it may have been', async () => {
@@ -73,7 +75,11 @@ test('her unsent items go out when she signs in after a password reset', async (
   const { resetUrl } = await office.post(`/office/memberships/${worker.membershipId}/reset`);
   phone.setOnline(true);
   await wait(1000);
-  assert.deepEqual(phone.state.ended, { reason: 'unauthenticated', unsent: 1 });
+  assert.deepEqual(phone.state.ended, {
+    reason: 'unauthenticated',
+    email: worker.email,
+    unsent: 1,
+  });
 
   await submitPage(transport, resetUrl, { password: 'a new password' });
   await signIn(phone, { email: worker.email, password: 'a new password' });

@@ -96,7 +96,7 @@ test('killed between undoing a record and removing its photo, no failure is left
 test('a record that arrived keeps its photo, though its replies failed and she discarded it', async () => {
   const { phone, job, wait, office, services, addWithPhoto } = await scene();
   services().photos.waitForWifi(true);
-  phone.network.faults.write.push(...Array(3).fill('errorAfterCommit'));
+  phone.network.faults.write.push(...Array(9).fill('errorAfterCommit'));
   await addWithPhoto('incident', { jobId: job.id, ...INCIDENT });
   await wait(5000);
   await phone.do(() => phone.engine().discard(phone.items()[0].slot));

@@ -13,7 +13,11 @@ test('a reply is lost and then the session expires: after sign-in it is sent, ap
   await wait(100);
   await expireSessions(worker);
   await wait(5000);
-  assert.deepEqual(phone.state.ended, { reason: 'unauthenticated', unsent: 1 });
+  assert.deepEqual(phone.state.ended, {
+    reason: 'unauthenticated',
+    email: worker.email,
+    unsent: 1,
+  });
 
   await signIn(phone, worker);
   await wait(1000);
@@ -106,7 +110,7 @@ test('a request that is never answered is aborted at 20 s, then retried', async 
   phone.network.faults.write.push('hang');
   await decline(job);
   await wait(19_900);
-  assert.deepEqual([writes().length, phone.engine().snapshot().offline], [1, false]);
+  assert.deepEqual([writes().length, phone.engine().snapshot().problem], [1, undefined]);
   await wait(1600);
   assert.deepEqual([writes().length, phone.items()], [2, []]);
 });

@@ -46,7 +46,7 @@ test('an office cancel comes in the reply to the poll, with a message, also afte
   );
 });
 
-test('coming to the foreground is one request before the poll, writes nothing, and ignores a wrong clock', async () => {
+test('coming to the foreground is one request before the poll, stores only the time, and ignores a wrong clock', async () => {
   const { phone, job, chip, wait, services } = await scene();
   const before = phone.disk.writes;
   phone.skew = 3 * HOUR;
@@ -56,7 +56,7 @@ test('coming to the foreground is one request before the poll, writes nothing, a
     phone.network.log.map((it) => it.isHeld),
     [false, true],
   );
-  assert.equal(phone.disk.writes, before);
+  assert.equal(phone.disk.writes, before + 1);
 
   phone.skew = 3 * 365 * DAY;
   await phone.do(services().sync);

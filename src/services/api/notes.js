@@ -13,3 +13,5 @@ export const deleteNote = ({ id, at }) => ({
   path: `/notes/${id}`,
   body: { at },
 });
+
+export const markNoteRead = ({ id }) => ({ method: 'POST', path: `/notes/${id}/read`, body: {} });

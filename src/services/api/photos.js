@@ -1,7 +1,16 @@
 import { parsed } from '../storage/records.js';
 import { authHeaders, Fault, ownReply } from './client.js';
 
-const UPLOAD_FIELDS = ['id', 'parentType', 'parentId', 'phase', 'takenAt', 'area', 'propertyId'];
+const UPLOAD_FIELDS = [
+  'id',
+  'parentType',
+  'parentId',
+  'phase',
+  'takenAt',
+  'area',
+  'propertyId',
+  'offerId',
+];
 
 export const listPhotos = ({ from, to }) => ({ path: '/photos', query: { from, to } });
 

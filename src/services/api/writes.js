@@ -1,13 +1,14 @@
-import { gzipSync, strToU8 } from 'fflate';
 import { POSITION_HEADER } from '../../../rules/feed.js';
-import { Fault } from './client.js';
+import { Fault, gzip } from './client.js';
 
-export class BatchRefused extends Fault {}
+/** Whether a batch is at most this many bytes once compressed. Compressing is slow, so a short one is spared it. */
+export function fitsIn(bytes, writes) {
+  const text = JSON.stringify({ writes });
+  return text.length <= bytes || gzip(text).length <= bytes;
+}
 
-/** A batch's body. It has no time in it, so that the same writes give the same bytes. */
-export const packBatch = (writes) => gzipSync(strToU8(JSON.stringify({ writes })), { mtime: 0 });
-
-async function sendAlone(request, { id, companyId, method, path, body }) {
+/** Sends one write to its own route. Gives the same as `sendBatch`. */
+export async function sendAlone(request, [{ id, companyId, method, path, body }]) {
   const reply = await request({
     method,
     path,
@@ -23,19 +24,16 @@ async function sendAlone(request, { id, companyId, method, path, body }) {
   return { results: [result], serverTime: reply.serverTime };
 }
 
-async function sendTogether(request, writes) {
+/** Gives `results`: `{status, body, position}` for the first writes, in order, and usually for all. */
+export async function sendBatch(request, writes) {
   const { status, body, serverTime } = await request({
     method: 'POST',
     path: '/batch',
-    body: packBatch(writes),
-    headers: { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' },
+    body: { writes },
+    isCompressed: true,
   });
   const { results } = body;
   const answersUs = results?.length > 0 && results.every(({ id }, at) => id === writes[at]?.id);
-  if (status !== 200 || !answersUs) throw new BatchRefused('batch refused');
+  if (status !== 200 || !answersUs) throw new Fault('batch refused', { status });
   return { results, serverTime };
 }
-
-/** Gives `results`: `{status, body, position}` for the first writes, in order, and usually for all. */
-export const sendWrites = (request, writes) =>
-  writes.length === 1 ? sendAlone(request, writes[0]) : sendTogether(request, writes);

@@ -2,7 +2,7 @@ import { byFields } from '../../../rules/order.js';
 import { everyDraftPhotoId } from '../storage/draftRecords.js';
 import { photoRecords } from '../storage/photoRecords.js';
 import { isParentOf } from '../sync/outbox/dependents.js';
-import { hasTakenEffect, isWaiting } from '../sync/outbox/items.js';
+import { hasTakenEffect, isWaiting, STUCK_AFTER } from '../sync/outbox/items.js';
 import { createLock } from '../tasks/lock.js';
 import { createRetryingTask } from '../tasks/retryingTask.js';
 import { createTransfers } from './transfers.js';
@@ -54,6 +54,7 @@ export async function openPhotoQueue({
         ...photo,
         uri: uris.get(photo.id),
         uploadState: stateOf(photo),
+        isStuck: !photo.failure && photo.attempts >= STUCK_AFTER,
       })),
     });
 
@@ -130,11 +131,13 @@ export async function openPhotoQueue({
   show();
 
   store.subscribe((now, before) => {
-    const mayHaveMoved = ['items', 'lists', 'reachable'].some((name) => now[name] !== before[name]);
+    const mayHaveMoved = ['items', 'lists', 'reachable', 'problem'].some(
+      (name) => now[name] !== before[name],
+    );
     if (!mayHaveMoved || queue.size === 0) return;
     if (now.photos.some((it) => !queue.has(it.id) || stateOf(queue.get(it.id)) !== it.uploadState))
       show();
-    if (now.reachable) uploading.run();
+    if (connection.isWorking()) uploading.run();
   });
 
   return {

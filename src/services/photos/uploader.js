@@ -51,16 +51,14 @@ export function createUploader({
     try {
       if (!(await files.has(photo.id))) return await refuse(photo, { code: 'photo_missing' });
       const reply = await transfer.upload();
-      if (reply.status === 403) throw new Fault('company refused');
+      if (reply.status === 403) throw new Fault('company refused', reply);
       await storeOutcome(photo, reply);
     } catch (error) {
       if (!(error instanceof Fault)) throw error;
       if (transfer.request.signal.aborted) return;
-      if (!error.status) {
-        // Time offline costs no attempt, so one counts only if the server can be reached without it.
-        if (!(await engine.feed.check())) throw error;
-        if (transfer.maySpanSuspension) return;
-      }
+      // An attempt counts only if the feed is answered. Otherwise the link or the server is at fault.
+      if (!(await engine.feed.recheck())) throw error;
+      if (transfer.maySpanSuspension && !error.replyStatus) return;
       await countFailure(photo, error);
     } finally {
       transfer.end();
@@ -78,7 +76,7 @@ export function createUploader({
     /** Gives the time until the next photo is due, if any is left. */
     async uploadWhatIsDue() {
       while (due().length > 0) {
-        if (!connection.isReachable()) return void engine.feed.probe();
+        if (!connection.isWorking()) return void engine.feed.probe();
         await waitForTurn();
         await Promise.all(sendNext());
       }
@@ -88,7 +86,7 @@ export function createUploader({
     /** Starts those that wait behind an upload under way. One that fails stays for `uploadWhatIsDue`. */
     async handOver() {
       await waitForTurn();
-      if (transfers.canHandOver() && connection.isReachable()) await Promise.allSettled(sendNext());
+      if (transfers.canHandOver() && connection.isWorking()) await Promise.allSettled(sendNext());
     },
   };
 }

@@ -15,22 +15,10 @@ const isUnsent = (item) => item.kind !== COMPANY_LOST && (isWaiting(item) || isO
 /**
  * Who is signed in on this phone. `onChange` gets `{user, token, services}`, or, with nobody signed
  * in, `{ended}`: the `reason` why the last session ended by itself, and how many items it left
- * `unsent`. Anyone may be holding the phone by then, so it says no more.
+ * `unsent`. Anyone may be holding the phone by then, so its `email` is only for comparing, never to show.
  */
-export function createAccount({
-  storage,
-  keychain,
-  files,
-  cipher,
-  call,
-  baseUrl,
-  clock,
-  newId,
-  pushChannels = [],
-  onMessage,
-  onChange,
-  onBug,
-}) {
+export function createAccount({ keychain, onChange, ...device }) {
+  const { storage, call, clock, onBug } = device;
   const lock = createLock();
   const lastSession = jsonRecord(storage, LAST_SESSION_KEY);
   const signOuts = createSignOuts({ keychain, call, clock, onBug });
@@ -41,18 +29,9 @@ export function createAccount({
     const endFor = (reason) =>
       lock.run(() => current?.session === session && end(reason)).catch(() => {});
     const services = await openServices({
+      ...device,
       session,
-      storage,
-      files,
-      cipher,
-      call,
-      baseUrl,
-      clock,
-      newId,
-      pushChannels,
-      onMessage,
       onUnauthenticated: () => endFor('unauthenticated'),
-      onBug,
     });
     const endWithoutCompany = ({ memberships }) =>
       memberships?.length === 0 && endFor('membership_revoked');
@@ -63,11 +42,11 @@ export function createAccount({
   }
 
   async function howItEnded() {
-    const { userId, reason } = (await lastSession.load()) ?? {};
+    const { userId, reason, email } = (await lastSession.load()) ?? {};
     if (!reason) return undefined;
     const items = await outboxRecords(storage, userId).load();
     const photos = await photoRecords(storage, userId).load();
-    return { reason, unsent: items.filter(isUnsent).length + photos.length };
+    return { reason, email, unsent: items.filter(isUnsent).length + photos.length };
   }
 
   /** Her queued items stay on the phone under her id. The copies of what the server holds go. */
@@ -84,7 +63,7 @@ export function createAccount({
         await storage.removeItem(sentStepsKey(userId));
         await signOuts.add(session.token).catch(onBug);
       }
-      if (reason) await lastSession.save({ userId, reason });
+      if (reason) await lastSession.save({ userId, reason, email: session.user.email });
     } finally {
       onChange({ ended: await howItEnded().catch(() => undefined) });
     }
@@ -114,5 +93,8 @@ export function createAccount({
       }),
 
     signOut: () => lock.run(() => current && end()),
+
+    /** Resolves when a sign-in or sign-out that is under way has finished, as after a 401. */
+    idle: () => lock.run(() => {}),
   };
 }

@@ -11,7 +11,6 @@ export const NOTHING_SYNCED = {
   photos: [],
   access: {},
   deliveredCount: 0,
-  offline: false,
   reachable: false,
 };
 
@@ -21,55 +20,27 @@ export const NOTHING_SYNCED = {
  */
 export async function openServices({
   session,
-  storage,
-  files,
-  cipher,
   call,
-  baseUrl,
-  clock,
-  newId,
-  pushChannels,
+  pushChannels = [],
   onMessage,
   onUnauthenticated,
-  onBug,
+  ...device
 }) {
-  const userId = session.user.id;
   const store = createStore(() => NOTHING_SYNCED);
   const connection = createConnection({ call, token: session.token, store, onUnauthenticated });
+  const shared = { ...device, userId: session.user.id, connection, store };
   const feedChannel = createFeedChannel((on) => engine.feed.listen(on));
   const engine = await openEngine({
-    userId,
-    storage,
-    connection,
-    store,
-    clock,
-    newId,
+    ...shared,
     dropPhotos: (gone) => photos.drop(gone),
     onReset: () => vault.distrust(),
     onMessage: feedChannel.emit,
-    onBug,
   });
-  const vault = await openAccessVault({
-    userId,
-    engine,
-    connection,
-    store,
-    storage,
-    cipher,
-    clock,
-    onBug,
-  });
+  const vault = await openAccessVault({ ...shared, engine });
   const photos = await openPhotoQueue({
-    userId,
+    ...shared,
     engine,
-    connection,
-    store,
-    storage,
-    files,
-    baseUrl,
-    clock,
     waitForTurn: () => engine.afterWritesAndFeed().then(vault.afterFetching),
-    onBug,
   });
 
   const channels = [feedChannel, ...pushChannels];
@@ -118,11 +89,11 @@ export async function openServices({
 
     hintOnline: (online) => connection.hintOnline(online) && online && reconnect(),
 
-    /** The background task's round. */
+    /** For the background task: her answers, the feed and the door codes. Photos can take minutes, and are not waited for. */
     async catchUp() {
       await reconnect();
-      await engine.feed.caughtUp();
-      await Promise.all([vault.sync(), photos.sync()]);
+      await engine.settled();
+      await vault.sync();
     },
 
     stop() {

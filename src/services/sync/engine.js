@@ -3,17 +3,18 @@ import {
   companiesKey,
   cursorKey,
   membershipsKey,
+  restoreKey,
   sentStepsKey,
 } from '../storage/keys.js';
 import { listRecords } from '../storage/listRecords.js';
 import { outboxRecords } from '../storage/outboxRecords.js';
 import { jsonRecord, NotSaved } from '../storage/records.js';
 import { createLock } from '../tasks/lock.js';
-import { after } from '../tasks/turns.js';
+import { after, whileBusy } from '../tasks/turns.js';
 import { createArchive } from './cache/archive.js';
 import { createCache } from './cache/cache.js';
 import { createCursor } from './cache/cursor.js';
-import { createFeed } from './cache/feed.js';
+import { createFeed, hasMoreChanges } from './cache/feed.js';
 import { createListStore } from './cache/listStore.js';
 import { createView } from './cache/view.js';
 import { createCompanyWatch } from './outbox/companies.js';
@@ -23,13 +24,19 @@ import { KINDS } from './outbox/kinds/index.js';
 import { createOutbox } from './outbox/outbox.js';
 import { storeOutcomes } from './outbox/outcomes.js';
 import { createSender } from './outbox/sender.js';
-import { createSentSteps } from './outbox/sentSteps.js';
+import { createRestores } from './restore/restores.js';
+import { createSentSteps } from './restore/sentSteps.js';
 
 const FEED_PATIENCE_MS = 4000;
 
+/** A full disk must not hold up the office's news. The next reply tries again. */
+function unlessDiskIsFull(error) {
+  if (!(error instanceof NotSaved)) throw error;
+}
+
 /**
- * Joins one user's outbox and cache to the server, and shows them in `store` as `items`, `lists` and
- * `memberships`. It resolves once the disk has been read, before any request, and rejects if that fails.
+ * Joins one user's outbox and cache to the server, and shows them in `store` as `items`, `lists`,
+ * `memberships` and `restore`. It resolves once the disk has been read, before any request, and rejects if that fails.
  */
 export async function openEngine({
   userId,
@@ -54,6 +61,7 @@ export async function openEngine({
       memberships: cache.memberships(),
       items: outbox.all(),
       lists: derive(outbox.all()),
+      restore: restores.notice(),
       deliveredCount,
     });
 
@@ -77,7 +85,16 @@ export async function openEngine({
     newId,
     makingRoom,
   });
-  const sentSteps = createSentSteps({ record: recordAt(sentStepsKey), makingRoom });
+  const sentSteps = createSentSteps({ record: recordAt(sentStepsKey), makingRoom, cache });
+  const restores = createRestores({
+    record: recordAt(restoreKey),
+    makingRoom,
+    cache,
+    cursor,
+    outbox,
+    store,
+    newId,
+  });
   const companies = createCompanyWatch({ outbox, record: recordAt(companiesKey) });
   const corrections = createCorrections({ outbox, store, newId, dropPhotos });
 
@@ -88,17 +105,19 @@ export async function openEngine({
   }
 
   async function storeReply(reply, asked) {
+    if (reply.restored) await restores.begin().catch(unlessDiskIsFull);
     if (reply.reset)
       await Promise.all([cursor.forget(), sentSteps.queueAgain(outbox, reply), onReset()]);
     else if (reply.changes || reply.parts || reply.memberships) await cursor.note([reply.head]);
     if (reply.memberships) await cache.setMemberships(reply.memberships);
     await cache.takeReply(reply);
     await archive.takeReply(reply);
-    await cursor.advance(reply, asked);
-    // A full disk must not hold up the office's news. The next reply tries again.
-    await companies.follow(cache.memberships()).catch((error) => {
-      if (!(error instanceof NotSaved)) throw error;
-    });
+    await sentSteps.dropVoided();
+    const isCaughtUp = !hasMoreChanges(reply) && cache.toFill().length === 0;
+    await cursor.advance(reply, asked, { isCaughtUp });
+    await companies.follow(cache.memberships()).catch(unlessDiskIsFull);
+    await restores.finish().catch(unlessDiskIsFull);
+    return isCaughtUp;
   }
 
   const sender = createSender({
@@ -107,9 +126,13 @@ export async function openEngine({
     clock,
     change,
     storeOutcomes: (outcomes, serverTime) =>
-      change(() => storeOutcomes({ outbox, cacheOutcomes, sentSteps }, outcomes, serverTime)),
-    onInDoubt: () => feed.probe(),
-    onTurnedAway: () => feed.check(),
+      change(async () => {
+        await storeOutcomes({ outbox, cacheOutcomes, sentSteps }, outcomes, serverTime);
+        // The comparison waits for the feed, which in the background is not being polled.
+        if (restores.isPending()) feed.recheck();
+      }),
+    probeFeed: () => feed.probe(),
+    checkFeed: () => feed.recheck(),
     onBug,
   });
 
@@ -123,15 +146,12 @@ export async function openEngine({
     afterWrites: () => after(clock, [sender.idle()], FEED_PATIENCE_MS),
     async storeReply(reply, asked) {
       const items = outbox.all();
-      await change(() => storeReply(reply, asked));
+      if (await change(() => storeReply(reply, asked))) store.setState({ lastSyncAt: clock.now() });
       reply.messages.forEach(onMessage);
       // A restore or a re-hire puts writes back in the queue.
       if (outbox.all() !== items) sender.run();
     },
-    onTried(worked) {
-      store.setState({ failing: !worked, ...(worked && { lastSyncAt: clock.now() }) });
-      if (connection.isReachable()) sender.onProof();
-    },
+    onTried: () => connection.isReachable() && sender.onProof(),
     onBug,
   });
   store.subscribe((now, before) => before.reachable && !now.reachable && feed.probe());
@@ -154,13 +174,14 @@ export async function openEngine({
     return isRepeat?.(shown, write.payload) ? undefined : holds.add(write);
   }
 
-  const [lastSyncAt] = await Promise.all([
+  await Promise.all([
     cursor.load(),
     cache.load().then(() => companies.load(cache.memberships())),
     archive.load(),
+    restores.load(),
     sentSteps.load().then(outbox.load),
   ]);
-  store.setState({ lastSyncAt });
+  if (cache.memberships()) store.setState({ lastSyncAt: cursor.current().syncedAt });
   show();
 
   return {
@@ -173,8 +194,11 @@ export async function openEngine({
     enqueue: thenSend(enqueue),
     edit: thenSend(corrections.edit),
     discard: thenSend(corrections.discard),
+    /** Tries a stuck item again now, with any others that are stuck. */
+    retry: sender.runNow,
     undo: thenSend(corrections.undo),
     dismiss: (slots) => change(() => corrections.dismiss(slots)),
+    dismissRestore: () => change(restores.dismiss),
     /** Ends every Undo that is only being waited out, for when the app may be about to be suspended. */
     sendHeld: holds.sendAll,
 
@@ -202,9 +226,12 @@ export async function openEngine({
     async sync(options) {
       archive.refresh();
       const [answered] = await Promise.all([feed.check(options), sender.runNow()]);
-      await sender.idle();
+      await whileBusy(sender.busy);
       return answered;
     },
+
+    /** Resolves when neither the sender nor the feed has anything that it can do now. */
+    settled: () => whileBusy(() => sender.busy() ?? feed.busy()),
 
     /** Resolves when nothing more will be written. */
     stop() {

@@ -9,3 +9,8 @@ export async function after(clock, ahead, patienceMs = 10_000) {
   await Promise.race([Promise.all(ahead), patience]);
   clock.clearTimeout(timer);
 }
+
+/** Waits for each promise that `busy` gives, until it gives none. */
+export async function whileBusy(busy) {
+  while (busy()) await busy();
+}

@@ -24,9 +24,16 @@ function nativeBody({ string, base64 }, headers) {
   if (string === undefined && base64 === undefined) return undefined;
   if (!isIos() && !headers['content-type']) throw new Error('No content-type header specified');
   const bytes = string === undefined ? Buffer.from(base64, 'base64') : Buffer.from(string);
-  // Both compress by themselves: Android a string, and iOS whatever is not gzip already.
-  const isPlain = isIos() ? bytes.readUInt16BE(0) !== 0x1f8b : string !== undefined;
+  // Both compress by themselves when the header asks for it. iOS leaves alone what is gzip already.
+  const isPlain = !isIos() || bytes.readUInt16BE(0) !== 0x1f8b;
   return headers['content-encoding'] === 'gzip' && isPlain ? gzipSync(bytes) : bytes;
+}
+
+/** Android's `extractHeaders` drops `Content-Encoding` unless the body is a string. */
+function androidHeaders(pairs, { string }) {
+  const headers = Object.fromEntries(pairs);
+  if (string === undefined) delete headers['content-encoding'];
+  return headers;
 }
 
 /** Ends `controller` when one of the system's `events` comes, for as long as `work` takes. */
@@ -41,7 +48,9 @@ export function networking() {
   let lastId = 0;
 
   async function exchange({ method, url, headers, data, responseType }, signal) {
-    device.requests.push({ method, url, headers });
+    // Android sends no body with a GET.
+    const body = !isIos() && method === 'GET' ? undefined : nativeBody(data, headers);
+    device.requests.push({ method, url, headers, body });
     // A request that is never sent keeps its connection until it is aborted.
     if (device.stalledUrls?.test(url)) await once(http.request(url, { agent, signal }), 'response');
     const reply = await transport({
@@ -49,8 +58,8 @@ export function networking() {
       url,
       agent,
       signal,
-      body: nativeBody(data, headers),
-      headers: { 'accept-encoding': 'gzip', ...headers },
+      body,
+      headers: { 'accept-encoding': 'gzip', 'content-length': body?.length ?? 0, ...headers },
     });
     const bytes = reply.headers['content-encoding'] ? gunzipSync(reply.bytes) : reply.bytes;
     return { ...reply, text: bytes.toString(responseType === 'base64' ? 'base64' : 'utf8') };
@@ -91,7 +100,7 @@ export function networking() {
   }
 
   function sendOnAndroid(method, url, id, pairs, data, responseType, incrementalUpdates) {
-    const headers = Object.fromEntries(pairs);
+    const headers = androidHeaders(pairs, data);
     send(id, { method, url, headers, data, responseType, incrementalUpdates });
   }
 

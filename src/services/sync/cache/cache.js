@@ -5,7 +5,7 @@ import {
   sortKeyOf,
   unpackPart,
 } from '../../../../rules/feed.js';
-import { draftOf } from './draft.js';
+import { editOf } from './listEdit.js';
 
 const recordName = ({ companyId, collection }, id) => `${companyId}/${collection}/${id}`;
 
@@ -21,27 +21,27 @@ export function createCache({ lists, membershipsRecord, cursor }) {
       (memberships ?? []).map(({ companyId }) => lists.get({ companyId, collection })),
     );
 
-  /** Runs `edit` with a function from a list's name to its draft, then writes each changed list once. */
-  async function editing(edit) {
-    const drafts = new Map();
-    edit((name) => {
+  /** Runs `work` with a function from a list's name to its edit, then writes each changed list once. */
+  async function editing(work) {
+    const edits = new Map();
+    work((name) => {
       const list = lists.get(name);
-      if (!drafts.has(list)) drafts.set(list, draftOf(list));
-      return drafts.get(list);
+      if (!edits.has(list)) edits.set(list, editOf(list));
+      return edits.get(list);
     });
-    for (const draft of drafts.values()) await draft.saveTo(lists);
+    for (const edit of edits.values()) await edit.saveTo(lists);
   }
 
-  function takePart(draft, { collection, after = '', until = null, records = [] }, set) {
+  function takePart(edit, { collection, after = '', until = null, records = [] }, set) {
     const sent = new Set(records.map(({ id }) => id));
-    for (const held of draft.records()) {
+    for (const held of edit.records()) {
       const key = sortKeyOf(collection, held);
       if (!sent.has(held.id) && key > after && (until === null || key <= until)) set(held.id);
     }
     records.forEach((record) => set(record.id, record));
     // Otherwise the list went stale while this part was on its way, and starts over.
-    if (draft.progress().after === after)
-      draft.setProgress({ after: until, ...(until === null && { isKnown: true }) });
+    if (edit.progress().after === after)
+      edit.setProgress({ after: until, ...(until === null && { isKnown: true }) });
   }
 
   return {
@@ -75,7 +75,7 @@ export function createCache({ lists, membershipsRecord, cursor }) {
     /** Takes in a reply of the feed. Taking it twice is harmless. */
     takeReply({
       reset,
-      head,
+      head: latest,
       cursor: reached,
       from,
       stale = [],
@@ -85,12 +85,12 @@ export function createCache({ lists, membershipsRecord, cursor }) {
       digests,
     }) {
       for (const [name, position] of newerThanFeed)
-        if (reset || position <= positionOf(head)) newerThanFeed.delete(name);
+        if (reset || position <= positionOf(latest)) newerThanFeed.delete(name);
 
-      return editing((draft) => {
+      return editing((edited) => {
         const setterFor = (list) => (id, record) =>
-          newerThanFeed.has(recordName(list, id)) || draft(list).set(id, record);
-        const startOver = (list) => draft(list).setProgress({ after: '', from });
+          newerThanFeed.has(recordName(list, id)) || edited(list).set(id, record);
+        const startOver = (list) => edited(list).setProgress({ after: '', from });
 
         everyList()
           .filter(({ progress }) => reset || progress.from !== from)
@@ -102,13 +102,13 @@ export function createCache({ lists, membershipsRecord, cursor }) {
           records.forEach((record) => set(record.id, record));
         }
         for (const { companyId, day } of days.filter(isHers))
-          draft({ companyId, collection: 'jobs' }).setProgress({ knownDay: day });
+          edited({ companyId, collection: 'jobs' }).setProgress({ knownDay: day });
         for (const part of parts.filter(isHers).map(unpackPart))
-          takePart(draft(part), part, setterFor(part));
+          takePart(edited(part), part, setterFor(part));
 
-        if (!digests || reached < positionOf(head) || newerThanFeed.size > 0) return;
-        for (const list of everyList().filter((it) => draft(it).progress().after === null)) {
-          if (digestOf(draft(list).records()) !== digests[list.companyId]?.[list.collection])
+        if (!digests || reached < positionOf(latest) || newerThanFeed.size > 0) return;
+        for (const list of everyList().filter((it) => edited(it).progress().after === null)) {
+          if (digestOf(edited(list).records()) !== digests[list.companyId]?.[list.collection])
             startOver(list);
         }
       });
@@ -116,15 +116,15 @@ export function createCache({ lists, membershipsRecord, cursor }) {
 
     /**
      * Takes in what the server answered to writes, each `{companyId, collection, id, parentId?,
-     * position, settle}`. `settle` gets the cached record, and gives what should be cached. Where
-     * the feed has already told of that position, its word stands.
+     * position, settle}`. `settle` gets the cached record, and gives what should be cached. If
+     * the feed has already passed that position, the cached record is newer and stays.
      */
     async takeOutcomes(outcomes) {
       await cursor.note(outcomes.map(({ position }) => position));
-      await editing((draft) => {
+      await editing((edited) => {
         for (const outcome of outcomes.filter(isHers)) {
           const { collection, id, position, settle } = outcome;
-          const list = draft(outcome);
+          const list = edited(outcome);
           const { after } = list.progress();
           const isUnfetched = after !== null && sortKeyOf(collection, outcome) > after;
           const isAhead = cursor.isAhead(position);

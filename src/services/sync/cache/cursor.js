@@ -1,60 +1,82 @@
-import { CHECKED_MARKS_MAX, markOf, positionOf } from '../../../../rules/feed.js';
+import { CHECKED_CURSORS_MAX, cursorOf, positionOf } from '../../../../rules/feed.js';
 
 const DAY_MS = 86_400_000;
+const SYNC_TIME_STEP_MS = 60_000;
+
+const decode = ({ cursor: position, marks: ahead = [], savedAt: syncedAt, ...rest } = {}) => ({
+  ...rest,
+  position,
+  ahead,
+  syncedAt,
+});
+const encode = ({ position, ahead, syncedAt, ...rest }) => ({
+  ...rest,
+  cursor: position,
+  marks: ahead,
+  savedAt: syncedAt,
+});
 
 /**
- * How far the phone has read her feed. `marks` are later moments from which it already holds
- * something: an outcome, or records. The server checks them too, which is how a restore that lost
- * them comes to light.
+ * How far the phone has read her feed: a `position` and its `stamp`, given at `serverTime`. `ahead`
+ * lists later cursors from which the phone already holds an outcome or records. The server checks
+ * those too, and so notices a restore that lost them.
  */
 export function createCursor(record, clock) {
-  let state = { marks: [] };
+  let state = decode();
 
   async function change(changes) {
     const next = { ...state, ...changes };
     if (JSON.stringify(next) === JSON.stringify(state)) return;
-    await record.saveOrRemove({ ...next, savedAt: clock.now() });
+    await record.saveOrRemove(encode(next));
     state = next;
   }
 
-  const isComparisonDue = () => Math.abs(clock.now() - state.comparedAt) >= DAY_MS;
-  const isAhead = (mark) => positionOf(mark) > (state.cursor ?? 0);
+  const isOlderThan = (time, ms) => Math.abs(clock.now() - time) >= ms;
+  const isComparisonDue = () => isOlderThan(state.comparedAt, DAY_MS);
+  const isAhead = (cursor) => positionOf(cursor) > (state.position ?? 0);
 
   return {
-    /** Gives the time at which the cursor last moved. */
-    async load() {
-      const { savedAt, ...stored } = (await record.load()) ?? {};
-      state = { marks: [], ...stored };
-      return savedAt;
-    },
+    load: async () => void (state = decode(await record.load())),
     current: () => state,
     isAhead,
     isComparisonDue,
 
-    /** To be stored before anything that one reply told at these marks. Its last vouches for the others. */
+    /** What to ask with when the lists are gone, as after a sign-out: the cursor is only to be checked. */
+    withoutLists() {
+      const { position, stamp, ahead } = state;
+      const own = position === undefined ? [] : [cursorOf(position, stamp)];
+      return { ahead: [...own, ...ahead].slice(-CHECKED_CURSORS_MAX) };
+    },
+
+    /** Call it before storing anything that one reply told at these cursors. The last stands for them all. */
     note(learnt) {
       const last = learnt
         .filter(isAhead)
         .sort((a, b) => positionOf(a) - positionOf(b))
         .slice(-1);
-      const marks = [...new Set([...state.marks, ...last])];
-      marks.splice(CHECKED_MARKS_MAX / 2, Math.max(marks.length - CHECKED_MARKS_MAX, 0));
-      return change({ marks });
+      const ahead = [...new Set([...state.ahead, ...last])];
+      ahead.splice(CHECKED_CURSORS_MAX / 2, Math.max(ahead.length - CHECKED_CURSORS_MAX, 0));
+      return change({ ahead });
     },
 
-    /** To be stored before a reset's records, which the old cursor cannot vouch for even if a restore revives it. */
-    forget: () => change({ cursor: undefined, stamp: undefined }),
+    /** Call it before storing a reset's records. A restore could make the old cursor valid again, but not for them. */
+    forget: () => change({ position: undefined, stamp: undefined }),
 
-    /** To be stored after the reply's records. `asked` is what the request held. */
-    advance({ cursor, stamp, reset }, asked) {
-      const isSettled = (mark) =>
-        mark === markOf(cursor, stamp) ||
-        (asked.marks.includes(mark) && (reset || positionOf(mark) <= cursor));
+    /** Call it after storing the reply's records. `asked` is what the request held. */
+    advance({ cursor: position, stamp, reset, serverTime }, asked, { isCaughtUp }) {
+      const isChecked = (cursor) =>
+        cursor === cursorOf(position, stamp) ||
+        (asked.ahead.includes(cursor) && (reset || positionOf(cursor) <= position));
+      const wasCompared = reset || (asked.wantsDigests && isComparisonDue());
+      const hasMoved = position !== state.position;
+      const isTimeDue = hasMoved || isOlderThan(state.syncedAt ?? 0, SYNC_TIME_STEP_MS);
       return change({
-        cursor,
+        position,
         stamp,
-        marks: state.marks.filter((mark) => !isSettled(mark)),
-        ...((reset || (asked.wantsDigests && isComparisonDue())) && { comparedAt: clock.now() }),
+        ahead: state.ahead.filter((cursor) => !isChecked(cursor)),
+        ...(hasMoved && { serverTime }),
+        ...(wasCompared && { comparedAt: clock.now() }),
+        ...(isCaughtUp && isTimeDue && { syncedAt: clock.now() }),
       });
     },
   };

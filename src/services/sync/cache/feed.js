@@ -5,7 +5,10 @@ import { createRetryingTask } from '../../tasks/retryingTask.js';
 import { createMessageSize } from '../messageSize.js';
 
 const endsMidList = ({ parts = [] }) => parts.some(({ until }) => until);
-const hasMoreChanges = ({ cursor, head }) => cursor < positionOf(head);
+export const hasMoreChanges = (reply) => reply.cursor < positionOf(reply.head);
+
+/** The office is told that her phone has an offer or a notice only once these lists are whole. */
+const isAnswerList = ({ collection }) => collection === 'jobs' || collection === 'notices';
 
 /**
  * Reads her change feed, one request at a time: until the cache has caught up, and then as a long
@@ -37,9 +40,9 @@ export function createFeed({
     const isProbe = !connection.isReachable() && hasWrites();
     const fill = isProbe ? [] : cache.toFill();
     const request = {
-      // Without memberships the cursor vouches for nothing, and the server starts her over.
-      ...(cache.memberships() ? cursor.current() : { marks: cursor.current().marks }),
+      ...(cache.memberships() ? cursor.current() : cursor.withoutLists()),
       fill,
+      isStored: Boolean(cache.memberships()) && !cache.toFill().some(isAnswerList),
       bytes: isProbe ? MESSAGE_BYTES.least : size.bytes(),
       wantsDigests: !isProbe && fill.length === 0 && (wantsDigests || cursor.isComparisonDue()),
     };
@@ -84,18 +87,17 @@ export function createFeed({
     if (!asked.hold) awaitRest();
     const controller = new AbortController();
     const exchanged = exchange(asked, controller);
-    const worked = exchanged.then(
-      () => true,
-      () => false,
-    );
+    const failure = exchanged.catch((error) => error);
     if (asked.hold) heldPoll = controller;
 
-    const didWork = await worked;
+    const error = await failure;
+    const didWork = !error;
     heldPoll = undefined;
     if (!didWork || !hasMoreToFetch()) rest?.reach();
     if (controller.signal.aborted) checks.push(...answering);
     else {
-      onTried(didWork);
+      if (didWork || error instanceof Fault) connection.noteFeed(error);
+      onTried();
       answering.forEach((answer) => answer(didWork));
       await exchanged;
     }
@@ -104,15 +106,22 @@ export function createFeed({
 
   const task = createRetryingTask(clock, readOnce, onBug);
 
+  function ask(start) {
+    if (isStopped) return Promise.resolve(false);
+    heldPoll?.abort();
+    start();
+    return new Promise((answer) => checks.push(answer));
+  }
+
   return {
     /** Asks the server now, and tells whether it answered. `compare` adds the safety net. */
     check({ compare } = {}) {
-      if (isStopped) return Promise.resolve(false);
       wantsDigests ||= Boolean(compare);
-      heldPoll?.abort();
-      task.runNow();
-      return new Promise((answer) => checks.push(answer));
+      return ask(task.runNow);
     },
+
+    /** As `check`, for when another request has failed. It keeps to the back-off and to `Retry-After`. */
+    recheck: async () => !task.isPaused() && ask(task.run),
 
     /** The connection is in doubt. A held poll proves nothing, so it makes way for a short request. */
     probe() {
@@ -126,8 +135,8 @@ export function createFeed({
     },
 
     catchingUp: () => rest?.reached,
-    /** Resolves when the cache has caught up or a try has failed. A poll never ends, so it is not waited for. */
-    caughtUp: () => (isListening ? undefined : task.idle()),
+    /** While the feed is being read, a promise of its end. A poll never ends, so it does not count. */
+    busy: () => (isListening ? undefined : task.idle()),
 
     stop() {
       task.stop();

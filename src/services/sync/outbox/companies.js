@@ -33,7 +33,9 @@ export function createCompanyWatch({ outbox, record }) {
     for (const item of itemsOf(companyId).filter(isOfLostCompany)) {
       await (item.kind === COMPANY_LOST
         ? outbox.remove([item])
-        : outbox.save([{ ...item, refusal: undefined, wasTurnedAway: false }]));
+        : outbox.save([
+            { ...item, refusal: undefined, failures: undefined, wasTurnedAway: false },
+          ]));
     }
   }
 

@@ -42,7 +42,7 @@ export function createCorrections({ outbox, store, newId, dropPhotos }) {
         seq: outbox.nextSeq(),
         handedOver: undefined,
         refusal: undefined,
-        serverFaults: 0,
+        failures: undefined,
       };
       const isTheText = item === first || overwrites(item, first);
       await outbox.save([{ ...edited(item, isTheText ? text : {}), ...fresh }]);

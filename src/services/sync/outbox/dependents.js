@@ -1,5 +1,5 @@
 // A kind of write says what it `provides` and what it `needs`. A photo needs its parent.
-import { hasTakenEffect, isWaiting } from './items.js';
+import { hasTakenEffect, isSameRecord, isStuck, isWaiting } from './items.js';
 import { KINDS } from './kinds/index.js';
 import { recordKey } from './kinds/shared.js';
 
@@ -8,6 +8,20 @@ const neededBy = ({ kind, payload }) => KINDS[kind]?.needs?.(payload);
 
 export const isParentOf = (item, { companyId, parentType, parentId }) =>
   item.companyId === companyId && providedBy(item) === recordKey(parentType, parentId);
+
+const mustFollow = (later, item) =>
+  isSameRecord(later, item) ||
+  (later.companyId === item.companyId && neededBy(later) && neededBy(later) === providedBy(item));
+
+/** Sets `isBlocked` on the items that must wait for a stuck one. The others stay the same objects. */
+export function markBlocked(items) {
+  const setAside = [];
+  return items.map((item) => {
+    const isBlocked = isWaiting(item) && setAside.some((it) => mustFollow(item, it));
+    if (isBlocked || isStuck(item)) setAside.push(item);
+    return isBlocked === Boolean(item.isBlocked) ? item : { ...item, isBlocked };
+  });
+}
 
 /**
  * The later writes and the queued photos that cannot arrive without this item, and so go with it.

@@ -1,7 +1,7 @@
 // What can be said and done about an outbox item.
 import { KINDS } from './kinds/index.js';
 
-const STUCK_AFTER = 3;
+export const STUCK_AFTER = 3;
 
 /** The kind of an item that only tells her that a company is gone. It was never a write. */
 export const COMPANY_LOST = 'farewell';
@@ -34,7 +34,11 @@ export const canSendAgain = (item) => item.refusal?.code === 'feature_disabled';
 export const canEdit = (item) =>
   canUndo(item) || item.refusal?.status === 422 || canSendAgain(item);
 
-export const isStuck = (item) => isWaiting(item) && item.serverFaults >= STUCK_AFTER;
+/** It keeps failing while the server answers other requests, and so no longer holds up the queue. */
+export const isStuck = (item) => isWaiting(item) && item.failures >= STUCK_AFTER;
+
+/** Waiting, and neither stuck nor behind a stuck one. */
+export const isInLine = (item) => isWaiting(item) && !isStuck(item) && !item.isBlocked;
 
 export const isOfLostCompany = (item) => item.refusal?.code === 'membership_revoked';
 

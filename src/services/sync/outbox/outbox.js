@@ -1,3 +1,4 @@
+import { markBlocked } from './dependents.js';
 import { COMPANY_LOST, isWaiting, withTapTime } from './items.js';
 import { KINDS } from './kinds/index.js';
 
@@ -23,7 +24,7 @@ export function createOutbox({ records, clock, newId, makingRoom }) {
 
   function remember(changed) {
     const bySlot = new Map([...items, ...changed].map((item) => [item.slot, item]));
-    items = [...bySlot.values()].sort((a, b) => a.seq - b.seq);
+    items = markBlocked([...bySlot.values()].sort((a, b) => a.seq - b.seq));
   }
 
   async function save(changed) {
@@ -61,10 +62,10 @@ export function createOutbox({ records, clock, newId, makingRoom }) {
       if (gone.length === 0) return;
       await records.remove(gone);
       const slots = new Set(gone.map(({ slot }) => slot));
-      items = items.filter(({ slot }) => !slots.has(slot));
+      items = markBlocked(items.filter(({ slot }) => !slots.has(slot)));
     },
 
-    /** Changes what is not stored, and so starts afresh with the app: `isHeld` and `serverFaults`. */
+    /** Changes what is not stored, and so starts afresh with the app: `isHeld` and `wasTurnedAway`. */
     note(slot, changes) {
       if (find(slot)) remember([{ ...find(slot), ...changes }]);
     },

@@ -29,6 +29,13 @@ const supersedes = (sent, item) =>
   item.seq < sent.seq &&
   isSameRecord(sent, item);
 
+/** So is the refusal of a write that a later one repeats, whatever became of that one. */
+const repeats = (later, item) =>
+  KINDS[later.kind].replaces?.includes(item.kind) &&
+  !isWaiting(item) &&
+  item.seq < later.seq &&
+  isSameRecord(later, item);
+
 /**
  * Stores the server's answers, each `{item, status, body, position}`. The cache is written before an
  * item is parked or removed, so a kill in between only repeats a request whose outcome the server remembers.
@@ -41,7 +48,9 @@ export async function storeOutcomes({ outbox, cacheOutcomes, sentSteps }, outcom
     // She may have discarded it meanwhile; its real outcome replaces that. A dismissed one stays gone.
     const item = outbox.find(outcome.item.slot);
     if (item?.id !== outcome.item.id) continue;
-    if (outcome.status < 300) sent.push(item);
+    // She did not write a silent item, so she is not told of its refusal.
+    if (outcome.status < 300 || (KINDS[item.kind].isSilent && outcome.status !== 403))
+      sent.push(item);
     else if (outcome.status !== 403) parked.push({ ...item, refusal: refusalOf(outcome) });
     // The feed says whether the company is lost. This says that no earlier try can have arrived.
     else if (item.handedOver === 1 && !outcome.body.arrived) {
@@ -50,8 +59,9 @@ export async function storeOutcomes({ outbox, cacheOutcomes, sentSteps }, outcom
     }
   }
   await sentSteps.keep(sent, serverTime);
-  await outbox.remove(
-    outbox.all().filter((item) => sent.some((it) => it === item || supersedes(it, item))),
-  );
   await outbox.save(parked);
+  const isDone = (item) =>
+    sent.some((it) => it.id === item.id || supersedes(it, item)) ||
+    [...sent, ...parked].some((it) => repeats(it, item));
+  await outbox.remove(outbox.all().filter(isDone));
 }

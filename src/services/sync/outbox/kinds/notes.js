@@ -1,5 +1,5 @@
 import { noteForm } from '../../../../../rules/notes.js';
-import { addNote, deleteNote, editNote } from '../../../api/notes.js';
+import { addNote, deleteNote, editNote, markNoteRead } from '../../../api/notes.js';
 import { adding, recordKey, removing, succeeded } from './shared.js';
 
 const needs = ({ id }) => recordKey('note', id);
@@ -9,7 +9,7 @@ export const note = adding({
   collection: 'notes',
   request: addNote,
   textForm: noteForm,
-  draft: ({ at }, { userId, displayName }) => ({
+  defaults: ({ at }, { userId, displayName }) => ({
     authorId: userId,
     authorName: displayName,
     tappedAt: at,
@@ -23,6 +23,7 @@ export const noteEdit = {
   needs,
   textForm: () => noteForm,
   replacesText: true,
+  replaces: ['noteEdit'],
   replay: (known, { text, at }) => known && { ...known, text, editedAt: at },
   settle: (cached, outcome) =>
     cached && succeeded(outcome) && !(cached.editedAt > outcome.body.editedAt)
@@ -30,4 +31,20 @@ export const noteEdit = {
       : cached,
 };
 
-export const noteDelete = { ...removing({ collection: 'notes', request: deleteNote }), needs };
+export const noteDelete = {
+  ...removing({ collection: 'notes', request: deleteNote }),
+  needs,
+  replaces: ['noteEdit'],
+};
+
+/** She has opened a note from the office: `{id, jobId}`. */
+export const noteRead = {
+  collection: 'notes',
+  recordId: ({ id }) => id,
+  request: markNoteRead,
+  isSilent: true,
+  isRepeat: (shown) => Boolean(shown?.readAt),
+  replay: (known, { at }) => known && { ...known, readAt: known.readAt ?? at },
+  settle: (cached, outcome) =>
+    cached && succeeded(outcome) ? { ...cached, readAt: outcome.body.readAt } : cached,
+};

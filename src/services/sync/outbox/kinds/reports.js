@@ -10,7 +10,7 @@ export const supply = adding({
   type: 'supply',
   collection: 'supplyLines',
   request: addSupplyLine,
-  draft: () => ({ status: 'open' }),
+  defaults: () => ({ status: 'open' }),
 });
 
 export const extra = adding({
@@ -18,7 +18,7 @@ export const extra = adding({
   collection: 'extras',
   request: addExtra,
   textForm: extraForm.pick(['description']),
-  draft: () => ({ status: 'pending' }),
+  defaults: () => ({ status: 'pending' }),
 });
 
 export const incident = adding({

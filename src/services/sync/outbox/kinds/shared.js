@@ -5,9 +5,9 @@ export const recordKey = (type, id) => `${type}/${id}`;
 
 /**
  * The kind of write that adds a record of this `type`. Its payload is the request's body, with the
- * record's own `id`. `draft` gives what the server will add, and `textForm` the field that she can edit.
+ * record's own `id`. `defaults` gives what the server will add, and `textForm` the field that she can edit.
  */
-export const adding = ({ type, collection, request, textForm, draft = () => ({}) }) => ({
+export const adding = ({ type, collection, request, textForm, defaults = () => ({}) }) => ({
   collection,
   recordId: ({ id }) => id,
   request,
@@ -16,7 +16,7 @@ export const adding = ({ type, collection, request, textForm, draft = () => ({})
   isShownBy: (record) => Boolean(record),
   textForm: () => textForm,
   replay: (known, write, author) =>
-    known ?? { ...write, createdAt: write.at, ...draft(write, author) },
+    known ?? { ...write, createdAt: write.at, ...defaults(write, author) },
   settle: (cached, outcome) => cached ?? (succeeded(outcome) ? outcome.body : undefined),
 });
 

@@ -33,7 +33,7 @@ export const ticket = adding({
   collection: 'tickets',
   request: openTicket,
   textForm: ticketForm.pick(['description']),
-  draft: ({ at }, author) => ({
+  defaults: ({ at }, author) => ({
     status: 'open',
     timeline: [eventBy(author, { status: 'open', at })],
   }),
@@ -52,6 +52,7 @@ export const ticketComment = {
 export const ticketDone = {
   ...onTicket,
   request: markTicketDone,
+  replaces: ['ticketDone'],
   isRepeat: (shown) => shown?.status === 'done',
   replay: (known, { at }, author) =>
     UNFINISHED.includes(known?.status) ? withEvent(known, author, { status: 'done', at }) : known,

@@ -1,5 +1,5 @@
 /** A list's next state, in the making. Records that did not change stay the same objects, so their cards are not drawn again. */
-export function draftOf(list) {
+export function editOf(list) {
   const touched = [];
   let { records, progress } = list;
 

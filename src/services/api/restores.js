@@ -1,0 +1,1 @@
+export const reportRestore = (body) => ({ method: 'POST', path: '/restore-reports', body });
