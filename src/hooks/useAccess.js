@@ -17,7 +17,7 @@ export default function useAccess(job) {
   const { byId } = useList('properties');
   const confirmedJob = useFromList('jobs', ({ confirmed }) => confirmed.get(job.id));
   const held = useSyncStore(({ access }) => access[job.propertyId]);
-  const isFailing = useSyncStore(({ accessFailing, offline }) => accessFailing && !offline);
+  const isFailing = useSyncStore(({ accessFailing, problem }) => accessFailing && !problem);
   const hasEnded = useNow((now) => now > accessEndsAt(job));
   const property = byId.get(job.propertyId);
   const heldState = useMissingState(held);

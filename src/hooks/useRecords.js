@@ -1,26 +1,30 @@
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 import { byFields } from '../../rules/order';
-import { entryOf } from '../stores/selectors/entries';
 import { isWaiting } from '../services/sync/outbox/items';
 import { KINDS } from '../services/sync/outbox/kinds';
+import { entryOf } from '../stores/selectors/entries';
+import { unreadNotesOf } from '../stores/selectors/notes';
 import { useSyncStore } from '../stores/syncStore';
 import { attempt, queueWrite, writeAbout } from './attempt';
 import { useMembership } from './useCompanies';
-import { useList } from './useList';
+import { useFromList, useList } from './useList';
 
-/** The rows of a list that `belongs` picks, oldest first. One with a write still waiting has its `standing`. */
+/** The rows of a list that `belongs` picks, oldest first. One with a write still waiting has its `delivery` state. */
 export function useRecords(collection, belongs, day) {
   const { companyId } = useMembership();
   const { rows, state } = useList(collection, day);
   const items = useSyncStore((it) => it.items);
-  const standings = useMemo(() => {
+  const deliveries = useMemo(() => {
     const own = items.filter(
       (it) =>
-        isWaiting(it) && it.companyId === companyId && KINDS[it.kind].collection === collection,
+        isWaiting(it) &&
+        it.companyId === companyId &&
+        KINDS[it.kind].collection === collection &&
+        !KINDS[it.kind].isSilent,
     );
     return new Map(
-      own.map((item) => [KINDS[item.kind].recordId(item.payload), entryOf(item).standing]),
+      own.map((item) => [KINDS[item.kind].recordId(item.payload), entryOf(item).state]),
     );
   }, [items, companyId, collection]);
   return {
@@ -28,7 +32,7 @@ export function useRecords(collection, belongs, day) {
     records: rows
       .filter(belongs)
       .sort(byFields('createdAt', 'id'))
-      .map((row) => ({ ...row, standing: standings.get(row.id) })),
+      .map((row) => ({ ...row, delivery: deliveries.get(row.id) })),
   };
 }
 
@@ -43,6 +47,9 @@ export const useJobNotes = (job) =>
       jobId === job.id || (propertyId === job.propertyId && day === job.day),
     job.day,
   );
+
+export const useUnreadNotes = (job) =>
+  useFromList('notes', (notes) => unreadNotesOf(job, { notes }));
 
 export const queueRecord = (subject, kind, fields) =>
   queueWrite(subject, kind, { id: randomUUID(), ...fields });

@@ -18,14 +18,13 @@ const findingIn = (kept) => (url, size) => (isRemote(url) ? kept[pictureName(url
  * One that failed is worth another try when `lastSyncAt` has moved.
  */
 export const pictureStore = createStore(() => ({
-  isOffline: true,
   localUri: findingIn({}),
   remoteUri: (url, size) => API_URL + picturePath(url, size),
 }));
 
-useSyncStore.subscribe(({ lastSyncAt, reachable }, before) => {
-  if (lastSyncAt !== before.lastSyncAt || reachable !== before.reachable)
-    pictureStore.setState({ lastSyncAt, isOffline: !reachable });
+useSyncStore.subscribe(({ lastSyncAt, problem }, before) => {
+  if (lastSyncAt !== before.lastSyncAt || problem !== before.problem)
+    pictureStore.setState({ lastSyncAt, isOffline: ['noSignal', 'noReply'].includes(problem) });
 });
 
 const showKept = (kept) => pictureStore.setState({ localUri: findingIn(kept) });

@@ -1,7 +1,7 @@
 import { APP_REDIRECT_URI, emailForm, LOCALES } from '../../../rules/accounts.js';
 import { form, matching, oneOf, required, text } from '../../../rules/fields.js';
-import { bearer } from '../audiences.js';
 import { invalidField, Refusal } from '../../http/refusal.js';
+import { bearer } from '../../http/routes.js';
 import { choice, record, string } from '../../http/shapes.js';
 import { activeMembershipsOf } from '../memberships/queries.js';
 import { digest } from './secrets.js';

@@ -7,7 +7,7 @@ import DeliveryLine from './DeliveryLine';
 import StatusChip from './StatusChip';
 
 /** One record in a section: a note, a supply line, an extra, an incident, a step of a ticket. */
-export default function RecordRow({ title, detail, text, status, standing, onPress, children }) {
+export default function RecordRow({ title, detail, text, status, delivery, onPress, children }) {
   const Row = onPress ? Touchable : View;
   return (
     <Row onPress={onPress} style={styles.row}>
@@ -19,7 +19,7 @@ export default function RecordRow({ title, detail, text, status, standing, onPre
         {status && <StatusChip status={status} />}
       </View>
       {Boolean(text) && <AppText selectable>{text}</AppText>}
-      {standing && <DeliveryLine standing={standing} />}
+      {delivery && <DeliveryLine state={delivery} />}
       {children}
     </Row>
   );

@@ -84,7 +84,7 @@ export default function AgendaScreen({ navigation }) {
               key={it.date}
               title={format.longDay(it.date)}
               text={it.reason}
-              standing={it.standing}
+              delivery={it.delivery}
             >
               {it.date >= today && (
                 <AppButton

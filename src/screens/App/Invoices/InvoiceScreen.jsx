@@ -33,7 +33,7 @@ export default function InvoiceScreen({ route }) {
     {
       key: 'payments',
       icon: 'invoices',
-      rows: invoice.payments.map((it) => [it.id, format.moment(it.paidAt), amountOf(it)]),
+      rows: invoice.payments.map((it) => [it.id, format.dateOf(it.paidAt), amountOf(it)]),
     },
   ];
   return (
@@ -44,6 +44,10 @@ export default function InvoiceScreen({ route }) {
         data={sections}
         header={
           <InvoiceCard invoice={invoice}>
+            <DetailRow
+              label={t('invoice.issued')}
+              value={invoice.issuedAt && format.dateOf(invoice.issuedAt)}
+            />
             <DetailRow label={t('invoice.paid')} value={format.money(invoice.paidCents)} />
             <DetailRow
               label={t('invoice.owed')}

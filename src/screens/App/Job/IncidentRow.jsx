@@ -9,7 +9,7 @@ import PhotoList from '../shared/PhotoList';
 /** An incident needs a photo, so one that has lost its last asks its reporter for another. */
 export default function IncidentRow({ incident, job }) {
   const { t, format } = useI18n();
-  const { id, category, createdAt, description, standing } = incident;
+  const { id, category, createdAt, description, delivery } = incident;
   const { photos, state } = usePhotos(id, job.day);
   const details = {
     companyId: job.companyId,
@@ -26,7 +26,7 @@ export default function IncidentRow({ incident, job }) {
       title={t(`category.${category}`)}
       detail={format.moment(createdAt)}
       text={description}
-      standing={standing}
+      delivery={delivery}
     >
       <PhotoList photos={photos} />
       {hasNone && <StatusLine text={t('incidents.noPhoto')} />}

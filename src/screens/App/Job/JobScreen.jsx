@@ -13,6 +13,7 @@ import JobHeader from './JobHeader';
 import NextStep from './NextStep';
 import NoteDialog from './NoteDialog';
 import NotesSection from './NotesSection';
+import OfficeNotes from './OfficeNotes';
 import {
   ExtrasSection,
   IncidentsSection,
@@ -40,6 +41,7 @@ function JobPage({ answer, navigation, onWriteNote }) {
           {isCommitted(job) && <NextStep job={job} onOpenCamera={opens('ProofCamera')} />}
           {job.status === 'completed' && <AwaitedProof job={job} />}
         </JobHeader>
+        <OfficeNotes key={job.id} job={job} />
         <AccessSection job={job} />
         <PhotosSection job={job} onAdd={opens('ProofCamera')} />
         <NotesSection job={job} onWrite={job.status !== 'cancelled' && onWriteNote} />

@@ -66,7 +66,7 @@ export default function NotesSection({ job, onWrite }) {
             .filter(Boolean)
             .join(' · ')}
           text={it.text}
-          standing={it.standing}
+          delivery={it.delivery}
         >
           {onWrite && (
             <NoteButtons

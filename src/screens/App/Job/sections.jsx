@@ -43,13 +43,13 @@ export function SuppliesSection({ job, onAdd }) {
       drafts={catalog.rows.map(({ id }) => `supply/${job.id}/${id}`)}
       onAdd={onAdd}
     >
-      {records.map(({ id, itemId, itemName, action, quantity, status, standing }) => (
+      {records.map(({ id, itemId, itemName, action, quantity, status, delivery }) => (
         <RecordRow
           key={id}
           title={`${quantity} × ${itemName ?? catalog.byId.get(itemId)?.name ?? ''}`}
           detail={t(`supplyAction.${action}`)}
           status={status}
-          standing={standing}
+          delivery={delivery}
         >
           <ParentPhotos parentId={id} />
         </RecordRow>
@@ -113,13 +113,13 @@ export function TicketsSection({ job, onAdd }) {
       drafts={[`ticket/${job.propertyId}`]}
       onAdd={onAdd}
     >
-      {tickets.map(({ id, title, priority, status, standing }) => (
+      {tickets.map(({ id, title, priority, status, delivery }) => (
         <RecordRow
           key={id}
           title={title}
           detail={t(`priority.${priority}`)}
           status={status}
-          standing={standing}
+          delivery={delivery}
           onPress={() => navigation.navigate('Ticket', { ticketId: id })}
         />
       ))}

@@ -69,7 +69,7 @@ export default function MaintenanceListScreen({ navigation }) {
           corner={format.moment(item.createdAt)}
           onPress={() => navigation.navigate('Ticket', { ticketId: item.id })}
         />
-        {item.standing && <DeliveryLine standing={item.standing} />}
+        {item.delivery && <DeliveryLine state={item.delivery} />}
       </StripedCard>
     </View>
   );

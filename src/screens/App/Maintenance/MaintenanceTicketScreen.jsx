@@ -62,7 +62,7 @@ function TicketPage({ ticket, onComment }) {
             corner={t(`priority.${ticket.priority}`)}
           />
           <AppText selectable>{ticket.description}</AppText>
-          {ticket.standing && <DeliveryLine standing={ticket.standing} />}
+          {ticket.delivery && <DeliveryLine state={ticket.delivery} />}
           {UNFINISHED.includes(ticket.status) && <MarkDone ticket={ticket} />}
         </StripedCard>
         {refused && <LiveNoticeCard notice={refused} />}

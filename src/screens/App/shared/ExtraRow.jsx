@@ -7,7 +7,7 @@ import ParentPhotos from './ParentPhotos';
 /** A request for extra pay, with the office's decision. `about` says which job, away from its page. */
 export default function ExtraRow({ extra, about }) {
   const { t, format } = useI18n();
-  const { id, amountCents, minutes, description, status, standing, rejectionReason } = extra;
+  const { id, amountCents, minutes, description, status, delivery, rejectionReason } = extra;
   const { requestedCents } = extra;
   const isCorrected = requestedCents && requestedCents !== amountCents;
   return (
@@ -16,7 +16,7 @@ export default function ExtraRow({ extra, about }) {
       detail={joined([about, minutes && t('extras.minutes', { count: minutes })])}
       text={description}
       status={status}
-      standing={standing}
+      delivery={delivery}
     >
       {isCorrected && (
         <DetailRow label={t('extras.requested')} value={format.money(requestedCents)} />
