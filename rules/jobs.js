@@ -1,5 +1,6 @@
 import { dayOf } from './days.js';
-import { dependent, form, instant, listOf, oneOf, required, text, uuid } from './fields.js';
+import { dependent, form, id, instant, listOf, oneOf, required, text, uuid } from './fields.js';
+import { offerCounts } from './offers.js';
 
 export const JOB_TYPES = ['cleaning', 'maintenance'];
 export const JOB_STATUSES = [
@@ -31,15 +32,17 @@ export const declineForm = form({ declineReason: requiredReason });
 /** "I can't make it", on a job that she has accepted. */
 export const releaseForm = form({ reason: requiredReason });
 
+/** What each of her writes on a job says: the version and the offer that she saw, and when she tapped. */
+export const answerFields = { updatedAt: required(instant()), offerId: id(), at: instant() };
+
 const stepStatus = oneOf(Object.keys(STEP_FROM));
 
 export const stepForm = form({
   status: required(stepStatus),
-  updatedAt: required(instant()),
+  ...answerFields,
   declineReason: dependent(reason, ({ status }) =>
     stepStatus.cast(status) === 'declined' ? requiredReason : noReason,
   ),
-  at: instant(),
   photoIds: listOf(uuid(), PROOF_IDS_MAX),
 });
 
@@ -53,8 +56,6 @@ export const accessEndsAt = (job) => Date.parse(job.end) + ACCESS_AFTER_END_MS;
 
 export const opensProperty = (job, now) => isCommitted(job) && now <= accessEndsAt(job);
 
-export const canBeOfferedAgain = (job) => ['pending', 'accepted', 'declined'].includes(job.status);
-
 export const canBeCancelled = (job) => job.status !== 'completed';
 
 export const isOverdue = (job, now) => job.status === 'pending' && Date.parse(job.start) <= now;
@@ -67,16 +68,20 @@ export const lastDayOf = (job, timeZone) => dayOf(Date.parse(job.end) - 1, timeZ
 /** A job from the first release's cache has no `lastDay`. */
 export const touchesDay = (job, day) => job.day <= day && day <= (job.lastDay ?? job.day);
 
-/** Why nothing that she sends about this version of the job can count. */
-function officeObjection(job, { updatedAt }, userId) {
+/**
+ * Returns the refusal code if the office has reassigned, cancelled or changed the job since the offer
+ * that her write answers. A Decline must answer the very latest, since she may want the better terms.
+ */
+export function officeObjection(job, { offerId, status }, userId) {
   if (job.assigneeId !== userId) return 'job_reassigned';
   if (job.status === 'cancelled') return 'job_cancelled';
-  if (updatedAt < job.offeredAt || updatedAt > job.updatedAt) return 'job_changed';
+  const counts = status === 'declined' ? offerId === job.offerId : offerCounts(offerId, job);
+  return counts ? undefined : 'job_changed';
 }
 
 /**
  * Who wins when a worker's step meets the job as it now stands. Gives `apply`, `unchanged`, or the
- * code of the refusal. Only versions are compared: no clock decides anything.
+ * code of the refusal. No clock decides anything.
  */
 export function judgeStep(job, step, { userId, hasProof }) {
   const objection = officeObjection(job, step, userId);
@@ -89,22 +94,22 @@ export function judgeStep(job, step, { userId, hasProof }) {
   return step.status === 'completed' && !hasProof ? 'photo_required' : 'apply';
 }
 
-/** The same verdicts, for her request to be released. A new reason replaces the last. */
-export function judgeRelease(job, request, { userId }) {
-  const objection = officeObjection(job, request, userId);
+/**
+ * The same verdicts, for her request to be released. A new `reason` replaces the last, and none takes
+ * the request back.
+ */
+export function judgeRelease(job, { reason = null, offerId }, { userId }) {
+  const objection = officeObjection(job, { offerId }, userId);
   if (objection) return objection;
-  if (job.status !== 'accepted') return 'status_conflict';
-  return request.reason === job.releaseReason ? 'unchanged' : 'apply';
+  if (reason === (job.releaseReason ?? null)) return 'unchanged';
+  return job.status === 'accepted' ? 'apply' : 'status_conflict';
 }
 
-/** The job after a step that `judgeStep` allows. Its version is the server's to raise. */
-export function takeStep(job, { status, declineReason }, at) {
-  return {
-    ...job,
-    status,
-    declineReason: status === 'declined' ? declineReason : null,
-    releaseReason: null,
-    startedAt: status === 'in_progress' ? at : job.startedAt,
-    completedAt: status === 'completed' ? at : null,
-  };
-}
+/** What a step that `judgeStep` allows changes in the job. Its version is the server's to raise. */
+export const stepValues = ({ status, declineReason, at }) => ({
+  status,
+  releaseReason: null,
+  ...(status === 'declined' && { declineReason }),
+  ...(status === 'in_progress' && { startedAt: at }),
+  ...(status === 'completed' && { completedAt: at, completedBy: 'worker' }),
+});

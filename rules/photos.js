@@ -1,4 +1,5 @@
 import { form, id, instant, listOf, oneOf, required, text, uuid } from './fields.js';
+import { offerCounts } from './offers.js';
 import { AREA_MAX } from './properties.js';
 
 export const PARENT_TYPES = ['job', 'incident', 'ticket', 'supply', 'extra'];
@@ -14,18 +15,22 @@ export const photoForm = form({
   phase: oneOf(PHASES),
   takenAt: instant(),
   propertyId: id(),
+  offerId: id(),
 });
 
-/**
- * Proof is a photo that the present assignee took for this job at its present property. One from
- * the first release's cache or queue names no property.
- */
+/** A photo or a job that an older release stored on the phone names no offer. */
+const isOfCurrentOffer = (photo, job) =>
+  photo.offerId === undefined || !job.offerId
+    ? (photo.propertyId ?? job.propertyId) === job.propertyId
+    : offerCounts(photo.offerId, job);
+
+/** Proof is a photo that she took for this job under the offer that she accepted, or a raise of it. */
 export const isProofOf = (photo, job) =>
   photo.parentType === 'job' &&
   photo.parentId === job.id &&
   photo.phase === 'proof' &&
   photo.userId === job.assigneeId &&
-  (photo.propertyId ?? job.propertyId) === job.propertyId;
+  isOfCurrentOffer(photo, job);
 
 /** The photos that a new record names. They may still be on the phone. */
 export const photoIds = () =>

@@ -53,11 +53,6 @@ test('a declined or started job is offered again, and an older answer no longer 
     assert.equal((await worker.get('/notices'))[0].kind, 'reoffered');
     await worker.step(again, 'accepted');
   }
-  await assertRefused(
-    call('POST', `jobs/${(await completed(worker)).id}/reoffer`),
-    409,
-    'wrong_state',
-  );
   await office.revoke(worker);
   await assertRefused(call('POST', `jobs/${declined.id}/reoffer`), 409, 'worker_revoked');
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { termsOf } from '../../rules/offers.js';
 import { signIn, submitPage, workerCaller } from '../client/worker.js';
-import { noticeReceived, offerReceived } from '../sync/positions.js';
 import { DAY, later } from '../time.js';
 import { assertRefused } from './support/assertions.js';
 import { historyOf, PASSWORD } from './support/company.js';
@@ -63,12 +63,10 @@ test('further changes fold into one notice, which keeps the terms that she agree
   const { worker, job, notices } = await answered('accepted');
   await CHANGES.cut(job);
   const [first] = await notices();
-  const { status, propertyName, type, day, start, end, payCents } = job;
-  const before = { status, propertyName, type, day, start, end, payCents };
-  assert.deepEqual(
-    [first.before, first.after],
-    [before, { ...before, status: 'pending', payCents: 9000 }],
-  );
+  const before = { ...termsOf(job), offeredAt: job.offeredAt };
+  assert.deepEqual(first.before, before);
+  assert.deepEqual(termsOf(first.after), termsOf(await worker.get(`/jobs/${job.id}`)));
+  const { start, end } = job;
 
   const folds = [
     [{ payCents: 18000 }, 'reoffered'],
@@ -111,31 +109,19 @@ test('"Got it" ends only her own notice, and only as she saw it', async () => {
   assert.deepEqual(await notices(), []);
 });
 
-const hasReached = async (table, column, id) =>
-  (
-    await server.database.read
-      .selectFrom(table)
-      .select(column.as('has'))
-      .where('id', '=', id)
-      .executeTakeFirst()
-  ).has;
-
 test('an offer or a notice counts as on her phone once the phone asks for what follows it', async () => {
-  const { job, phone, notices } = await answered('accepted');
+  const { job, phone } = await answered('accepted');
   await CHANGES.cut(job);
-  const [notice] = await notices();
-  const both = async () => [
-    await hasReached('jobs', offerReceived, job.id),
-    await hasReached('notices', noticeReceived, notice.id),
-  ];
+  async function both() {
+    const { offerDelivered, notices } = await office.job(job);
+    return [offerDelivered, notices[0].delivered];
+  }
   await phone.poll();
-  assert.deepEqual(await both(), [0, 0]);
-  await phone.poll({ fill: `${office.id}:jobs` });
-  assert.deepEqual(await both(), [0, 0]);
+  assert.deepEqual(await both(), [false, false]);
   await phone.poll();
-  assert.deepEqual(await both(), [1, 1]);
+  assert.deepEqual(await both(), [true, true]);
   await office.change(job, { payCents: 1 });
-  assert.deepEqual(await both(), [0, 0]);
+  assert.deepEqual(await both(), [false, false]);
 });
 
 test('an offer made before she joined is on her phone once it has her lists', async () => {
@@ -145,9 +131,9 @@ test('an offer made before she joined is on her phone once it has her lists', as
   const { token } = await signIn(server.transport, invited.email, PASSWORD);
   const phone = mirrorOf(workerCaller(server.transport, token, office.id));
   await phone.catchUp();
-  assert.equal(await hasReached('jobs', offerReceived, job.id), 0);
+  assert.equal((await office.job(job)).offerDelivered, false);
   await phone.poll();
-  assert.equal(await hasReached('jobs', offerReceived, job.id), 1);
+  assert.equal((await office.job(job)).offerDelivered, true);
 });
 
 const askRelease = (worker, job, reason = 'I am ill') =>

@@ -1,8 +1,8 @@
-// What is on a worker's draft. The caller holds her membership's lock, which guards all her pay.
+// What is on a worker's draft.
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../http/refusal.js';
-import { recordFor } from '../../sync/journal.js';
-import { proofHasArrived } from '../photos/named.js';
+import { deleteRows, insertRow, updateRows } from '../../sync/rows.js';
+import { hasProof } from '../proof/queries.js';
 
 export const draftOf = ({ db, companyId }, userId) =>
   db
@@ -13,31 +13,27 @@ export const draftOf = ({ db, companyId }, userId) =>
     .where('status', '=', 'draft')
     .executeTakeFirst();
 
-export async function openDraft({ db, companyId, currency, now }, userId) {
-  const id = randomUUID();
-  await db
-    .insertInto('invoices')
-    .values({ id, companyId, userId, currency, status: 'draft', createdAt: now })
-    .execute();
-  return { id };
+export function openDraft(context, userId) {
+  const { companyId, currency, now: createdAt } = context;
+  const draft = { id: randomUUID(), companyId, userId, currency, status: 'draft', createdAt };
+  return insertRow(context, 'invoices', draft);
 }
 
 /** An empty draft stays only if it holds the record of a voided payment. */
-export function deleteIfEmpty(db, id) {
-  const rowsIn = (table) => db.selectFrom(table).select('invoiceId').where('invoiceId', '=', id);
-  return db
-    .deleteFrom('invoices')
-    .where('id', '=', id)
-    .where((it) =>
-      it.not(it.or(['invoice_lines', 'payments'].map((table) => it.exists(rowsIn(table))))),
-    )
-    .execute();
+export function deleteIfEmpty(context, id) {
+  const rowsIn = (table) =>
+    context.db.selectFrom(table).select('invoiceId').where('invoiceId', '=', id);
+  const isEmptyIn = (it, table) => it.not(it.exists(rowsIn(table)));
+  return deleteRows(context, 'invoices', (it) =>
+    it.and([it('id', '=', id), isEmptyIn(it, 'invoice_lines'), isEmptyIn(it, 'payments')]),
+  );
 }
 
-const only = (query, { kind, refId }) => query.where('kind', '=', kind).where('refId', '=', refId);
-
-const billedLine = (db, line) =>
-  only(db.selectFrom('invoice_lines'), line)
+const billedLine = (db, { kind, refId }) =>
+  db
+    .selectFrom('invoice_lines')
+    .where('kind', '=', kind)
+    .where('refId', '=', refId)
     .innerJoin('invoices', 'invoices.id', 'invoice_lines.invoiceId')
     .select(['invoiceId', 'amountCents', 'status'])
     .executeTakeFirst();
@@ -45,7 +41,7 @@ const billedLine = (db, line) =>
 /** Adds or corrects a line, or with no amount removes it. Gives the invoice that has or had it. */
 export async function setLine(context, userId, line) {
   const { db } = context;
-  const { amountCents } = line;
+  const { kind, refId, amountCents } = line;
   const billed = await billedLine(db, line);
   if ((billed?.amountCents ?? 0) === amountCents) return billed?.invoiceId;
   if (billed && billed.status !== 'draft')
@@ -55,17 +51,13 @@ export async function setLine(context, userId, line) {
     billed?.invoiceId ??
     ((await draftOf(context, userId)) ?? (await openDraft(context, userId))).id;
   if (!billed) {
-    await db
-      .insertInto('invoice_lines')
-      .values({ ...line, invoiceId })
-      .execute();
+    await insertRow(context, 'invoice_lines', { ...line, invoiceId });
   } else if (amountCents > 0) {
-    await only(db.updateTable('invoice_lines'), line).set({ amountCents }).execute();
+    await updateRows(context, 'invoice_lines', { kind, refId }, { amountCents });
   } else {
-    await only(db.deleteFrom('invoice_lines'), line).execute();
-    await deleteIfEmpty(db, invoiceId);
+    await deleteRows(context, 'invoice_lines', { kind, refId });
+    await deleteIfEmpty(context, invoiceId);
   }
-  recordFor(context, userId, 'invoices', invoiceId);
   return invoiceId;
 }
 
@@ -79,13 +71,15 @@ const markSettled = (db, { id: jobId, companyId }, isSettled) =>
         .onConflict((it) => it.doNothing())
   ).execute();
 
-/** Makes a job's line agree with its pay, once it is both completed and proven, whichever comes second. */
+/**
+ * Makes a job's line agree with the job. It has one, for its pay, while it is completed and is proven
+ * or was already billed. Gives the invoice that has or had the line.
+ */
 export async function billJob(context, job) {
-  if (job.status !== 'completed') return undefined;
   const { db } = context;
   const line = { kind: 'job', refId: job.id, label: job.propertyName, day: job.day };
-  const isDue = (await proofHasArrived(db, job.id)) || Boolean(await billedLine(db, line));
-  await markSettled(db, job, isDue && job.payCents != null);
-  if (!isDue) return undefined;
-  return setLine(context, job.assigneeId, { ...line, amountCents: job.payCents ?? 0 });
+  const isCompleted = job.status === 'completed';
+  const isDue = isCompleted && ((await hasProof(db, job.id)) || (await billedLine(db, line)));
+  await markSettled(db, job, !isCompleted || (isDue && job.payCents != null));
+  return setLine(context, job.assigneeId, { ...line, amountCents: (isDue && job.payCents) || 0 });
 }

@@ -1,47 +1,52 @@
-// Who had a job, and where. What she sends about a job that was once hers is still heard.
+// Who was offered a job, and where. What she sends about a job that was once hers is still taken.
 import { found } from '../../http/refusal.js';
 
-const pastAssignments = (db, userId) =>
-  db
-    .selectFrom('past_assignments')
-    .select(['past_assignments.propertyId', 'endedAt'])
-    .where('userId', '=', userId);
+const offersTo = (db, userId) =>
+  db.selectFrom('offers').selectAll('offers').where('userId', '=', userId);
 
-/** Keeps the job's worker and property, if the office has just changed either. */
-export async function keepAssignment(db, before, after) {
-  if (before.assigneeId === after.assigneeId && before.propertyId === after.propertyId) return;
-  const { id: jobId, assigneeId: userId, propertyId } = before;
-  await db
-    .insertInto('past_assignments')
-    .values({ jobId, userId, propertyId, endedAt: after.updatedAt })
-    .execute();
-}
+/** The offers of this job that she has had, oldest first. */
+const offersOfJob = (db, job, userId) =>
+  offersTo(db, userId).where('jobId', '=', job.id).orderBy('createdAt').execute();
 
 export async function requireOnceHers(db, job, userId) {
-  if (job.assigneeId === userId) return;
-  found(await pastAssignments(db, userId).where('jobId', '=', job.id).executeTakeFirst());
+  if (job.assigneeId !== userId) found((await offersOfJob(db, job, userId))[0]);
 }
 
 /**
- * The property that she meant: the one that she names, if the job was ever hers there, or else the
- * one that it had while it was hers at her tap.
+ * The id of the offer that her write answers: the one that it names, or else the one that was
+ * current at the version that it names. Nothing if the server knows no such offer or version.
  */
-export async function propertyAtTap({ db, userId }, job, { propertyId, at }) {
-  const past = await pastAssignments(db, userId)
-    .where('jobId', '=', job.id)
-    .orderBy('endedAt')
-    .execute();
-  const all = job.assigneeId === userId ? [...past, job] : past;
-  const meant =
-    all.find((it) => it.propertyId === propertyId) ??
-    past.find(({ endedAt }) => at < endedAt) ??
-    all.at(-1);
-  return found(meant).propertyId;
+export async function answeredOfferId({ db, userId }, job, write) {
+  const { offerId } = write;
+  const updatedAt = write.updatedAt ?? job.updatedAt;
+  if (offerId ? offerId === job.offerId : updatedAt === job.updatedAt) return job.offerId;
+  if (!offerId && updatedAt > job.updatedAt) return undefined;
+  const offers = await offersOfJob(db, job, userId);
+  return offers.findLast((it) => (offerId ? it.id === offerId : it.createdAt <= updatedAt))?.id;
 }
 
+/**
+ * Her offer of a job when she took a photo or made a report: the one that she names, or else the
+ * latest that she had at her tap, at the property that she names if the job was ever hers there.
+ */
+export async function offerAtTap({ db, userId }, job, { offerId, propertyId, at }) {
+  const all = await offersOfJob(db, job, userId);
+  const there = all.filter((it) => it.propertyId === propertyId);
+  const offers = there.length > 0 ? there : all;
+  return found(
+    all.find(({ id }) => id === offerId) ??
+      offers.findLast(({ createdAt }) => !at || createdAt <= at) ??
+      offers[0],
+  );
+}
+
+export const propertyAtTap = async (context, job, tap) =>
+  (await offerAtTap(context, job, tap)).propertyId;
+
 export const hadJobAt = ({ db, userId, companyId }, propertyId) =>
-  pastAssignments(db, userId)
-    .innerJoin('properties', 'properties.id', 'past_assignments.propertyId')
-    .where('past_assignments.propertyId', '=', propertyId)
+  offersTo(db, userId)
+    .innerJoin('properties', 'properties.id', 'offers.propertyId')
+    .where('offers.propertyId', '=', propertyId)
     .where('companyId', '=', companyId)
+    .limit(1)
     .executeTakeFirst();

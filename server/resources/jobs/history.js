@@ -2,14 +2,24 @@
 import { JOB_STATUSES } from '../../../rules/jobs.js';
 import { anything, choice, instant, list, maybe, record, string } from '../../http/shapes.js';
 
+const OTHER_STEPS = [
+  'release_requested',
+  'release_withdrawn',
+  'release_refused',
+  'repriced',
+  'readdressed',
+];
+
 export const historyShape = list(
   record({
     at: instant,
     arrivedAt: instant,
-    status: choice([...JOB_STATUSES, 'release_requested', 'repriced']),
+    status: choice([...JOB_STATUSES, ...OTHER_STEPS]),
     outcome: string,
     userId: maybe(string),
     userName: maybe(string),
+    reason: maybe(string),
+    // The same text, under its first name.
     declineReason: maybe(string),
     changes: list(
       record({ term: string, from: anything, to: anything, fromName: string, toName: string }),
@@ -17,7 +27,7 @@ export const historyShape = list(
   }),
 );
 
-const TERMS = ['assigneeId', 'propertyId', 'type', 'start', 'end', 'payCents'];
+const TERMS = ['assigneeId', 'propertyId', 'address', 'type', 'start', 'end', 'payCents'];
 
 async function nameOf({ db, companyId }, term, job) {
   if (term === 'propertyId') return job.propertyName;
@@ -31,21 +41,26 @@ async function nameOf({ db, companyId }, term, job) {
   return displayName;
 }
 
-export async function addOfficeStep(context, status, before, after) {
-  const { db, now } = context;
+/** `step` is `{jobId, status, outcome, at, userId?, reason?, changes?}`. The office has no `userId`. */
+export const addHistory = ({ db, now }, { reason, ...step }) =>
+  db
+    .insertInto('job_history')
+    .values({ ...step, declineReason: reason, arrivedAt: now })
+    .execute();
+
+export async function addOfficeStep(context, step, before, after) {
   const changes = [];
+  const isMoved = before.propertyId !== after.propertyId;
   for (const term of TERMS.filter((name) => before[name] !== after[name])) {
+    if (term === 'address' && isMoved) continue;
     const [fromName, toName] = [
       await nameOf(context, term, before),
       await nameOf(context, term, after),
     ];
     changes.push({ term, from: before[term], to: after[term], fromName, toName });
   }
-  const step = { jobId: after.id, status, outcome: 'applied', at: now, arrivedAt: now };
-  await db
-    .insertInto('job_history')
-    .values({ ...step, changes: JSON.stringify(changes) })
-    .execute();
+  const entry = { jobId: after.id, outcome: 'applied', at: context.now };
+  await addHistory(context, { ...step, ...entry, changes: JSON.stringify(changes) });
 }
 
 export async function historyOf({ db, companyId }, jobId) {
@@ -55,7 +70,7 @@ export async function historyOf({ db, companyId }, jobId) {
       join.onRef('memberships.userId', '=', 'job_history.userId').on('companyId', '=', companyId),
     )
     .selectAll('job_history')
-    .select('displayName as userName')
+    .select(['displayName as userName', 'declineReason as reason'])
     .where('jobId', '=', jobId)
     .orderBy('position')
     .execute();

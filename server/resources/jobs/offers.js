@@ -1,18 +1,17 @@
-import { randomUUID } from 'node:crypto';
-import { dayOf } from '../../../rules/days.js';
-import { canBeCancelled, canBeOfferedAgain, isCommitted, lastDayOf } from '../../../rules/jobs.js';
+// What the office can do to a job. Each function takes the job as it stands.
+import { canBeCancelled, isCommitted } from '../../../rules/jobs.js';
 import { invalidField, Refusal, wrongState } from '../../http/refusal.js';
+import { updateRows } from '../../sync/rows.js';
+import { tapTime } from '../../sync/tapTime.js';
 import { billJob } from '../invoices/billing.js';
 import { addPayHistory } from '../invoices/history.js';
-import { lockWorkers } from '../memberships/queries.js';
-import { proofHasArrived } from '../photos/named.js';
-import { tapTime } from '../../sync/tapTime.js';
+import { forgetNamedPhotos } from '../proof/named.js';
+import { hasProof } from '../proof/queries.js';
 import { addOfficeStep } from './history.js';
-import { recordOfficeChange } from './officeChange.js';
-import { companyJob, lockedJob, nextVersion } from './queries.js';
+import { jobsOf } from './queries.js';
+import { carryingOffer, daysOf, insertJob, newOffer, saveChange } from './saving.js';
 
-/** A change to any of these is a new offer, which she must answer again. So is a cut in pay. */
-const TERMS = ['start', 'end', 'propertyId', 'assigneeId', 'type'];
+const isOpen = (job) => job.status === 'pending' || isCommitted(job);
 
 const isInCrew = ({ db, companyId }, userId) =>
   db
@@ -23,128 +22,125 @@ const isInCrew = ({ db, companyId }, userId) =>
     .where('state', '!=', 'revoked')
     .executeTakeFirst();
 
-/** Checks the terms that `changed` names. */
-async function checkTerms(context, job, changed) {
-  const { db, companyId } = context;
-  if (job.end <= job.start) throw invalidField('end', 'after the start');
+async function addressOf({ db, companyId }, propertyId) {
   const property = await db
     .selectFrom('properties')
-    .select('id')
-    .where('id', '=', job.propertyId)
+    .select('address')
+    .where('id', '=', propertyId)
     .where('companyId', '=', companyId)
     .executeTakeFirst();
   if (!property) throw new Refusal('unknown_reference', { field: 'propertyId' });
-  if (changed.includes('assigneeId') && !(await isInCrew(context, job.assigneeId)))
+  return property.address;
+}
+
+/** Checks the terms that the office has given, over those of `job`. Gives the property's address. */
+async function checkTerms(context, terms, job = {}) {
+  const { start, end, propertyId, assigneeId } = { ...job, ...terms };
+  if (end <= start) throw invalidField('end', 'after the start');
+  const address = await addressOf(context, propertyId);
+  if (assigneeId !== job.assigneeId && !(await isInCrew(context, assigneeId)))
     throw new Refusal('unknown_reference', { field: 'assigneeId' });
+  return address;
 }
 
-const daysOf = (job, timeZone) => ({
-  day: dayOf(job.start, timeZone),
-  lastDay: lastDayOf(job, timeZone),
-});
+export const offerJob = async (context, terms) =>
+  insertJob(context, terms, await checkTerms(context, terms));
 
-/** Saves `values`, enters the step in the job's history, and tells her. Gives the job as it is now. */
-async function saveChange(context, job, values) {
-  const { db, companyId } = context;
-  await db.updateTable('jobs').set(values).where('id', '=', job.id).execute();
-  const saved = await companyJob(db, { companyId, id: job.id });
-  await recordOfficeChange(context, job, saved);
-  await addOfficeStep(context, values.status ?? 'repriced', job, saved);
-  return saved;
-}
-
-const newOffer = (updatedAt) => ({
-  status: 'pending',
-  declineReason: null,
-  releaseReason: null,
-  startedAt: null,
-  offeredAt: updatedAt,
-  updatedAt,
-});
-
-export async function offerJob(context, terms) {
-  const { db, companyId, timeZone, now } = context;
-  await lockWorkers(context, [terms.assigneeId]);
-  await checkTerms(context, terms, TERMS);
-  const id = randomUUID();
-  const versions = { createdAt: now, offeredAt: now, updatedAt: now };
-  await db
-    .insertInto('jobs')
-    .values({ ...terms, ...versions, ...daysOf(terms, timeZone), id, companyId, status: 'pending' })
-    .execute();
-  await recordOfficeChange(context, undefined, await companyJob(db, { companyId, id }));
-  return id;
-}
-
-/** A raise alone keeps her Accept, sent or queued, but offers a declined job again. */
-function isNewOffer(job, next) {
-  if (TERMS.some((name) => next[name] !== job[name])) return true;
-  return (next.payCents ?? 0) < (job.payCents ?? 0) || job.status === 'declined';
-}
-
-/** Her line follows, as long as it is on a draft. */
-async function correctPay(context, job, payCents) {
-  const updatedAt = nextVersion(job, context.now);
-  const invoiceId = await billJob(context, await saveChange(context, job, { payCents, updatedAt }));
+/** Makes her draft invoice follow a change to a completed job, and enters it in the pay history. */
+async function rebill(context, action, before, after) {
   await addPayHistory(context, {
-    userId: job.assigneeId,
-    action: 'job_pay_corrected',
-    invoiceId,
-    refId: job.id,
-    label: `${job.propertyName}, ${job.day}`,
-    beforeCents: job.payCents,
-    afterCents: payCents,
+    userId: before.assigneeId,
+    action,
+    invoiceId: await billJob(context, after),
+    refId: before.id,
+    label: `${before.propertyName}, ${before.day}`,
+    beforeCents: before.payCents,
+    afterCents: after.status === 'completed' ? after.payCents : null,
   });
 }
 
-export async function changeJob(context, id, edit) {
-  const { timeZone, now } = context;
-  const job = await lockedJob(context, id, edit.assigneeId);
+const reprice = (context, job, payCents) =>
+  saveChange(context, job, { ...carryingOffer(job), payCents }, { step: 'repriced' });
+
+/** A raise keeps her Accept, sent or queued. Any other change, or a declined job, is offered anew. */
+export async function changeJob(context, job, edit) {
   const changed = Object.keys(edit).filter((name) => edit[name] !== job[name]);
   if (changed.length === 0) return;
-  if (job.status === 'completed' && changed.every((name) => name === 'payCents'))
-    return correctPay(context, job, edit.payCents);
-  const next = { ...job, ...edit };
-  const offersAgain = isNewOffer(job, next);
+  const isPayAlone = changed.every((name) => name === 'payCents');
+  if (isPayAlone && job.status === 'completed')
+    return rebill(context, 'job_pay_corrected', job, await reprice(context, job, edit.payCents));
+  if (isPayAlone && isOpen(job) && (edit.payCents ?? 0) >= (job.payCents ?? 0))
+    return reprice(context, job, edit.payCents);
+
+  if (!isOpen(job) && job.status !== 'declined') throw wrongState(job, 'Offer it again first.');
   // A revoked worker cannot finish what she started, so that job can go straight to someone else.
   const isTakenOver = changed.includes('assigneeId') && !(await isInCrew(context, job.assigneeId));
-  if (job.status === 'in_progress' && offersAgain && !isTakenOver)
+  if (job.status === 'in_progress' && !isTakenOver)
     throw wrongState(job, 'Offer it again first, or correct its pay once it is completed.');
-  if (!canBeOfferedAgain(job) && !isCommitted(job)) throw wrongState(job);
-
-  await checkTerms(context, next, changed);
-  const updatedAt = nextVersion(job, now);
   await saveChange(context, job, {
     ...edit,
-    ...(offersAgain && newOffer(updatedAt)),
-    ...daysOf(next, timeZone),
-    updatedAt,
+    ...daysOf({ ...job, ...edit }, context.timeZone),
+    ...newOffer(job, context.now),
+    address: await checkTerms(context, edit, job),
   });
 }
 
-export async function reofferJob(context, id) {
-  const job = await lockedJob(context, id);
-  if (!canBeOfferedAgain(job) && !isCommitted(job)) throw wrongState(job);
+export async function reofferJob(context, job) {
   if (!(await isInCrew(context, job.assigneeId))) throw new Refusal('worker_revoked');
-  if (job.status !== 'pending')
-    await saveChange(context, job, newOffer(nextVersion(job, context.now)));
+  if (job.status === 'pending') return;
+  const address = await addressOf(context, job.propertyId);
+  const offered = await saveChange(context, job, { ...newOffer(job, context.now), address });
+  if (job.status !== 'completed') return;
+  await forgetNamedPhotos(context.db, job.id);
+  await rebill(context, 'job_reopened', job, offered);
 }
 
-export async function completeJob(context, id) {
-  const { db, now } = context;
-  const job = await lockedJob(context, id);
-  if (job.status === 'completed') return;
-  if (job.status !== 'in_progress') throw wrongState(job);
-  if (!(await proofHasArrived(db, id))) throw new Refusal('proof_missing');
-  const completedAt = tapTime(undefined, job.startedAt, now);
-  const values = { status: 'completed', completedAt, updatedAt: nextVersion(job, now) };
-  await billJob(context, await saveChange(context, job, values));
+/** A property's new address reaches each job that is still to be done there. Her answer stands. */
+export async function followAddress(context, propertyId) {
+  const address = await addressOf(context, propertyId);
+  const jobs = await jobsOf(context.db, context.companyId)
+    .where('jobs.propertyId', '=', propertyId)
+    .where('jobs.status', 'not in', ['declined', 'completed', 'cancelled'])
+    .execute();
+  for (const job of jobs)
+    await saveChange(context, job, { ...carryingOffer(job), address }, { step: 'readdressed' });
 }
 
-export async function cancelJob(context, id) {
-  const job = await lockedJob(context, id);
+/** With a `reason`, the office's word stands in for a proof photo. */
+export async function completeJob(context, job, { reason }) {
+  const isProven = await hasProof(context.db, job.id);
+  if (job.status === 'completed') {
+    if (reason && !isProven) await vouchFor(context, job, reason);
+    return;
+  }
+  if (!isOpen(job)) throw wrongState(job);
+  if (!reason && job.status !== 'in_progress')
+    throw wrongState(job, 'Give a reason to complete a job that she has not started.');
+  if (!reason && !isProven) throw new Refusal('proof_missing');
+  const values = {
+    status: 'completed',
+    completedAt: tapTime(undefined, job.startedAt, context.now),
+    completedBy: 'office',
+    completionReason: reason ?? null,
+    releaseReason: null,
+  };
+  await billJob(context, await saveChange(context, job, values, { reason }));
+}
+
+/** Her job does not change, so she is told nothing but its line on her invoice. */
+async function vouchFor(context, job, reason) {
+  await updateRows(context, 'jobs', job.id, { completionReason: reason });
+  await addOfficeStep(context, { status: 'completed', reason }, job, job);
+  await billJob(context, job);
+}
+
+export async function cancelJob(context, job) {
   if (job.status === 'cancelled') return;
-  if (!canBeCancelled(job)) throw wrongState(job);
-  const updatedAt = nextVersion(job, context.now);
-  await saveChange(context, job, { status: 'cancelled', releaseReason: null, updatedAt });
+  if (!canBeCancelled(job)) throw wrongState(job, 'Offer it again first.');
+  await saveChange(context, job, { status: 'cancelled', releaseReason: null });
+}
+
+export async function refuseRelease(context, job, { message: reason }) {
+  if (!job.releaseReason) throw wrongState(job, 'She is not asking to be released from it.');
+  await saveChange(context, job, { releaseReason: null }, { step: 'release_refused', reason });
 }

@@ -1,17 +1,38 @@
 import { sql } from 'kysely';
-import { editOf, form, id, instant, oneOf, required, wholeNumber } from '../../../rules/fields.js';
+import {
+  editOf,
+  form,
+  id,
+  instant,
+  listOf,
+  oneOf,
+  required,
+  text,
+  wholeNumber,
+} from '../../../rules/fields.js';
 import { JOB_STATUSES, JOB_TYPES } from '../../../rules/jobs.js';
 import { whereGiven } from '../../db/queries.js';
 import { paged, pageFields, rangeFields, withinDays } from '../../http/lists.js';
-import { found } from '../../http/refusal.js';
+import { found, Refusal } from '../../http/refusal.js';
 import * as shape from '../../http/shapes.js';
-import { noticeReceived, offerReceived } from '../../sync/positions.js';
+import { isOnPhone } from '../../sync/delivery.js';
 import { workerName } from '../memberships/queries.js';
-import { photosToCome } from '../photos/named.js';
+import { noticesAbout, noticeStateShape } from '../notices/queries.js';
+import { photosToCome } from '../proof/named.js';
 import { historyOf, historyShape } from './history.js';
-import { cancelJob, changeJob, completeJob, offerJob, reofferJob } from './offers.js';
-import { inScheduleOrder, jobShape, jobsOf } from './queries.js';
+import {
+  cancelJob,
+  changeJob,
+  completeJob,
+  offerJob,
+  refuseRelease,
+  reofferJob,
+} from './offers.js';
+import { companyJob, inScheduleOrder, jobShape, jobsOf } from './queries.js';
 import { warningsFor } from './warnings.js';
+
+const JOBS_AT_ONCE = 200;
+const officeText = text({ min: 3, max: 300 });
 
 const termFields = {
   propertyId: required(id()),
@@ -24,6 +45,7 @@ const termFields = {
 
 const officeJobShape = shape.extended(jobShape, {
   assigneeName: shape.string,
+  completionReason: shape.maybe(shape.string),
   photosToCome: shape.integer,
   offerDelivered: shape.boolean,
 });
@@ -31,29 +53,12 @@ const offerShape = shape.extended(officeJobShape, {
   warnings: shape.list(shape.record({ code: shape.string, message: shape.string })),
 });
 
-const noticeStateShape = shape.record({
-  userId: shape.string,
-  workerName: shape.string,
-  kind: shape.string,
-  updatedAt: shape.instant,
-  delivered: shape.boolean,
-  seenAt: shape.maybe(shape.instant),
-});
-
-const noticesAbout = ({ db }, jobId) =>
-  db
-    .selectFrom('notices')
-    .selectAll()
-    .select([workerName('notices', 'userId').as('workerName'), noticeReceived.as('delivered')])
-    .where('jobId', '=', jobId)
-    .orderBy('updatedAt')
-    .execute();
-
 // A job that she has answered has plainly reached her.
-const offerDelivered = sql`case when jobs.status in ('pending', 'cancelled') then ${offerReceived} else 1 end`;
+const offerDelivered = sql`case when jobs.status in ('pending', 'cancelled') then ${isOnPhone('jobs', 'jobs.assigneeId')} else 1 end`;
 
 const officeJobs = ({ db, companyId }) =>
   jobsOf(db, companyId).select([
+    'jobs.completionReason',
     workerName('jobs', 'assigneeId').as('assigneeName'),
     photosToCome('jobs', 'job'),
     offerDelivered.as('offerDelivered'),
@@ -67,14 +72,42 @@ async function offered(context, jobId) {
   return { ...job, warnings: await warningsFor(context, job) };
 }
 
-const acting = (verb, summary, act) => ({
+/** Runs `act(context, job, body)` on one job, and gives what `show` makes of the result. */
+async function actOn(context, jobId, { act, show = officeJob }, body) {
+  await act(
+    context,
+    await companyJob(context.db, { companyId: context.companyId, id: jobId }),
+    body,
+  );
+  return show(context, jobId);
+}
+
+const onOneJob = (verb, { act, ...route }) => ({
   method: 'POST',
   path: `/office/jobs/:id/${verb}`,
-  summary,
   reply: officeJobShape,
+  ...route,
+  handle: (context) => actOn(context, context.params.id, { act }, context.body),
+});
+
+/** A refusal undoes them all, and names the job at fault. */
+const onSeveralJobs = (verb, { fields, act, show, ...route }) => ({
+  method: 'POST',
+  path: `/office/jobs/${verb}`,
+  body: form({ jobIds: required(listOf(id(), JOBS_AT_ONCE)), ...fields }),
+  ...route,
   async handle(context) {
-    await act(context, context.params.id);
-    return officeJob(context, context.params.id);
+    const { jobIds, ...body } = context.body;
+    const jobs = [];
+    for (const jobId of new Set(jobIds)) {
+      try {
+        jobs.push(await actOn(context, jobId, { act, show }, body));
+      } catch (error) {
+        if (error instanceof Refusal) error.body.jobId = jobId;
+        throw error;
+      }
+    }
+    return jobs;
   },
 });
 
@@ -86,7 +119,7 @@ export const office = [
     body: form(termFields),
     status: 201,
     reply: offerShape,
-    handle: async (context) => offered(context, await offerJob(context, context.body)),
+    handle: async (context) => offered(context, (await offerJob(context, context.body)).id),
   },
   {
     method: 'PATCH',
@@ -95,18 +128,37 @@ export const office = [
       'Change a job’s terms; anything but a raise offers it again. A completed job’s pay can be corrected',
     body: editOf(termFields),
     reply: offerShape,
-    async handle(context) {
-      await changeJob(context, context.params.id, context.body);
-      return offered(context, context.params.id);
-    },
+    handle: (context) =>
+      actOn(context, context.params.id, { act: changeJob, show: offered }, context.body),
   },
-  acting(
-    'reoffer',
-    'Offer a declined, accepted or started job again, on the same terms',
-    reofferJob,
-  ),
-  acting('complete', 'Complete a job in progress that has a proof photo', completeJob),
-  acting('cancel', 'Cancel a job that is not completed', cancelJob),
+  onOneJob('reoffer', {
+    summary: 'Offer a job again on the same terms, unless it is on an issued invoice',
+    act: reofferJob,
+  }),
+  onOneJob('complete', {
+    summary: 'Complete a job in progress that has a proof photo or, with a reason, any open job',
+    body: form({ reason: officeText }),
+    isBodyOptional: true,
+    act: completeJob,
+  }),
+  onOneJob('cancel', { summary: 'Cancel a job that is not completed', act: cancelJob }),
+  onOneJob('release-refusal', {
+    summary: 'Refuse her request to be released; the job stays hers',
+    body: form({ message: required(officeText) }),
+    act: refuseRelease,
+  }),
+  onSeveralJobs('cancel', {
+    summary: 'Cancel several jobs, all or none',
+    reply: shape.list(officeJobShape),
+    act: cancelJob,
+  }),
+  onSeveralJobs('reassign', {
+    summary: 'Offer several jobs to another worker, all or none',
+    fields: { assigneeId: termFields.assigneeId },
+    reply: shape.list(offerShape),
+    act: changeJob,
+    show: offered,
+  }),
   {
     method: 'GET',
     path: '/office/jobs',

@@ -1,8 +1,8 @@
 import { day, form, required } from '../../../rules/fields.js';
 import { checkRange } from '../../http/lists.js';
 import { list } from '../../http/shapes.js';
-import { herJobsBetween, jobShape, ownJob } from './queries.js';
-import { releaseKind, stepKind } from './step.js';
+import { inScheduleOrder, jobShape, ownJob, workerJobs } from './queries.js';
+import { releaseKind, stepKind, withdrawalKind } from './step.js';
 
 export { office } from './office.js';
 
@@ -13,9 +13,11 @@ export const worker = [
     summary: 'Her jobs on these days, both included',
     query: form({ from: required(day()), to: required(day()) }),
     reply: list(jobShape),
-    handle({ db, userId, companyId, query }) {
+    handle({ query, ...context }) {
       checkRange(query);
-      return herJobsBetween(db, { userId, companyId, ...query });
+      return inScheduleOrder(
+        workerJobs(context).where('lastDay', '>=', query.from).where('day', '<=', query.to),
+      ).execute();
     },
   },
   {
@@ -27,4 +29,4 @@ export const worker = [
   },
 ];
 
-export const writes = [stepKind, releaseKind];
+export const writes = [stepKind, releaseKind, withdrawalKind];

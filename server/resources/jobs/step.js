@@ -1,18 +1,28 @@
-// A worker's own writes on a job. Her membership's lock is the job's lock too.
-import { instant, required } from '../../../rules/fields.js';
-import { judgeRelease, judgeStep, releaseForm, stepForm, takeStep } from '../../../rules/jobs.js';
-import { prepared, runTogether } from '../../db/queries.js';
-import { found, Refusal } from '../../http/refusal.js';
-import { recordFor, restate } from '../../sync/journal.js';
-import { billJob } from '../invoices/billing.js';
-import { endNotice, openNoticeId } from '../notices/queries.js';
-import { addEvent, eventOf, tellOffice } from '../../sync/officeEvents.js';
-import { hasProofOrToCome, namePhotos } from '../photos/named.js';
-import { dayIsBlocked, liftBlocks } from '../unavailability/queries.js';
+// A worker's own writes on a job.
+import { editOf } from '../../../rules/fields.js';
+import {
+  answerFields,
+  judgeRelease,
+  judgeStep,
+  releaseForm,
+  stepForm,
+  stepValues,
+} from '../../../rules/jobs.js';
+import { offerCounts } from '../../../rules/offers.js';
+import { Refusal } from '../../http/refusal.js';
+import { tellOffice } from '../../sync/officeEvents.js';
+import { keeping } from '../../sync/perform.js';
+import { updateRows } from '../../sync/rows.js';
 import { tapTime } from '../../sync/tapTime.js';
-import { requireOnceHers } from './assignments.js';
-import { recordDependents } from './dependents.js';
-import { addHistory, jobById, jobShape, nextVersion, saveStatus } from './queries.js';
+import { nextVersion } from '../../time.js';
+import { billJob } from '../invoices/billing.js';
+import { noticeAnswer, noticeStep } from '../notices/changes.js';
+import { namePhotos } from '../proof/named.js';
+import { hasProofOrToCome } from '../proof/queries.js';
+import { liftBlocks } from '../unavailability/queries.js';
+import { answeredOfferId, requireOnceHers } from './assignments.js';
+import { addHistory } from './history.js';
+import { companyJob, jobShape } from './queries.js';
 
 const EVENTS = {
   accepted: 'job_accepted',
@@ -20,62 +30,48 @@ const EVENTS = {
   in_progress: 'job_started',
   completed: 'job_completed',
   release_requested: 'release_requested',
+  release_withdrawn: 'release_withdrawn',
 };
 
-// The two further columns save most Accepts a statement each.
-const findForStep = prepared((db, by) => jobById(db, by).select([dayIsBlocked, openNoticeId]));
-
-async function jobOnceHers({ db, userId, companyId, params }) {
-  const [row] = await findForStep(db, { companyId, id: params.id });
-  const { createdAt, isBlocked, noticeId, ...job } = found(row);
+/** The job as it stands, and her write with the offer that it answers and the time of her tap. */
+async function readWrite(context) {
+  const { db, userId, companyId, params, body, now } = context;
+  const { createdAt, ...job } = await companyJob(db, { companyId, id: params.id });
   await requireOnceHers(db, job, userId);
-  return { job, createdAt, isBlocked, noticeId };
+  const offerId = await answeredOfferId(context, job, body);
+  const earliest = offerCounts(offerId, job) ? (job.startedAt ?? job.offeredAt) : createdAt;
+  return { job, write: { ...body, offerId, at: tapTime(body.at, earliest, now) } };
 }
 
-/** A step that answers an older offer was tapped before the present one was made. */
-const earliestTap = (job, step, createdAt) => {
-  if (step.updatedAt < job.offeredAt) return createdAt;
-  return (step.status === 'completed' && job.startedAt) || job.offeredAt;
-};
-
-function refusalOf(verdict, job) {
-  if (verdict === 'photo_required') return new Refusal(verdict, { field: 'photoIds' });
-  return new Refusal(verdict, verdict === 'job_reassigned' ? {} : { job });
+function refusalOf(code, job) {
+  if (code === 'photo_required') return new Refusal(code, { field: 'photoIds' });
+  if (code === 'status_conflict') return new Refusal(code, { job, params: { status: job.status } });
+  return new Refusal(code, code === 'job_reassigned' ? {} : { job });
 }
 
-/** Enters her step in the job's history, applied or refused. Gives the job as `change` leaves it. */
-async function carryOut(context, { job, verdict, status, reason, at }, change) {
-  const { db, userId, now } = context;
-  if (verdict === 'unchanged') {
-    restate(context, 'jobs', job.id);
-    return job;
-  }
-  const entry = {
-    jobId: job.id,
-    userId,
-    status,
-    outcome: verdict === 'apply' ? 'applied' : verdict,
-    declineReason: reason ?? null,
-    at,
-    arrivedAt: now,
-  };
+/**
+ * Carries out the verdict on her step, whose `values` change the job, and enters the step in the
+ * job's history whether it is applied or refused. Gives the job as it is now.
+ */
+async function carryOut(context, { job, write, verdict, step, values }) {
+  if (verdict === 'unchanged') return job;
+  const { userId, now } = context;
+  const jobId = job.id;
+  const reason = write.declineReason ?? write.reason;
+  const entry = { jobId, userId, status: step, reason, at: write.at };
   if (verdict !== 'apply') {
-    const refusal = { step: status, code: verdict };
-    await Promise.all([
-      addHistory(db, entry),
-      tellOffice(context, 'step_refused', job, { jobId: job.id, refusal }),
-    ]);
-    restate(context, 'jobs', job.id);
-    throw refusalOf(verdict, job);
+    throw keeping(refusalOf(verdict, job), async () => {
+      await addHistory(context, { ...entry, outcome: verdict });
+      await tellOffice(context, 'step_refused', job, { jobId, refusal: { step, code: verdict } });
+    });
   }
-  const changed = Object.assign(change(), { updatedAt: nextVersion(job, now) });
-  const event = eventOf(context, EVENTS[status], changed, { jobId: job.id });
-  await runTogether(db, [
-    [saveStatus, changed],
-    [addHistory, entry],
-    [addEvent, event],
-  ]);
-  recordFor(context, userId, 'jobs', job.id);
+  const saved = { ...values, updatedAt: nextVersion(job, now) };
+  const changed = { ...job, ...saved };
+  await updateRows(context, 'jobs', jobId, saved);
+  await addHistory(context, { ...entry, outcome: 'applied' });
+  await tellOffice(context, EVENTS[step], changed, { jobId });
+  if (job.status === 'pending') await noticeAnswer(context, changed, write.offerId);
+  else await noticeStep(context, changed);
   return changed;
 }
 
@@ -86,23 +82,15 @@ export const stepKind = {
   body: stepForm,
   reply: jobShape,
   async apply(context) {
-    const { db, userId, now, body: step } = context;
-    const { status, declineReason: reason, photoIds } = step;
-    const { job, createdAt, isBlocked, noticeId } = await jobOnceHers(context);
-    const hasProof = status === 'completed' && (await hasProofOrToCome(db, job, photoIds));
-    const verdict = judgeStep(job, step, { userId, hasProof });
-    const at = tapTime(step.at, earliestTap(job, step, createdAt), now);
-    const stepped = await carryOut(context, { job, verdict, status, reason, at }, () =>
-      takeStep(job, step, at),
-    );
-    if (verdict === 'unchanged') return job;
-
-    if (job.status === 'pending') {
-      recordDependents(context, job, stepped);
-      if (noticeId) await endNotice(context, noticeId);
-    }
-    if (status === 'accepted' && isBlocked) await liftBlocks(context, job);
-    if (status === 'completed') {
+    const { db, userId } = context;
+    const { job, write } = await readWrite(context);
+    const { status: step, photoIds } = write;
+    const hasProof = step === 'completed' && (await hasProofOrToCome(db, job, photoIds));
+    const verdict = judgeStep(job, write, { userId, hasProof });
+    const values = stepValues(write);
+    const stepped = await carryOut(context, { job, write, verdict, step, values });
+    if (verdict === 'apply' && step === 'accepted') await liftBlocks(context, job);
+    if (verdict === 'apply' && step === 'completed') {
       await namePhotos(context, 'job', job.id, photoIds);
       await billJob(context, stepped);
     }
@@ -110,21 +98,28 @@ export const stepKind = {
   },
 };
 
-export const releaseKind = {
-  method: 'POST',
+/** A request to be released has a `reason`, and its withdrawal has none. */
+const releaseWrite = (step, route) => ({
+  ...route,
   path: '/jobs/:id/release-request',
-  summary: 'Ask to be released from an accepted job, which stays hers until the office answers',
-  body: releaseForm.shape({ updatedAt: required(instant()), at: instant() }),
   reply: jobShape,
   async apply(context) {
-    const { userId, now, body: request } = context;
-    const { job, createdAt } = await jobOnceHers(context);
-    const verdict = judgeRelease(job, request, { userId });
-    const { reason } = request;
-    const at = tapTime(request.at, earliestTap(job, request, createdAt), now);
-    return carryOut(context, { job, verdict, status: 'release_requested', reason, at }, () => ({
-      ...job,
-      releaseReason: reason,
-    }));
+    const { job, write } = await readWrite(context);
+    const verdict = judgeRelease(job, write, context);
+    const values = { releaseReason: write.reason ?? null };
+    return carryOut(context, { job, write, verdict, step, values });
   },
-};
+});
+
+export const releaseKind = releaseWrite('release_requested', {
+  method: 'POST',
+  summary: 'Ask to be released from an accepted job, which stays hers until the office answers',
+  body: releaseForm.shape(answerFields),
+});
+
+export const withdrawalKind = releaseWrite('release_withdrawn', {
+  method: 'DELETE',
+  summary: 'Take back her request to be released: she can make it after all',
+  body: editOf(answerFields),
+  isBodyOptional: true,
+});

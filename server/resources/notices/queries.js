@@ -1,14 +1,27 @@
-import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
-import { isCommitted, JOB_STATUSES, JOB_TYPES } from '../../../rules/jobs.js';
-import { prepared } from '../../db/queries.js';
-import { choice, instant, integer, maybe, record, shaped, string } from '../../http/shapes.js';
-import { recordFor } from '../../sync/journal.js';
-import { nextVersion } from '../jobs/queries.js';
+// A notice stores only the offer that she knew. What it says follows from that and from its job.
+import { JOB_STATUSES, JOB_TYPES } from '../../../rules/jobs.js';
+import { describeNotice } from '../../../rules/notices.js';
+import { groupedBy } from '../../db/queries.js';
+import {
+  boolean,
+  choice,
+  extended,
+  instant,
+  integer,
+  maybe,
+  record,
+  string,
+} from '../../http/shapes.js';
+import { visibleRows } from '../../sync/collections.js';
+import { isOnPhone } from '../../sync/delivery.js';
+import { workerName } from '../memberships/queries.js';
 
 const termsShape = record({
+  offerId: string,
   status: choice(JOB_STATUSES),
+  propertyId: string,
   propertyName: string,
+  address: string,
   type: choice(JOB_TYPES),
   day: string,
   start: instant,
@@ -16,101 +29,97 @@ const termsShape = record({
   payCents: maybe(integer),
 });
 
+/** The API's `kind` for each headline. It is `changed` for any other. */
+const KINDS = {
+  cancelled: 'cancelled',
+  reassigned: 'reassigned',
+  completed: 'completed',
+  reoffered: 'reoffered',
+  reopened: 'reoffered',
+  releaseRefused: 'release_refused',
+};
+
 export const noticeShape = record({
   id: string,
   companyId: string,
   jobId: string,
-  kind: choice(['cancelled', 'reassigned', 'changed', 'reoffered', 'completed']),
-  before: termsShape,
-  after: maybe(termsShape),
+  kind: choice([...new Set(Object.values(KINDS)), 'changed']),
+  before: extended(termsShape, { offeredAt: instant }),
+  after: maybe(extended(termsShape, { releaseReason: maybe(string), completedBy: maybe(string) })),
+  releaseRefusal: maybe(string),
   createdAt: instant,
   updatedAt: instant,
 });
 
-export const asNotice = (row) => ({
-  ...row,
-  before: JSON.parse(row.before),
-  after: JSON.parse(row.after),
+const offerTerms = (db) =>
+  db
+    .selectFrom('offers')
+    .innerJoin('properties', 'properties.id', 'offers.propertyId')
+    .selectAll('offers')
+    .select(['offers.id as offerId', 'offers.createdAt as offeredAt', 'name as propertyName']);
+
+export const termsOfOffer = (db, id) =>
+  offerTerms(db).where('offers.id', '=', id).executeTakeFirst();
+
+function kindOf({ before, after, releaseRefusal }) {
+  // Only a notice that has ended can be left with no difference: she accepted the same terms again.
+  const { kind = releaseRefusal ? 'releaseRefused' : 'reoffered' } =
+    describeNotice({ known: before, job: after, releaseRefusal }) ?? {};
+  return KINDS[kind] ?? 'changed';
+}
+
+/** Gives rows of `notices` their `before`, `after` and `kind`. */
+export async function presentNotices({ db }, rows) {
+  const jobIds = [...new Set(rows.map(({ jobId }) => jobId))];
+  const offersOf = await groupedBy(offerTerms(db), 'jobId', jobIds);
+  const jobWithId = await groupedBy(db.selectFrom('jobs').selectAll(), 'id', jobIds);
+  return rows.map((row) => {
+    const [job] = jobWithId(row.jobId);
+    const termsOf = ({ offerId }) => offersOf(job.id).find(({ id }) => id === offerId);
+    const notice = {
+      ...row,
+      before: { ...termsOf(row), status: row.status },
+      after: job.assigneeId === row.userId ? { ...termsOf(job), ...job } : null,
+    };
+    return { ...notice, kind: kindOf(notice) };
+  });
+}
+
+const noticesOfJobs = (db, jobIds) =>
+  db.selectFrom('notices').selectAll().where('jobId', 'in', jobIds);
+
+/** The notices of these jobs, as a function from a job's id and a worker's to the notice's kind. */
+export async function noticeKindsOf(db, jobIds) {
+  const notices = await presentNotices({ db }, await noticesOfJobs(db, jobIds).execute());
+  return (jobId, userId) => notices.find((it) => it.jobId === jobId && it.userId === userId)?.kind;
+}
+
+export const noticeStateShape = record({
+  userId: string,
+  workerName: string,
+  kind: string,
+  updatedAt: instant,
+  delivered: boolean,
+  seenAt: maybe(instant),
 });
 
-export const openNoticesOf = ({ db, userId, companyId }) =>
-  db
-    .selectFrom('notices')
-    .selectAll()
-    .where('userId', '=', userId)
-    .where('companyId', '=', companyId)
-    .where('seenAt', 'is', null);
+/** Each worker's latest notice about a job, for the office. */
+export async function noticesAbout(context, jobId) {
+  const rows = await noticesOfJobs(context.db, [jobId])
+    .select(workerName('notices', 'userId').as('workerName'))
+    .select(isOnPhone('notices', 'notices.userId').as('delivered'))
+    .orderBy('updatedAt')
+    .execute();
+  return presentNotices(context, rows);
+}
 
+export const openNotices = (context, ids) =>
+  visibleRows(context, 'notices', { ids }).selectAll('notices');
+
+// OLD
 export const noticesFeed = {
   table: 'notices',
   shape: noticeShape,
-  queries: (context) => [openNoticesOf(context)],
-  present: (_, rows) => rows.map(asNotice),
+  queries: (context) => [openNotices(context)],
+  present: presentNotices,
 };
-
-/** A column for rows of `jobs`: its assignee's open notice, if any. */
-export const openNoticeId = sql`(select id from notices
-  where "jobId" = jobs.id and "userId" = jobs."assigneeId" and "seenAt" is null)`.as('noticeId');
-
-const markSeen = prepared((db, { id, seenAt }) =>
-  db.updateTable('notices').set({ seenAt }).where('id', '=', id),
-);
-
-/** The row stays, so that the office can tell that she saw it. */
-export function endNotice(context, id) {
-  recordFor(context, context.userId, 'notices', id);
-  return markSeen(context.db, { id, seenAt: context.now });
-}
-
-const COMPARED = ['propertyId', 'type', 'start', 'end', 'payCents'];
-const storedTerms = (job) => ({ ...shaped(termsShape, job), propertyId: job.propertyId });
-
-function kindOf(agreed, job) {
-  if (!job) return 'reassigned';
-  if (job.status === 'cancelled' || job.status === 'completed') return job.status;
-  const isSame = COMPARED.every((name) => agreed[name] === job[name]);
-  return isSame && job.status === 'pending' ? 'reoffered' : 'changed';
-}
-
-/** She had said yes to it, or had said no and is now asked again. */
-const callsForNotice = (had, has) =>
-  had && (isCommitted(had) || (had.status === 'declined' && has?.status === 'pending'));
-
-/**
- * Tells one worker of the office's change to a job. `had` and `has` are the job before and after it,
- * each only if it is then hers. The change folds into her open notice, if she has one. Gives whether
- * there is a notice.
- */
-export async function giveNotice(context, { userId, had, has }) {
-  const { db, companyId, now } = context;
-  const jobId = (had ?? has).id;
-  const last = await db
-    .selectFrom('notices')
-    .selectAll()
-    .where('jobId', '=', jobId)
-    .where('userId', '=', userId)
-    .executeTakeFirst();
-  const open = last && !last.seenAt ? last : undefined;
-  if (!open && !callsForNotice(had, has)) return false;
-
-  const before = open?.before ?? JSON.stringify(storedTerms(had));
-  const notice = {
-    id: open?.id ?? randomUUID(),
-    kind: kindOf(JSON.parse(before), has),
-    before,
-    after: has ? JSON.stringify(storedTerms(has)) : null,
-    createdAt: open?.createdAt ?? now,
-    updatedAt: open ? nextVersion(open, now) : now,
-    seenAt: null,
-  };
-  await db
-    .insertInto('notices')
-    .values({ ...notice, companyId, jobId, userId })
-    .onConflict((it) => it.columns(['jobId', 'userId']).doUpdateSet(notice))
-    .execute();
-  recordFor(context, userId, 'notices', notice.id, {
-    keepPosition: (position) =>
-      db.updateTable('notices').set({ position }).where('id', '=', notice.id).execute(),
-  });
-  return true;
-}

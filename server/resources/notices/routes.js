@@ -1,8 +1,8 @@
 import { form, instant } from '../../../rules/fields.js';
 import { list, record, shaped, string } from '../../http/shapes.js';
-import { restate } from '../../sync/journal.js';
 import { tellOffice } from '../../sync/officeEvents.js';
-import { asNotice, endNotice, noticeShape, openNoticesOf } from './queries.js';
+import { endNotice } from './changes.js';
+import { noticeShape, openNotices, presentNotices } from './queries.js';
 
 export const worker = [
   {
@@ -11,7 +11,10 @@ export const worker = [
     summary: 'The office’s changes to her jobs that she has not yet seen, oldest first',
     reply: list(noticeShape),
     handle: async (context) =>
-      (await openNoticesOf(context).orderBy('createdAt').orderBy('id').execute()).map(asNotice),
+      presentNotices(
+        context,
+        await openNotices(context).orderBy('createdAt').orderBy('id').execute(),
+      ),
   },
 ];
 
@@ -25,13 +28,14 @@ export const writes = [
     reply: record({ id: string }),
     async apply(context) {
       const { params, body } = context;
-      const notice = await openNoticesOf(context).where('id', '=', params.id).executeTakeFirst();
+      const [notice] = await presentNotices(
+        context,
+        await openNotices(context, [params.id]).execute(),
+      );
       const isNewer = body.updatedAt && body.updatedAt < notice?.updatedAt;
       if (notice && !isNewer) {
         await endNotice(context, notice.id);
-        await tellOffice(context, 'notice_seen', shaped(noticeShape, asNotice(notice)));
-      } else {
-        restate(context, 'notices', params.id);
+        await tellOffice(context, 'notice_seen', shaped(noticeShape, notice));
       }
       return { id: params.id };
     },

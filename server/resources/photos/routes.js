@@ -6,11 +6,11 @@ import { PARENT_TYPES, photoForm } from '../../../rules/photos.js';
 import { whereGiven } from '../../db/queries.js';
 import { JPEG, takeUpload, uploading } from '../../files/upload.js';
 import { paged, pageFields, rangeFields } from '../../http/lists.js';
-import { extended, list, record, string } from '../../http/shapes.js';
-import { restate } from '../../sync/journal.js';
+import { boolean, extended, list, record, string } from '../../http/shapes.js';
 import { workerName } from '../memberships/queries.js';
 import { tellOffice } from '../../sync/officeEvents.js';
-import { forgetNamedPhoto } from './named.js';
+import { forgetNamedPhoto } from '../proof/named.js';
+import { isProof } from '../proof/queries.js';
 import { allPhotos, herPhotos, photoById, photoShape, withUrl } from './queries.js';
 import { savePhoto } from './saving.js';
 
@@ -26,6 +26,8 @@ const placeOfPhoto =
   (select "propertyId" from jobs where jobs.id = photos."jobId"),
   (select "propertyId" from tickets where tickets.id = photos."parentId")))`.as('propertyName');
 
+const proofMark = sql`exists (select 1 from jobs where ${isProof('photos')})`.as('isProof');
+
 export const worker = [
   {
     method: 'POST',
@@ -36,8 +38,12 @@ export const worker = [
     reply: photoShape,
     async handle(context) {
       const save = (db, upload) => savePhoto({ ...context, db }, upload);
-      const { photo, mark } = await takeUpload(context, { accepted: JPEG, table: 'photos' }, save);
-      context.reply.header(POSITION_HEADER, mark);
+      const { photo, cursor } = await takeUpload(
+        context,
+        { accepted: JPEG, table: 'photos' },
+        save,
+      );
+      context.reply.header(POSITION_HEADER, cursor);
       return withUrl(context, photo);
     },
   },
@@ -73,7 +79,6 @@ export const writes = [
         const jobId = parent.parentType === 'job' ? parent.parentId : null;
         await tellOffice(context, 'photo_discarded', { id, ...parent, jobId });
       }
-      restate(context, 'photos', id);
       return { id };
     },
   },
@@ -85,11 +90,13 @@ export const office = [
     path: '/office/photos',
     summary: 'List photos, newest first',
     query: form({ ...filters, ...pageFields }),
-    reply: list(extended(photoShape, { workerName: string, propertyName: string })),
+    reply: list(
+      extended(photoShape, { workerName: string, propertyName: string, isProof: boolean }),
+    ),
     async handle(context) {
       const { db, companyId, query } = context;
       const newest = matching(allPhotos(db), query)
-        .select([workerName('photos', 'userId').as('workerName'), placeOfPhoto])
+        .select([workerName('photos', 'userId').as('workerName'), placeOfPhoto, proofMark])
         .where('companyId', '=', companyId)
         .orderBy('createdAt', 'desc')
         .orderBy('id');

@@ -1,29 +1,39 @@
+import { firstOfferId } from '../../../rules/offers.js';
 import { photoForm } from '../../../rules/photos.js';
 import { found, Refusal, valid } from '../../http/refusal.js';
 import { shaped } from '../../http/shapes.js';
-import { restate } from '../../sync/journal.js';
-import { currentMark } from '../../sync/positions.js';
-import { publishChanges } from '../../sync/publish.js';
-import { recordOnJob, recordOnTicket, recordPrivate } from '../changes/record.js';
-import { billJob } from '../invoices/billing.js';
-import { propertyAtTap } from '../jobs/assignments.js';
-import { companyJob } from '../jobs/queries.js';
-import { lockedMembership } from '../memberships/queries.js';
+import { lockMember } from '../../sync/members.js';
 import { tellOffice } from '../../sync/officeEvents.js';
-import { herTicket } from '../tickets/queries.js';
+import { answerWrite } from '../../sync/publish.js';
+import { insertRow } from '../../sync/rows.js';
 import { tapTime } from '../../sync/tapTime.js';
+import { billJob } from '../invoices/billing.js';
+import { offerAtTap } from '../jobs/assignments.js';
+import { companyJob } from '../jobs/queries.js';
+import { herTicket } from '../tickets/queries.js';
 import { photoById, photoShape, withUrl } from './queries.js';
 
 const RECORD_TABLES = { incident: 'incidents', supply: 'supply_lines', extra: 'extras' };
 
-/** A parent that she may add photos to, and the photo's place. Any other parent does not exist. */
-async function ownParent(context, { parentType, parentId: id, propertyId, takenAt }) {
-  const { db, userId, companyId, now } = context;
-  if (parentType === 'ticket') return { ticket: await herTicket(context, id) };
+/**
+ * A job's photo belongs to the offer that asked for her yes. One that names an offer which the server
+ * does not know, as after a restore, belongs to none.
+ */
+async function offerOfPhoto(context, job, { offerId, propertyId, takenAt }) {
+  const named = firstOfferId(offerId);
+  const offer = await offerAtTap(context, job, { offerId: named, propertyId, at: takenAt });
+  const isUnknown = named && named !== offer.id;
+  return { propertyId: offer.propertyId, offerId: isUnknown ? null : firstOfferId(offer.id) };
+}
+
+/** The columns that tie a photo to a parent that she may add photos to. Any other does not exist. */
+async function ownParent(context, sent) {
+  const { db, userId, companyId } = context;
+  const { parentType, parentId: id } = sent;
+  if (parentType === 'ticket') return void (await herTicket(context, id));
   if (parentType === 'job') {
     const job = await companyJob(db, { companyId, id });
-    const at = takenAt && tapTime(takenAt, job.createdAt, now);
-    return { job, jobId: id, propertyId: await propertyAtTap(context, job, { propertyId, at }) };
+    return { job, jobId: id, ...(await offerOfPhoto(context, job, sent)) };
   }
   return found(
     await db
@@ -39,15 +49,9 @@ async function ownParent(context, { parentType, parentId: id, propertyId, takenA
 async function addPhoto(context, sent, file) {
   const { db, userId, companyId, now } = context;
   const first = await photoById(db, sent.id);
-  if (first?.userId === userId && first.companyId === companyId) {
-    restate(context, 'photos', first.id);
-    return first;
-  }
-  const { job, ticket, jobId = null, propertyId = null } = await ownParent(context, sent);
-  if (first) throw new Refusal('id_taken', { field: 'id' });
-
-  const photo = {
-    area: null,
+  if (first?.userId === userId && first.companyId === companyId) return first;
+  const { job, jobId, propertyId, offerId } = (await ownParent(context, sent)) ?? {};
+  const photo = await insertRow(context, 'photos', {
     ...sent,
     phase: sent.phase ?? 'proof',
     takenAt: tapTime(sent.takenAt, job?.createdAt, now),
@@ -55,26 +59,23 @@ async function addPhoto(context, sent, file) {
     userId,
     jobId,
     propertyId,
+    offerId,
     file,
     createdAt: now,
-  };
-  await db.insertInto('photos').values(photo).execute();
-  if (ticket) recordOnTicket(context, ticket, 'photos', photo.id);
-  else if (photo.parentType === 'extra') recordPrivate(context, 'photos', photo);
-  else recordOnJob(context, 'photos', photo);
+  });
   await tellOffice(context, 'photo_added', shaped(photoShape, withUrl(context, photo)));
-  if (job?.assigneeId === userId) await billJob(context, job);
+  if (job?.assigneeId === userId && job.status === 'completed') await billJob(context, job);
   return photo;
 }
 
 /**
- * Gives the photo and her feed's mark after it. Her membership is locked, so that the photo and
+ * Gives the photo, and her feed's cursor after it. Her membership is locked, so that the photo and
  * Complete cannot each miss the other and leave the job unpaid.
  */
 export async function savePhoto({ db, config, userId, companyId, now }, { file, fields }) {
-  const member = await lockedMembership(db, { userId, companyId });
+  const member = await lockMember(db, { userId, companyId });
   if (!member) throw new Refusal('membership_revoked');
-  const photo = await addPhoto({ db, config, now, ...member }, valid(photoForm, fields), file);
-  await publishChanges(db, now);
-  return { photo, mark: await currentMark(db, userId) };
+  const context = { db, config, now, ...member };
+  const photo = await addPhoto(context, valid(photoForm, fields), file);
+  return { photo, cursor: await answerWrite(context, 'photos', photo.id) };
 }

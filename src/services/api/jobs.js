@@ -13,3 +13,5 @@ export const requestRelease = ({ jobId, ...body }) => ({
   path: `/jobs/${jobId}/release-request`,
   body,
 });
+
+export const withdrawRelease = (write) => ({ ...requestRelease(write), method: 'DELETE' });

@@ -1,7 +1,8 @@
 import { FORMAT_KEY } from './keys.js';
 import { upgradeFromFormat1 } from './upgrade.js';
+import { upgradeFromFormat2 } from './upgradeFormat2.js';
 
-export const FORMAT_VERSION = 2;
+export const FORMAT_VERSION = 3;
 
 export class NewerFormat extends Error {}
 
@@ -13,8 +14,11 @@ export async function openFormat(storage, onFirstLaunch) {
   const version = await storage.getItem(FORMAT_KEY);
   if (Number(version) > FORMAT_VERSION) throw new NewerFormat();
   if (Number(version) === FORMAT_VERSION) return;
-  const recordFormat = () => storage.setItem(FORMAT_KEY, String(FORMAT_VERSION));
-  if (version !== null) return upgradeFromFormat1(storage, recordFormat);
-  await onFirstLaunch();
-  await recordFormat();
+  const recordFormat = (format) => storage.setItem(FORMAT_KEY, String(format));
+  if (version === null) await onFirstLaunch();
+  else {
+    if (Number(version) !== 2) await upgradeFromFormat1(storage, () => recordFormat(2));
+    await upgradeFromFormat2(storage);
+  }
+  await recordFormat(FORMAT_VERSION);
 }

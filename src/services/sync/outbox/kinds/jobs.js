@@ -2,10 +2,11 @@ import {
   declineForm,
   judgeRelease,
   judgeStep,
+  officeObjection,
   releaseForm,
-  takeStep,
+  stepValues,
 } from '../../../../../rules/jobs.js';
-import { changeJobStatus, requestRelease } from '../../../api/jobs.js';
+import { changeJobStatus, requestRelease, withdrawRelease } from '../../../api/jobs.js';
 import { markNoticeSeen } from '../../../api/notices.js';
 import { succeeded } from './shared.js';
 
@@ -15,7 +16,19 @@ const STEP_BEFORE = { in_progress: 'accepted', completed: 'in_progress' };
 
 const stepKey = (jobId, status) => `job/${jobId}/${status}`;
 const jobIn = ({ status, body }) => (status === 200 ? body : body.job);
-const answersThisOffer = (job, { updatedAt }) => job?.offeredAt <= updatedAt;
+
+/**
+ * A write that an older release stored names no offer, and its request cannot change. The server
+ * looks its offer up by its version; the phone can tell only whether the job was offered anew since.
+ */
+function withOffer(job, write) {
+  if (write.offerId) return write;
+  return { ...write, offerId: job.offeredAt <= write.updatedAt ? job.offerId : 'earlier' };
+}
+
+/** The office has not cancelled or changed the job since the offer that this write answers. */
+const isUnopposed = (job, write) =>
+  Boolean(job) && !officeObjection(job, withOffer(job, write), job.assigneeId);
 
 const onJob = {
   collection: 'jobs',
@@ -32,7 +45,7 @@ const onJob = {
   },
 };
 
-/** Accept, Decline, Start and Complete: `{jobId, status, updatedAt, declineReason?, photoIds?}`. */
+/** Accept, Decline, Start and Complete: `{jobId, status, offerId, updatedAt, declineReason?, photoIds?}`. */
 export const step = {
   ...onJob,
   request: changeJobStatus,
@@ -43,30 +56,45 @@ export const step = {
   needs: ({ jobId, status }) => STEP_BEFORE[status] && stepKey(jobId, STEP_BEFORE[status]),
   textForm: ({ status }) => (status === 'declined' ? declineForm : undefined),
   isRepeat: (job, { status }) => job?.status === status,
+  stillHolds: isUnopposed,
   isShownBy: (job, write) =>
-    answersThisOffer(job, write) &&
+    isUnopposed(job, write) &&
     job.status === write.status &&
     (job.declineReason ?? null) === (write.declineReason ?? null),
 
   replay(job, write, { userId }) {
-    const verdict = job && judgeStep(job, write, { userId, hasProof: true });
-    return verdict === 'apply' ? takeStep(job, write, write.at) : job;
+    const verdict = job && judgeStep(job, withOffer(job, write), { userId, hasProof: true });
+    return verdict === 'apply' ? { ...job, ...stepValues(write) } : job;
   },
 };
 
-/** "I can't make it": `{jobId, reason, updatedAt}`. */
-export const release = {
+const hasReasonOf = (job, { reason = null }) => (job?.releaseReason ?? null) === reason;
+const showsRelease = (job, write) => isUnopposed(job, write) && hasReasonOf(job, write);
+
+const onRelease = {
   ...onJob,
-  request: requestRelease,
   needs: ({ jobId }) => stepKey(jobId, 'accepted'),
-  textForm: () => releaseForm,
-  isRepeat: (job, { reason }) => job?.releaseReason === reason,
-  isShownBy: (job, write) => answersThisOffer(job, write) && job.releaseReason === write.reason,
+  isRepeat: hasReasonOf,
+  stillHolds: showsRelease,
   replay: (job, write, { userId }) =>
-    job && judgeRelease(job, write, { userId }) === 'apply'
-      ? { ...job, releaseReason: write.reason }
+    job && judgeRelease(job, withOffer(job, write), { userId }) === 'apply'
+      ? { ...job, releaseReason: write.reason ?? null }
       : job,
 };
+
+/** "I can't make it": `{jobId, reason, offerId, updatedAt}`. */
+export const release = {
+  ...onRelease,
+  request: requestRelease,
+  textForm: () => releaseForm,
+  isShownBy: showsRelease,
+};
+
+/**
+ * She can make it after all: `{jobId, offerId, updatedAt}`. A job with no request does not show that
+ * this arrived, since her request may still be on its way.
+ */
+export const releaseWithdrawn = { ...onRelease, request: withdrawRelease };
 
 /** A change that was folded into the notice after her tap is still news. */
 const unlessSeen = (notice, { updatedAt }) => (notice?.updatedAt > updatedAt ? notice : undefined);

@@ -1,0 +1,30 @@
+import { sql } from 'kysely';
+
+/** `isProofOf` in SQL, for rows of `jobs` and of `photos` under this name. */
+export const isProof = (photos) => {
+  const photo = sql.table(photos);
+  return sql`(${photo}."parentId" = jobs.id and ${photo}."parentType" = 'job'
+    and ${photo}.phase = 'proof' and jobs."offerId" like ${photo}."offerId" || '%')`;
+};
+
+/** For rows of `jobs`: a proof photo has arrived, or the office has given its word. */
+export const jobHasProof = sql`(jobs."completionReason" is not null
+  or exists (select 1 from photos as proof where ${isProof('proof')}))`;
+
+export const hasProof = async (db, jobId) =>
+  Boolean(
+    await db
+      .selectFrom('jobs')
+      .select('id')
+      .where('id', '=', jobId)
+      .where(jobHasProof)
+      .executeTakeFirst(),
+  );
+
+/** A photo still on her phone lets her complete the job. One that has arrived counts only as proof. */
+export async function hasProofOrToCome(db, job, photoIds) {
+  if (await hasProof(db, job.id)) return true;
+  if (!photoIds?.length) return false;
+  const arrived = await db.selectFrom('photos').select('id').where('id', 'in', photoIds).execute();
+  return arrived.length < new Set(photoIds).size;
+}
