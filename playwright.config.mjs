@@ -4,6 +4,7 @@ import { LAUNCH_OPTIONS, SMALL_PHONE } from './e2e/support/chromium.js';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 10_000 },
