@@ -21,7 +21,10 @@ const OFFICE_ERRORS = {
   prefix_too_short: [422, 'Too many ids start like this. Give more of it.'],
   worker_revoked: [409, 'She no longer works for the company. Give the job to someone else.'],
   never_her_job: [422, 'This job was never hers.'],
-  proof_missing: [409, 'The job has no proof photo yet, so it cannot be completed.'],
+  proof_missing: [
+    409,
+    'The job has no proof photo yet. Give a reason to complete it on the office’s word.',
+  ],
   invoice_issued: [409, 'This is on an issued invoice. Reopen {{invoiceId}} first.'],
   invoice_has_payments: [409, 'This invoice has payments. Void them first.'],
   nothing_to_issue: [409, 'This draft has nothing up to {{lastDay}}.'],
