@@ -164,6 +164,14 @@ test('rows come soonest first, and say whether her phone has the offer or the no
   assert.equal((await office.get('/office/attention?offset=1&limit=1'))[0].jobId, changed.id);
 });
 
+test('a change that she has not seen stays until the time that she knew has passed too', async () => {
+  const office = await server.company();
+  const job = await accepted(office, await office.hire(), NEXT_WEEK);
+  const { start, end } = await office.assign(await office.hire(), { startsIn: -2 * HOUR });
+  await office.change(job, { start, end });
+  assert.ok((await causesIn(office)).includes('change_unseen'));
+});
+
 test('jobs to cover come first, then reports, then bookkeeping; what is past mending goes', async () => {
   const office = await server.company();
   const worker = await office.hire();

@@ -1,4 +1,5 @@
 import { onHerPhone, timeIn } from './listing.js';
+import { printLost } from './restores.js';
 
 const reassign = (id) => `jobs reassign ${id} --worker WORKER`;
 const complete = (id) => `jobs complete ${id} --reason TEXT`;
@@ -9,6 +10,11 @@ const coverOrSettle = (id, { group }) =>
 
 /** For each cause, its words and the command that resolves it. */
 const CAUSES = {
+  restored: {
+    words: ({ lost: { jobs, missing } }) =>
+      `The server was restored: ${jobs.length + missing.length > 0 ? 'see below what was lost' : 'ask her to check her answers'}`,
+    command: (id) => `restores acknowledge ${id}`,
+  },
   declined: {
     words: ({ reason }) => `Declined: ${reason}`,
     command: (id, { group }) => (group === 'cover' ? reassign(id) : `jobs cancel ${id}`),
@@ -89,7 +95,11 @@ export default {
     const rows = await office.list('/office/attention', { limit });
     return rows.map((row) => ({ ...row, command: CAUSES[row.cause].command(row.recordId, row) }));
   },
-  printMore(rows) {
+  printMore(rows, office) {
+    printLost(
+      rows.filter(({ lost }) => lost),
+      office,
+    );
     if (rows.some(({ command }) => command.startsWith('jobs reassign')))
       console.log('\nTo see who is free for a job: office jobs candidates JOB');
   },

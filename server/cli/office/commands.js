@@ -10,10 +10,20 @@ import jobs from './jobs.js';
 import people from './people.js';
 import properties from './properties.js';
 import reports from './reports.js';
+import restores from './restores.js';
 import supplies from './supplies.js';
 import watch from './watch.js';
 
-const GROUPS = [...people, ...properties, jobs, ...reports, ...supplies, extras, invoices];
+const GROUPS = [
+  ...people,
+  ...properties,
+  jobs,
+  ...reports,
+  ...supplies,
+  extras,
+  invoices,
+  restores,
+];
 
 const isAsBefore = (before, after) =>
   Object.keys(before).every(

@@ -60,8 +60,8 @@ const historyColumns = (office) => ({
   By: ({ userName }) => userName ?? 'office',
   Step: 'status',
   Outcome: 'outcome',
-  Details: ({ declineReason, changes }) =>
-    declineReason ?? changes.map((change) => showChange(change, office)).join('; '),
+  Details: ({ reason, changes }) =>
+    reason ?? changes.map((change) => showChange(change, office)).join('; '),
 });
 
 const termsOf = (input) => ({

@@ -72,7 +72,8 @@ const photos = {
     Worker: 'workerName',
     Of: 'parentType',
     Area: 'area',
-    Phase: 'phase',
+    Phase: ({ parentType, phase, isProof }) =>
+      parentType === 'job' && phase === 'proof' && !isProof ? 'does not count' : phase,
   }),
   commands: {
     list: newest('photos', {

@@ -10,6 +10,7 @@ function detailOf({ kind, record, refusal }, { showMoney }) {
     return `${showMoney(record.amountCents)}, ${record.description} (${record.id})`;
   if (kind === 'supply_line_added')
     return `${record.action}: ${record.quantity} × ${record.itemName}`;
+  if (kind === 'restored') return 'her phone found the server restored: see office attention';
   if (kind === 'day_blocked') return [record.date, record.reason].filter(Boolean).join(', ');
   const said = ['declineReason', 'releaseReason', 'text', 'title', 'description', 'area', 'date'];
   return said.map((field) => record[field]).find(Boolean);

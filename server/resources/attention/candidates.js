@@ -12,10 +12,10 @@ const WHEN_AND_WHERE = ['start', 'end', 'propertyId'];
 async function refusalsOf(context, jobId) {
   const refusals = new Map();
   const steps = (await historyOf(context, jobId)).filter(({ outcome }) => outcome === 'applied');
-  for (const { userId, status, declineReason, changes } of steps) {
+  for (const { userId, status, reason, changes } of steps) {
     if (changes.some(({ term }) => WHEN_AND_WHERE.includes(term))) refusals.clear();
     if (status in REFUSALS)
-      refusals.set(userId, { code: status, message: `${REFUSALS[status]}: ${declineReason}` });
+      refusals.set(userId, { code: status, message: `${REFUSALS[status]}: ${reason}` });
     else refusals.delete(userId);
   }
   return refusals;

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { dayOf, shiftDay } from '../../../rules/days.js';
 import { isOnPhone } from '../../sync/delivery.js';
 import { DAY, later, MINUTE } from '../../time.js';
-import { jobHasProof } from '../photos/named.js';
+import { jobHasProof } from '../proof/queries.js';
 
 /** Rows are listed in this order: threats to a job that is still to be done, and then the rest. */
 export const GROUPS = ['cover', 'report', 'bookkeeping'];
@@ -57,6 +57,14 @@ const sentRecord = (table, rank) => ({
 
 /** Each gives its `rows`, and the columns that differ from those of a row about a job. */
 export const CAUSES = {
+  restored: (it) => ({
+    rows: rowsIn(it, 'restore_reports').where('acknowledgedAt', 'is', null),
+    ...sentRecord('restore_reports', COVER),
+    reason: NO_TEXT,
+    jobId: NO_TEXT,
+    propertyId: NO_TEXT,
+    lost: 'details',
+  }),
   declined: (it) => ({
     rows: withStatus(it, 'declined').where('day', '>=', shiftDay(it.today, -PAST_DECLINE_DAYS)),
     reason: 'declineReason',
@@ -83,9 +91,10 @@ export const CAUSES = {
   wrong_day: async (it) => ({ rows: await doneTooEarly(it) }),
   change_unseen: (it) => ({
     rows: withJobs(it, 'notices')
+      .innerJoin('offers as known', 'known.id', 'notices.offerId')
       .where('seenAt', 'is', null)
       .where('notices.userId', 'in', crewIn(it, 'active'))
-      .where('jobs.end', '>', it.now),
+      .where((row) => row('jobs.end', '>', it.now).or('known.end', '>', it.now)),
     rank: COVER,
     userId: 'notices.userId',
     delivered: isOnPhone('notices', 'notices.userId'),
@@ -151,6 +160,7 @@ export async function rowsOf(context, cause) {
     reason: NO_TEXT,
     amountCents: NO_NUMBER,
     delivered: NO_NUMBER,
+    lost: NO_TEXT,
     ...own,
   };
   const named = ([name, column]) =>

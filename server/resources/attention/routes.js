@@ -6,7 +6,8 @@ import { found } from '../../http/refusal.js';
 import * as shape from '../../http/shapes.js';
 import { updateRows } from '../../sync/rows.js';
 import { workerName } from '../memberships/queries.js';
-import { photosToCome } from '../photos/named.js';
+import { noticeKindsOf } from '../notices/queries.js';
+import { photosToCome } from '../proof/named.js';
 import { candidatesRoute } from './candidates.js';
 import { CAUSES, GROUPS, rowsOf } from './causes.js';
 
@@ -29,6 +30,8 @@ const rowShape = record({
   noticeKind: maybe(string),
   delivered: maybe(boolean),
   photosToCome: integer,
+  // For `restored`: the `jobs` and `missing` of her phone's report.
+  lost: shape.anything,
 });
 
 async function pageOfRows(context) {
@@ -50,14 +53,15 @@ async function pageOfRows(context) {
 async function needingAttention(context) {
   const { db } = context;
   const rows = await pageOfRows(context);
+  if (rows.length === 0) return [];
   const jobIds = rows.map(({ jobId }) => jobId);
   const jobs = db.selectFrom('jobs').select(['id', 'start', 'end', 'status']);
   const jobWithId = await groupedBy(jobs.select(photosToCome('jobs', 'job')), 'id', jobIds);
-  const noticesOf = await groupedBy(db.selectFrom('notices').selectAll(), 'jobId', jobIds);
-  const noticeKind = (jobId, userId) => noticesOf(jobId).find((it) => it.userId === userId).kind;
+  const noticeKind = await noticeKindsOf(db, jobIds);
   return rows.map((row) => ({
     ...jobWithId(row.jobId)[0],
     ...row,
+    lost: JSON.parse(row.lost),
     group: GROUPS[row.rank],
     noticeKind: row.cause === 'change_unseen' ? noticeKind(row.jobId, row.userId) : null,
   }));
