@@ -36,13 +36,38 @@ for (const release of RECORDED_RELEASES) {
     assert.ok((await signIn(transport, other.email, PASSWORD)).token);
   });
 
+  const { storage, keychain, photoIds } = recorded(release, 'phone.json');
+  const addPhone = (stage, { online, ...disk } = {}) =>
+    stage.addPhone({
+      online,
+      files: new Map(photoIds.map((id) => [id, JPEG])),
+      stored: { data: new Map(storage), secrets: new Map(keychain), ...disk },
+    });
+
+  test(`a phone of ${release} loses nothing if it is killed at any write of its upgrade`, async (t) => {
+    const server = await openServer();
+    t.after(server.close);
+    async function shownAfter(disk) {
+      const stage = createStage(server);
+      const phone = await addPhone(stage, { online: false, ...disk });
+      await stage.timeline.advance(5000);
+      const keys = [...phone.disk.data.keys()].sort();
+      return { writes: phone.disk.writes, shown: [phone.jobs(), phone.items(), keys] };
+    }
+    const { writes, shown } = await shownAfter();
+    for (let write = 0; write < writes; write += 1) {
+      const [jobs, items, keys] = (await shownAfter({ killAt: { write } })).shown;
+      assert.deepEqual([jobs, items], shown.slice(0, 2));
+      assert.deepEqual(
+        shown[2].filter((key) => !keys.includes(key)),
+        [],
+      );
+    }
+  });
+
   test(`a phone of ${release} opens its schedule, and sends its outbox and photos once`, async (t) => {
     const stage = await open(t);
-    const { storage, keychain, photoIds } = recorded(release, 'phone.json');
-    const phone = await stage.addPhone({
-      files: new Map(photoIds.map((id) => [id, JPEG])),
-      stored: { data: new Map(storage), secrets: new Map(keychain) },
-    });
+    const phone = await addPhone(stage);
     assert.deepEqual(
       [phone.jobs().map(({ status }) => status), phone.items().length],
       [['accepted'], storage.filter(([key]) => key.startsWith('outbox/')).length],
@@ -54,6 +79,8 @@ for (const release of RECORDED_RELEASES) {
       [phone.items(), phone.device.files.size, (await office.get('/office/photos')).length],
       [[], 0, 1],
     );
+    const [{ offerId }] = await office.get('/office/jobs?status=accepted');
+    assert.equal(phone.jobs()[0].offerId, offerId);
     for (const [path, summary, expected] of Object.values(SUMMARIES)) {
       assert.deepEqual((await office.get(`/office/${path}`)).map(summary), expected);
     }

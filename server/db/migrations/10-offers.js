@@ -72,6 +72,10 @@ async function raises(tx) {
 }
 
 async function notices(tx) {
+  // A notice now reads as its job stands, so one that she saw before the office's last change goes.
+  await sql`delete from notices where "seenAt" is not null and exists (select 1 from job_history
+    where job_history."jobId" = notices."jobId" and job_history."userId" is null
+    and at > notices."updatedAt")`.execute(tx);
   for (const name of ['offerId', 'status', 'releaseRefusal']) await addText(tx, 'notices', name);
   const rows = await tx
     .selectFrom('notices')
@@ -82,7 +86,7 @@ async function notices(tx) {
   for (const { id, jobId, userId, before, noticedAt, offeredAt, createdAt } of rows) {
     const { status, propertyId, type, day, start, end, payCents } = JSON.parse(before);
     // If the job has not been offered anew since the notice began, her yes to these terms still counts.
-    const stillCounts = noticedAt > offeredAt;
+    const stillCounts = noticedAt > offeredAt || offeredAt === createdAt;
     const offerId = stillCounts ? `${jobId}_known` : `known-${id}`;
     await tx
       .insertInto('offers')
@@ -94,6 +98,10 @@ async function notices(tx) {
       .execute();
     await tx.updateTable('notices').set({ offerId, status }).where('id', '=', id).execute();
   }
+  // So does one with no difference to tell: a "raise" from no pay to zero.
+  await sql`delete from notices where kind = 'changed' and exists (select 1 from jobs
+    join offers on offers.id = notices."offerId" where offers.id = jobs.id || '_known'
+    and coalesce(jobs."payCents", 0) = coalesce(offers."payCents", 0))`.execute(tx);
   for (const name of ['kind', 'before', 'after']) await dropColumn(tx, 'notices', name);
 }
 
