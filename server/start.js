@@ -1,7 +1,8 @@
 import { buildApp } from './app.js';
 import { addressesOf } from './config.js';
 import { openDatabase } from './db/open.js';
-import { claimDataFolder } from './files/dataFolder.js';
+import { claimDataFolder, refuseEmptyPostgres, refuseMovedSqlite } from './files/dataFolder.js';
+import { rethrowNamingDisk, upgradeProgress } from './files/disk.js';
 import { threadedReaders } from './readers.js';
 import { startUpkeep } from './upkeep.js';
 
@@ -9,7 +10,7 @@ const SHUTDOWN_GRACE_MS = 10_000;
 const DATABASE_GRACE_MS = 2000;
 
 /** Puts the setting to look at in front of a start-up error. */
-async function blaming(setting, work) {
+export async function blaming(setting, work) {
   try {
     return await work();
   } catch (error) {
@@ -17,10 +18,29 @@ async function blaming(setting, work) {
   }
 }
 
-export const openConfiguredDatabase = (config, { mustExist } = {}) =>
-  blaming(config.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR', () =>
-    openDatabase(config, { mustExist }),
-  );
+export const blamingDataDir = ({ dataDir }, work) =>
+  blaming('DATA_DIR', () => work().catch((error) => rethrowNamingDisk(error, dataDir)));
+
+/** `openDatabase`, refusing the one of the two databases that does not hold the server's data. */
+export function openConfiguredDatabase(config, { mustExist, report } = {}) {
+  const options = { mustExist, onStep: report && upgradeProgress(config, report) };
+  if (!config.databaseUrl) {
+    return blamingDataDir(config, async () => {
+      refuseMovedSqlite(config.dataDir);
+      return openDatabase(config, options);
+    });
+  }
+  return blaming('DATABASE_URL', async () => {
+    const database = await openDatabase(config, options);
+    try {
+      await refuseEmptyPostgres(database.read, config.dataDir);
+      return database;
+    } catch (error) {
+      await database.close();
+      throw error;
+    }
+  });
+}
 
 async function closeAfterRequests(app) {
   // A connection that goes idle after closing began would otherwise be kept alive.
@@ -32,8 +52,8 @@ async function closeAfterRequests(app) {
 }
 
 /** Opens the database and listens. `stop` lets requests in progress finish, then closes both. */
-export async function startServer(config, { clock } = {}) {
-  const releaseFolder = await blaming('DATA_DIR', () => claimDataFolder(config));
+export async function startServer(config, { clock, report } = {}) {
+  const releaseFolder = await blamingDataDir(config, () => claimDataFolder(config));
   const readers = threadedReaders(config);
   let database;
   let app;
@@ -43,7 +63,7 @@ export async function startServer(config, { clock } = {}) {
     releaseFolder();
   }
   try {
-    database = await openConfiguredDatabase(config);
+    database = await openConfiguredDatabase(config, { report });
     app = await blaming('TRUST_PROXY', () => buildApp({ database, config, clock, readers }));
     await blaming('HOST and PORT', () => app.listen({ port: config.port, host: config.host }));
   } catch (error) {
@@ -58,7 +78,7 @@ export async function startServer(config, { clock } = {}) {
 }
 
 export async function serveUntilStopped(config) {
-  const server = await startServer(config);
+  const server = await startServer(config, { report: console.error });
   let stopping;
   function stop() {
     // Every acknowledged write is durable already, so a silent database need not be waited for.

@@ -3,9 +3,12 @@ import { copyFile, mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises'
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { lockFile } from '../db/lockFile.js';
-import { sqliteFile } from '../db/open.js';
+import { requireSqlite, sqliteFile } from '../db/open.js';
+import { refuseMovedSqlite } from '../files/dataFolder.js';
+import { rethrowNamingDisk } from '../files/disk.js';
 import { FILE_TABLES } from '../files/leftovers.js';
 import { pathOfFile, syncToDisk } from '../files/store.js';
+import { blaming } from '../start.js';
 
 const PARTIAL = /\.partial-[\dA-Za-z]{6}$/;
 const UNREADABLE = new Set(['ENOENT', 'EACCES', 'EISDIR', 'EIO']);
@@ -86,14 +89,17 @@ async function copyData({ dataDir, partial, signal }) {
 export async function backUp({ dataDir, databaseUrl }, target, signal) {
   if (databaseUrl)
     throw new Error('With DATABASE_URL set, back up with pg_dump, then copy DATA_DIR/photos.');
-  if (!existsSync(sqliteFile(dataDir)))
-    throw new Error(`Check DATA_DIR: there is no database in ${dataDir}.`);
+  await blaming('DATA_DIR', () => {
+    requireSqlite(dataDir);
+    refuseMovedSqlite(dataDir);
+  });
   const folder = path.resolve(target);
   if (existsSync(folder)) throw new Error(`${folder} exists already. Name a new folder.`);
 
   await mkdir(path.dirname(folder), { recursive: true });
   await removeAbandoned(path.dirname(folder));
-  const partial = await mkdtemp(`${folder}.partial-`);
+  const namingDisk = (error) => rethrowNamingDisk(error, dataDir, path.dirname(folder));
+  const partial = await mkdtemp(`${folder}.partial-`).catch(namingDisk);
   let unlock;
   try {
     unlock = lockFile(lockOf(partial));
@@ -104,6 +110,8 @@ export async function backUp({ dataDir, databaseUrl }, target, signal) {
     await rm(lockOf(folder));
     await syncToDisk(path.dirname(folder));
     return { folder, files, missing };
+  } catch (error) {
+    namingDisk(error);
   } finally {
     unlock?.();
     await rm(partial, { recursive: true, force: true });

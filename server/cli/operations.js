@@ -8,12 +8,13 @@ import { pathOfFile, removeFile } from '../files/store.js';
 import { valid } from '../http/refusal.js';
 import { openConfiguredDatabase, serveUntilStopped } from '../start.js';
 import { backUp } from './backup.js';
+import { moveToPostgres } from './move.js';
 import { plain } from './output.js';
 
 /** Only the first company may make a database: anywhere else, an empty one is a mistyped setting. */
 async function withDatabase(work, { mustExist = true } = {}) {
   const config = readConfig(process.env);
-  const database = await openConfiguredDatabase(config, { mustExist });
+  const database = await openConfiguredDatabase(config, { mustExist, report: console.error });
   return work(database, config).finally(database.close);
 }
 
@@ -76,3 +77,5 @@ export const prune = ({ yes }) =>
     }));
     return { files, kept: others, deleted: Boolean(yes) };
   });
+
+export const move = ({ to }) => moveToPostgres(readConfig(process.env), to.trim(), console.error);

@@ -29,23 +29,29 @@ export const MIGRATIONS = [
   access,
 ];
 
+/** `migrate` inside a transaction of `db.changeSchema`. */
+export async function applyMigrations(tx, db, migrations = MIGRATIONS, { mustExist, onStep } = {}) {
+  await tx.schema.createTable('format').ifNotExists().addColumn('version', 'integer').execute();
+  const { version = 0 } = (await tx.selectFrom('format').selectAll().executeTakeFirst()) ?? {};
+  if (version === 0 && mustExist) throw new Error('no server has used this database.');
+  if (version > migrations.length) {
+    throw new Error(
+      `The database has format ${version}, and this release reads up to ${migrations.length}. Install a newer release.`,
+    );
+  }
+  const steps = migrations.slice(version);
+  if (steps.length === 0) return;
+  for (const [at, step] of steps.entries()) {
+    if (version > 0) onStep?.(at + 1, steps.length);
+    await step(tx, db);
+  }
+  await tx.deleteFrom('format').execute();
+  await tx.insertInto('format').values({ version: migrations.length }).execute();
+}
+
 /**
  * Brings the database to this release's format in one transaction, or leaves it untouched. With
- * `mustExist`, an empty one is refused.
+ * `mustExist`, an empty one is refused. An upgrade calls `onStep(number, count)` before each step.
  */
-export function migrate(db, migrations = MIGRATIONS, { mustExist } = {}) {
-  return db.changeSchema(async (tx) => {
-    await tx.schema.createTable('format').ifNotExists().addColumn('version', 'integer').execute();
-    const { version = 0 } = (await tx.selectFrom('format').selectAll().executeTakeFirst()) ?? {};
-    if (version === 0 && mustExist) throw new Error('no server has used this database.');
-    if (version > migrations.length) {
-      throw new Error(
-        `The database has format ${version}, and this release reads up to ${migrations.length}. Install a newer release.`,
-      );
-    }
-    if (version === migrations.length) return;
-    for (const step of migrations.slice(version)) await step(tx, db);
-    await tx.deleteFrom('format').execute();
-    await tx.insertInto('format').values({ version: migrations.length }).execute();
-  });
-}
+export const migrate = (db, migrations, options) =>
+  db.changeSchema((tx) => applyMigrations(tx, db, migrations, options));

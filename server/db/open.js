@@ -8,11 +8,15 @@ import { openSqlite, openSqliteReader } from './sqlite.js';
 
 export const sqliteFile = (dataDir) => path.join(dataDir, 'crew.sqlite');
 
-async function connect(config, { mustExist, onWake }) {
+export function requireSqlite(dataDir) {
+  if (!existsSync(sqliteFile(dataDir))) throw new Error(`there is no database in ${dataDir}.`);
+}
+
+/** The database as it is, without migrating it. */
+export async function connect(config, { mustExist, onWake = () => {} } = {}) {
   const { databaseUrl, dataDir, databaseTimeoutMs } = config;
   if (databaseUrl) return openPostgres(config, onWake);
-  if (mustExist && !existsSync(sqliteFile(dataDir)))
-    throw new Error(`there is no database in ${dataDir}.`);
+  if (mustExist) requireSqlite(dataDir);
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
   return openSqlite(sqliteFile(dataDir), databaseTimeoutMs, onWake);
 }
@@ -20,14 +24,14 @@ async function connect(config, { mustExist, onWake }) {
 /**
  * Opens and migrates the database, and makes it first unless it `mustExist`. `read` runs queries,
  * `write(work)` runs `work` in a transaction and resolves after its commit, and `wakeUps` emits a
- * name after a commit that called `wake` with it.
+ * name after a commit that called `wake` with it. `onStep` is as for `migrate`.
  */
-export async function openDatabase(config, { mustExist } = {}) {
+export async function openDatabase(config, { mustExist, onStep } = {}) {
   const wakeUps = new EventEmitter().setMaxListeners(0);
   const onWake = (name) => (name ? [name] : wakeUps.eventNames()).forEach((it) => wakeUps.emit(it));
   const db = await connect(config, { mustExist, onWake });
   try {
-    await migrate(db, MIGRATIONS, { mustExist });
+    await migrate(db, MIGRATIONS, { mustExist, onStep });
   } catch (error) {
     await db.close();
     throw error;

@@ -9,12 +9,12 @@ import { officeCaller } from '../client/caller.js';
 import { overNetwork } from '../client/transport.js';
 import { readConfig } from '../config.js';
 import { migrate, MIGRATIONS } from '../db/migrate.js';
-import { openDatabase, sqliteFile } from '../db/open.js';
+import { connect, openDatabase, sqliteFile } from '../db/open.js';
 import { assertRefused } from './support/assertions.js';
 import { JPEG, staffOffice } from './support/company.js';
 import { onPostgres, scratchSettings } from './support/database.js';
 import { filledCompany } from './support/everyRoute.js';
-import { addCompanyByCli, runCli, spawnServer } from './support/process.js';
+import { addCompanyByCli, CLI, runCli, spawnServer } from './support/process.js';
 import { testServer } from './support/server.js';
 
 const LISTS = [
@@ -111,11 +111,17 @@ test(
       );
     const photo = { id: randomUUID(), parentType: 'job', parentId: job.id };
 
+    const { cursor } = await office.get('/office/changes');
+    await worker.add('/notes', { jobId: job.id, text: 'Before the disk filled' });
+
     for (const size of [100, 100_000]) {
       limitFilesTo(size);
       await assertRefused(accept(), 503, 'unavailable');
       await assertRefused(worker.upload('POST', '/photos', JPEG, photo), 503, 'unavailable');
       assert.equal((await worker.get(`/jobs/${job.id}`)).status, 'pending');
+      for (const query of ['', `?wait=0&after=${cursor}`])
+        assert.equal((await office.get(`/office/changes${query}`)).cursor, cursor);
+      assert.deepEqual((await office.call('GET', '/health')).body.failing, ['disk']);
     }
     assert.deepEqual(
       (await readdir(env.DATA_DIR, { recursive: true })).filter((name) =>
@@ -133,5 +139,39 @@ test(
       [(await office.job(job)).history.length, integrityOf(env.DATA_DIR)],
       [1, 'ok'],
     );
+    assert.equal((await office.get(`/office/changes?after=${cursor}`)).events.length, 3);
+    assert.equal((await office.call('GET', '/health')).status, 200);
   },
 );
+
+test('serve and backup say that the disk is full', { skip: !canLimitFiles }, async (t) => {
+  const { env, remove } = await scratchSettings();
+  t.after(remove);
+  await addCompanyByCli(env);
+  for (const command of [['serve'], ['backup', '--to', path.join(env.DATA_DIR, 'copy')]]) {
+    const options = { env: { ...process.env, ...env }, encoding: 'utf8', timeout: 30_000 };
+    const { status, stderr } = spawnSync(
+      'prlimit',
+      ['--fsize=100', process.execPath, CLI, ...command],
+      options,
+    );
+    assert.match(stderr, /^error: .*the disk is full.* has \d+ MB free\.\n$/);
+    assert.equal(status, 1);
+  }
+});
+
+test('an upgrade states the space that it needs, and shows each step', async (t) => {
+  const { env, remove } = await scratchSettings();
+  t.after(remove);
+  const older = await connect(readConfig(env));
+  await migrate(older, MIGRATIONS.slice(0, -2)).finally(older.close);
+
+  const server = await spawnServer(env);
+  await server.stop();
+  const needs = onPostgres
+    ? 'free space of up to twice'
+    : 'up to \\d+ MB of free space; .* has \\d+ MB free';
+  assert.match(server.output(), new RegExp(`Upgrading the database, which needs ${needs}`));
+  assert.deepEqual(server.output().match(/Step.*/g), ['Step 1 of 2', 'Step 2 of 2']);
+  assert.equal((await runCli(['company', 'list'], env)).stderr, '');
+});
