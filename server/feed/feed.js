@@ -3,7 +3,7 @@ import { COLLECTIONS, digestOf, packPart, windowsAt } from '../../rules/feed.js'
 import { prepared } from '../db/queries.js';
 import { activeMembershipsOf, shownMembership } from '../resources/memberships/queries.js';
 import { jsonWithin } from './budget.js';
-import { recordsIn } from './collections.js';
+import { recordsIn } from './records.js';
 import { messageOf } from './messages.js';
 import { changedPieces, partPieces, previewPieces } from './pieces.js';
 

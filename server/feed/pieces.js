@@ -3,8 +3,8 @@
 // a `day` that is now whole, or the `part` that it extends as far as `until`.
 import { dayOf } from '../../rules/days.js';
 import { COLLECTIONS } from '../../rules/feed.js';
-import { withStatus } from '../resources/sight.js';
-import { keysAfter, recordsById, recordsIn } from './collections.js';
+import { statusIn } from '../sync/collections.js';
+import { keysAfter, recordsById, recordsIn } from './records.js';
 
 const BATCH = 100;
 const PREVIEWED_OFFERS = 300;
@@ -73,7 +73,7 @@ export async function* previewPieces(viewers, now) {
       : [];
   const properties = new Map();
   async function jobsOf(viewer, narrow) {
-    const jobs = await recordsIn(viewer, 'jobs', narrow);
+    const jobs = await recordsIn(viewer, 'jobs', { narrow });
     const ids = [...new Set(jobs.map(({ propertyId }) => propertyId))];
     for (const entry of await recordsById(viewer, 'properties', ids)) properties.set(...entry);
     return jobs;
@@ -92,7 +92,7 @@ export async function* previewPieces(viewers, now) {
   for (const viewer of viewers.values()) {
     yield (await recordsIn(viewer, 'notices')).flatMap(once('notices'));
     const soonest = (jobs) =>
-      withStatus(jobs, 'jobs.status', ['pending'])
+      jobs.where(statusIn('jobs.status', ['pending']))
         .orderBy('jobs.day')
         .orderBy('jobs.start')
         .limit(PREVIEWED_OFFERS);

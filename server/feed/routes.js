@@ -1,10 +1,9 @@
 import { CHECKED_CURSORS_MAX, cursorOf, MESSAGE_BYTES, readFill } from '../../rules/feed.js';
 import { form, matching, wholeNumber } from '../../rules/fields.js';
 import { POLL_HOLD_MS } from '../../rules/protocol.js';
-import { JSON_TYPE } from '../http/routes.js';
+import { bearer, JSON_TYPE } from '../http/routes.js';
 import { anything, boolean, integer, list, maybe, record, string } from '../http/shapes.js';
 import { confirmSession } from '../resources/accounts/sessions.js';
-import { bearer } from '../resources/audiences.js';
 import { ZLIB_OPTIONS } from './budget.js';
 import { FEED_JSON } from './feed.js';
 import { newestMessages } from './messages.js';

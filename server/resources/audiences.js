@@ -1,19 +1,14 @@
 import { ID } from '../../rules/fields.js';
-import { callerOfToken } from './accounts/sessions.js';
-import { companyOfKey } from './companies/queries.js';
-import { activeMembershipsOf } from './memberships/queries.js';
+import { Refusal } from '../http/refusal.js';
+import { bearer, requiredHeaders } from '../http/routes.js';
+import { record, string } from '../http/shapes.js';
 import { onceForKey } from '../sync/officeOutcomes.js';
 import { namedCompany } from '../sync/perform.js';
-import { found, Refusal } from '../http/refusal.js';
-import { record, string } from '../http/shapes.js';
+import { callerOfToken } from './accounts/sessions.js';
+import { companyOfKey } from './companies/queries.js';
 
-export const bearer = (request) =>
-  /^Bearer +(\S+)$/i.exec(request.headers.authorization)?.[1] ?? '';
-
-export const requiredHeaders = (...names) => ({
-  ...record(Object.fromEntries(names.map((name) => [name, string]))),
-  required: names,
-});
+// OLD
+export { bearer };
 
 async function identify(request, companyId = null) {
   const { server, arrivedAt: now } = request;
@@ -39,16 +34,6 @@ async function requireOfficeKey(request) {
 async function requireEither(request) {
   request.caller = await companyOfKey(request.server.database.read, bearer(request));
   if (!request.caller) await requireSession(request);
-}
-
-/**
- * Lets a viewer at a file of this company: its office, or one of its workers, whose membership it
- * gives. Anyone else gets 404, since a 403 would make the app drop a company.
- */
-export async function viewerIn({ database, userId, companyId }, ownerId) {
-  if (!userId) return void found(companyId === ownerId);
-  const memberships = await activeMembershipsOf(database.read, userId);
-  return { ...found(memberships.find((it) => it.companyId === ownerId)), db: database.read };
 }
 
 /** Who may call a route. Each guard runs before the body is read, and sets `request.caller`. */

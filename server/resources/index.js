@@ -12,13 +12,13 @@ import * as notes from './notes/routes.js';
 import * as notices from './notices/routes.js';
 import * as officeFeed from './officeFeed/routes.js';
 import * as photos from './photos/routes.js';
-import * as pictures from './pictures/routes.js';
 import * as properties from './properties/routes.js';
 import * as supplies from './supplies/routes.js';
 import * as tickets from './tickets/routes.js';
 import * as unavailability from './unavailability/routes.js';
+import * as workers from './workers/routes.js';
 
-/** Each exports a table of routes per audience, and `writes`: its kinds of worker's write. */
+/** Each may export a table of routes per audience, its kinds of worker's `writes`, and its `lists`. */
 export const RESOURCES = [
   accounts,
   attention,
@@ -34,9 +34,9 @@ export const RESOURCES = [
   notices,
   officeFeed,
   photos,
-  pictures,
   properties,
   supplies,
   tickets,
   unavailability,
+  workers,
 ];

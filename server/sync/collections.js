@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 import { JOB_STATUSES } from '../../rules/jobs.js';
 import { UNFINISHED } from '../../rules/tickets.js';
+import { whereGiven } from '../db/queries.js';
 
 const UNFINISHED_JOB = ['pending', 'accepted', 'in_progress'];
 const SHOWS_TEAM_NOTES = ['accepted', 'in_progress', 'completed'];
@@ -270,8 +271,8 @@ export const COLLECTIONS = {
         links: [ITS_JOB],
       },
       {
-        pairs: (db, { from, ticketsFrom = from }) =>
-          ticketsSeen(db, ticketsFrom)
+        pairs: (db, { from, ticketsFrom }) =>
+          ticketsSeen(db, ticketsFrom ?? from)
             .innerJoin('photos', 'photos.parentId', 'tickets.id')
             .where('parentType', '=', 'ticket'),
         links: [WORK_AT_TICKET, decidedBy('tickets', { 'tickets.id': 'id' })],
@@ -290,12 +291,16 @@ export const keptDays = (collection, windows) => ({
 export const collectionAt = (path) =>
   Object.keys(COLLECTIONS).find((name) => `${path}/`.startsWith(`${COLLECTIONS[name].path}/`));
 
-/** A query, with no columns yet, for the rows that she sees: on these days, and of these `ids`. */
-export function visibleRows({ db, userId, companyId }, collection, { ids, ...days } = {}) {
+/**
+ * A query, with no columns yet, for the rows that she sees. It may be narrowed to some days, to some
+ * `ids`, and to the rows whose columns are `equal` to those given.
+ */
+export function visibleRows({ db, userId, companyId }, collection, { ids, equal = {}, ...days } = {}) {
   const { table, rules } = COLLECTIONS[collection];
   const id = `${table}.id`;
+  const filters = Object.entries(equal).map(([name, value]) => [`${table}.${name}`, value]);
   const queries = rules.map(({ pairs }) =>
-    pairs(db, days)
+    whereGiven(pairs(db, days), Object.fromEntries(filters))
       .where('viewerId', '=', userId)
       .where('viewerCompanyId', '=', companyId)
       .$if(Boolean(ids), (rows) => rows.where(id, 'in', ids)),

@@ -1,6 +1,6 @@
 import { POSITION_HEADER } from '../../rules/feed.js';
-import { AUDIENCES, requiredHeaders } from '../resources/audiences.js';
-import { describe, JSON_TYPE, serve } from '../http/routes.js';
+import { AUDIENCES } from '../resources/audiences.js';
+import { describe, JSON_TYPE, requiredHeaders, serve } from '../http/routes.js';
 import { batchRoute } from './batch.js';
 import { performWrites } from './perform.js';
 

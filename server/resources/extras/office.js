@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { extraForm } from '../../../rules/extras.js';
 import { form, id, required, text } from '../../../rules/fields.js';
 import { Refusal } from '../../http/refusal.js';
-import { recordPrivate } from '../changes/record.js';
+import { sendMessage } from '../../sync/journal.js';
+import { insertRow, updateRows } from '../../sync/rows.js';
 import { setLine } from '../invoices/billing.js';
 import { addPayHistory } from '../invoices/history.js';
 import { requireOnceHers } from '../jobs/assignments.js';
 import { referencedJob } from '../jobs/references.js';
-import { companyJob } from '../jobs/queries.js';
-import { lockWorkers } from '../memberships/queries.js';
-import { officeList, shownRecord } from '../records/lists.js';
+import { companyRecord } from '../lists.js';
+import { officeList } from '../records/lists.js';
 import { EXTRAS } from './queries.js';
 
 const MESSAGE_KINDS = { extra_corrected: 'pay_changed' };
@@ -18,10 +18,8 @@ const dueFor = ({ status, amountCents }) => (status === 'approved' ? amountCents
 
 /** Saves `values`, makes her draft agree, keeps the `action` in the pay history, and tells her. */
 async function save(context, before, action, values) {
-  const { db, companyId } = context;
   const extra = { ...before, ...values };
-  const { id: refId, userId, description: label } = extra;
-  const { day } = await companyJob(db, { companyId, id: extra.jobId });
+  const { id: refId, userId, description: label, day } = extra;
   const amountCents = dueFor(extra);
   const billedOn = await setLine(context, userId, {
     kind: 'extra',
@@ -31,11 +29,7 @@ async function save(context, before, action, values) {
     amountCents,
   });
   const invoiceId = amountCents > 0 ? billedOn : null;
-  await db
-    .updateTable('extras')
-    .set({ ...values, invoiceId })
-    .where('id', '=', refId)
-    .execute();
+  await updateRows(context, 'extras', refId, { ...values, invoiceId });
 
   const amountIn = action === 'extra_corrected' ? (it) => it.amountCents : dueFor;
   await addPayHistory(context, {
@@ -48,19 +42,11 @@ async function save(context, before, action, values) {
     afterCents: amountIn(extra),
     reason: extra.rejectionReason,
   });
-  recordPrivate(context, 'extras', extra, {
-    kind: MESSAGE_KINDS[action] ?? action,
-    title: label,
-    day,
-  });
+  sendMessage(context, 'extras', refId, { kind: MESSAGE_KINDS[action] ?? action, title: label, day });
   return { ...extra, invoiceId };
 }
 
-async function lockedExtra(context) {
-  const read = () => shownRecord(context, EXTRAS, context.params.id);
-  await lockWorkers(context, [(await read()).userId]);
-  return read();
-}
+const namedExtra = (context) => companyRecord(context, EXTRAS, context.params.id);
 
 const approval = ({ now }) => ({ status: 'approved', rejectionReason: null, decidedAt: now });
 
@@ -71,21 +57,16 @@ async function addExtra(context) {
   await requireOnceHers(db, job, userId).catch((error) => {
     throw error instanceof Refusal ? new Refusal('never_her_job', { field: 'userId' }) : error;
   });
-  await lockWorkers(context, [userId]);
-  const extra = await db
-    .insertInto('extras')
-    .values({
-      ...body,
-      id: randomUUID(),
-      companyId,
-      userId,
-      currency,
-      status: 'pending',
-      createdAt: now,
-    })
-    .returningAll()
-    .executeTakeFirst();
-  return save(context, extra, 'extra_added', approval(context));
+  const { id } = await insertRow(context, 'extras', {
+    ...body,
+    id: randomUUID(),
+    companyId,
+    userId,
+    currency,
+    status: 'pending',
+    createdAt: now,
+  });
+  return save(context, await companyRecord(context, EXTRAS, id), 'extra_added', approval(context));
 }
 
 const { description, amountCents, minutes } = extraForm.fields;
@@ -108,7 +89,7 @@ export const office = [
     body: form({ amountCents }),
     reply: EXTRAS.shape,
     async handle(context) {
-      const extra = await lockedExtra(context);
+      const extra = await namedExtra(context);
       if (extra.amountCents === context.body.amountCents) return extra;
       return save(context, extra, 'extra_corrected', context.body);
     },
@@ -119,7 +100,7 @@ export const office = [
     summary: 'Approve a pending or rejected request; doing so twice changes nothing',
     reply: EXTRAS.shape,
     async handle(context) {
-      const extra = await lockedExtra(context);
+      const extra = await namedExtra(context);
       return extra.status === 'approved'
         ? extra
         : save(context, extra, 'extra_approved', approval(context));
@@ -133,7 +114,7 @@ export const office = [
     isBodyOptional: true,
     reply: EXTRAS.shape,
     async handle(context) {
-      const extra = await lockedExtra(context);
+      const extra = await namedExtra(context);
       const rejectionReason = context.body.reason ?? extra.rejectionReason;
       if (extra.status === 'rejected' && rejectionReason === extra.rejectionReason) return extra;
       const rejection = { status: 'rejected', rejectionReason, decidedAt: context.now };

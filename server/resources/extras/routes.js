@@ -1,10 +1,11 @@
 import { extraForm } from '../../../rules/extras.js';
-import { recordPrivate } from '../changes/record.js';
 import { addingTo } from '../records/adding.js';
 import { workerList } from '../records/lists.js';
 import { EXTRAS } from './queries.js';
 
 export { office } from './office.js';
+
+export const lists = [EXTRAS];
 
 export const worker = [workerList(EXTRAS, 'Her requests for extra pay')];
 
@@ -13,7 +14,6 @@ export const writes = [
     summary: 'Ask for extra pay',
     form: extraForm,
     event: 'extra_requested',
-    more: ({ currency }) => ({ currency, status: 'pending' }),
-    recordChange: (context, extra) => recordPrivate(context, 'extras', extra),
+    more: ({ currency, body }) => ({ currency, status: 'pending', requestedCents: body.amountCents }),
   }),
 ];

@@ -1,26 +1,32 @@
+import { sql } from 'kysely';
 import { id } from '../../../rules/fields.js';
 import { INCIDENT_CATEGORIES, incidentForm } from '../../../rules/incidents.js';
-import { choice, string } from '../../http/shapes.js';
-import { recordOnJob } from '../changes/record.js';
+import { choice, instant, maybe, string } from '../../http/shapes.js';
 import { propertyAtTap } from '../jobs/assignments.js';
 import { addingTo } from '../records/adding.js';
-import { feedOf, officeList, recordShape, workerList } from '../records/lists.js';
+import { officeList, recordList, workerList } from '../records/lists.js';
 
-const INCIDENTS = {
-  table: 'incidents',
-  path: '/incidents',
+const INCIDENTS = recordList({
+  collection: 'incidents',
   parentType: 'incident',
-  shape: recordShape({
+  fields: {
+    userId: string,
     propertyId: string,
     category: choice(INCIDENT_CATEGORIES),
     description: string,
-  }),
-};
+  },
+});
 
-export const incidentsFeed = feedOf(INCIDENTS);
+export const lists = [INCIDENTS];
 
 export const worker = [workerList(INCIDENTS, 'The incidents on her jobs')];
-export const office = [officeList(INCIDENTS, 'List incidents, newest first')];
+
+export const office = [
+  officeList(INCIDENTS, 'List incidents, newest first', {
+    place: sql`(select name from properties where id = incidents."propertyId")`.as('propertyName'),
+    fields: { acknowledgedAt: maybe(instant) },
+  }),
+];
 
 export const writes = [
   addingTo(INCIDENTS, {
@@ -31,6 +37,5 @@ export const writes = [
       const { propertyId, at } = context.body;
       return { propertyId: await propertyAtTap(context, job, { propertyId, at: at && createdAt }) };
     },
-    recordChange: (context, incident) => recordOnJob(context, 'incidents', incident),
   }),
 ];

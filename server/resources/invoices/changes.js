@@ -1,62 +1,40 @@
 // What the office does to a whole invoice.
 import { randomUUID } from 'node:crypto';
 import { found, invalidField, Refusal, wrongState } from '../../http/refusal.js';
+import { sendMessage } from '../../sync/journal.js';
+import { insertRow, updateRows } from '../../sync/rows.js';
 import { later, MINUTE } from '../../time.js';
-import { recordFor } from '../../sync/journal.js';
-import { recordPrivate } from '../changes/record.js';
-import { lockWorkers } from '../memberships/queries.js';
+import { companyRecord } from '../lists.js';
 import { deleteIfEmpty, draftOf, openDraft } from './billing.js';
 import { addPayHistory } from './history.js';
-import { invoicesOf, oneInvoice } from './queries.js';
+import { INVOICES } from './queries.js';
 
 /** The caller's clock may run a little ahead of ours. */
 const CLOCK_ALLOWANCE_MS = 5 * MINUTE;
 
-export const officeInvoice = (context) => oneInvoice(context, invoicesOf(context));
-
-async function lockedInvoice(context) {
-  const { userId } = found(
-    await invoicesOf(context).where('id', '=', context.params.id).executeTakeFirst(),
-  );
-  await lockWorkers(context, [userId]);
-  return officeInvoice(context);
-}
+export const officeInvoice = (context) => companyRecord(context, INVOICES, context.params.id);
 
 /** Saves `values`, keeps the `entry` in the pay history, and tells her with a message of this `kind`. */
 async function save(context, before, { values, kind, entry }) {
   const { id: invoiceId, userId } = before;
-  await context.db.updateTable('invoices').set(values).where('id', '=', invoiceId).execute();
+  await updateRows(context, 'invoices', invoiceId, values);
   const after = await officeInvoice(context);
   const label = `${after.periodStart} to ${after.periodEnd}`;
   await addPayHistory(context, { userId, invoiceId, label, ...entry });
-  recordFor(context, userId, 'invoices', invoiceId, { message: { kind, day: after.periodEnd } });
+  sendMessage(context, 'invoices', invoiceId, { kind });
   return after;
 }
 
 /** Moves the lines of the days after `day` to another of her invoices. Extras name their invoice. */
-async function moveLines(context, { userId, from, to, day = '' }) {
-  const { db } = context;
-  const moved = await db
-    .updateTable('invoice_lines')
-    .set({ invoiceId: to })
-    .where('invoiceId', '=', from)
-    .where('day', '>', day)
-    .returning(['kind', 'refId'])
-    .execute();
-  for (const { refId } of moved.filter(({ kind }) => kind === 'extra')) {
-    const extra = await db
-      .updateTable('extras')
-      .set({ invoiceId: to })
-      .where('id', '=', refId)
-      .returning(['id', 'jobId', 'userId'])
-      .executeTakeFirst();
-    recordPrivate(context, 'extras', extra);
-  }
-  for (const id of [from, to]) recordFor(context, userId, 'invoices', id);
+async function moveLines(context, { from, to, day = '' }) {
+  const isLater = (it) => it.and([it('invoiceId', '=', from), it('day', '>', day)]);
+  const moved = await updateRows(context, 'invoice_lines', isLater, { invoiceId: to });
+  for (const { refId } of moved.filter(({ kind }) => kind === 'extra'))
+    await updateRows(context, 'extras', refId, { invoiceId: to });
 }
 
 export async function issueInvoice(context) {
-  const invoice = await lockedInvoice(context);
+  const invoice = await officeInvoice(context);
   if (invoice.status !== 'draft') return invoice;
   const { id, userId, lines, periodEnd } = invoice;
   const lastDay = context.body.lastDay ?? periodEnd;
@@ -66,9 +44,9 @@ export async function issueInvoice(context) {
   const values = { status: 'issued', issuedAt: context.now };
   if (issued.length < lines.length) {
     // She may have only one draft at a time.
-    await context.db.updateTable('invoices').set(values).where('id', '=', id).execute();
+    await updateRows(context, 'invoices', id, values);
     const { id: to } = await openDraft(context, userId);
-    await moveLines(context, { userId, from: id, to, day: lastDay });
+    await moveLines(context, { from: id, to, day: lastDay });
   }
   const afterCents = issued.reduce((total, { amountCents }) => total + amountCents, 0);
   return save(context, invoice, {
@@ -81,15 +59,15 @@ export async function issueInvoice(context) {
 /** The invoice keeps its id, and takes in whatever her draft holds by now. */
 export async function reopenInvoice(context) {
   const { db } = context;
-  const invoice = await lockedInvoice(context);
+  const invoice = await officeInvoice(context);
   if (invoice.status === 'draft') return invoice;
   if (invoice.paidCents > 0) throw new Refusal('invoice_has_payments');
   const { id: invoiceId, userId } = invoice;
   const draft = await draftOf(context, userId);
   if (draft) {
-    await moveLines(context, { userId, from: draft.id, to: invoiceId });
+    await moveLines(context, { from: draft.id, to: invoiceId });
     for (const table of ['payments', 'pay_history'])
-      await db.updateTable(table).set({ invoiceId }).where('invoiceId', '=', draft.id).execute();
+      await updateRows(context, table, { invoiceId: draft.id }, { invoiceId });
     await deleteIfEmpty(db, draft.id);
   }
   return save(context, invoice, {
@@ -105,22 +83,19 @@ function statusWith({ totalCents }, paidCents) {
 }
 
 export async function addPayment(context) {
-  const { db, now, body } = context;
+  const { now, body } = context;
   const { amountCents } = body;
   const paidAt = body.paidAt ?? now;
   if (paidAt > later(now, CLOCK_ALLOWANCE_MS))
     throw invalidField('paidAt', 'now or earlier, not in the future');
-  const invoice = await lockedInvoice(context);
+  const invoice = await officeInvoice(context);
   if (invoice.status === 'draft') throw wrongState(invoice);
   const owed = invoice.totalCents - invoice.paidCents;
   if (amountCents > owed)
     throw new Refusal('overpayment', { field: 'amountCents', params: { owed } });
 
   const id = randomUUID();
-  await db
-    .insertInto('payments')
-    .values({ id, invoiceId: invoice.id, amountCents, paidAt })
-    .execute();
+  await insertRow(context, 'payments', { id, invoiceId: invoice.id, amountCents, paidAt });
   const status = statusWith(invoice, invoice.paidCents + amountCents);
   return save(context, invoice, {
     values: { status },
@@ -130,13 +105,13 @@ export async function addPayment(context) {
 }
 
 export async function voidPayment(context) {
-  const { db, now, params } = context;
-  const invoice = await lockedInvoice(context);
+  const { now, params } = context;
+  const invoice = await officeInvoice(context);
   const { id, amountCents, voidedAt } = found(
     invoice.payments.find((it) => it.id === params.paymentId),
   );
   if (voidedAt) return invoice;
-  await db.updateTable('payments').set({ voidedAt: now }).where('id', '=', id).execute();
+  await updateRows(context, 'payments', id, { voidedAt: now });
   return save(context, invoice, {
     values: { status: statusWith(invoice, invoice.paidCents - amountCents) },
     kind: 'payment_voided',

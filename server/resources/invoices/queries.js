@@ -1,6 +1,5 @@
 import { byFields } from '../../../rules/order.js';
 import { groupedBy } from '../../db/queries.js';
-import { found } from '../../http/refusal.js';
 import { choice, instant, integer, list, maybe, record, string } from '../../http/shapes.js';
 import { workerName } from '../memberships/queries.js';
 
@@ -32,38 +31,10 @@ export const invoiceShape = record({
   ),
 });
 
-export const invoicesOf = ({ db, companyId }) =>
-  db
-    .selectFrom('invoices')
-    .selectAll()
-    .select(workerName('invoices', 'userId').as('workerName'))
-    .where('companyId', '=', companyId);
-
 const sum = (rows) => rows.reduce((total, { amountCents }) => total + amountCents, 0);
 
-/** Hers. With `from`, an older one only if it is not fully paid, or had a payment since. */
-export function herInvoices(context, from) {
-  const hers = invoicesOf(context).where('userId', '=', context.userId);
-  if (!from) return hers;
-  const paidSince = context.db
-    .selectFrom('payments')
-    .select('payments.id')
-    .whereRef('invoiceId', '=', 'invoices.id')
-    .where('paidAt', '>=', from);
-  return hers.where((it) =>
-    it.or([it('createdAt', '>=', from), it('status', '!=', 'paid'), it.exists(paidSince)]),
-  );
-}
-
-export const invoicesFeed = {
-  table: 'invoices',
-  shape: invoiceShape,
-  queries: (context, { yearFrom }) => [herInvoices(context, yearFrom)],
-  present: ({ db }, rows) => withLines(db, rows),
-};
-
 /** Totals and periods are worked out from the lines on every read, so they cannot disagree with them. */
-export async function withLines(db, invoices) {
+async function withLines({ db }, invoices) {
   const ids = invoices.map(({ id }) => id);
   const [linesOf, paymentsOf] = await Promise.all(
     ['invoice_lines', 'payments'].map((table) =>
@@ -87,7 +58,10 @@ export async function withLines(db, invoices) {
   });
 }
 
-export async function oneInvoice({ db, params }, invoices) {
-  const invoice = found(await invoices.where('id', '=', params.id).executeTakeFirst());
-  return (await withLines(db, [invoice]))[0];
-}
+export const INVOICES = {
+  collection: 'invoices',
+  shape: invoiceShape,
+  select: (rows) => rows.selectAll('invoices').select(workerName('invoices', 'userId').as('workerName')),
+  order: [['createdAt', 'desc'], 'id'],
+  present: withLines,
+};

@@ -1,38 +1,33 @@
 import { day, form, id, instant, oneOf, required, wholeNumber } from '../../../rules/fields.js';
 import { whereGiven } from '../../db/queries.js';
-import { paged, pageFields } from '../../http/lists.js';
-import { list } from '../../http/shapes.js';
+import { pageFields } from '../../http/lists.js';
+import { extended, list } from '../../http/shapes.js';
+import { companyRows, listRoute, pageOf, workerRecord } from '../lists.js';
 import { addPayment, issueInvoice, officeInvoice, reopenInvoice, voidPayment } from './changes.js';
 import { payHistoryRoute } from './history.js';
-import {
-  herInvoices,
-  INVOICE_STATUSES,
-  invoiceShape,
-  invoicesOf,
-  oneInvoice,
-  withLines,
-} from './queries.js';
-
-const listOf = async ({ db, query }, invoices) =>
-  withLines(db, await paged(invoices.orderBy('createdAt', 'desc').orderBy('id'), query));
+import { INVOICE_STATUSES, INVOICES, invoiceShape } from './queries.js';
+import { unsettledRoute, unsettledShape, unsettledWork } from './unsettled.js';
 
 const changing = { reply: invoiceShape, reread: officeInvoice };
 
+async function withUnsettled(context, invoice) {
+  const { lastDay } = context.body;
+  return { ...invoice, unsettled: await unsettledWork(context, { userId: invoice.userId, lastDay }) };
+}
+
+export const lists = [INVOICES];
+
 export const worker = [
-  {
-    method: 'GET',
-    path: '/invoices',
+  listRoute(INVOICES, {
     summary: 'Her invoices, newest first; with `from`, older ones only if not fully paid before it',
-    query: form({ from: day(), ...pageFields }),
-    reply: list(invoiceShape),
-    handle: (context) => listOf(context, herInvoices(context, context.query.from)),
-  },
+    query: { from: day() },
+  }),
   {
     method: 'GET',
     path: '/invoices/:id',
     summary: 'One of her invoices',
     reply: invoiceShape,
-    handle: (context) => oneInvoice(context, herInvoices(context)),
+    handle: (context) => workerRecord(context, INVOICES, context.params.id),
   },
 ];
 
@@ -45,7 +40,7 @@ export const office = [
     reply: list(invoiceShape),
     handle(context) {
       const { status, userId } = context.query;
-      return listOf(context, whereGiven(invoicesOf(context), { status, userId }));
+      return pageOf(context, INVOICES, whereGiven(companyRows(context, INVOICES), { status, userId }));
     },
   },
   {
@@ -61,14 +56,15 @@ export const office = [
     summary: 'Issue a draft; work after its last day, or done later, goes on a new one',
     body: form({ lastDay: day() }),
     isBodyOptional: true,
-    ...changing,
-    handle: issueInvoice,
+    reply: extended(invoiceShape, { unsettled: unsettledShape }),
+    reread: async (context) => withUnsettled(context, await officeInvoice(context)),
+    handle: async (context) => withUnsettled(context, await issueInvoice(context)),
   },
   {
     method: 'POST',
     path: '/office/invoices/:id/reopen',
     summary:
-      'Make an invoice with no standing payment her draft again, joined with the present one',
+      'Make an unpaid invoice her draft again, joined with the present one',
     ...changing,
     handle: reopenInvoice,
   },
@@ -89,4 +85,5 @@ export const office = [
     handle: voidPayment,
   },
   payHistoryRoute,
+  unsettledRoute,
 ];

@@ -53,42 +53,16 @@ export const membershipsOf = (db, userId) => allOf(db, { userId });
 export const activeMembershipsOf = async (db, userId) =>
   (await membershipsOf(db, userId)).filter(({ state }) => state === 'active');
 
-const lockMembership = prepared((db, by) =>
-  db
-    .selectFrom('memberships')
-    .innerJoin('companies', 'companies.id', 'memberships.companyId')
-    .select(['userId', 'companyId', 'maintenanceEnabled', 'timeZone', 'currency'])
-    .where('userId', '=', by.userId)
-    .where('companyId', '=', by.companyId)
-    .where('state', '=', 'active')
-    .forUpdate('memberships'),
-);
-
-/** Who she is in a company, for the length of a write. Nothing if she does not work there. */
-export const lockedMembership = async (db, by) => (await lockMembership(db, by))[0];
-
-const lockWorker = prepared((db, by) =>
-  db
-    .selectFrom('memberships')
-    .select('id')
-    .where('userId', '=', by.userId)
-    .where('companyId', '=', by.companyId)
-    .forUpdate(),
-);
-
-/**
- * A worker's membership is the lock on her jobs, pay, notices and blocked days. The office takes it
- * before it changes any of them, for all the workers concerned at once.
- */
-export const lockWorkers = ({ db, companyId }, userIds) =>
-  Promise.all([...new Set(userIds)].sort().map((userId) => lockWorker(db, { userId, companyId })));
+// OLD
+export { lockMember as lockedMembership } from '../../sync/members.js';
+export const lockWorkers = async () => {};
 
 export const crewOf = (db, companyId) =>
   db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
     .select(['users.id', 'memberships.id as membershipId', 'email', 'displayName', 'role'])
-    .select(['maintenanceEnabled', 'state'])
+    .select(['maintenanceEnabled', 'state', 'joinedAt'])
     .where('companyId', '=', companyId);
 
 export const crewMember = async (db, companyId, membershipId) =>

@@ -1,34 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { form, id, instant as instantField, required } from '../../../rules/fields.js';
+import { flag, form, id, instant as instantField, required } from '../../../rules/fields.js';
 import { canChangeNote, EDIT_WINDOW_MS, noteForm } from '../../../rules/notes.js';
-import { withinDays } from '../../http/lists.js';
 import { found, Refusal } from '../../http/refusal.js';
-import { instant, maybe, record, shaped, string } from '../../http/shapes.js';
-import { later } from '../../time.js';
-import { restate } from '../../sync/journal.js';
-import { recordNote } from '../changes/record.js';
-import { referencedJob } from '../jobs/references.js';
-import { workerName } from '../memberships/queries.js';
+import { boolean, instant, maybe, record, shaped, string } from '../../http/shapes.js';
+import { sendMessage } from '../../sync/journal.js';
 import { tellOffice } from '../../sync/officeEvents.js';
-import { addingTo } from '../records/adding.js';
-import { feedOf, officeList, recordShape, shownRecord, workerList } from '../records/lists.js';
-import { jobIdsOfHerNotes } from '../sight.js';
+import { deleteRows, insertRow, updateRows } from '../../sync/rows.js';
 import { tapTime } from '../../sync/tapTime.js';
+import { later } from '../../time.js';
+import { referencedJob } from '../jobs/references.js';
+import { companyRecord, workerRecord } from '../lists.js';
+import { workerName } from '../memberships/queries.js';
+import { addingTo } from '../records/adding.js';
+import { officeList, ofItsJob, recordList, workerList } from '../records/lists.js';
 
-const ofItsJob = (column) =>
-  sql`(select ${sql.ref(column)} from jobs where jobs.id = notes."jobId")`.as(column);
+const JOBS_WORKER = sql`(select "assigneeId" from jobs where jobs.id = notes."jobId")`;
 
-const NOTES = {
-  table: 'notes',
-  path: '/notes',
-  columns: [
-    'userId as authorId',
-    workerName('notes', 'userId').as('authorName'),
-    ofItsJob('propertyId'),
-    ofItsJob('day'),
-  ],
-  shape: recordShape({
+const NOTES = recordList({
+  collection: 'notes',
+  fields: {
     propertyId: string,
     day: string,
     authorId: maybe(string),
@@ -36,21 +27,22 @@ const NOTES = {
     text: string,
     tappedAt: instant,
     editedAt: maybe(instant),
-  }),
-  hers: (notes, context, days) =>
-    notes.where(
-      'jobId',
-      'in',
-      jobIdsOfHerNotes(context, (jobs) => withinDays(jobs, 'granting.day', days)),
-    ),
-};
+    team: boolean,
+    // When she opened the office's note. The office is given that of the job's worker.
+    readAt: maybe(instant),
+  },
+  columns: ({ userId }) => [
+    'notes.userId as authorId',
+    workerName('notes', 'userId').as('authorName'),
+    ofItsJob('notes', 'propertyId'),
+    ofItsJob('notes', 'day'),
+    sql`(select "readAt" from note_reads
+      where "noteId" = notes.id and note_reads."userId" = ${userId ?? JOBS_WORKER})`.as('readAt'),
+  ],
+});
 
-export const notesFeed = feedOf(NOTES);
-
-/** Records a note that was just added, with its message for those who read it. */
-function recordNewNote(context, note, job) {
-  recordNote(context, note, { kind: 'note_added', title: job.propertyName, day: job.day });
-}
+const announce = (context, note, { propertyName: title, day }) =>
+  sendMessage(context, 'notes', note.id, { kind: 'note_added', title, day });
 
 /**
  * The 15 minutes must hold on her clock and on the server's. The note was written no later than it
@@ -58,9 +50,7 @@ function recordNewNote(context, note, job) {
  */
 async function changeableNote(context) {
   const { userId, params, body, now } = context;
-  // A note that is gone or locked may be what her phone still shows otherwise.
-  restate(context, 'notes', params.id);
-  const note = await shownRecord(context, NOTES, params.id);
+  const note = await companyRecord(context, NOTES, params.id);
   found(note.authorId === userId);
   const at = body.at ?? now;
   const madeAt = at < note.tappedAt ? now : tapTime(at, note.editedAt ?? note.createdAt, now);
@@ -70,6 +60,8 @@ async function changeableNote(context) {
   return note;
 }
 
+export const lists = [NOTES];
+
 export const worker = [workerList(NOTES, 'The notes on her jobs and on her team’s')];
 
 export const office = [
@@ -77,17 +69,23 @@ export const office = [
   {
     method: 'POST',
     path: '/office/notes',
-    summary: 'Add the office’s note to a job’s thread',
-    body: noteForm.shape({ jobId: required(id()) }),
+    summary: 'Add a note for a job’s worker, or with `team` for all who work there that day',
+    body: noteForm.shape({ jobId: required(id()), team: flag() }),
     status: 201,
     reply: NOTES.shape,
     async handle(context) {
-      const { db, companyId, body, now } = context;
+      const { companyId, body, now } = context;
       const job = await referencedJob(context, body.jobId);
-      const note = { ...body, id: randomUUID(), companyId, tappedAt: now, createdAt: now };
-      await db.insertInto('notes').values(note).execute();
-      recordNewNote(context, note, job);
-      return shownRecord(context, NOTES, note.id);
+      const note = await insertRow(context, 'notes', {
+        ...body,
+        id: randomUUID(),
+        companyId,
+        team: Number(body.team ?? false),
+        tappedAt: now,
+        createdAt: now,
+      });
+      announce(context, note, job);
+      return companyRecord(context, NOTES, note.id);
     },
   },
 ];
@@ -97,8 +95,8 @@ export const writes = [
     summary: 'Add a note to a job',
     form: noteForm,
     event: 'note_added',
-    more: ({ body, now }) => ({ tappedAt: body.at ?? now }),
-    recordChange: recordNewNote,
+    more: ({ body, now }) => ({ tappedAt: body.at ?? now, team: 1 }),
+    announce,
   }),
   {
     method: 'PATCH',
@@ -107,14 +105,13 @@ export const writes = [
     body: noteForm.shape({ at: instantField() }),
     reply: NOTES.shape,
     async apply(context) {
-      const { db, body, now } = context;
+      const { body, now } = context;
       const note = await changeableNote(context);
       const edit = {
         text: body.text,
         editedAt: tapTime(body.at, note.editedAt ?? note.createdAt, now),
       };
-      await db.updateTable('notes').set(edit).where('id', '=', note.id).execute();
-      recordNote(context, note);
+      await updateRows(context, 'notes', note.id, edit);
       const edited = shaped(NOTES.shape, { ...note, ...edit });
       await tellOffice(context, 'note_edited', edited);
       return edited;
@@ -129,10 +126,24 @@ export const writes = [
     reply: record({ id: string }),
     async apply(context) {
       const note = await changeableNote(context);
-      await context.db.deleteFrom('notes').where('id', '=', note.id).execute();
-      recordNote(context, note);
+      await deleteRows(context, 'notes', note.id);
       await tellOffice(context, 'note_deleted', { id: note.id, jobId: note.jobId });
       return { id: note.id };
+    },
+  },
+  {
+    method: 'POST',
+    path: '/notes/:id/read',
+    summary: 'Say that she has opened the office’s note; doing so twice changes nothing',
+    reply: NOTES.shape,
+    async apply(context) {
+      const { userId, params, now } = context;
+      const note = await workerRecord(context, NOTES, params.id);
+      if (note.authorId || note.readAt) return note;
+      await insertRow(context, 'note_reads', { noteId: note.id, userId, readAt: now });
+      const read = shaped(NOTES.shape, { ...note, readAt: now });
+      await tellOffice(context, 'note_read', read);
+      return read;
     },
   },
 ];

@@ -1,7 +1,5 @@
 import { PARENT_TYPES, PHASES } from '../../../rules/photos.js';
 import { choice, instant, maybe, record, string } from '../../http/shapes.js';
-import { onHerJobs } from '../records/lists.js';
-import { herTickets } from '../tickets/queries.js';
 
 export const photoShape = record({
   id: string,
@@ -10,7 +8,7 @@ export const photoShape = record({
   parentType: choice(PARENT_TYPES),
   parentId: string,
   jobId: maybe(string),
-  // Where a job's own photo was taken.
+  // Where a job's own photo was taken, and under which offer.
   propertyId: maybe(string),
   offerId: maybe(string),
   area: maybe(string),
@@ -28,23 +26,14 @@ export const withUrl = ({ config }, photo) => ({
   ...photo,
 });
 
-/** The queries for the photos of her jobs on these days, and of her tickets. Extra pay is private. */
-export function herPhotos(context, { from, to, ticketsFrom }) {
-  const { db, userId, maintenanceEnabled } = context;
-  const ofJobs = onHerJobs(allPhotos(db), 'photos', context, { from, to }).where((it) =>
-    it.or([it('parentType', '!=', 'extra'), it('photos.userId', '=', userId)]),
-  );
-  if (!maintenanceEnabled) return [ofJobs];
-  const ticketIds = herTickets(context, ticketsFrom).select('tickets.id');
-  return [
-    ofJobs,
-    allPhotos(db).where('parentType', '=', 'ticket').where('parentId', 'in', ticketIds),
-  ];
-}
-
-export const photosFeed = {
-  table: 'photos',
+export const PHOTOS = {
+  collection: 'photos',
   shape: photoShape,
-  queries: (context, { from, yearFrom }) => herPhotos(context, { from, ticketsFrom: yearFrom }),
+  select: (rows) => rows.selectAll('photos'),
+  order: ['photos.takenAt', 'photos.id'],
   present: (context, rows) => rows.map((row) => withUrl(context, row)),
 };
+
+// OLD
+export const herPhotos = (context, days) => [visibleRows(context, 'photos', days).selectAll('photos')];
+import { visibleRows } from '../../sync/collections.js';

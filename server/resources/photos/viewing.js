@@ -1,32 +1,42 @@
-import { imageQuery, sendPhoto } from '../../files/send.js';
+import { imageQuery, sendPhoto, sendPicture } from '../../files/send.js';
 import { found } from '../../http/refusal.js';
 import { image } from '../../http/shapes.js';
-import { viewerIn } from '../audiences.js';
-import { companyJob } from '../jobs/queries.js';
-import { herTicket } from '../tickets/queries.js';
-import { photoById } from './queries.js';
+import { canSee } from '../../sync/collections.js';
+import { activeMembershipsOf } from '../memberships/queries.js';
 
-/** She sees her own photos, and those of a job or a ticket that she sees. Extra pay is private. */
-async function requireSight(context, photo) {
-  if (photo.userId === context.userId) return;
-  if (photo.parentType === 'ticket') return void (await herTicket(context, photo.parentId));
-  const job = await companyJob(context.db, { companyId: photo.companyId, id: photo.jobId });
-  found(photo.parentType !== 'extra' && job.assigneeId === context.userId);
-}
+/**
+ * Serves a file of a company to its office, and to those of its workers whom `allows(member, row)`.
+ * Anyone else gets 404, since a 403 would make the app drop a company.
+ */
+const fileRoute = (table, { summary, allows, send }) => ({
+  method: 'GET',
+  path: `/${table}/:id`,
+  summary,
+  query: imageQuery,
+  reply: image,
+  unmanaged: true,
+  async handle(context) {
+    const { database, userId, params } = context;
+    const db = database.read;
+    const row = found(
+      await db.selectFrom(table).selectAll().where('id', '=', params.id).executeTakeFirst(),
+    );
+    const callers = userId ? await activeMembershipsOf(db, userId) : [context];
+    const { companyId } = found(callers.find((it) => it.companyId === row.companyId));
+    if (userId) found(await allows({ db, userId, companyId }, row));
+    return send(context, row);
+  },
+});
 
 export const viewer = [
-  {
-    method: 'GET',
-    path: '/photos/:id',
+  fileRoute('photos', {
     summary: 'A photo, for its office and for workers who can see its parent',
-    query: imageQuery,
-    reply: image,
-    unmanaged: true,
-    async handle(context) {
-      const photo = found(await photoById(context.database.read, context.params.id));
-      const member = await viewerIn(context, photo.companyId);
-      if (member) await requireSight(member, photo);
-      return sendPhoto(context, photo.file);
-    },
-  },
+    allows: (member, photo) => photo.userId === member.userId || canSee(member, 'photos', photo.id),
+    send: (context, photo) => sendPhoto(context, photo.file),
+  }),
+  fileRoute('pictures', {
+    summary: 'A logo, a catalogue picture, or a house photo of one of her properties',
+    allows: (member, { propertyId }) => !propertyId || canSee(member, 'properties', propertyId),
+    send: sendPicture,
+  }),
 ];

@@ -7,7 +7,7 @@ import { found, refuseUnknown } from '../../http/refusal.js';
 async function removingDropped(context, transact) {
   const droppedFiles = [];
   const result = await transact(droppedFiles);
-  // The change is made whatever happens here, and the daily sweep finds a file that is left.
+  // The change is made whatever happens here, and `prune` finds a file that is left.
   for (const file of droppedFiles)
     await removeUnlessNamed(context, 'pictures', file).catch((error) =>
       logFault(context.request, error),
@@ -44,12 +44,8 @@ export async function dropPictures({ db, droppedFiles }, column, value) {
   droppedFiles.push(...rows.map(({ file }) => file));
 }
 
-/**
- * Drops the one picture of a record, which `query` selects as `pictureId`, before it gets another or
- * none. The lock is not the record's row: every insert that refers to a company shares that.
- */
+/** Drops the one picture of a record, which `query` selects as `pictureId`, before it gets another or none. */
 export async function dropPictureOf(context, recordId, query) {
-  await context.db.lock(`picture of ${recordId}`);
   const { pictureId } = found(await query.where('id', '=', recordId).executeTakeFirst());
   if (pictureId) await dropPictures(context, 'id', pictureId);
 }

@@ -1,21 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
 import { decimal, editOf, form, listOf, required, text } from '../../../rules/fields.js';
+import { opensProperty } from '../../../rules/jobs.js';
 import { RECORD_PHOTOS_MAX } from '../../../rules/photos.js';
 import { ACCESS_FIELDS, AREA_MAX, STANDARD_AREAS } from '../../../rules/properties.js';
-import { recordProperty } from '../changes/record.js';
 import { uploading } from '../../files/upload.js';
-import { paged, pageFields } from '../../http/lists.js';
-import { found, Refusal } from '../../http/refusal.js';
+import { pageFields } from '../../http/lists.js';
+import { Refusal } from '../../http/refusal.js';
 import { extended, list } from '../../http/shapes.js';
+import { sendMessage } from '../../sync/journal.js';
+import { insertRow, updateRows } from '../../sync/rows.js';
+import * as offers from '../jobs/offers.js';
+import { companyRecord, companyRows, pageOf } from '../lists.js';
 import { changePictures, dropPictures, takePicture } from '../pictures/changes.js';
-import {
-  accessProperties,
-  asProperty,
-  companyProperty,
-  propertiesOf,
-  propertyShape,
-} from './queries.js';
+import { accessProperties, PROPERTIES } from './queries.js';
 
 const propertyFields = {
   name: required(text({ max: 120 })),
@@ -26,25 +23,61 @@ const propertyFields = {
   ...Object.fromEntries(ACCESS_FIELDS.map((name) => [name, text({ max: 300 })])),
 };
 
-const officeShape = extended(propertyShape, accessProperties);
+const officeShape = extended(PROPERTIES.shape, accessProperties);
 
 const storedAreas = (areas) => JSON.stringify(areas?.length ? [...new Set(areas)] : STANDARD_AREAS);
 
-const lockedProperty = async (context) =>
-  found(
-    await propertiesOf(context).where('id', '=', context.params.id).forUpdate().executeTakeFirst(),
+const namedProperty = (context) => companyRecord(context, PROPERTIES, context.params.id);
+
+const { compare } = new Intl.Collator('en', { sensitivity: 'base', ignorePunctuation: true });
+
+/** Nobody could tell two properties with the same name and address apart. */
+async function refuseDuplicate(context, { id, name, address }) {
+  const all = await companyRows(context, PROPERTIES).execute();
+  const twin = all.find(
+    (it) => it.id !== id && compare(it.name, name) === 0 && compare(it.address, address) === 0,
   );
+  if (twin) throw new Refusal('property_exists', { field: 'name', params: { id: twin.id } });
+}
+
+/** Tells each worker who may read the access details now, with the day of her first such job. */
+async function announceAccess(context, { id, name: title }) {
+  const jobs = await context.db
+    .selectFrom('jobs')
+    .selectAll()
+    .where('propertyId', '=', id)
+    .where('status', 'in', ['accepted', 'in_progress'])
+    .orderBy('start', 'desc')
+    .execute();
+  const opening = jobs.filter((job) => opensProperty(job, Date.parse(context.now)));
+  for (const [to, day] of new Map(opening.map((job) => [job.assigneeId, job.day])))
+    sendMessage(context, 'properties', id, { kind: 'access_changed', title, day, to });
+}
+
+async function editProperty(context) {
+  const { body } = context;
+  const before = await namedProperty(context);
+  const after = { ...before, ...body };
+  const differs = (name) => after[name] !== before[name];
+  const isAccessChanged = ACCESS_FIELDS.some(differs);
+  if (['name', 'address'].some(differs)) await refuseDuplicate(context, after);
+  await updateRows(context, 'properties', before.id, {
+    ...body,
+    areas: storedAreas(after.areas),
+    accessVersion: before.accessVersion + Number(isAccessChanged),
+  });
+  if (isAccessChanged) await announceAccess(context, after);
+  if (differs('address')) await offers.followAddress?.(context, before.id);
+  return namedProperty(context);
+}
 
 async function changeHousePhotos(context, change) {
-  const { db } = context;
-  const row = await lockedProperty(context);
-  const ids = change(JSON.parse(row.housePhotoIds));
+  const { id, housePhotoIds } = await namedProperty(context);
+  const ids = change(JSON.parse(housePhotoIds));
   if (ids.length > RECORD_PHOTOS_MAX)
     throw new Refusal('too_many_photos', { field: 'file', params: { max: RECORD_PHOTOS_MAX } });
-  const housePhotoIds = JSON.stringify(ids);
-  await db.updateTable('properties').set({ housePhotoIds }).where('id', '=', row.id).execute();
-  recordProperty(context, row.id);
-  return asProperty(context, { ...row, housePhotoIds });
+  await updateRows(context, 'properties', id, { housePhotoIds: JSON.stringify(ids) });
+  return namedProperty(context);
 }
 
 async function removeHousePhotos(context) {
@@ -62,14 +95,17 @@ export const office = [
     status: 201,
     reply: officeShape,
     async handle(context) {
-      const { db, companyId, body } = context;
-      const id = randomUUID();
-      const areas = storedAreas(body.areas);
-      await db
-        .insertInto('properties')
-        .values({ ...body, id, companyId, areas, housePhotoIds: '[]', accessVersion: 1 })
-        .execute();
-      return companyProperty(context, id);
+      const { companyId, body } = context;
+      await refuseDuplicate(context, body);
+      const { id } = await insertRow(context, 'properties', {
+        ...body,
+        id: randomUUID(),
+        companyId,
+        areas: storedAreas(body.areas),
+        housePhotoIds: '[]',
+        accessVersion: 1,
+      });
+      return companyRecord(context, PROPERTIES, id);
     },
   },
   {
@@ -78,23 +114,7 @@ export const office = [
     summary: 'Edit a property; null clears a field',
     body: editOf(propertyFields),
     reply: officeShape,
-    async handle(context) {
-      const { db, params, body } = context;
-      const before = await lockedProperty(context);
-      const differs = (name) => name in body && body[name] !== before[name];
-      const accessChanged = Number(ACCESS_FIELDS.some(differs));
-      await db
-        .updateTable('properties')
-        .set({
-          ...body,
-          areas: 'areas' in body ? storedAreas(body.areas) : undefined,
-          accessVersion: sql`"accessVersion" + ${accessChanged}`,
-        })
-        .where('id', '=', params.id)
-        .execute();
-      recordProperty(context, params.id, { isRenamed: differs('name') });
-      return companyProperty(context, params.id);
-    },
+    handle: editProperty,
   },
   {
     method: 'GET',
@@ -102,10 +122,7 @@ export const office = [
     summary: 'List the properties',
     query: form(pageFields),
     reply: list(officeShape),
-    async handle(context) {
-      const rows = await paged(propertiesOf(context).orderBy('name').orderBy('id'), context.query);
-      return rows.map((row) => asProperty(context, row));
-    },
+    handle: (context) => pageOf(context, PROPERTIES, companyRows(context, PROPERTIES)),
   },
   {
     method: 'POST',

@@ -1,10 +1,8 @@
 import { ACCESS_FIELDS } from '../../../rules/properties.js';
-import { found } from '../../http/refusal.js';
 import { integer, list, maybe, number, record, string } from '../../http/shapes.js';
 import { pictureUrl } from '../pictures/queries.js';
-import { herPropertyIds } from '../sight.js';
 
-export const propertyShape = record({
+const propertyShape = record({
   id: string,
   companyId: string,
   name: string,
@@ -21,24 +19,15 @@ export const accessProperties = Object.fromEntries(
   ACCESS_FIELDS.map((name) => [name, maybe(string)]),
 );
 
-export const asProperty = ({ config }, row) => ({
-  ...row,
-  housePhotoUrls: JSON.parse(row.housePhotoIds).map((id) => pictureUrl(config, id)),
-  areas: JSON.parse(row.areas),
-});
-
-export const propertiesOf = ({ db, companyId }) =>
-  db.selectFrom('properties').selectAll().where('companyId', '=', companyId);
-
-export const companyProperty = async (context, id) =>
-  asProperty(context, found(await propertiesOf(context).where('id', '=', id).executeTakeFirst()));
-
-export const herProperties = (context) =>
-  context.db.selectFrom('properties').selectAll().where('id', 'in', herPropertyIds(context));
-
-export const propertiesFeed = {
-  table: 'properties',
+export const PROPERTIES = {
+  collection: 'properties',
   shape: propertyShape,
-  queries: (context) => [herProperties(context)],
-  present: (context, rows) => rows.map((row) => asProperty(context, row)),
+  select: (rows) => rows.selectAll('properties'),
+  order: ['name', 'id'],
+  present: ({ config }, rows) =>
+    rows.map((row) => ({
+      ...row,
+      housePhotoUrls: JSON.parse(row.housePhotoIds).map((id) => pictureUrl(config, id)),
+      areas: JSON.parse(row.areas),
+    })),
 };

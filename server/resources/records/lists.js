@@ -1,75 +1,43 @@
-// Notes, supply lines, extras and incidents are each a record that a worker adds to a job.
-// A record type is `{table, path, shape, parentType?, statuses?, columns?, hers?}`.
-// `hers(rows, context, days)` narrows to what she sees, where that is not just what is on her jobs.
+// Notes, supply lines, extras and incidents are each a record that a worker adds to a job. The list
+// of one may also have its photos' `parentType`, and its `statuses`.
 import { sql } from 'kysely';
 import { form, id, oneOf } from '../../../rules/fields.js';
-import { byFields } from '../../../rules/order.js';
 import { whereGiven } from '../../db/queries.js';
-import { paged, pageFields, rangeFields, withinDays } from '../../http/lists.js';
-import { found } from '../../http/refusal.js';
+import { pageFields, rangeFields } from '../../http/lists.js';
 import { extended, instant, integer, list, maybe, record, string } from '../../http/shapes.js';
+import { COLLECTIONS } from '../../sync/collections.js';
+import { companyRows, listRoute, pageOf } from '../lists.js';
 import { workerName } from '../memberships/queries.js';
 import { photosToCome } from '../photos/named.js';
-import { herJobIds } from '../sight.js';
 
-export const recordShape = (properties) =>
-  record({ id: string, jobId: string, createdAt: instant, ...properties });
-
-const anyCompanys = (db, { table, columns = [] }) =>
-  db.selectFrom(table).selectAll(table).select(columns);
-
-export function recordsOf({ db, companyId }, type) {
-  return anyCompanys(db, type).where(`${type.table}.companyId`, '=', companyId);
+/** `fields` and `columns(context)` are what this kind of record adds. */
+export function recordList({ fields, columns, ...more }) {
+  const { table } = COLLECTIONS[more.collection];
+  return {
+    shape: record({ id: string, jobId: string, createdAt: instant, ...fields }),
+    select: (rows, context) => rows.selectAll(table).select(columns?.(context) ?? []),
+    order: [`${table}.createdAt`, `${table}.id`],
+    ...more,
+  };
 }
 
-/** Narrows rows to those of the jobs that are hers now, on these days. */
-export const onHerJobs = (rows, table, context, days) =>
-  rows.where(
-    `${table}.jobId`,
-    'in',
-    herJobIds(context, (jobs) => withinDays(jobs, 'granting.day', days)),
-  );
+/** Columns for the rows of `table`: one of its job's own, and the name of its job's property. */
+export const ofItsJob = (table, column) =>
+  sql`(select ${sql.ref(column)} from jobs where jobs.id = ${sql.ref(`${table}.jobId`)})`.as(column);
+export const jobsPropertyName = (table) =>
+  sql`(select name from jobs join properties on properties.id = jobs."propertyId"
+    where jobs.id = ${sql.ref(`${table}.jobId`)})`.as('propertyName');
 
-// Her grants keep to her company. Filtered or sorted by it here too, SQLite would walk all of its rows.
-function herRecords(context, type, days) {
-  const all = anyCompanys(context.db, type);
-  return type.hers?.(all, context, days) ?? onHerJobs(all, type.table, context, days);
-}
+export const workerList = (type, summary) =>
+  listRoute(type, { summary, query: { jobId: id(), ...rangeFields } });
 
-/** The type's list in the change feed, from the start of one of the phone's windows. */
-export const feedOf = (type, window = 'from') => ({
-  table: type.table,
-  shape: type.shape,
-  queries: (context, windows) => [herRecords(context, type, { from: windows[window] })],
-});
-
-export const shownRecord = async (context, type, recordId) =>
-  found(await recordsOf(context, type).where(`${type.table}.id`, '=', recordId).executeTakeFirst());
-
-export const workerList = (type, summary) => ({
-  method: 'GET',
-  path: type.path,
-  summary,
-  query: form({ jobId: id(), ...rangeFields }),
-  reply: list(type.shape),
-  async handle(context) {
-    const { jobId, from, to } = context.query;
-    const rows = await whereGiven(herRecords(context, type, { from, to }), { jobId }).execute();
-    return rows.sort(byFields('createdAt', 'id'));
-  },
-});
-
-const placeOf = (table) =>
-  table === 'incidents'
-    ? sql`(select name from properties where properties.id = incidents."propertyId")`
-    : sql`(select name from jobs join properties on properties.id = jobs."propertyId"
-        where jobs.id = ${sql.ref(`${table}.jobId`)})`;
-
-export function officeList(type, summary) {
-  const { table, parentType, statuses } = type;
+/** `place` is the column `propertyName`, and `fields` are more of the table's columns for the office. */
+export function officeList(type, summary, { place, fields } = {}) {
+  const { collection, parentType, statuses } = type;
+  const { table, path } = COLLECTIONS[collection];
   return {
     method: 'GET',
-    path: `/office${type.path}`,
+    path: `/office${path}`,
     summary,
     query: form({ jobId: id(), ...(statuses && { status: oneOf(statuses) }), ...pageFields }),
     reply: list(
@@ -77,16 +45,15 @@ export function officeList(type, summary) {
         workerName: maybe(string),
         propertyName: string,
         ...(parentType && { photosToCome: integer }),
+        ...fields,
       }),
     ),
-    handle({ query, ...context }) {
-      const rows = whereGiven(recordsOf(context, type), {
-        jobId: query.jobId,
-        status: query.status,
-      })
-        .select([workerName(table, 'userId').as('workerName'), placeOf(table).as('propertyName')])
+    handle(context) {
+      const { jobId, status } = context.query;
+      const rows = whereGiven(companyRows(context, type), { jobId, status })
+        .select([workerName(table, 'userId').as('workerName'), place ?? jobsPropertyName(table)])
         .select(parentType ? [photosToCome(table, parentType)] : []);
-      return paged(rows.orderBy('createdAt', 'desc').orderBy('id'), query);
+      return pageOf(context, type, rows, [['createdAt', 'desc'], 'id']);
     },
   };
 }

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { editOf, form, oneOf, required, text } from '../../../rules/fields.js';
 import { ITEM_KINDS } from '../../../rules/supplies.js';
-import { recordForCrew } from '../../sync/journal.js';
 import { uploading } from '../../files/upload.js';
-import { paged, pageFields } from '../../http/lists.js';
+import { pageFields } from '../../http/lists.js';
 import { found } from '../../http/refusal.js';
 import { choice, list, maybe, record, string } from '../../http/shapes.js';
-import { changePictures, dropPictureOf, takePicture } from '../pictures/changes.js';
+import { insertRow, updateRows } from '../../sync/rows.js';
+import { companyRecord, companyRows, listRoute, pageOf } from '../lists.js';
+import { changePictures, dropPictures, takePicture } from '../pictures/changes.js';
 import { pictureUrl } from '../pictures/queries.js';
 
 const itemShape = record({
@@ -18,71 +19,35 @@ const itemShape = record({
 });
 const itemFields = { name: required(text({ max: 80 })), kind: required(oneOf(ITEM_KINDS)) };
 
-const asItem = ({ config }, row) => ({ ...row, imageUrl: pictureUrl(config, row.imageId) });
-
-async function updateItem(context, values) {
-  const { db, companyId, params } = context;
-  const row = await db
-    .updateTable('catalog_items')
-    .set({ companyId, ...values })
-    .where('id', '=', params.id)
-    .where('companyId', '=', companyId)
-    .returningAll()
-    .executeTakeFirst();
-  recordForCrew(context, 'catalog', found(row).id);
-  // Supply lines carry their item's name.
-  if (values.name) recordForCrew(context, 'supplyLines');
-  return asItem(context, row);
-}
-
-const itemsOf = ({ db, companyId }) =>
-  db
-    .selectFrom('catalog_items')
-    .selectAll()
-    .where('companyId', '=', companyId)
-    .where('retired', '=', 0);
-
-async function setPicture(context, imageId) {
-  const pictures = itemsOf(context).clearSelect().select('imageId as pictureId');
-  await dropPictureOf(context, context.params.id, pictures);
-  return updateItem(context, { imageId });
-}
-
-async function retire(context) {
-  const { db, companyId, params } = context;
-  const pictures = db
-    .selectFrom('catalog_items')
-    .select('imageId as pictureId')
-    .where('companyId', '=', companyId);
-  await dropPictureOf(context, params.id, pictures);
-  return updateItem(context, { retired: 1, imageId: null });
-}
-
-export const catalogFeed = {
-  table: 'catalog_items',
+export const ITEMS = {
+  collection: 'catalog',
   shape: itemShape,
-  queries: (context) => [itemsOf(context)],
-  present: (context, rows) => rows.map((row) => asItem(context, row)),
+  select: (rows) => rows.selectAll('catalog_items'),
+  order: ['kind', 'name', 'id'],
+  present: ({ config }, rows) =>
+    rows.map((row) => ({ ...row, imageUrl: pictureUrl(config, row.imageId) })),
 };
 
-const listing = (path) => ({
-  method: 'GET',
-  path,
-  summary: 'The catalogue',
-  query: form(pageFields),
-  reply: list(itemShape),
-  async handle(context) {
-    const items = itemsOf(context);
-    return (await paged(items.orderBy('kind').orderBy('name').orderBy('id'), context.query)).map(
-      (row) => asItem(context, row),
-    );
-  },
-});
+/** Drops the item's picture if `values` gives it another, or none. */
+async function updateItem(context, values) {
+  const { id, imageId, retired } = await companyRecord(context, ITEMS, context.params.id);
+  found(!retired || !values.imageId);
+  if (imageId && 'imageId' in values) await dropPictures(context, 'id', imageId);
+  await updateRows(context, 'catalog_items', id, values);
+  return companyRecord(context, ITEMS, id);
+}
 
-export const worker = [listing('/catalog-items')];
+export const worker = [listRoute(ITEMS, { summary: 'The catalogue' })];
 
 export const office = [
-  listing('/office/catalog-items'),
+  {
+    method: 'GET',
+    path: '/office/catalog-items',
+    summary: 'The catalogue',
+    query: form(pageFields),
+    reply: list(itemShape),
+    handle: (context) => pageOf(context, ITEMS, companyRows(context, ITEMS).where('retired', '=', 0)),
+  },
   {
     method: 'POST',
     path: '/office/catalog-items',
@@ -91,10 +56,9 @@ export const office = [
     status: 201,
     reply: itemShape,
     async handle(context) {
-      const { db, companyId, body } = context;
+      const { companyId, body } = context;
       const item = { ...body, id: randomUUID(), companyId, retired: 0 };
-      await db.insertInto('catalog_items').values(item).execute();
-      recordForCrew(context, 'catalog', item.id);
+      await insertRow(context, 'catalog_items', item);
       return { ...item, imageUrl: null };
     },
   },
@@ -112,7 +76,7 @@ export const office = [
     summary: 'Take an item out of the catalogue; lines that name it stay',
     reply: itemShape,
     unmanaged: true,
-    handle: (context) => changePictures(context, retire),
+    handle: (context) => changePictures(context, (inside) => updateItem(inside, { retired: 1, imageId: null })),
   },
   {
     method: 'PUT',
@@ -120,6 +84,6 @@ export const office = [
     summary: 'Set an item’s picture',
     ...uploading(),
     reply: itemShape,
-    handle: (context) => takePicture(context, setPicture),
+    handle: (context) => takePicture(context, (inside, imageId) => updateItem(inside, { imageId })),
   },
 ];

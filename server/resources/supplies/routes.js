@@ -1,30 +1,32 @@
 import { sql } from 'kysely';
 import { form, oneOf, required } from '../../../rules/fields.js';
 import { SUPPLY_ACTIONS, SUPPLY_STATUSES, supplyForm } from '../../../rules/supplies.js';
-import { recordOnJob } from '../changes/record.js';
-import { found } from '../../http/refusal.js';
 import { choice, integer, string } from '../../http/shapes.js';
-import { companyJob } from '../jobs/queries.js';
+import { sendMessage } from '../../sync/journal.js';
+import { updateRows } from '../../sync/rows.js';
+import { companyRecord } from '../lists.js';
 import { addingTo } from '../records/adding.js';
-import { feedOf, officeList, recordShape, shownRecord, workerList } from '../records/lists.js';
+import { officeList, ofItsJob, recordList, workerList } from '../records/lists.js';
 import * as catalog from './catalog.js';
 
-const LINES = {
-  table: 'supply_lines',
-  path: '/supply-lines',
+const LINES = recordList({
+  collection: 'supplyLines',
   parentType: 'supply',
   statuses: SUPPLY_STATUSES,
-  columns: [sql`(select name from catalog_items where catalog_items.id = "itemId")`.as('itemName')],
-  shape: recordShape({
+  fields: {
     itemId: string,
     itemName: string,
     action: choice(SUPPLY_ACTIONS),
     quantity: integer,
     status: choice(SUPPLY_STATUSES),
-  }),
-};
+  },
+  columns: () => [
+    sql`(select name from catalog_items where catalog_items.id = "itemId")`.as('itemName'),
+    ofItsJob('supply_lines', 'day'),
+  ],
+});
 
-export const supplyLinesFeed = feedOf(LINES);
+export const lists = [catalog.ITEMS, LINES];
 
 export const worker = [...catalog.worker, workerList(LINES, 'The supply lines on her jobs')];
 
@@ -34,18 +36,10 @@ export const writes = [
     event: 'supply_line_added',
     form: supplyForm,
     // A retired item is still taken: her catalogue may be a day old.
-    async more({ db, companyId, body }) {
-      found(
-        await db
-          .selectFrom('catalog_items')
-          .select('id')
-          .where('id', '=', body.itemId)
-          .where('companyId', '=', companyId)
-          .executeTakeFirst(),
-      );
+    async more(context) {
+      await companyRecord(context, catalog.ITEMS, context.body.itemId);
       return { status: 'open' };
     },
-    recordChange: (context, line) => recordOnJob(context, 'supplyLines', line),
   }),
 ];
 
@@ -59,13 +53,12 @@ export const office = [
     body: form({ status: required(oneOf(SUPPLY_STATUSES)) }),
     reply: LINES.shape,
     async handle(context) {
-      const { db, companyId, params, body } = context;
-      const line = await shownRecord(context, LINES, params.id);
+      const { params, body } = context;
+      const line = await companyRecord(context, LINES, params.id);
       if (line.status === body.status) return line;
-      await db.updateTable('supply_lines').set(body).where('id', '=', line.id).execute();
-      const { day } = await companyJob(db, { companyId, id: line.jobId });
-      const message = { kind: `supply_${body.status}`, title: line.itemName, day };
-      recordOnJob(context, 'supplyLines', line, body.status === 'open' ? undefined : message);
+      await updateRows(context, 'supply_lines', line.id, body);
+      const message = { kind: `supply_${body.status}`, title: line.itemName, day: line.day };
+      if (body.status !== 'open') sendMessage(context, 'supplyLines', line.id, message);
       return { ...line, ...body };
     },
   },

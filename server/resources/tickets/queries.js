@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
-import { PRIORITIES, TICKET_STATUSES, UNFINISHED } from '../../../rules/tickets.js';
+import { PRIORITIES, TICKET_STATUSES } from '../../../rules/tickets.js';
 import { groupedBy } from '../../db/queries.js';
-import { found, Refusal } from '../../http/refusal.js';
+import { Refusal } from '../../http/refusal.js';
 import { choice, instant, list, maybe, record, string } from '../../http/shapes.js';
+import { workerRecord } from '../lists.js';
 import { workerName } from '../memberships/queries.js';
-import { herTicketIds } from '../sight.js';
 
 const eventShape = record({
   id: string,
@@ -35,42 +35,13 @@ export function requireMaintenance({ maintenanceEnabled }) {
   if (!maintenanceEnabled) throw new Refusal('feature_disabled');
 }
 
-export const ticketsOf = ({ db, companyId }) =>
-  db.selectFrom('tickets').where('tickets.companyId', '=', companyId);
-
-/** Leaves out what was finished before `from`. */
-export const unfinishedSince = (tickets, from) =>
-  tickets.where((it) => it.or([it('status', 'in', UNFINISHED), it('updatedAt', '>=', from)]));
-
-/** Those that she opened, and those where she has work. */
-export function herTickets(context, from) {
-  requireMaintenance(context);
-  const hers = context.db.selectFrom('tickets').where('tickets.id', 'in', herTicketIds(context));
-  return from ? unfinishedSince(hers, from) : hers;
-}
-
-export const whole = (tickets) =>
-  tickets
-    .selectAll()
-    .select(
-      sql`(select name from properties where properties.id = "propertyId")`.as('propertyName'),
-    );
-
-export const ticketIn = async (tickets, id) =>
-  found(await whole(tickets).where('tickets.id', '=', id).executeTakeFirst());
-
-export const herTicket = async (context, id) => ticketIn(herTickets(context), id);
-
-/** The office and several workers write to one ticket, so it has a lock of its own. */
-export const ticketLock = (companyId, id) => `ticket:${companyId}:${id}`;
-
 const withEvents = (ticket, timeline) => ({
   ...ticket,
   timeline,
   comments: timeline.filter(({ text }) => text),
 });
 
-export async function withTimelines(db, tickets) {
+async function withTimelines({ db }, tickets) {
   const events = db
     .selectFrom('ticket_events')
     .selectAll()
@@ -81,16 +52,28 @@ export async function withTimelines(db, tickets) {
   return tickets.map((ticket) => withEvents(ticket, eventsOf(ticket.id)));
 }
 
-export const withTimeline = async (db, ticket) => (await withTimelines(db, [ticket]))[0];
-
 /** A ticket with only the first `eventCount` of its timeline. */
-export const withTimelineUpTo = async (db, ticket, eventCount) =>
-  withEvents(ticket, (await withTimeline(db, ticket)).timeline.slice(0, eventCount));
+export async function withTimelineUpTo(db, ticket, eventCount) {
+  const [{ timeline }] = await withTimelines({ db }, [ticket]);
+  return withEvents(ticket, timeline.slice(0, eventCount));
+}
 
-export const ticketsFeed = {
-  table: 'tickets',
+export const TICKETS = {
+  collection: 'tickets',
   shape: ticketShape,
-  queries: (context, { yearFrom }) =>
-    context.maintenanceEnabled ? [whole(herTickets(context, yearFrom))] : [],
-  present: ({ db }, rows) => withTimelines(db, rows),
+  select: (rows) =>
+    rows
+      .selectAll('tickets')
+      .select(sql`(select name from properties where properties.id = "propertyId")`.as('propertyName')),
+  order: [['createdAt', 'desc'], 'id'],
+  present: withTimelines,
 };
+
+export function workerTicket(context, id) {
+  requireMaintenance(context);
+  return workerRecord(context, TICKETS, id);
+}
+
+// OLD
+export const herTicket = workerTicket;
+export const unfinishedSince = (tickets) => tickets;

@@ -2,63 +2,45 @@ import { day, form, id, oneOf, required } from '../../../rules/fields.js';
 import { noteForm } from '../../../rules/notes.js';
 import { TICKET_STATUSES } from '../../../rules/tickets.js';
 import { whereGiven } from '../../db/queries.js';
-import { paged, pageFields } from '../../http/lists.js';
+import { pageFields } from '../../http/lists.js';
 import { extended, integer, list } from '../../http/shapes.js';
+import { companyRecord, companyRows, listRoute, pageOf } from '../lists.js';
 import { photosToCome } from '../photos/named.js';
 import { addEvent } from './events.js';
-import {
-  herTicket,
-  herTickets,
-  ticketIn,
-  ticketLock,
-  ticketShape,
-  ticketsOf,
-  whole,
-  withTimeline,
-  withTimelines,
-} from './queries.js';
+import { requireMaintenance, TICKETS, ticketShape, workerTicket } from './queries.js';
 
 export { writes } from './writes.js';
 
-const filters = { status: oneOf(TICKET_STATUSES), propertyId: id(), ...pageFields };
-
-async function listOf({ db, query }, tickets) {
-  const matching = whereGiven(whole(tickets), {
-    status: query.status,
-    propertyId: query.propertyId,
-  });
-  return withTimelines(db, await paged(matching.orderBy('createdAt', 'desc').orderBy('id'), query));
-}
+const filters = { status: oneOf(TICKET_STATUSES), propertyId: id() };
 
 const officeShape = extended(ticketShape, { photosToCome: integer });
-const officeTickets = (context) => ticketsOf(context).select(photosToCome('tickets', 'ticket'));
+const FOR_OFFICE = {
+  ...TICKETS,
+  select: (rows) => TICKETS.select(rows).select(photosToCome('tickets', 'ticket')),
+};
 
-const officeTicket = async (context) =>
-  withTimeline(context.db, await ticketIn(officeTickets(context), context.params.id));
+const officeTicket = (context) => companyRecord(context, FOR_OFFICE, context.params.id);
 
 async function addOfficeEvent(context) {
-  await context.db.lock(ticketLock(context.companyId, context.params.id));
-  const ticket = await ticketIn(officeTickets(context), context.params.id);
-  if (ticket.status === context.body.status) return withTimeline(context.db, ticket);
+  const ticket = await officeTicket(context);
+  if (ticket.status === context.body.status) return ticket;
   return addEvent(context, ticket, { ...context.body, at: context.now });
 }
 
+export const lists = [TICKETS];
+
 export const worker = [
-  {
-    method: 'GET',
-    path: '/tickets',
+  listRoute(TICKETS, {
     summary: 'The tickets that she opened or that are where she has work',
-    query: form({ from: day(), ...filters }),
-    reply: list(ticketShape),
-    handle: (context) => listOf(context, herTickets(context, context.query.from)),
-  },
+    query: { from: day(), ...filters },
+    check: requireMaintenance,
+  }),
   {
     method: 'GET',
     path: '/tickets/:id',
     summary: 'One of those tickets',
     reply: ticketShape,
-    handle: async (context) =>
-      withTimeline(context.db, await herTicket(context, context.params.id)),
+    handle: (context) => workerTicket(context, context.params.id),
   },
 ];
 
@@ -67,9 +49,13 @@ export const office = [
     method: 'GET',
     path: '/office/tickets',
     summary: 'List tickets, newest first',
-    query: form(filters),
+    query: form({ ...filters, ...pageFields }),
     reply: list(officeShape),
-    handle: (context) => listOf(context, officeTickets(context)),
+    handle(context) {
+      const { status, propertyId } = context.query;
+      const rows = whereGiven(companyRows(context, FOR_OFFICE), { status, propertyId });
+      return pageOf(context, FOR_OFFICE, rows);
+    },
   },
   {
     method: 'GET',

@@ -3,21 +3,14 @@ import { noteForm } from '../../../rules/notes.js';
 import { ticketForm } from '../../../rules/tickets.js';
 import { found, Refusal } from '../../http/refusal.js';
 import { shaped } from '../../http/shapes.js';
-import { recordFor, restate } from '../../sync/journal.js';
+import { canSee } from '../../sync/collections.js';
+import { insertRow } from '../../sync/rows.js';
+import { tapTime } from '../../sync/tapTime.js';
 import { hadJobAt } from '../jobs/assignments.js';
 import { namePhotos } from '../photos/named.js';
-import { herProperties } from '../properties/queries.js';
-import { insertNew, newRecordFields } from '../records/adding.js';
-import { tapTime } from '../../sync/tapTime.js';
+import { newRecordFields } from '../records/adding.js';
 import { addEvent } from './events.js';
-import {
-  herTicket,
-  requireMaintenance,
-  ticketLock,
-  ticketShape,
-  withTimeline,
-  withTimelineUpTo,
-} from './queries.js';
+import { requireMaintenance, ticketShape, withTimelineUpTo, workerTicket } from './queries.js';
 
 function shrunk(ticket) {
   if (!ticket?.timeline) return ticket;
@@ -46,15 +39,13 @@ export const writes = [
     status: 201,
     reply: ticketShape,
     async apply(context) {
-      const { db, userId, companyId, now } = context;
+      const { userId, companyId, now } = context;
       const { at, photoIds, ...fields } = context.body;
       requireMaintenance(context);
-      const isHers = await herProperties(context)
-        .where('id', '=', fields.propertyId)
-        .executeTakeFirst();
-      found(isHers ?? (await hadJobAt(context, fields.propertyId)));
+      const { propertyId } = fields;
+      found((await canSee(context, 'properties', propertyId)) || (await hadJobAt(context, propertyId)));
       const createdAt = tapTime(at, undefined, now);
-      await insertNew(db, 'tickets', {
+      const ticket = await insertRow(context, 'tickets', {
         ...fields,
         companyId,
         openedBy: userId,
@@ -63,12 +54,7 @@ export const writes = [
         updatedAt: now,
       });
       await namePhotos(context, 'ticket', fields.id, photoIds);
-      // A ticket keeps its property in her view.
-      recordFor(context, userId, 'properties', fields.propertyId);
-      return addEvent(context, await herTicket(context, fields.id), {
-        status: 'open',
-        at: createdAt,
-      });
+      return addEvent(context, ticket, { status: 'open', at: createdAt });
     },
   },
   {
@@ -78,11 +64,10 @@ export const writes = [
     body: noteForm.shape(newRecordFields),
     status: 201,
     reply: ticketShape,
-    lock: ticketLock,
     kept,
     async apply(context) {
       const { id, text, at } = context.body;
-      const ticket = await herTicket(context, context.params.id);
+      const ticket = await workerTicket(context, context.params.id);
       return addEvent(context, ticket, {
         id,
         text,
@@ -96,18 +81,14 @@ export const writes = [
     summary: 'Mark a ticket done, unless the office has set its status since the version she saw',
     body: form({ status: required(oneOf(['done'])), updatedAt: instant(), at: instant() }),
     reply: ticketShape,
-    lock: ticketLock,
     kept,
     async apply(context) {
-      const ticket = await herTicket(context, context.params.id);
-      restate(context, 'tickets', ticket.id);
+      const ticket = await workerTicket(context, context.params.id);
       if (ticket.status === 'closed') throw new Refusal('ticket_closed');
-      if (ticket.status === 'done') return withTimeline(context.db, ticket);
+      if (ticket.status === 'done') return ticket;
       const { updatedAt } = context.body;
-      if (updatedAt && ticket.officeStatusAt && updatedAt < ticket.officeStatusAt) {
-        const current = shaped(ticketShape, await withTimeline(context.db, ticket));
-        throw new Refusal('ticket_changed', { ticket: current });
-      }
+      if (updatedAt && ticket.officeStatusAt && updatedAt < ticket.officeStatusAt)
+        throw new Refusal('ticket_changed', { ticket: shaped(ticketShape, ticket) });
       return addEvent(context, ticket, {
         status: 'done',
         at: tapTime(context.body.at, ticket.createdAt, context.now),

@@ -1,14 +1,15 @@
 import { dayOf } from '../../../rules/days.js';
 import { day, form, id, required } from '../../../rules/fields.js';
 import { blockForm, blockProblem } from '../../../rules/unavailability.js';
-import { paged, pageFields, rangeFields, withinDays } from '../../http/lists.js';
+import { pageFields, rangeFields, withinDays } from '../../http/lists.js';
 import { Refusal } from '../../http/refusal.js';
 import { extended, list, maybe, record, string } from '../../http/shapes.js';
-import { recordFor, restate } from '../../sync/journal.js';
-import { herJobs } from '../jobs/queries.js';
-import { workerName } from '../memberships/queries.js';
+import { canSee, visibleRows } from '../../sync/collections.js';
 import { tellOffice } from '../../sync/officeEvents.js';
-import { blocksOf, herBlocks, removeBlocks } from './queries.js';
+import { insertRow } from '../../sync/rows.js';
+import { listRoute, pageOf } from '../lists.js';
+import { workerName } from '../memberships/queries.js';
+import { blocksOf, removeBlocks } from './queries.js';
 
 const blockShape = record({
   id: string,
@@ -18,40 +19,31 @@ const blockShape = record({
   reason: maybe(string),
 });
 
-export const blockedDaysFeed = {
-  table: 'unavailability',
+const BLOCKS = {
+  collection: 'blockedDays',
   shape: blockShape,
-  queries: (context, { from }) => [herBlocks(context).where('date', '>=', from)],
+  select: (rows) => rows.selectAll('unavailability'),
+  order: ['date', 'userId'],
 };
 
-const listing = (path, summary, shape, narrow) => ({
-  method: 'GET',
-  path,
-  summary,
-  query: form({ ...rangeFields, ...pageFields }),
-  reply: list(shape),
-  handle: (context) =>
-    paged(
-      withinDays(narrow(blocksOf(context), context), 'date', context.query)
-        .orderBy('date')
-        .orderBy('userId'),
-      context.query,
-    ),
-});
+export const lists = [BLOCKS];
 
 export const worker = [
-  listing('/unavailability', 'The days that she has blocked', blockShape, (blocks, { userId }) =>
-    blocks.where('userId', '=', userId),
-  ),
+  listRoute(BLOCKS, { summary: 'The days that she has blocked', query: rangeFields }),
 ];
 
 export const office = [
-  listing(
-    '/office/unavailability',
-    'List blocked days',
-    extended(blockShape, { workerName: string }),
-    (blocks) => blocks.select(workerName('unavailability', 'userId').as('workerName')),
-  ),
+  {
+    method: 'GET',
+    path: '/office/unavailability',
+    summary: 'List blocked days',
+    query: form({ ...rangeFields, ...pageFields }),
+    reply: list(extended(blockShape, { workerName: string })),
+    handle(context) {
+      const blocks = blocksOf(context).select(workerName('unavailability', 'userId').as('workerName'));
+      return pageOf(context, BLOCKS, withinDays(blocks, 'date', context.query));
+    },
+  },
 ];
 
 export const writes = [
@@ -63,21 +55,19 @@ export const writes = [
     status: 201,
     reply: blockShape,
     async apply(context) {
-      const { db, userId, companyId, timeZone, now, body } = context;
+      const { userId, companyId, timeZone, now, body } = context;
       const { date } = body;
-      const jobs = await herJobs(context)
+      const jobs = await visibleRows(context, 'jobs')
+        .selectAll('jobs')
         .where('day', '<=', date)
         .where('lastDay', '>=', date)
         .execute();
       const problem = blockProblem(date, { today: dayOf(now, timeZone), jobs });
       if (problem) throw new Refusal(problem, { field: 'date' });
-      const namesake = herBlocks(context).where('id', '=', body.id).where('date', '!=', date);
-      if (await namesake.executeTakeFirst()) throw new Refusal('id_taken', { field: 'id' });
 
-      const block = { reason: null, ...body, userId, companyId };
       await removeBlocks(context, (it) => it('date', '=', date));
-      await db.insertInto('unavailability').values(block).execute();
-      recordFor(context, userId, 'blockedDays', block.id);
+      if (await canSee(context, 'blockedDays', body.id)) throw new Refusal('id_taken', { field: 'id' });
+      const block = await insertRow(context, 'unavailability', { ...body, userId, companyId });
       await tellOffice(context, 'day_blocked', block);
       return block;
     },
@@ -90,7 +80,6 @@ export const writes = [
     async apply(context) {
       const [block] = await removeBlocks(context, (it) => it('id', '=', context.params.id));
       if (block) await tellOffice(context, 'day_unblocked', block);
-      restate(context, 'blockedDays', context.params.id);
       return {};
     },
   },
