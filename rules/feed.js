@@ -33,10 +33,6 @@ export const CHECKED_CURSORS_MAX = 20;
 export const cursorOf = (position, stamp) => `${position}.${stamp}`;
 export const positionOf = (cursor) => (cursor ? Number(cursor.split('.')[0]) : 0);
 
-// OLD
-export const markOf = cursorOf;
-export const CHECKED_MARKS_MAX = CHECKED_CURSORS_MAX;
-
 /**
  * Jobs, their records and blocked days are kept `from` the start of last month; invoices, tickets
  * and extras from `yearFrom`. Yesterday in UTC is a day that every company has reached.
@@ -94,3 +90,6 @@ export const readFill = (text) =>
       return { companyId, collection, after };
     });
   });
+
+// OLD
+export const markOf = cursorOf;

@@ -4,7 +4,8 @@ import { AUDIENCES } from './resources/audiences.js';
 import { RESOURCES } from './resources/index.js';
 import { serveWrites } from './sync/routes.js';
 
-const tableOf = (name) => [...new Set([...RESOURCES, feed])].flatMap((resource) => resource[name] ?? []);
+const tableOf = (name) =>
+  [...new Set([...RESOURCES, feed])].flatMap((resource) => resource[name] ?? []);
 
 /** Serves the feed, and every resource's routes and writes. */
 export function serveApi(app) {

@@ -54,10 +54,6 @@ export function prepared(build) {
   };
 }
 
-// OLD
-export const runTogether = (db, calls) =>
-  Promise.all(calls.map(([change, values]) => change(db, values)));
-
 /** Narrows a query to the rows that equal each filter that was given. */
 export const whereGiven = (query, filters) =>
   Object.entries(filters).reduce(

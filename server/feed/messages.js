@@ -2,11 +2,9 @@
 import { prepared } from '../db/queries.js';
 
 const NEWEST_MESSAGES = 20;
-const TAKEN_AWAY = ['job_cancelled', 'job_reassigned'];
 
 export const messageOf = ({ kind, companyId, title, day, collection, recordId, opens }) => ({
-  // A job that goes without a notice was only an offer.
-  kind: TAKEN_AWAY.includes(kind) && !opens ? 'job_withdrawn' : kind,
+  kind,
   companyId,
   title: title ?? undefined,
   day: day ?? undefined,

@@ -92,7 +92,8 @@ export async function* previewPieces(viewers, now) {
   for (const viewer of viewers.values()) {
     yield (await recordsIn(viewer, 'notices')).flatMap(once('notices'));
     const soonest = (jobs) =>
-      jobs.where(statusIn('jobs.status', ['pending']))
+      jobs
+        .where(statusIn('jobs.status', ['pending']))
         .orderBy('jobs.day')
         .orderBy('jobs.start')
         .limit(PREVIEWED_OFFERS);

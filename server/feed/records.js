@@ -13,12 +13,22 @@ import { PHOTOS } from '../resources/photos/queries.js';
 const OLD = (name) =>
   ({
     photos: PHOTOS,
-    jobs: oldJobs.jobsFeed && { collection: 'jobs', shape: oldJobs.jobShape, select: (rows) => rows.selectAll('jobs').select((it) => it.selectFrom('properties').select('name').whereRef('properties.id', '=', 'jobs.propertyId').as('propertyName')) },
-    notices: oldNotices.noticesFeed && { collection: 'notices', ...oldNotices.noticesFeed, select: (rows) => rows.selectAll('notices') },
+    jobs: {
+      collection: 'jobs',
+      shape: oldJobs.jobShape,
+      select: (rows) => rows.select(oldJobs.jobColumns),
+    },
+    notices: {
+      collection: 'notices',
+      shape: oldNotices.noticeShape,
+      present: oldNotices.presentNotices,
+      select: (rows) => rows.selectAll('notices'),
+    },
   })[name];
 
 const listOf = (collection) =>
-  RESOURCES.flatMap(({ lists = [] }) => lists).find((list) => list.collection === collection) ?? OLD(collection);
+  RESOURCES.flatMap(({ lists = [] }) => lists).find((list) => list.collection === collection) ??
+  OLD(collection);
 
 /** The records that she sees, as their REST list gives them. `narrow` may add to the query. */
 export async function recordsIn(viewer, collection, { ids, narrow = (rows) => rows } = {}) {

@@ -13,6 +13,7 @@ import * as notices from './notices/routes.js';
 import * as officeFeed from './officeFeed/routes.js';
 import * as photos from './photos/routes.js';
 import * as properties from './properties/routes.js';
+import * as restores from './restores/routes.js';
 import * as supplies from './supplies/routes.js';
 import * as tickets from './tickets/routes.js';
 import * as unavailability from './unavailability/routes.js';
@@ -35,6 +36,7 @@ export const RESOURCES = [
   officeFeed,
   photos,
   properties,
+  restores,
   supplies,
   tickets,
   unavailability,

@@ -49,7 +49,7 @@ function* slicesOf(writes) {
 }
 
 /** Several writes share an fsync, but never so many that other phones wait long for SQLite's writer. */
-async function performAll({ database, request, userId, now }, writes) {
+async function performAll({ database, request, config, userId, now }, writes) {
   const all = [];
   let room = REPLY_CHARACTERS;
   const onFault = (error) => {
@@ -59,7 +59,7 @@ async function performAll({ database, request, userId, now }, writes) {
   for (const slice of slicesOf(writes)) {
     if (all.length > 0) await sleep(PAUSE_MS);
     const results = await database.write((db) =>
-      performWrites({ db, userId, now }, slice, { room, onFault }),
+      performWrites({ db, config, userId, now }, slice, { room, onFault }),
     );
     all.push(...results);
     for (const { json } of results) room -= json.length;

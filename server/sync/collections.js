@@ -27,21 +27,25 @@ function seenBy(db, rows, company, user) {
     .$if(Boolean(user), (pairs) => pairs.whereRef('viewerId', '=', user));
 }
 
-/** With no last day, rows from before the first are kept if they are `stillOpen`. */
+/**
+ * The rows that touch the days `from` to `to`. Their `day` column may have a `lastDay` beside it. With
+ * no `to`, earlier rows are kept too if they are `stillOpen`.
+ */
 const onDays =
-  (day, { from, to }, stillOpen = () => []) =>
+  ({ from, to }, { day, lastDay = day, stillOpen = () => [] }) =>
   (it) => {
-    if (to) return it.between(day, from ?? '', to);
-    return from ? it.or([it(day, '>=', from), ...stillOpen(it)]) : it.and([]);
+    if (to) return it.and([it(day, '<=', to), it(lastDay, '>=', from ?? '')]);
+    return from ? it.or([it(lastDay, '>=', from), ...stillOpen(it)]) : it.and([]);
   };
 
-/** Joins the job that `alias` names to the worker who holds it. */
+/** Pairs the job that `alias` names with the worker who holds it. */
 const seenByHolder = (db, rows, days, alias = 'jobs') =>
   seenBy(db, rows, `${alias}.companyId`, `${alias}.assigneeId`).where(
-    onDays(`${alias}.day`, days, (it) => [
-      it(`${alias}.lastDay`, '>=', days.from),
-      statusIn(`${alias}.status`, UNFINISHED_JOB)(it),
-    ]),
+    onDays(days, {
+      day: `${alias}.day`,
+      lastDay: `${alias}.lastDay`,
+      stillOpen: (it) => [statusIn(`${alias}.status`, UNFINISHED_JOB)(it)],
+    }),
   );
 
 const withJob = (db, table) => db.selectFrom(table).innerJoin('jobs', 'jobs.id', `${table}.jobId`);
@@ -57,7 +61,12 @@ const viewersJobsAt = (db, property) =>
 const ticketsSeen = (db, from) =>
   seenBy(db, db.selectFrom('tickets'), 'tickets.companyId')
     .where('maintenanceEnabled', '=', 1)
-    .where(onDays('tickets.updatedAt', { from }, (it) => [it('tickets.status', 'in', UNFINISHED)]))
+    .where(
+      onDays(
+        { from },
+        { day: 'tickets.updatedAt', stillOpen: (it) => [it('tickets.status', 'in', UNFINISHED)] },
+      ),
+    )
     .where((it) =>
       it.or([
         it('openedBy', '=', it.ref('viewerId')),
@@ -149,7 +158,9 @@ export const COLLECTIONS = {
     isPersonal: true,
     // Two workers may have chosen the same id.
     match: { 'unavailability.id': 'id', viewerId: 'userId' },
-    rules: [{ pairs: (db, days) => ownRows(db, 'unavailability').where(onDays('date', days)) }],
+    rules: [
+      { pairs: (db, days) => ownRows(db, 'unavailability').where(onDays(days, { day: 'date' })) },
+    ],
   },
   notes: {
     table: 'notes',
@@ -205,7 +216,10 @@ export const COLLECTIONS = {
       {
         pairs: (db, days) =>
           seenBy(db, withJob(db, 'extras'), 'extras.companyId', 'extras.userId').where(
-            onDays('jobs.day', days, (it) => [it('extras.status', '=', 'pending')]),
+            onDays(days, {
+              day: 'jobs.day',
+              stillOpen: (it) => [it('extras.status', '=', 'pending')],
+            }),
           ),
         links: [JOBS_PLACE, JOBS_PROPERTY_NAME],
       },
@@ -241,16 +255,22 @@ export const COLLECTIONS = {
       {
         pairs: (db, { from }) =>
           ownRows(db, 'invoices').where(
-            onDays('createdAt', { from }, (it) => [
-              it('status', '!=', 'paid'),
-              it.exists(
-                db
-                  .selectFrom('payments')
-                  .select('payments.id')
-                  .whereRef('invoiceId', '=', 'invoices.id')
-                  .where('paidAt', '>=', from),
-              ),
-            ]),
+            onDays(
+              { from },
+              {
+                day: 'createdAt',
+                stillOpen: (it) => [
+                  it('status', '!=', 'paid'),
+                  it.exists(
+                    db
+                      .selectFrom('payments')
+                      .select('payments.id')
+                      .whereRef('invoiceId', '=', 'invoices.id')
+                      .where('paidAt', '>=', from),
+                  ),
+                ],
+              },
+            ),
           ),
         links: ['invoice_lines', 'payments'].map((table) =>
           showing(table, { 'invoices.id': 'invoiceId' }),
@@ -295,7 +315,11 @@ export const collectionAt = (path) =>
  * A query, with no columns yet, for the rows that she sees. It may be narrowed to some days, to some
  * `ids`, and to the rows whose columns are `equal` to those given.
  */
-export function visibleRows({ db, userId, companyId }, collection, { ids, equal = {}, ...days } = {}) {
+export function visibleRows(
+  { db, userId, companyId },
+  collection,
+  { ids, equal = {}, ...days } = {},
+) {
   const { table, rules } = COLLECTIONS[collection];
   const id = `${table}.id`;
   const filters = Object.entries(equal).map(([name, value]) => [`${table}.${name}`, value]);

@@ -3,8 +3,7 @@ import { sql } from 'kysely';
 
 const journals = new WeakMap();
 
-export const openJournal = (db) =>
-  journals.set(db, { changes: [], lockedCompanies: new Set(), audiences: [] });
+export const openJournal = (db) => journals.set(db, { changes: [], lockedCompanies: new Set() });
 
 export const journalOf = (db) => journals.get(db);
 
@@ -47,27 +46,3 @@ export async function inSavepoint(db, work) {
   await sql`release write`.execute(db);
   return result;
 }
-
-// OLD: these go as soon as their callers have moved to rows.js.
-export const rowFor = (context, userId, collection, recordId = null, more) => ({
-  userId,
-  companyId: context.companyId,
-  collection,
-  recordId,
-  message: (userId !== context.userId && more?.message) || undefined,
-});
-export const recordFor = (context, ...row) =>
-  journalOf(context.db).changes.push(rowFor(context, ...row));
-export const restate = (context, ...row) => recordFor(context, context.userId, ...row);
-export const recordAudience = (context, it) => journalOf(context.db).audiences.push(it);
-export const recordForCrew = (context, ...row) =>
-  recordAudience(context, {
-    rows: async () =>
-      (
-        await context.db
-          .selectFrom('memberships')
-          .select('userId')
-          .where('companyId', '=', context.companyId)
-          .execute()
-      ).map(({ userId }) => rowFor(context, userId, ...row)),
-  });

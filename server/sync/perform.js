@@ -51,7 +51,7 @@ async function apply(context, { kind, params, body }) {
 }
 
 /** Gives `{status, json, outcome}`. An outcome that is new also goes into `newOutcomes`, by its id. */
-async function performOne({ db, userId, now, members, newOutcomes }, write) {
+async function performOne({ db, config, userId, now, members, newOutcomes }, write) {
   const { id, kind, companyId, params, body } = write;
   if (!kind) throw new Refusal('not_found');
   const member = members.get(namedCompany(companyId));
@@ -68,7 +68,7 @@ async function performOne({ db, userId, now, members, newOutcomes }, write) {
     return { status: first.status, json, outcome: first };
   }
 
-  const context = { db, now, ...member };
+  const context = { db, config, now, ...member };
   const { status, reply } = await apply(context, write);
   const [collection, recordId] = [collectionAt(kind.path), params.id ?? body?.id];
   if (collection && isId(recordId)) nameToWriter(context, collection, recordId);

@@ -1,7 +1,6 @@
 // A position counts the changes in one worker's feed. A cursor is a position with its stamp.
 import { cursorOf, positionOf } from '../../rules/feed.js';
 import { prepared } from '../db/queries.js';
-import { isOnPhone } from './delivery.js';
 
 const findEnd = prepared((db, by) =>
   db.selectFrom('users').select(['changeCount as position', 'stamp']).where('id', '=', by.userId),
@@ -32,8 +31,3 @@ export async function judgeCursor(db, userId, end, cursor) {
   if (row?.stampBefore == null) return 'expired';
   return cursor === cursorOf(position, row.stampBefore) ? 'known' : 'lost';
 }
-
-// OLD
-export const currentMark = async (db, userId) => (await feedEndOf(db, userId)).cursor;
-export const offerReceived = isOnPhone('jobs', 'jobs.assigneeId');
-export const noticeReceived = isOnPhone('notices', 'notices.userId');

@@ -64,10 +64,6 @@ async function append(db, userId, changes, expiresAt) {
 
 /** Writes out and empties the journal. Gives the new cursor of each worker who got a change. */
 export async function publishChanges(db, now) {
-  for (const audience of journalOf(db).audiences.splice(0)) {
-    await audience.propertyLocks?.();
-    journalOf(db).changes.push(...(await audience.rows()));
-  }
   const workers = byWorker(journalOf(db).changes.splice(0));
   const cursors = [...workers.keys()]
     .sort()
@@ -106,6 +102,3 @@ export const publishingChanges = (database, now) => ({
       return result;
     }),
 });
-
-// OLD
-export const lockCrew = async () => {};

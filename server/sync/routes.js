@@ -27,7 +27,7 @@ export function serveWrites(app, kinds) {
         const { 'idempotency-key': id, 'x-company-id': companyId } = headers;
         const write = { id, companyId, kind, params, body };
         const [{ status, json, cursor }] = await app.database.write((db) =>
-          performWrites({ db, userId, now: app.now() }, [write]),
+          performWrites({ db, config: app.config, userId, now: app.now() }, [write]),
         );
         if (cursor) reply.header(POSITION_HEADER, cursor);
         return reply.code(status).type(JSON_TYPE).send(json);

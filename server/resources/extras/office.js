@@ -42,7 +42,11 @@ async function save(context, before, action, values) {
     afterCents: amountIn(extra),
     reason: extra.rejectionReason,
   });
-  sendMessage(context, 'extras', refId, { kind: MESSAGE_KINDS[action] ?? action, title: label, day });
+  sendMessage(context, 'extras', refId, {
+    kind: MESSAGE_KINDS[action] ?? action,
+    title: label,
+    day,
+  });
   return { ...extra, invoiceId };
 }
 

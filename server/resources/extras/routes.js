@@ -14,6 +14,10 @@ export const writes = [
     summary: 'Ask for extra pay',
     form: extraForm,
     event: 'extra_requested',
-    more: ({ currency, body }) => ({ currency, status: 'pending', requestedCents: body.amountCents }),
+    more: ({ currency, body }) => ({
+      currency,
+      status: 'pending',
+      requestedCents: body.amountCents,
+    }),
   }),
 ];

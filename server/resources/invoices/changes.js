@@ -58,7 +58,6 @@ export async function issueInvoice(context) {
 
 /** The invoice keeps its id, and takes in whatever her draft holds by now. */
 export async function reopenInvoice(context) {
-  const { db } = context;
   const invoice = await officeInvoice(context);
   if (invoice.status === 'draft') return invoice;
   if (invoice.paidCents > 0) throw new Refusal('invoice_has_payments');
@@ -68,7 +67,7 @@ export async function reopenInvoice(context) {
     await moveLines(context, { from: draft.id, to: invoiceId });
     for (const table of ['payments', 'pay_history'])
       await updateRows(context, table, { invoiceId: draft.id }, { invoiceId });
-    await deleteIfEmpty(db, draft.id);
+    await deleteIfEmpty(context, draft.id);
   }
   return save(context, invoice, {
     values: { status: 'draft', issuedAt: null },

@@ -9,6 +9,7 @@ export function followJobDay(context, { id, day }) {
     .select('extras.id')
     .where('jobId', '=', id)
     .where('invoices.status', '=', 'draft');
-  const stale = (it) => it.and([it('kind', '=', 'extra'), it('refId', 'in', onDrafts), it('day', '!=', day)]);
+  const stale = (it) =>
+    it.and([it('kind', '=', 'extra'), it('refId', 'in', onDrafts), it('day', '!=', day)]);
   return updateRows(context, 'invoice_lines', stale, { day });
 }

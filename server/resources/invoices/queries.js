@@ -61,7 +61,8 @@ async function withLines({ db }, invoices) {
 export const INVOICES = {
   collection: 'invoices',
   shape: invoiceShape,
-  select: (rows) => rows.selectAll('invoices').select(workerName('invoices', 'userId').as('workerName')),
+  select: (rows) =>
+    rows.selectAll('invoices').select(workerName('invoices', 'userId').as('workerName')),
   order: [['createdAt', 'desc'], 'id'],
   present: withLines,
 };

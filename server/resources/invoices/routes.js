@@ -12,7 +12,10 @@ const changing = { reply: invoiceShape, reread: officeInvoice };
 
 async function withUnsettled(context, invoice) {
   const { lastDay } = context.body;
-  return { ...invoice, unsettled: await unsettledWork(context, { userId: invoice.userId, lastDay }) };
+  return {
+    ...invoice,
+    unsettled: await unsettledWork(context, { userId: invoice.userId, lastDay }),
+  };
 }
 
 export const lists = [INVOICES];
@@ -40,7 +43,11 @@ export const office = [
     reply: list(invoiceShape),
     handle(context) {
       const { status, userId } = context.query;
-      return pageOf(context, INVOICES, whereGiven(companyRows(context, INVOICES), { status, userId }));
+      return pageOf(
+        context,
+        INVOICES,
+        whereGiven(companyRows(context, INVOICES), { status, userId }),
+      );
     },
   },
   {
@@ -63,8 +70,7 @@ export const office = [
   {
     method: 'POST',
     path: '/office/invoices/:id/reopen',
-    summary:
-      'Make an unpaid invoice her draft again, joined with the present one',
+    summary: 'Make an unpaid invoice her draft again, joined with the present one',
     ...changing,
     handle: reopenInvoice,
   },

@@ -5,7 +5,10 @@ import { updateRows } from '../../sync/rows.js';
 export async function joinCompany(context, userId) {
   const { companyId, now } = context;
   const invited = { userId, companyId, state: 'invited' };
-  const [joined] = await updateRows(context, 'memberships', invited, { state: 'active', joinedAt: now });
+  const [joined] = await updateRows(context, 'memberships', invited, {
+    state: 'active',
+    joinedAt: now,
+  });
   if (!joined) return;
   const worker = { id: userId, displayName: joined.displayName };
   await tellOffice({ ...context, userId }, 'worker_joined', worker);

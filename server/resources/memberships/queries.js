@@ -53,10 +53,6 @@ export const membershipsOf = (db, userId) => allOf(db, { userId });
 export const activeMembershipsOf = async (db, userId) =>
   (await membershipsOf(db, userId)).filter(({ state }) => state === 'active');
 
-// OLD
-export { lockMember as lockedMembership } from '../../sync/members.js';
-export const lockWorkers = async () => {};
-
 export const crewOf = (db, companyId) =>
   db
     .selectFrom('memberships')

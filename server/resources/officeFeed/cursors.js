@@ -53,7 +53,9 @@ async function numberSlice(tx, companyId, now) {
 /** Numbers some of the committed events, and tells whether there may be more. */
 export async function numberSome(database, companyId, now) {
   if ((await anyUnnumbered(database.read, { companyId })).length === 0) return false;
-  return (await database.write((tx) => numberSlice(tx, companyId, now))) === EVENTS_A_SLICE;
+  // On a full disk the events that have a cursor can still be read. The rest follow once there is room.
+  const count = await database.write((tx) => numberSlice(tx, companyId, now)).catch(() => 0);
+  return count === EVENTS_A_SLICE;
 }
 
 export async function numberAll(database, companyId, now) {

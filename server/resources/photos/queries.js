@@ -35,5 +35,7 @@ export const PHOTOS = {
 };
 
 // OLD
-export const herPhotos = (context, days) => [visibleRows(context, 'photos', days).selectAll('photos')];
+export const herPhotos = (context, days) => [
+  visibleRows(context, 'photos', days).selectAll('photos'),
+];
 import { visibleRows } from '../../sync/collections.js';

@@ -9,7 +9,7 @@ import { Refusal } from '../../http/refusal.js';
 import { extended, list } from '../../http/shapes.js';
 import { sendMessage } from '../../sync/journal.js';
 import { insertRow, updateRows } from '../../sync/rows.js';
-import * as offers from '../jobs/offers.js';
+import { followAddress } from '../jobs/offers.js';
 import { companyRecord, companyRows, pageOf } from '../lists.js';
 import { changePictures, dropPictures, takePicture } from '../pictures/changes.js';
 import { accessProperties, PROPERTIES } from './queries.js';
@@ -67,7 +67,7 @@ async function editProperty(context) {
     accessVersion: before.accessVersion + Number(isAccessChanged),
   });
   if (isAccessChanged) await announceAccess(context, after);
-  if (differs('address')) await offers.followAddress?.(context, before.id);
+  if (differs('address')) await followAddress(context, before.id);
   return namedProperty(context);
 }
 

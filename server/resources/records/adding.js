@@ -7,7 +7,7 @@ import { tapTime } from '../../sync/tapTime.js';
 import { requireOnceHers } from '../jobs/assignments.js';
 import { companyJob } from '../jobs/queries.js';
 import { companyRecord, tableOf } from '../lists.js';
-import { namePhotos } from '../photos/named.js';
+import { namePhotos } from '../proof/named.js';
 
 /** What every new record brings besides its form: its own id, and the time of the tap. */
 export const newRecordFields = { id: required(id()), at: instant() };

@@ -8,7 +8,7 @@ import { extended, instant, integer, list, maybe, record, string } from '../../h
 import { COLLECTIONS } from '../../sync/collections.js';
 import { companyRows, listRoute, pageOf } from '../lists.js';
 import { workerName } from '../memberships/queries.js';
-import { photosToCome } from '../photos/named.js';
+import { photosToCome } from '../proof/named.js';
 
 /** `fields` and `columns(context)` are what this kind of record adds. */
 export function recordList({ fields, columns, ...more }) {
@@ -23,7 +23,9 @@ export function recordList({ fields, columns, ...more }) {
 
 /** Columns for the rows of `table`: one of its job's own, and the name of its job's property. */
 export const ofItsJob = (table, column) =>
-  sql`(select ${sql.ref(column)} from jobs where jobs.id = ${sql.ref(`${table}.jobId`)})`.as(column);
+  sql`(select ${sql.ref(column)} from jobs where jobs.id = ${sql.ref(`${table}.jobId`)})`.as(
+    column,
+  );
 export const jobsPropertyName = (table) =>
   sql`(select name from jobs join properties on properties.id = jobs."propertyId"
     where jobs.id = ${sql.ref(`${table}.jobId`)})`.as('propertyName');

@@ -46,7 +46,8 @@ export const office = [
     summary: 'The catalogue',
     query: form(pageFields),
     reply: list(itemShape),
-    handle: (context) => pageOf(context, ITEMS, companyRows(context, ITEMS).where('retired', '=', 0)),
+    handle: (context) =>
+      pageOf(context, ITEMS, companyRows(context, ITEMS).where('retired', '=', 0)),
   },
   {
     method: 'POST',
@@ -76,7 +77,8 @@ export const office = [
     summary: 'Take an item out of the catalogue; lines that name it stay',
     reply: itemShape,
     unmanaged: true,
-    handle: (context) => changePictures(context, (inside) => updateItem(inside, { retired: 1, imageId: null })),
+    handle: (context) =>
+      changePictures(context, (inside) => updateItem(inside, { retired: 1, imageId: null })),
   },
   {
     method: 'PUT',

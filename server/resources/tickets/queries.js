@@ -64,7 +64,9 @@ export const TICKETS = {
   select: (rows) =>
     rows
       .selectAll('tickets')
-      .select(sql`(select name from properties where properties.id = "propertyId")`.as('propertyName')),
+      .select(
+        sql`(select name from properties where properties.id = "propertyId")`.as('propertyName'),
+      ),
   order: [['createdAt', 'desc'], 'id'],
   present: withTimelines,
 };
@@ -76,4 +78,3 @@ export function workerTicket(context, id) {
 
 // OLD
 export const herTicket = workerTicket;
-export const unfinishedSince = (tickets) => tickets;

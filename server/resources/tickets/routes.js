@@ -5,7 +5,7 @@ import { whereGiven } from '../../db/queries.js';
 import { pageFields } from '../../http/lists.js';
 import { extended, integer, list } from '../../http/shapes.js';
 import { companyRecord, companyRows, listRoute, pageOf } from '../lists.js';
-import { photosToCome } from '../photos/named.js';
+import { photosToCome } from '../proof/named.js';
 import { addEvent } from './events.js';
 import { requireMaintenance, TICKETS, ticketShape, workerTicket } from './queries.js';
 

@@ -7,7 +7,7 @@ import { canSee } from '../../sync/collections.js';
 import { insertRow } from '../../sync/rows.js';
 import { tapTime } from '../../sync/tapTime.js';
 import { hadJobAt } from '../jobs/assignments.js';
-import { namePhotos } from '../photos/named.js';
+import { namePhotos } from '../proof/named.js';
 import { newRecordFields } from '../records/adding.js';
 import { addEvent } from './events.js';
 import { requireMaintenance, ticketShape, withTimelineUpTo, workerTicket } from './queries.js';
@@ -43,7 +43,9 @@ export const writes = [
       const { at, photoIds, ...fields } = context.body;
       requireMaintenance(context);
       const { propertyId } = fields;
-      found((await canSee(context, 'properties', propertyId)) || (await hadJobAt(context, propertyId)));
+      found(
+        (await canSee(context, 'properties', propertyId)) || (await hadJobAt(context, propertyId)),
+      );
       const createdAt = tapTime(at, undefined, now);
       const ticket = await insertRow(context, 'tickets', {
         ...fields,

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { tellOffice } from '../../sync/officeEvents.js';
 import { deleteRows } from '../../sync/rows.js';
 
@@ -16,19 +15,3 @@ export async function liftBlocks(context, { id: jobId, day, lastDay }) {
 
 export const blocksOf = ({ db, companyId }) =>
   db.selectFrom('unavailability').selectAll().where('companyId', '=', companyId);
-
-/** What the office is told when it offers a job on a day that the worker has blocked. */
-export async function blockWarnings(context, { assigneeId, day, lastDay }) {
-  const blocks = await blocksOf(context)
-    .where('userId', '=', assigneeId)
-    .where((it) => it.between('date', day, lastDay))
-    .orderBy('date')
-    .execute();
-  return blocks.map(({ date, reason }) => ({
-    code: 'day_blocked',
-    message: `She has blocked ${date}${reason ? `: ${reason}` : '.'}`,
-  }));
-}
-
-// OLD
-export const dayIsBlocked = sql`1`.as('isBlocked');

@@ -40,7 +40,9 @@ export const office = [
     query: form({ ...rangeFields, ...pageFields }),
     reply: list(extended(blockShape, { workerName: string })),
     handle(context) {
-      const blocks = blocksOf(context).select(workerName('unavailability', 'userId').as('workerName'));
+      const blocks = blocksOf(context).select(
+        workerName('unavailability', 'userId').as('workerName'),
+      );
       return pageOf(context, BLOCKS, withinDays(blocks, 'date', context.query));
     },
   },
@@ -66,7 +68,8 @@ export const writes = [
       if (problem) throw new Refusal(problem, { field: 'date' });
 
       await removeBlocks(context, (it) => it('date', '=', date));
-      if (await canSee(context, 'blockedDays', body.id)) throw new Refusal('id_taken', { field: 'id' });
+      if (await canSee(context, 'blockedDays', body.id))
+        throw new Refusal('id_taken', { field: 'id' });
       const block = await insertRow(context, 'unavailability', { ...body, userId, companyId });
       await tellOffice(context, 'day_blocked', block);
       return block;

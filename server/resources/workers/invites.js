@@ -51,7 +51,10 @@ export async function invite(context, email, terms) {
 export async function correctEmail(context, worker, email) {
   const { db, companyId } = context;
   if (worker.state !== 'invited' || worker.joinedAt)
-    throw wrongState({ status: worker.state }, 'Only the email of an unused invite can be changed.');
+    throw wrongState(
+      { status: worker.state },
+      'Only the email of an unused invite can be changed.',
+    );
   const { userId, membership } = await accountFor(context, email);
   if (userId === worker.id) return newInviteUrl(context, userId);
   if (membership) throw new Refusal('already_member', { field: 'email' });
@@ -63,7 +66,11 @@ export async function correctEmail(context, worker, email) {
     .updateTable('offers')
     .set({ userId })
     .where('userId', '=', worker.id)
-    .where('propertyId', 'in', db.selectFrom('properties').select('id').where('companyId', '=', companyId))
+    .where(
+      'propertyId',
+      'in',
+      db.selectFrom('properties').select('id').where('companyId', '=', companyId),
+    )
     .execute();
   return newInviteUrl(context, userId);
 }

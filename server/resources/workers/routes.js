@@ -88,7 +88,8 @@ export const office = [
   {
     method: 'PATCH',
     path: '/office/memberships/:id',
-    summary: 'Change a worker’s name, role or access to maintenance, or the email of an unused invite',
+    summary:
+      'Change a worker’s name, role or access to maintenance, or the email of an unused invite',
     body: editOf(workerFields),
     reply: invitedShape,
     async handle(context) {

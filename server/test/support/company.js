@@ -17,8 +17,13 @@ export const CHEAP_PASSWORDS = { N: 2, r: 1, p: 1 };
 /** A company's office, with short ways to make what most tests need. All of it goes through HTTP. */
 export async function staffOffice(transport, { id, officeKey }, now = Date.now) {
   const office = officeCaller(transport, officeKey);
+  let houseNumber = 0;
   const addProperty = (more) =>
-    office.post('/office/properties', { name: 'Test House', address: '1 Test Street', ...more });
+    office.post('/office/properties', {
+      name: 'Test House',
+      address: `${(houseNumber += 1)} Test Street`,
+      ...more,
+    });
   const property = await addProperty();
 
   const invite = (more) =>

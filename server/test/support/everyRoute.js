@@ -123,12 +123,13 @@ const REQUESTS = {
     body: { id: unavailability.id, date: unavailability.date },
   }),
 
+  'PATCH /office/company': () => ({ body: { locale: 'pt-BR' } }),
   'PUT /office/logo': () => ({ file: {} }),
   'POST /office/workers': () => ({
     body: { email: `${randomUUID()}@test.example`, displayName: 'New', role: 'cleaner' },
   }),
   'PATCH /office/memberships/{id}': () => ({ body: { role: 'technician' } }),
-  'POST /office/properties': () => ({ body: { name: 'New', address: 'New' } }),
+  'POST /office/properties': () => ({ body: { name: 'New', address: randomUUID() } }),
   'PATCH /office/properties/{id}': () => ({ body: { address: 'New' } }),
   'POST /office/properties/{id}/photos': () => ({ file: {} }),
   'POST /office/jobs': ({ records }) => {

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { shiftDay } from '../../../rules/days.js';
 import { COLLECTIONS, sortKeyOf, unpackPart, windowsAt, writeFill } from '../../../rules/feed.js';
 import { byFields } from '../../../rules/order.js';
 
@@ -7,7 +6,7 @@ import { byFields } from '../../../rules/order.js';
 export function restPaths(now) {
   const { from, yearFrom } = windowsAt(now);
   return {
-    jobs: `/jobs?from=${from}&to=${shiftDay(from, 730)}`,
+    jobs: `/jobs?from=${from}`,
     notices: '/notices',
     properties: '/properties',
     blockedDays: `/unavailability?from=${from}`,
