@@ -1,7 +1,7 @@
 import { passwordProblem } from '../resources/accounts/guesses.js';
 import { readLink, redeemLink } from '../resources/accounts/links.js';
 import { hashPassword, readPassword } from '../resources/accounts/secrets.js';
-import { changingMembership } from '../resources/memberships/change.js';
+import { lockCompany } from '../sync/members.js';
 import { showDeadEnd, showPage, typed } from './render.js';
 
 const inputsOf = ({ asksCurrent }) =>
@@ -37,10 +37,9 @@ async function savePassword(request, link, token) {
   const chosen = readPassword(typed(request, newPasswordName(link)));
   const passwordHash = await hashPassword(chosen, config.passwordCost);
   const now = request.server.now();
-  const { companyId, userId } = link;
-  return database.write((db) => {
-    const redeem = () => redeemLink(db, { link, token, passwordHash, now });
-    return companyId ? changingMembership({ db, companyId }, userId, redeem) : redeem();
+  return database.write(async (db) => {
+    if (link.companyId) await lockCompany(db, link.companyId);
+    return redeemLink(db, { link, token, passwordHash, now });
   });
 }
 

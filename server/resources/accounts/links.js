@@ -1,4 +1,5 @@
 import { DAY, later, MINUTE } from '../../time.js';
+import { joinCompany } from '../memberships/joining.js';
 import { membershipsOf } from '../memberships/queries.js';
 import { digest, newToken } from './secrets.js';
 import { replacePassword, passwordUnchanged, userById } from './users.js';
@@ -79,10 +80,7 @@ export async function redeemLink(db, { link, token, passwordHash, now }) {
 
   const spending = db.updateTable('links').set({ usedAt: now, expiresAt: later(now, REPEAT_MS) });
   if (link.companyId) {
-    await ofMember(db.updateTable('memberships'), link)
-      .set({ state: 'active', joinedAt: now })
-      .where('state', '=', 'invited')
-      .execute();
+    await joinCompany({ db, companyId: link.companyId, now }, link.userId);
     await ofMember(spending, link).where('expiresAt', '>', now).execute();
   } else {
     await spending.where('hash', '=', link.hash).execute();
