@@ -1,10 +1,16 @@
 import { HOUR } from '../server/test/support/company.js';
 import { expect, SLOW_LINK, test } from './support/fixtures.js';
 import { look } from './support/look.js';
-import { drawnSize, openStartedJob, queueTicket } from './support/working.js';
-
-// Portuguese has the longer words.
-test.use({ locale: 'pt-BR' });
+import {
+  drawnSize,
+  openOutbox,
+  openStartedJob,
+  openTab,
+  queueTicket,
+  restartOnJob,
+  testOnJob,
+  write,
+} from './support/working.js';
 
 const setMaintenance = (office, worker, maintenanceEnabled) =>
   office.patch(`/office/memberships/${worker.membershipId}`, { maintenanceEnabled });
@@ -37,7 +43,7 @@ test('a refused form scrolls to its first error, at every tap', async ({
   await look(page, 'ticket');
 });
 
-test('a supply line outlives a restart, and says that it was added', async ({
+test('a supply line outlives a restart and a Cancel, and says that it was added', async ({
   app,
   page,
   office,
@@ -49,10 +55,15 @@ test('a supply line outlives a restart, and says that it was added', async ({
   await app.tap('supplies.add');
   await app.button('Towel 1').click();
   await app.field('quantity').fill('3');
-  await app.open();
-  await app.openJob('Test House');
+  await restartOnJob(app);
+  const unfinished = app.t('form.unfinished');
+  await expect(app.group(app.t('supplies.title'))).toContainText(unfinished);
   await app.tap('supplies.add');
-  await app.button('Towel 1').click();
+  await look(page, 'catalogue');
+  await app.button(`Towel 1 ${unfinished}`).click();
+  await app.tap('common.cancel');
+  await look(page, 'question');
+  await app.tap('confirm.leave.stay');
   await app.tap('common.submit');
   await expect(app.text(app.t('supplies.added', { quantity: 3, name: 'Towel 1' }))).toBeInViewport({
     ratio: 1,
@@ -62,43 +73,38 @@ test('a supply line outlives a restart, and says that it was added', async ({
   await expect(app.field('quantity')).toHaveValue('1');
 });
 
-test('an incident’s words and photo outlive a restart, and go once it is sent or left', async ({
-  app,
-  page,
-  office,
-  worker,
-}) => {
-  await openStartedJob({ app, office, worker });
-  async function restartOnForm() {
-    await app.open();
-    await app.openJob('Test House');
+testOnJob(
+  'an incident’s words and photo outlive a restart, and go once it is sent or left',
+  async ({ app, page, office }) => {
+    async function restartOnForm() {
+      await restartOnJob(app);
+      await app.tap('incidents.add');
+    }
     await app.tap('incidents.add');
-  }
-  await app.tap('incidents.add');
-  await app.field('description').fill('Broken vase');
-  await app.attachPhoto();
-  await app.open();
-  await app.openJob('Test House');
-  await expect(app.text(app.t('form.unfinished'))).toBeVisible();
-  await look(page, 'unfinished', app.button(app.t('incidents.add')));
-  await restartOnForm();
-  await expect(app.field('description')).toHaveValue('Broken vase');
-  await expect
-    .poll(async () => (await drawnSize(page.getByAltText(app.t('photos.one'))))[0])
-    .toBeGreaterThan(0);
-  await look(page, 'restored');
-  await app.tap('common.submit');
-  await expect.poll(() => office.get('/office/photos')).toHaveLength(1);
+    await app.field('description').fill('Broken vase');
+    await app.attachPhoto();
+    await restartOnJob(app);
+    await expect(app.text(app.t('form.unfinished'))).toBeVisible();
+    await look(page, 'unfinished', app.button(app.t('incidents.add')));
+    await restartOnForm();
+    await expect(app.field('description')).toHaveValue('Broken vase');
+    await expect
+      .poll(async () => (await drawnSize(page.getByAltText(app.t('photos.one'))))[0])
+      .toBeGreaterThan(0);
+    await look(page, 'restored');
+    await app.tap('common.submit');
+    await expect.poll(() => office.get('/office/photos')).toHaveLength(1);
 
-  await restartOnForm();
-  await expect(app.field('description')).toHaveValue('');
-  await app.field('description').fill('Never mind');
-  await app.tap('common.back');
-  await app.tap('confirm.leave.label', app.dialog());
-  await restartOnForm();
-  await expect(app.field('description')).toHaveValue('');
-  expect(await office.get('/office/incidents')).toMatchObject([{ description: 'Broken vase' }]);
-});
+    await restartOnForm();
+    await expect(app.field('description')).toHaveValue('');
+    await app.field('description').fill('Never mind');
+    await app.tap('common.back');
+    await app.tap('confirm.leave.label', app.dialog());
+    await restartOnForm();
+    await expect(app.field('description')).toHaveValue('');
+    expect(await office.get('/office/incidents')).toMatchObject([{ description: 'Broken vase' }]);
+  },
+);
 
 test('a half-typed note outlives a restart and a reassignment', async ({
   app,
@@ -117,8 +123,7 @@ test('a half-typed note outlives a restart and a reassignment', async ({
   await look(page, 'reassigned');
 
   await office.change(job, { assigneeId: worker.id });
-  await app.open();
-  await app.openJob('Test House');
+  await restartOnJob(app);
   await app.tap('notes.add');
   await expect(app.field('text')).toHaveValue('The key sticks');
   await office.change(job, { assigneeId: (await office.hire()).id });
@@ -127,7 +132,7 @@ test('a half-typed note outlives a restart and a reassignment', async ({
   await expect.poll(() => office.get('/office/notes')).toMatchObject([{ text: 'The key sticks' }]);
 });
 
-test('an edit that runs into minute 16 goes as a new note', async ({
+test('an edit that runs into minute 16 goes as a new note, also after a restart', async ({
   app,
   page,
   office,
@@ -135,19 +140,69 @@ test('an edit that runs into minute 16 goes as a new note', async ({
 }) => {
   await page.clock.install();
   await openStartedJob({ app, office, worker });
-  await app.tap('notes.add');
-  await app.field('text').fill('first');
-  await app.tap('common.save');
+  await write(app, 'notes.add', 'first');
   const texts = async () => (await office.get('/office/notes')).map(({ text }) => text).sort();
   await expect.poll(texts).toEqual(['first']);
   await app.tap('common.edit');
   await app.field('text').fill('second');
   await page.clock.fastForward(HOUR / 4 + 60_000);
   await expect(app.dialog()).toContainText(app.t('notes.tooLate'));
+  await restartOnJob(app);
+  await look(page, 'unfinished', app.button(app.t('common.edit')));
+  await app.tap('common.edit');
+  await expect(app.dialog()).toContainText(app.t('notes.tooLate'));
   await look(page, 'late');
   await app.tap('notes.saveAsNew');
   await expect.poll(texts).toEqual(['first', 'second']);
+  await expect(app.text(app.t('form.unfinishedEdit'))).toHaveCount(0);
 });
+
+testOnJob(
+  'Cancel asks before it drops a note, and not when there is nothing to lose',
+  async ({ app, page }) => {
+    await app.tap('notes.add');
+    await app.tap('common.cancel');
+    await app.tap('notes.add');
+    await app.field('text').fill('The key sticks');
+    await app.tap('common.cancel');
+    await look(page, 'question');
+    await app.tap('confirm.leave.stay');
+    await restartOnJob(app);
+    await app.tap('notes.add');
+    await expect(app.field('text')).toHaveValue('The key sticks');
+    await app.tap('common.cancel');
+    await app.tap('confirm.leave.label');
+    await app.tap('notes.add');
+    await expect(app.field('text')).toHaveValue('');
+  },
+);
+
+testOnJob(
+  'a ticket begun on a job is found from the tab, and is not filed for a property that has gone',
+  async ({ app, page, office, worker, job }) => {
+    await office.assignAt(worker, 'Villa');
+    await app.tap('maintenance.add');
+    await app.field('title').fill('Leaking tap');
+    await app.field('description').fill('In the kitchen');
+    await app.open();
+    await app.tab('maintenance').click();
+    const draft = app.button(app.t('maintenance.resume', { name: 'Test House' }));
+    await look(page, 'draft', draft);
+    await draft.click();
+    await expect(app.field('title')).toHaveValue('Leaking tap');
+
+    await office.cancel(job);
+    await expect(page.getByRole('radio', { name: 'Test House' })).toHaveCount(0);
+    await app.tap('common.submit');
+    await expect(app.text(app.t('errors.property_gone'))).toBeInViewport();
+    await look(page, 'gone');
+    await app.choose('Villa');
+    await app.tap('common.submit');
+    await expect
+      .poll(() => office.get('/office/tickets'))
+      .toMatchObject([{ propertyName: 'Villa' }]);
+  },
+);
 
 test('the thread holds the notes of the team and of the office', async ({
   app,
@@ -162,7 +217,9 @@ test('the thread holds the notes of the team and of the office', async ({
   const thread = app.group(app.t('notes.title'));
   await expect(thread).toContainText(/Test Colleague.*I have the key/);
   await office.post('/office/notes', { jobId: job.id, text: 'Guests at three' });
-  await expect(thread).toContainText(/I have the key.*Escritório.*Guests at three/);
+  await expect(thread).toContainText(
+    new RegExp(`I have the key.*${app.t('common.office')}.*Guests at three`),
+  );
   await expect(app.button(app.t('common.edit'))).toHaveCount(0);
   await look(page, 'thread', app.button(app.t('notes.add')));
 });
@@ -196,8 +253,7 @@ test('with maintenance turned off, a ticket says so and a form keeps her words',
     description: 'Loose',
     priority: 'low',
   });
-  await app.signIn(worker);
-  await app.tab('maintenance').click();
+  await openTab(app, worker, 'maintenance');
   await page.getByRole('button', { name: 'Gate' }).click();
   await setMaintenance(office, worker, false);
   await expect(app.text(app.t('maintenance.off'))).toBeVisible();
@@ -223,12 +279,10 @@ test('a ticket refused while maintenance was off is sent again, with its photo',
   worker,
 }) => {
   await office.assign(worker);
-  await app.signIn(worker);
-  await app.tab('maintenance').click();
+  await openTab(app, worker, 'maintenance');
   await queueTicket(app, 'Leaking tap');
   await setMaintenance(office, worker, false);
-  await app.tab('profile').click();
-  await app.tap('outbox.title');
+  await openOutbox(app);
   await app.setOffline(false);
   await expect(app.text(app.t('errors.feature_disabled'))).toBeVisible();
   await setMaintenance(office, worker, true);

@@ -1,27 +1,18 @@
 import { JPEG } from '../server/test/support/company.js';
 import { answering, expect, officeSees, test } from './support/fixtures.js';
+import { keptPictures } from './support/keptPictures.js';
 import { look } from './support/look.js';
 import {
   drawnSize,
   isUpload,
+  openOutbox,
   openStartedJob,
   pickFromLibrary,
   picture,
+  testOnJob,
 } from './support/working.js';
 
-// Portuguese has the longer words.
-test.use({ locale: 'pt-BR' });
-
 const refusing = answering(422, { code: 'photo_not_jpeg' });
-
-const keptPictures = (page) =>
-  page.evaluate(async () => {
-    const result = (request) =>
-      new Promise((done) => (request.onsuccess = () => done(request.result)));
-    if (!(await indexedDB.databases()).some(({ name }) => name === 'crew-pictures')) return 0;
-    const database = await result(indexedDB.open('crew-pictures'));
-    return result(database.transaction('files').objectStore('files').count());
-  });
 
 const addHousePhoto = async (office) =>
   office.upload(
@@ -94,7 +85,7 @@ test('a picture that failed loads when the signal returns', async ({
     .toEqual([900, 1600]);
 });
 
-test('a grid fetches thumbnails, and a tap the whole photo', async ({
+test('a grid fetches thumbnails and a tap the whole photo, and with no signal both say so', async ({
   app,
   page,
   office,
@@ -107,10 +98,18 @@ test('a grid fetches thumbnails, and a tap the whole photo', async ({
   await expect.poll(() => drawnSize(page.getByAltText('Attic'))).toEqual([400, 200]);
   await app.button(app.t('photos.enlarge', { label: 'Attic' })).click();
   await expect.poll(() => drawnSize(app.dialog().getByAltText('Attic'))).toEqual([2000, 1000]);
+
+  await app.restartOffline();
+  await app.openJob('Test House');
+  const why = app.t('picture.offline');
+  await expect(app.text(why)).toBeVisible();
+  await look(page, 'grid', app.text(why));
+  await app.button(app.t('photos.enlarge', { label: 'Attic' })).click();
+  await expect(app.text(why, app.dialog())).toBeVisible();
+  await look(page, 'viewer');
 });
 
-test('a wrong shot is discarded while it is queued', async ({ app, page, office, worker }) => {
-  await openStartedJob({ app, office, worker });
+testOnJob('a wrong shot is discarded while it is queued', async ({ app, page, office }) => {
   await app.setOffline(true);
   await app.takeProof(2);
   const discard = app.button(app.t('common.discard'));
@@ -181,34 +180,31 @@ test('discarding an incident’s only photo warns her, and it asks for another',
   await expect.poll(() => office.get('/office/photos')).toMatchObject([{ parentType: 'incident' }]);
 });
 
-test('Submit waits for a picture that is being prepared, and an unreadable file says so', async ({
-  app,
-  page,
-  office,
-  worker,
-}) => {
-  await openStartedJob({ app, office, worker });
-  await app.tap('extras.add');
-  await app.field('description').fill('Whole attic');
-  await page.getByLabel('BRL').fill('25');
-  // Encoding is held, as a large picture holds it on a slow phone.
-  await page.evaluate(() => {
-    const { toBlob } = HTMLCanvasElement.prototype;
-    const released = new Promise((resolve) => (window.release = resolve));
-    HTMLCanvasElement.prototype.toBlob = function held(...input) {
-      released.then(() => toBlob.apply(this, input));
-    };
-  });
-  await pickFromLibrary(app, Buffer.from('not a picture'));
-  await expect(app.text(app.t('errors.picture_unreadable'))).toBeVisible();
+testOnJob(
+  'Submit waits for a picture that is being prepared, and an unreadable file says so',
+  async ({ app, page, office }) => {
+    await app.tap('extras.add');
+    await app.field('description').fill('Whole attic');
+    await page.getByLabel('BRL').fill('25');
+    // Encoding is held, as a large picture holds it on a slow phone.
+    await page.evaluate(() => {
+      const { toBlob } = HTMLCanvasElement.prototype;
+      const released = new Promise((resolve) => (window.release = resolve));
+      HTMLCanvasElement.prototype.toBlob = function held(...input) {
+        released.then(() => toBlob.apply(this, input));
+      };
+    });
+    await pickFromLibrary(app, Buffer.from('not a picture'));
+    await expect(app.text(app.t('errors.picture_unreadable'))).toBeVisible();
 
-  await pickFromLibrary(app, await picture(3000, 2000));
-  await expect(app.button(app.t('common.submit'))).toBeDisabled();
-  await page.screenshot({ path: test.info().outputPath('preparing.png') });
-  await page.evaluate(() => window.release());
-  await app.tap('common.submit');
-  await expect.poll(() => office.get('/office/photos')).toMatchObject([{ parentType: 'extra' }]);
-});
+    await pickFromLibrary(app, await picture(3000, 2000));
+    await expect(app.button(app.t('common.submit'))).toBeDisabled();
+    await page.screenshot({ path: test.info().outputPath('preparing.png') });
+    await page.evaluate(() => window.release());
+    await app.tap('common.submit');
+    await expect.poll(() => office.get('/office/photos')).toMatchObject([{ parentType: 'extra' }]);
+  },
+);
 
 test('each area is offered once, the shutter stays in view, and her area is remembered', async ({
   app,
@@ -232,6 +228,52 @@ test('each area is offered once, the shutter stays in view, and her area is reme
   await look(page, 'camera');
   await app.choose(app.t('areas.Other'));
   await expect(app.field('otherArea')).toBeInViewport();
+  await app.field('otherArea').fill('Varanda'.repeat(20));
+  await look(page, 'long');
+});
+
+testOnJob(
+  'a photo that could not be saved says so beside the shutter until the next one',
+  async ({ app, page }) => {
+    await app.tap('photos.add');
+    await page.clock.install();
+    await page.evaluate(() => {
+      const { put } = IDBObjectStore.prototype;
+      IDBObjectStore.prototype.put = () => {
+        IDBObjectStore.prototype.put = put;
+        throw new DOMException('Full', 'QuotaExceededError');
+      };
+    });
+    await app.tap('camera.shoot');
+    const failure = app.text(app.t('errors.photo_not_saved'));
+    await expect(failure).toBeVisible();
+    await page.clock.runFor(10_000);
+    await expect(failure).toBeInViewport({ ratio: 1 });
+    await look(page, 'failed');
+    await app.tap('camera.shoot');
+    await expect(app.text(app.t('photos.taken', { count: 1 }))).toBeVisible();
+    await expect(failure).toHaveCount(0);
+  },
+);
+
+test('she is not asked for a photo of her predecessor’s incident', async ({
+  app,
+  office,
+  worker,
+}) => {
+  const predecessor = await office.hire();
+  const job = await predecessor.step(await office.assign(predecessor), 'accepted');
+  await predecessor.add('/incidents', {
+    jobId: job.id,
+    category: 'damage',
+    description: 'Broken vase',
+    photoIds: [crypto.randomUUID()],
+  });
+  await worker.step(await office.change(job, { assigneeId: worker.id }), 'accepted');
+  await app.signIn(worker);
+  await app.openJob('Test House');
+  await expect(app.text(app.t('incidents.noPhoto'))).toBeVisible();
+  await expect(app.button(app.t('camera.library'))).toHaveCount(0);
 });
 
 test('a photo that keeps failing says so, and a refused one says why and goes with Send now', async ({
@@ -252,8 +294,7 @@ test('a photo that keeps failing says so, and a refused one says why and goes wi
   await look(page, 'refused', app.button(app.t('common.discard')));
   await page.unroute(isUpload);
   await app.tap('common.back');
-  await app.tab('profile').click();
-  await app.tap('outbox.title');
+  await openOutbox(app);
   await app.tap('outbox.sendNow');
   await expect.poll(() => office.get('/office/photos')).toHaveLength(1);
 });

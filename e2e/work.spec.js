@@ -1,5 +1,15 @@
 import { HOUR, JPEG } from '../server/test/support/company.js';
 import { expect, officeSees, test } from './support/fixtures.js';
+import { look } from './support/look.js';
+import {
+  isUpload,
+  openOutbox,
+  openStartedJob,
+  openTab,
+  restartOnJob,
+  testOnJob,
+  write,
+} from './support/working.js';
 
 const SECRETS = {
   accessCode: '4821#door',
@@ -8,10 +18,7 @@ const SECRETS = {
   wifiPassword: 'hunter22wifi',
 };
 
-test('queued photos outlive a restart', async ({ app, office, worker }) => {
-  const job = await office.underWay(worker);
-  await app.signIn(worker);
-  await app.openJob('Test House');
+testOnJob('queued photos outlive a restart', async ({ app, office, job }) => {
   await app.setOffline(true);
   await app.takeProof(3, 'Kitchen');
   await app.restartOffline();
@@ -46,8 +53,7 @@ test('a whole job done offline reaches the office in order over mobile data, and
     const type = () => (navigator.onLine ? (window.linkType ?? 'cellular') : 'none');
     Object.defineProperty(NetworkInformation.prototype, 'type', { get: type });
   });
-  await app.signIn(worker);
-  await app.tab('profile').click();
+  await openTab(app, worker, 'profile');
   await page.getByRole('switch').click();
   await app.tab('schedule').click();
   await app.openJob('Test House');
@@ -56,9 +62,7 @@ test('a whole job done offline reaches the office in order over mobile data, and
   await expect(app.text('The access details come once your answer is sent.')).toBeVisible();
   await app.button('Start').click();
   await app.takeProof(1);
-  await app.button('Add a note').click();
-  await app.field('text').fill('All done');
-  await app.button('Save').click();
+  await write(app, 'notes.add', 'All done');
   await app.button('Complete').click();
   await expect(app.text('No connection · 5 queued')).toBeVisible();
 
@@ -77,6 +81,10 @@ test('a whole job done offline reaches the office in order over mobile data, and
   ];
   expect(times).toEqual([...new Set(times)].sort());
   await expect(app.text('Waiting for Wi-Fi')).toBeVisible();
+  await app.tap('common.back');
+  await openOutbox(app);
+  await app.tap('outbox.sendNow');
+  await expect(app.text(app.t('upload.wifiOnly', { count: 1 }))).toBeVisible();
 
   await page.evaluate(() => {
     window.linkType = 'wifi';
@@ -139,25 +147,17 @@ test('her own note can be edited and deleted for 15 minutes', async ({
   await page.clock.install();
   await app.signIn(worker);
   await app.openJob('Test House');
-  const write = async (button, text) => {
-    await app.button(button).click();
-    await app.field('text').fill(text);
-    await app.button('Save').click();
-  };
-  await write('Add a note', 'mistake');
+  await write(app, 'notes.add', 'mistake');
   await app.button('Delete').click();
   await app.button('Delete', app.dialog()).click();
-  await write('Add a note', 'first');
-  await write('Edit', 'second');
+  await write(app, 'notes.add', 'first');
+  await write(app, 'common.edit', 'second');
   await expect.poll(() => office.get('/office/notes')).toMatchObject([{ text: 'second' }]);
   await page.clock.fastForward(HOUR / 4 + 1000);
   await expect(app.button('Edit')).toHaveCount(0);
 });
 
-test('sign-out warns while a photo is queued', async ({ app, office, worker }) => {
-  await office.underWay(worker);
-  await app.signIn(worker);
-  await app.openJob('Test House');
+testOnJob('sign-out warns while a photo is queued', async ({ app, office, worker }) => {
   await app.setOffline(true);
   await app.takeProof(1);
   await app.button('Back').click();
@@ -168,4 +168,94 @@ test('sign-out warns while a photo is queued', async ({ app, office, worker }) =
   await app.setOffline(false);
   await app.signIn(worker);
   await expect.poll(() => office.get('/office/photos')).toHaveLength(1);
+});
+
+test('Complete shows the key’s place before it hides it, and a missing photo has its camera', async ({
+  app,
+  page,
+  office,
+  worker,
+}) => {
+  await office.patch(`/office/properties/${office.property.id}`, SECRETS);
+  const job = await openStartedJob({ app, office, worker });
+  await expect(app.text(SECRETS.keyLocation)).toBeVisible();
+  await app.tap('job.complete');
+  await expect(app.button(app.t('camera.open'))).toBeInViewport({ ratio: 1 });
+  await look(page, 'no-photo');
+  await app.tap('camera.open');
+  await app.tap('camera.shoot');
+  await app.text(app.t('photos.taken', { count: 1 })).waitFor();
+  await app.tap('common.back');
+
+  await app.tap('job.complete');
+  await expect(app.dialog()).toContainText(SECRETS.keyLocation);
+  await look(page, 'complete');
+  await app.tap('common.cancel');
+  await expect(app.text(SECRETS.keyLocation)).toBeVisible();
+  await app.tap('job.complete');
+  await app.tap('confirm.complete.label', app.dialog());
+  await officeSees(office, job, { status: 'completed' });
+});
+
+test('a photo of an earlier offer is marked and does not complete the job, but a raise keeps one', async ({
+  app,
+  page,
+  office,
+  worker,
+}) => {
+  const first = await worker.step(await office.assign(worker, { payCents: 9000 }), 'accepted');
+  await app.signIn(worker);
+  await app.openJob('Test House');
+  await page.route(isUpload, (route) => route.abort());
+  await app.takeProof(1);
+  const end = new Date(Date.parse(first.end) + HOUR).toISOString();
+  await worker.step(
+    await worker.step(await office.change(first, { end }), 'accepted'),
+    'in_progress',
+  );
+  await page.unroute(isUpload);
+  await expect(app.text(app.t('upload.uploaded'))).toBeVisible({ timeout: 30_000 });
+  await expect(app.text(app.t('proof.notProof'))).toHaveCount(1);
+  await look(page, 'marked', app.text(app.t('proof.notProof')));
+  await app.tap('job.complete');
+  await expect(app.text(app.t('proof.noneCounts'))).toBeVisible();
+  await look(page, 'refused');
+
+  await app.takeProof(1);
+  await office.change(first, { payCents: 9500 });
+  await expect(page.getByText(/95[.,]00/).first()).toBeVisible();
+  await app.tap('job.complete');
+  await expect.poll(() => office.get('/office/invoices')).toMatchObject([{ totalCents: 9500 }]);
+  await expect(app.text(app.t('proof.notProof'))).toHaveCount(1);
+});
+
+test('an office note is in view when she opens the job, and the office sees that she has read it', async ({
+  app,
+  page,
+  office,
+  worker,
+}) => {
+  const job = await worker.step(await office.assign(worker), 'accepted');
+  const tell = (text) => office.post('/office/notes', { jobId: job.id, text });
+  const unread = async () =>
+    (await office.get('/office/notes')).filter((it) => !it.readAt).map((it) => it.text);
+  const shown = app.group(app.t('notes.fromOffice'));
+  await app.signIn(worker);
+  await app.group('Test House').waitFor();
+  await tell('Do not enter before 16:00');
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('before 16:00'));
+  await app.openJob('Test House');
+  await expect(app.text('Do not enter before 16:00', shown)).toBeInViewport({ ratio: 1 });
+  await expect.poll(unread).toEqual([]);
+
+  // She may not be looking at a page that was already open.
+  await tell('Guests at three');
+  await expect(shown).toContainText(/16:00.*Guests at three/);
+  await look(page, 'notes');
+  expect(await unread()).toEqual(['Guests at three']);
+  await app.tap('notice.gotIt', shown);
+  await expect.poll(unread).toEqual([]);
+  await restartOnJob(app);
+  await expect(app.group(app.t('notes.title'))).toContainText('Guests at three');
+  await expect(shown).toHaveCount(0);
 });

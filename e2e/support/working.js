@@ -1,4 +1,6 @@
 import sharp from 'sharp';
+import { monthStart, shiftDay } from '../../rules/days.js';
+import { test } from './fixtures.js';
 
 export const picture = (width, height, background = 'teal') =>
   sharp({ create: { width, height, channels: 3, background } })
@@ -12,6 +14,43 @@ export async function openStartedJob({ app, office, worker }, terms) {
   await app.openJob('Test House');
   return job;
 }
+
+/** A test that begins on that page. It can ask for the `job`. */
+export const testOnJob = test.extend({
+  job: [
+    async ({ app, office, worker }, provide) =>
+      provide(await openStartedJob({ app, office, worker }, { payCents: 9000 })),
+    { auto: true },
+  ],
+});
+
+export async function openTab(app, worker, tab) {
+  await app.signIn(worker);
+  await app.tab(tab).click();
+}
+
+/** Starts the app again, and opens the job. */
+export async function restartOnJob(app) {
+  await app.open();
+  await app.openJob('Test House');
+}
+
+/** Opens a note's or comment's dialog by its `button`, types, and saves. */
+export async function write(app, button, text) {
+  await app.tap(button);
+  await app.field('text').fill(text);
+  await app.tap('common.save');
+}
+
+/** From a tab. */
+export async function openOutbox(app) {
+  await app.tab('profile').click();
+  await app.tap('outbox.title');
+}
+
+/** The `date` of the month that is `months` from this one. */
+export const inMonth = (months, date) =>
+  shiftDay(monthStart(new Date().toISOString(), months), date - 1);
 
 export async function pickFromLibrary(app, buffer) {
   const chooser = app.page.waitForEvent('filechooser');

@@ -8,7 +8,6 @@ import CardSummary from '../../../components/molecules/CardSummary';
 import DeliveryLine from '../../../components/molecules/DeliveryLine';
 import DraftLine from '../../../components/molecules/DraftLine';
 import RadioGroup from '../../../components/molecules/RadioGroup';
-import RecordRow from '../../../components/molecules/RecordRow';
 import { useMembership } from '../../../hooks/useCompanies';
 import { useDraftNames } from '../../../hooks/useDraft';
 import { useList } from '../../../hooks/useList';
@@ -26,20 +25,20 @@ const byPropertyThenStatus = (a, b) =>
 
 /** The ticket that she began here, and the way to each that she began on a job. */
 function TicketDrafts({ navigation }) {
+  const { t } = useI18n();
   const { companyId } = useMembership();
   const drafts = useDraftNames();
   const properties = useList('properties').rows.filter(({ id }) => drafts.includes(`ticket/${id}`));
   return (
     <>
-      {drafts.includes(`ticket/${companyId}`) && <DraftLine />}
+      {(drafts.includes(`ticket/${companyId}`) || properties.length > 0) && <DraftLine />}
       {properties.map(({ id, name }) => (
-        <RecordRow
+        <AppButton
           key={id}
-          title={name}
+          mode="outlined"
+          label={t('maintenance.resume', { name })}
           onPress={() => navigation.navigate('NewTicket', { propertyId: id })}
-        >
-          <DraftLine />
-        </RecordRow>
+        />
       ))}
     </>
   );
