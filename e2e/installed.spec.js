@@ -75,8 +75,12 @@ test('with the browser closed and no signal, it starts, shows the way in, and ke
   await untilInstalled(app);
 
   app = await startBrowser({ offline: true });
+  await (await app.page.context().newCDPSession(app.page)).send('Network.clearBrowserCache');
+  const missing = [];
+  app.page.on('requestfailed', (request) => missing.push(new URL(request.url())));
   await app.open();
   await expectWayIn(app);
+  expect(missing.filter((url) => !isApi(url)).map(String)).toEqual([]);
   await app.decline('Loft', 'No transport');
   await expect(app.group('Loft')).toContainText(app.t('delivery.unsent'));
 

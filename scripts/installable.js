@@ -36,6 +36,8 @@ export async function writeServiceWorker(folder) {
   const { warnings } = await generateSW({
     globDirectory: folder,
     globPatterns: ['**/*.{html,js,png,ico,woff2}', 'manifest.json'],
+    // By default it would leave out the fonts, whose path has `node_modules` in it.
+    globIgnores: [],
     swDest: path.join(folder, 'sw.js'),
     maximumFileSizeToCacheInBytes: 5_000_000,
     // These have a hash in their names.
