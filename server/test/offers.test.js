@@ -100,6 +100,17 @@ test('pay that goes from unset to zero is no raise', async () => {
   assert.equal((await told()).lines, undefined);
 });
 
+test('an unread raise is not taken for the answer to her request to be released', async () => {
+  const { worker, job, told } = await jobAfter('accepted');
+  const path = `/jobs/${job.id}/release-request`;
+  await office.change(job, { payCents: 120 });
+  await told();
+  await worker.post(path, { reason: 'I am ill', updatedAt: job.updatedAt });
+  assert.deepEqual((await told()).lines, ['raised', 'pay', 'releaseWaiting']);
+  await worker.delete(path);
+  assert.deepEqual((await told()).lines, ['raised', 'pay', 'stillYours']);
+});
+
 test('her "Got it" still ends a notice after a step of her own', async () => {
   const { worker, job, told } = await jobAfter('accepted');
   await office.change(job, { payCents: 120 });

@@ -3,7 +3,6 @@ import { JOB_STATUSES, JOB_TYPES } from '../../../rules/jobs.js';
 import { prepared } from '../../db/queries.js';
 import { found } from '../../http/refusal.js';
 import { choice, instant, integer, maybe, record, string } from '../../http/shapes.js';
-import { visibleRows } from '../../sync/collections.js';
 
 export const jobShape = record({
   id: string,
@@ -34,36 +33,25 @@ const LOOKED_UP = {
   address: sql`(select address from offers where offers.id = jobs."offerId")`,
 };
 
-export const jobColumns = Object.keys(jobShape.properties).map(
+const jobColumns = Object.keys(jobShape.properties).map(
   (name) => LOOKED_UP[name]?.as(name) ?? `jobs.${name}`,
 );
+
+export const JOBS = {
+  collection: 'jobs',
+  shape: jobShape,
+  select: (rows) => rows.select(jobColumns),
+  order: ['jobs.day', 'jobs.start', 'jobs.id'],
+};
 
 export const jobsOf = (db, companyId) =>
   db.selectFrom('jobs').select(jobColumns).where('jobs.companyId', '=', companyId);
 
 export const inScheduleOrder = (jobs) =>
-  jobs.orderBy('jobs.day').orderBy('jobs.start').orderBy('jobs.id');
-
-export const workerJobs = ({ db, userId, companyId }) =>
-  jobsOf(db, companyId).where('jobs.assigneeId', '=', userId);
+  JOBS.order.reduce((all, column) => all.orderBy(column), jobs);
 
 const findJob = prepared((db, by) =>
   jobsOf(db, by.companyId).select('jobs.createdAt').where('jobs.id', '=', by.id),
 );
 
 export const companyJob = async (db, by) => found((await findJob(db, by))[0]);
-
-/** Her own job. Anyone else's does not exist. */
-export async function ownJob(db, { companyId, userId, id }) {
-  const job = await companyJob(db, { companyId, id });
-  return found(job.assigneeId === userId && job);
-}
-
-// OLD
-export const herJobs = workerJobs;
-export const jobsFeed = {
-  table: 'jobs',
-  shape: jobShape,
-  queries: (context, { from }) => [visibleRows(context, 'jobs', { from }).select(jobColumns)],
-};
-export { nextVersion } from '../../time.js';

@@ -1,32 +1,22 @@
-import { day, form, required } from '../../../rules/fields.js';
-import { checkRange } from '../../http/lists.js';
-import { list } from '../../http/shapes.js';
-import { inScheduleOrder, jobShape, ownJob, workerJobs } from './queries.js';
-import { releaseKind, stepKind, withdrawalKind } from './step.js';
+import { day, required } from '../../../rules/fields.js';
+import { listRoute, workerRecord } from '../lists.js';
+import { JOBS } from './queries.js';
 
 export { office } from './office.js';
+export { writes } from './step.js';
+
+export const lists = [JOBS];
 
 export const worker = [
-  {
-    method: 'GET',
-    path: '/jobs',
-    summary: 'Her jobs on these days, both included',
-    query: form({ from: required(day()), to: required(day()) }),
-    reply: list(jobShape),
-    handle({ query, ...context }) {
-      checkRange(query);
-      return inScheduleOrder(
-        workerJobs(context).where('lastDay', '>=', query.from).where('day', '<=', query.to),
-      ).execute();
-    },
-  },
+  listRoute(JOBS, {
+    summary: 'Her jobs that touch these days; with no `to`, also older ones that are unfinished',
+    query: { from: required(day()), to: day() },
+  }),
   {
     method: 'GET',
     path: '/jobs/:id',
     summary: 'One of her jobs',
-    reply: jobShape,
-    handle: ({ db, userId, companyId, params }) => ownJob(db, { companyId, userId, ...params }),
+    reply: JOBS.shape,
+    handle: (context) => workerRecord(context, JOBS, context.params.id),
   },
 ];
-
-export const writes = [stepKind, releaseKind, withdrawalKind];

@@ -6,6 +6,7 @@ import { firstOfferId, offerCounts } from '../../../rules/offers.js';
 import { sendMessage } from '../../sync/journal.js';
 import { insertRow, updateRows } from '../../sync/rows.js';
 import { nextVersion } from '../../time.js';
+import { followJobDay } from '../invoices/extraLines.js';
 import { noticeOfficeChange } from '../notices/changes.js';
 import { addOfficeStep } from './history.js';
 import { companyJob } from './queries.js';
@@ -96,6 +97,7 @@ export async function saveChange(context, before, { address, ...values }, { step
   const [row] = await updateRows(context, 'jobs', before.id, { ...values, updatedAt });
   if (values.offerId) await insertOffer(db, { ...row, address: address ?? before.address });
   const after = await companyJob(db, { companyId, id: before.id });
+  if (after.day !== before.day) await followJobDay(context, after);
   await addOfficeStep(context, { status: step ?? values.status, reason }, before, after);
   const releaseRefusal = step === 'release_refused' ? reason : undefined;
   for (const userId of new Set([before.assigneeId, after.assigneeId]))

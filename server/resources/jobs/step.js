@@ -75,7 +75,7 @@ async function carryOut(context, { job, write, verdict, step, values }) {
   return changed;
 }
 
-export const stepKind = {
+const stepKind = {
   method: 'PATCH',
   path: '/jobs/:id/status',
   summary: 'Accept, decline, start or complete a job',
@@ -111,15 +111,17 @@ const releaseWrite = (step, route) => ({
   },
 });
 
-export const releaseKind = releaseWrite('release_requested', {
+const releaseKind = releaseWrite('release_requested', {
   method: 'POST',
   summary: 'Ask to be released from an accepted job, which stays hers until the office answers',
   body: releaseForm.shape(answerFields),
 });
 
-export const withdrawalKind = releaseWrite('release_withdrawn', {
+const withdrawalKind = releaseWrite('release_withdrawn', {
   method: 'DELETE',
   summary: 'Take back her request to be released: she can make it after all',
   body: editOf(answerFields),
   isBodyOptional: true,
 });
+
+export const writes = [stepKind, releaseKind, withdrawalKind];

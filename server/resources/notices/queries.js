@@ -12,7 +12,6 @@ import {
   record,
   string,
 } from '../../http/shapes.js';
-import { visibleRows } from '../../sync/collections.js';
 import { isOnPhone } from '../../sync/delivery.js';
 import { workerName } from '../memberships/queries.js';
 
@@ -39,7 +38,7 @@ const KINDS = {
   releaseRefused: 'release_refused',
 };
 
-export const noticeShape = record({
+const noticeShape = record({
   id: string,
   companyId: string,
   jobId: string,
@@ -69,7 +68,7 @@ function kindOf({ before, after, releaseRefusal }) {
 }
 
 /** Gives rows of `notices` their `before`, `after` and `kind`. */
-export async function presentNotices({ db }, rows) {
+async function presentNotices({ db }, rows) {
   const jobIds = [...new Set(rows.map(({ jobId }) => jobId))];
   const offersOf = await groupedBy(offerTerms(db), 'jobId', jobIds);
   const jobWithId = await groupedBy(db.selectFrom('jobs').selectAll(), 'id', jobIds);
@@ -84,6 +83,14 @@ export async function presentNotices({ db }, rows) {
     return { ...notice, kind: kindOf(notice) };
   });
 }
+
+export const NOTICES = {
+  collection: 'notices',
+  shape: noticeShape,
+  select: (rows) => rows.selectAll('notices'),
+  order: ['notices.createdAt', 'notices.id'],
+  present: presentNotices,
+};
 
 const noticesOfJobs = (db, jobIds) =>
   db.selectFrom('notices').selectAll().where('jobId', 'in', jobIds);
@@ -112,14 +119,3 @@ export async function noticesAbout(context, jobId) {
     .execute();
   return presentNotices(context, rows);
 }
-
-export const openNotices = (context, ids) =>
-  visibleRows(context, 'notices', { ids }).selectAll('notices');
-
-// OLD
-export const noticesFeed = {
-  table: 'notices',
-  shape: noticeShape,
-  queries: (context) => [openNotices(context)],
-  present: presentNotices,
-};

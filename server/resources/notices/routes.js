@@ -1,21 +1,16 @@
 import { form, instant } from '../../../rules/fields.js';
-import { list, record, shaped, string } from '../../http/shapes.js';
+import { record, shaped, string } from '../../http/shapes.js';
 import { tellOffice } from '../../sync/officeEvents.js';
+import { listRoute, recordsFrom, workerRows } from '../lists.js';
 import { endNotice } from './changes.js';
-import { noticeShape, openNotices, presentNotices } from './queries.js';
+import { NOTICES } from './queries.js';
+
+export const lists = [NOTICES];
 
 export const worker = [
-  {
-    method: 'GET',
-    path: '/notices',
+  listRoute(NOTICES, {
     summary: 'The office’s changes to her jobs that she has not yet seen, oldest first',
-    reply: list(noticeShape),
-    handle: async (context) =>
-      presentNotices(
-        context,
-        await openNotices(context).orderBy('createdAt').orderBy('id').execute(),
-      ),
-  },
+  }),
 ];
 
 export const writes = [
@@ -28,14 +23,12 @@ export const writes = [
     reply: record({ id: string }),
     async apply(context) {
       const { params, body } = context;
-      const [notice] = await presentNotices(
-        context,
-        await openNotices(context, [params.id]).execute(),
-      );
+      const rows = workerRows(context, NOTICES, { ids: [params.id] }).execute();
+      const [notice] = await recordsFrom(context, NOTICES, rows);
       const isNewer = body.updatedAt && body.updatedAt < notice?.updatedAt;
       if (notice && !isNewer) {
         await endNotice(context, notice.id);
-        await tellOffice(context, 'notice_seen', shaped(noticeShape, notice));
+        await tellOffice(context, 'notice_seen', shaped(NOTICES.shape, notice));
       }
       return { id: params.id };
     },

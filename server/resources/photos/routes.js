@@ -1,24 +1,22 @@
 import { sql } from 'kysely';
 import { POSITION_HEADER } from '../../../rules/feed.js';
 import { day, form, id, oneOf, required } from '../../../rules/fields.js';
-import { byFields } from '../../../rules/order.js';
 import { PARENT_TYPES, photoForm } from '../../../rules/photos.js';
 import { whereGiven } from '../../db/queries.js';
 import { JPEG, takeUpload, uploading } from '../../files/upload.js';
 import { paged, pageFields, rangeFields } from '../../http/lists.js';
 import { boolean, extended, list, record, string } from '../../http/shapes.js';
-import { workerName } from '../memberships/queries.js';
 import { tellOffice } from '../../sync/officeEvents.js';
+import { listRoute } from '../lists.js';
+import { workerName } from '../memberships/queries.js';
 import { forgetNamedPhoto } from '../proof/named.js';
 import { isProof } from '../proof/queries.js';
-import { allPhotos, herPhotos, photoById, photoShape, withUrl } from './queries.js';
+import { allPhotos, photoById, PHOTOS, photoShape, withUrl } from './queries.js';
 import { savePhoto } from './saving.js';
 
 export { viewer } from './viewing.js';
 
 const filters = { parentType: oneOf(PARENT_TYPES), parentId: id(), jobId: id() };
-const matching = (photos, { parentType, parentId, jobId }) =>
-  whereGiven(photos, { parentType, parentId, jobId });
 
 const placeOfPhoto =
   sql`(select name from properties where properties.id = coalesce(photos."propertyId",
@@ -27,6 +25,8 @@ const placeOfPhoto =
   (select "propertyId" from tickets where tickets.id = photos."parentId")))`.as('propertyName');
 
 const proofMark = sql`exists (select 1 from jobs where ${isProof('photos')})`.as('isProof');
+
+export const lists = [PHOTOS];
 
 export const worker = [
   {
@@ -47,22 +47,10 @@ export const worker = [
       return withUrl(context, photo);
     },
   },
-  {
-    method: 'GET',
-    path: '/photos',
+  listRoute(PHOTOS, {
     summary: 'The photos of her jobs on these days, and of her tickets',
-    query: form({ ...filters, ...rangeFields, ticketsFrom: day() }),
-    reply: list(photoShape),
-    async handle(context) {
-      const { from, to, ticketsFrom } = context.query;
-      const queries = herPhotos(context, { from, to, ticketsFrom: ticketsFrom ?? from });
-      const lists = await Promise.all(queries.map((it) => matching(it, context.query).execute()));
-      return lists
-        .flat()
-        .sort(byFields('takenAt', 'id'))
-        .map((it) => withUrl(context, it));
-    },
-  },
+    query: { ...filters, ...rangeFields, ticketsFrom: day() },
+  }),
 ];
 
 export const writes = [
@@ -95,7 +83,8 @@ export const office = [
     ),
     async handle(context) {
       const { db, companyId, query } = context;
-      const newest = matching(allPhotos(db), query)
+      const { parentType, parentId, jobId } = query;
+      const newest = whereGiven(allPhotos(db), { parentType, parentId, jobId })
         .select([workerName('photos', 'userId').as('workerName'), placeOfPhoto, proofMark])
         .where('companyId', '=', companyId)
         .orderBy('createdAt', 'desc')

@@ -10,7 +10,7 @@ import { tapTime } from '../../sync/tapTime.js';
 import { billJob } from '../invoices/billing.js';
 import { offerAtTap } from '../jobs/assignments.js';
 import { companyJob } from '../jobs/queries.js';
-import { herTicket } from '../tickets/queries.js';
+import { workerTicket } from '../tickets/queries.js';
 import { photoById, photoShape, withUrl } from './queries.js';
 
 const RECORD_TABLES = { incident: 'incidents', supply: 'supply_lines', extra: 'extras' };
@@ -30,7 +30,7 @@ async function offerOfPhoto(context, job, { offerId, propertyId, takenAt }) {
 async function ownParent(context, sent) {
   const { db, userId, companyId } = context;
   const { parentType, parentId: id } = sent;
-  if (parentType === 'ticket') return void (await herTicket(context, id));
+  if (parentType === 'ticket') return void (await workerTicket(context, id));
   if (parentType === 'job') {
     const job = await companyJob(db, { companyId, id });
     return { job, jobId: id, ...(await offerOfPhoto(context, job, sent)) };
