@@ -1,6 +1,7 @@
 // She sees what she is deciding on, and can change her mind.
 import { historyOf, HOUR } from '../server/test/support/company.js';
-import { expect, officeSees, SLOW_LINK, test } from './support/fixtures.js';
+import { HOUSE, test } from './support/crew.js';
+import { expect, officeSees, SLOW_LINK } from './support/fixtures.js';
 import { inspect } from './support/inspection.js';
 
 const DAY = 24 * HOUR;
@@ -10,19 +11,18 @@ test.use(SLOW_LINK);
 
 test('offers of several days are answered in one list, one tap each, with their addresses', async ({
   app,
-  page,
   office,
-  worker,
+  crew,
 }) => {
   const jobs = [
-    await office.assignAt(worker, 'Loft', { startsIn: 9 * DAY, payCents: 18000 }),
-    await office.assignAt(worker, 'Barn', { startsIn: 9 * DAY + HOUR / 2 }),
-    await office.assignAt(worker, 'Mill', { startsIn: 20 * DAY }),
+    await crew.offer('Loft', { startsIn: 9 * DAY, payCents: 18000 }),
+    await crew.offer('Barn', { startsIn: 9 * DAY + HOUR / 2 }),
+    await crew.offer('Mill', { startsIn: 20 * DAY }),
   ];
-  await app.signIn(worker);
+  await crew.signIn();
   await app.openToAnswer();
   await expect(app.group('Loft')).toContainText('1 Test Street');
-  await inspect(page, 'to-answer');
+  await inspect(app.page, 'to-answer');
   await app.goOffline();
   for (const name of ['Loft', 'Barn', 'Mill']) await app.tap('answer.accept', app.group(name));
   await expect(app.button(app.t('common.undo'))).toHaveCount(3);
@@ -38,23 +38,22 @@ test('offers of several days are answered in one list, one tap each, with their 
 
 test('online, an Accept is held for Undo, on disk, and her next step sends it', async ({
   app,
-  page,
   office,
-  worker,
+  crew,
 }) => {
   const [undone, kept, started] = [
-    await office.assignAt(worker, 'Loft'),
-    await office.assignAt(worker, 'Barn', { startsIn: 3 * HOUR }),
-    await office.assignAt(worker, 'Mill', { startsIn: 5 * HOUR }),
+    await crew.offer('Loft'),
+    await crew.offer('Barn', { startsIn: 3 * HOUR }),
+    await crew.offer('Mill', { startsIn: 5 * HOUR }),
   ];
-  await app.signIn(worker);
+  await crew.signIn();
   await app.tap('answer.accept', app.group('Loft'));
   await expect(app.text(app.t('delivery.unsent'), app.group('Loft'))).toBeVisible();
-  await page.screenshot({ path: test.info().outputPath('held.png') });
+  await app.page.screenshot({ path: test.info().outputPath('held.png') });
   await app.tap('common.undo');
   await app.tap('answer.accept', app.group('Barn'));
   await expect(app.button(app.t('common.undo'), app.group('Barn'))).toBeVisible();
-  await page.reload();
+  await app.page.reload();
   await officeSees(office, kept, { status: 'accepted' });
   expect((await office.job(undone)).history).toEqual([]);
 
@@ -67,34 +66,33 @@ test('online, an Accept is held for Undo, on disk, and her next step sends it', 
 
 test('a held Accept leaves at once when the app leaves the foreground', async ({
   app,
-  page,
   office,
-  worker,
+  crew,
 }) => {
-  const job = await office.assign(worker);
-  await page.clock.install();
-  await app.signIn(worker);
+  const job = await crew.offer();
+  await app.page.clock.install();
+  await crew.signIn();
   await expect(app.text(app.t('status.pending'))).toBeVisible();
   await app.tap('answer.accept');
   await expect(app.button(app.t('common.undo'))).toBeVisible();
   // With the clock stopped, the hold cannot run out by itself.
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
-  await page.evaluate(() => {
+  await app.page.clock.pauseAt(await app.page.evaluate(() => Date.now() + 1000));
+  await app.page.evaluate(() => {
     Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
     document.dispatchEvent(new Event('visibilitychange'));
   });
   await officeSees(office, job, { status: 'accepted' });
 });
 
-test('starting another day’s job asks first', async ({ app, page, office, worker }) => {
-  const job = await office.assign(worker, { startsIn: 7 * DAY });
-  await app.signIn(worker);
+test('starting another day’s job asks first', async ({ app, office, crew }) => {
+  const job = await crew.offer(HOUSE, { startsIn: 7 * DAY });
+  await crew.signIn();
   await app.openToAnswer();
   await app.tap('answer.accept');
-  await app.openJob('Test House');
+  await app.openJob(HOUSE);
   await app.tap('job.start');
   await expect(app.dialog()).toContainText(app.t('ask.start.title'));
-  await inspect(page, 'start');
+  await inspect(app.page, 'start');
   await app.tap('common.cancel');
   await officeSees(office, job, { status: 'accepted' });
   await app.tap('job.start');
@@ -104,28 +102,27 @@ test('starting another day’s job asks first', async ({ app, page, office, work
 
 test('“I can’t make it” needs a reason, waits offline, and leaves the job hers', async ({
   app,
-  page,
   office,
-  worker,
+  crew,
 }) => {
-  const job = await worker.step(await office.assign(worker), 'accepted');
-  await app.signIn(worker);
-  await app.openJob('Test House');
+  const job = await crew.accepted();
+  await crew.signIn();
+  await app.openJob(HOUSE);
   await app.goOffline();
-  await inspect(page, 'accepted');
+  await inspect(app.page, 'accepted');
   await app.tap('release.open');
   await app.tap('release.send');
   await expect(app.dialog()).toContainText(app.t('errors.reason_required_reason'));
   await app.choose(app.t('answer.ill'));
-  await inspect(page, 'release');
+  await inspect(app.page, 'release');
   await app.tap('release.send');
   await expect(app.dialog()).toHaveCount(0);
 
   await app.restartOffline();
-  const card = app.group('Test House');
+  const card = app.group(HOUSE);
   await expect(card).toContainText(app.t('release.stillHers'));
   await expect(card).toContainText(app.t('delivery.unsent'));
-  await inspect(page, 'asked');
+  await inspect(app.page, 'asked');
   await app.restoreApi();
   await officeSees(office, job, { status: 'accepted', releaseReason: app.t('answer.ill') });
   await expect(app.text(app.t('delivery.sent'), card)).toBeVisible();
@@ -133,27 +130,124 @@ test('“I can’t make it” needs a reason, waits offline, and leaves the job 
   await expect(card).not.toContainText(app.t('release.stillHers'));
 });
 
+test('she takes back “I can’t make it” with no signal, and a raise is no answer to it', async ({
+  app,
+  office,
+  crew,
+}) => {
+  const job = await crew.accepted(HOUSE, { payCents: 10000 });
+  await crew.worker.post(`/jobs/${job.id}/release-request`, {
+    reason: 'ill',
+    updatedAt: job.updatedAt,
+  });
+  await office.change(job, { payCents: 12000 });
+  await crew.signIn();
+  await expect(app.notice(HOUSE)).toContainText(app.t('notice.releaseWaiting'));
+  await expect(app.notice(HOUSE)).not.toContainText(app.t('notice.stillYours'));
+  await app.tap('notice.gotIt');
+  await app.goOffline();
+  await inspect(app.page, 'can-take-back');
+  await app.tap('release.takeBack');
+  await expect(app.group(HOUSE)).toContainText(
+    `${app.t('writes.releaseWithdrawn')} · ${app.t('delivery.unsent')}`,
+  );
+  await expect(app.group(HOUSE)).not.toContainText(app.t('release.stillHers'));
+  await app.setOffline(false);
+  await officeSees(office, job, { status: 'accepted', releaseReason: null });
+});
+
+test('the Decline dialog shows a change at once, and keeps her text', async ({
+  app,
+  office,
+  crew,
+}) => {
+  const job = await crew.signInToOffer({ payCents: 10000 });
+  await app.tap('answer.decline');
+  await app.field('declineReason').fill('Too far');
+  await office.change(job, { payCents: 11000, end: new Date(Date.parse(job.end) + HOUR) });
+  await expect(app.dialog()).toContainText(app.t('notice.changed'));
+  await expect(app.dialog()).toContainText(/100.00.*110.00/);
+  await inspect(app.page, 'changed-meanwhile');
+  await app.tap('answer.decline', app.dialog());
+  await officeSees(office, job, { status: 'declined', declineReason: 'Too far' });
+});
+
+test('the Decline dialog says that the job was cancelled, and sends nothing', async ({
+  app,
+  office,
+  crew,
+}) => {
+  const job = await crew.signInToOffer();
+  await app.tap('answer.decline');
+  await office.cancel(job);
+  await expect(app.dialog()).toContainText(app.t('notice.cancelled'));
+  await expect(app.button(app.t('answer.decline'), app.dialog())).toBeDisabled();
+});
+
+test('a Decline that crossed a raise asks her again, with her reason kept', async ({
+  app,
+  office,
+  crew,
+}) => {
+  const job = await crew.signInToOffer({ payCents: 10000 });
+  await app.goOffline();
+  await app.decline(HOUSE, 'Pay too low');
+  await office.change(job, { payCents: 20000 });
+  await app.setOffline(false);
+  await expect(app.notice(HOUSE)).toContainText(app.t('notice.raised'));
+  await expect(app.notice(HOUSE)).toContainText(app.t('delivery.refused'));
+  await inspect(app.page, 'raise-crossed');
+  await app.tap('answer.decline', app.notice(HOUSE));
+  await expect(app.field('declineReason')).toHaveValue('Pay too low');
+});
+
+test('another company’s offer is pointed out, and is one tap away', async ({
+  app,
+  crew,
+  addCompany,
+}) => {
+  const other = await addCompany({ name: 'Other Company' });
+  await other.assignAt(await crew.signInToBoth(other), 'Barn', { startsIn: 3 * DAY });
+  const row = app.button(app.t('schedule.otherCompany', { name: 'Other Company', count: 1 }));
+  await expect(row).toBeVisible();
+  await app.openToAnswer();
+  await inspect(app.page, 'other-company');
+  await row.click();
+  await expect(app.button(app.t('answer.accept'), app.group('Barn'))).toBeVisible();
+});
+
+test('To answer holds an offer of 70 days ago, and names another year', async ({ app, crew }) => {
+  await crew.offer('Barn', { startsIn: -70 * DAY });
+  const far = await crew.offer('Mill', { startsIn: 367 * DAY });
+  await crew.signIn();
+  await app.openToAnswer();
+  await expect(app.group('Barn')).toContainText(app.t('schedule.overdue'));
+  await expect(app.group('Mill')).toContainText(far.day.slice(0, 4));
+});
+
 test('an overnight job shows on both its days, and an unfinished one is pointed out today', async ({
   app,
-  page,
-  locale,
   office,
-  worker,
+  crew,
+  locale,
 }) => {
-  const night = await office.underWay(worker, { start: fromNow(-14 * HOUR), end: fromNow(HOUR) });
-  await worker.step(await office.assignAt(worker, 'Barn', { startsIn: -3 * DAY }), 'accepted');
-  await app.signIn(worker);
+  const night = await office.underWay(crew.worker, {
+    start: fromNow(-14 * HOUR),
+    end: fromNow(HOUR),
+  });
+  await crew.accepted('Barn', { startsIn: -3 * DAY });
+  await crew.signIn();
   const weekday = (day) =>
     new Date(day).toLocaleDateString(locale, { weekday: 'short', timeZone: 'UTC' });
-  await expect(app.group('Test House')).toContainText(
+  await expect(app.group(HOUSE)).toContainText(
     new RegExp(`${weekday(night.day)}.* – ${weekday(night.lastDay)}`, 'i'),
   );
-  await inspect(page, 'overnight');
-  await page.getByRole('button', { name: app.t('schedule.unfinished', { count: 1 }) }).click();
+  await inspect(app.page, 'overnight');
+  await app.page.getByRole('button', { name: app.t('schedule.unfinished', { count: 1 }) }).click();
   await expect(app.group(app.t('job.title'))).toContainText('Barn');
   await app.tap('common.back');
 
-  await worker.step(await office.assignAt(worker, 'Mill', { startsIn: -5 * DAY }), 'accepted');
+  await crew.accepted('Mill', { startsIn: -5 * DAY });
   await app.button(app.t('schedule.unfinished', { count: 2 })).click();
   await expect(app.group('Mill')).toBeVisible();
   await app.tap('common.back');
@@ -165,10 +259,9 @@ test('an overnight job shows on both its days, and an unfinished one is pointed 
 test('a quick reason keeps what she typed, and a pasted tab keeps words apart', async ({
   app,
   office,
-  worker,
+  crew,
 }) => {
-  const job = await office.assign(worker);
-  await app.signIn(worker);
+  const job = await crew.signInToOffer();
   await app.tap('answer.decline');
   await app.field('declineReason').fill('Bus\tstrike');
   await app.choose(app.t('answer.ill'));

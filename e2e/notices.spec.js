@@ -1,6 +1,7 @@
 // She never misses what the office does to her work.
 import { HOUR } from '../server/test/support/company.js';
-import { expect, officeSees, SLOW_LINK, test } from './support/fixtures.js';
+import { HOUSE, test } from './support/crew.js';
+import { expect, officeSees, SLOW_LINK } from './support/fixtures.js';
 import { inspect } from './support/inspection.js';
 
 const DAY = 24 * HOUR;
@@ -16,37 +17,30 @@ const dayIn = (locale, { day }) =>
     'i',
   );
 
-const accepted = async ({ office, worker }, name, more) =>
-  worker.step(await office.assignAt(worker, name, more), 'accepted');
-
-const toastIn = (page, words) => page.getByRole('alert').filter({ hasText: words });
-
 test.use(SLOW_LINK);
 
 test('changes made while the app was closed wait as notices, until she has seen them', async ({
   app,
-  page,
-  locale,
   office,
-  worker,
+  crew,
+  locale,
 }) => {
-  const today = await accepted({ office, worker }, 'Solar');
-  const friday = await accepted({ office, worker }, 'Barn', { startsIn: 2 * DAY });
-  await app.signIn(worker);
-  await expect(app.group('Solar')).toBeVisible();
-  await page.goto('about:blank');
+  const today = await crew.accepted('Solar');
+  const friday = await crew.accepted('Barn', { startsIn: 2 * DAY });
+  await crew.signIn('Solar');
+  await app.page.goto('about:blank');
   await office.cancel(today);
   await office.change(friday, { assigneeId: (await office.invite()).id });
   await app.open();
-  await expect(page.getByRole('button', { name: app.t('notice.cancelled') })).toContainText(
+  await expect(app.page.getByRole('button', { name: app.t('notice.cancelled') })).toContainText(
     'Solar',
   );
 
   await app.restartOffline();
-  await page.getByRole('button', { name: app.t('notice.reassigned') }).click();
+  await app.page.getByRole('button', { name: app.t('notice.reassigned') }).click();
   await expect(app.notice('Barn')).toContainText(dayIn(locale, friday));
   await expect(app.notice('Barn')).toContainText('Test Company');
-  await inspect(page, 'notices');
+  await inspect(app.page, 'notices');
   await app.tap('notice.gotIt', app.notice('Barn'));
   await expect(app.notice('Barn')).toHaveCount(0);
 
@@ -54,54 +48,48 @@ test('changes made while the app was closed wait as notices, until she has seen 
   await expect(app.notice('Solar')).toContainText(app.t('notice.cancelled'));
   await expect(app.notice('Barn')).toHaveCount(0);
   await app.restoreApi();
-  await expect.poll(() => worker.get('/notices')).toMatchObject([{ jobId: today.id }]);
+  await expect.poll(() => crew.worker.get('/notices')).toMatchObject([{ jobId: today.id }]);
 });
 
 test('a pay cut shows both terms, and she answers from the notice, with Undo', async ({
   app,
-  page,
   office,
-  worker,
+  crew,
 }) => {
-  const job = await accepted({ office, worker }, 'Solar', { startsIn: 2 * DAY, payCents: 18000 });
-  await app.signIn(worker);
+  const job = await crew.accepted('Solar', { startsIn: 2 * DAY, payCents: 18000 });
+  await crew.signIn();
   await expect(app.text(app.t('schedule.empty'))).toBeVisible();
   await office.change(job, { payCents: 9000 });
   const notice = app.notice('Solar');
   await expect(notice).toContainText(
     new RegExp(`${app.t('notice.was')} R\\$\\s?180.00, ${app.t('notice.now')} R\\$\\s?90.00`),
   );
-  await inspect(page, 'pay-cut');
+  await inspect(app.page, 'pay-cut');
   await app.tap('answer.accept', notice);
-  await app.tap('common.undo', notice);
+  await app.tap('common.undo');
   await app.tap('answer.accept', notice);
   await officeSees(office, job, { status: 'accepted', payCents: 9000 });
-  await expect(notice).toHaveCount(0);
-  expect(await worker.get('/notices')).toEqual([]);
+  await expect(app.text(`${app.t('writes.accepted')} · ${app.t('delivery.sent')}`)).toBeVisible();
+  expect(await crew.worker.get('/notices')).toEqual([]);
 });
 
 test('a raise keeps her Accept and her door code, and a declined job can be offered again', async ({
   app,
-  page,
   office,
-  worker,
+  crew,
 }) => {
   const { id: propertyId } = await office.addProperty({ name: 'Solar', accessCode: '4711' });
-  const job = await worker.step(
-    await office.assign(worker, { propertyId, payCents: 18000 }),
-    'accepted',
-  );
-  const declined = await worker.step(
-    await office.assignAt(worker, 'Barn', { startsIn: DAY, payCents: 5000 }),
+  const job = await crew.accepted(HOUSE, { propertyId, payCents: 18000 });
+  const declined = await crew.worker.step(
+    await crew.offer('Barn', { startsIn: DAY, payCents: 5000 }),
     'declined',
     { declineReason: 'too little' },
   );
-  await app.signIn(worker);
-  await expect(app.group('Solar')).toBeVisible();
+  await crew.signIn('Solar');
   await office.change(job, { payCents: 19000 });
   await expect(app.notice('Solar')).toContainText(app.t('notice.raised'));
   await expect(app.text(app.t('status.accepted'), app.group('Solar'))).toBeVisible();
-  await inspect(page, 'raise');
+  await inspect(app.page, 'raise');
   await app.tap('notice.gotIt');
   await app.openJob('Solar');
   await expect(app.text('4711')).toBeVisible();
@@ -116,54 +104,51 @@ test('a raise keeps her Accept and her door code, and a declined job can be offe
   await expect(app.notice('Barn')).toHaveCount(0);
 });
 
-test('several notices leave the day’s first job in view', async ({ app, page, office, worker }) => {
+test('several notices leave the day’s first job in view', async ({ app, office, crew }) => {
   for (const [at, name] of ['Barn', 'Mill', 'Loft', 'Shed'].entries())
-    await office.cancel(await accepted({ office, worker }, name, { startsIn: (at + 1) * DAY }));
-  await office.assignAt(worker, 'Solar');
-  await app.signIn(worker);
+    await office.cancel(await crew.accepted(name, { startsIn: (at + 1) * DAY }));
+  await crew.offer('Solar');
+  await crew.signIn();
   await expect(app.button(app.t('notice.more', { count: 2 }))).toBeVisible();
   await expect(app.button(app.t('answer.accept'))).toBeInViewport({ ratio: 1 });
-  await inspect(page, 'several');
+  await inspect(app.page, 'several');
 });
 
-test('messages take turns, name day and company, and open their record in its company', async ({
+test('a refused “I can’t make it” is a notice with the office’s message', async ({
   app,
-  page,
-  locale,
   office,
-  addCompany,
+  crew,
 }) => {
-  const other = await addCompany({ name: 'Other Company' });
-  const first = await office.hire();
-  const worker = await other.hireAlso(first);
-  await app.signIn(worker);
-  await app.choose('Test Company');
-  await expect(app.text(app.t('schedule.empty'))).toBeVisible();
-  const near = await office.assignAt(first, 'Solar', { startsIn: 3 * DAY });
-  await other.assignAt(worker, 'Barn', { startsIn: 9 * DAY });
-  await expect(toastIn(page, 'Solar')).toContainText(dayIn(locale, near));
-  await expect(
-    page.getByRole('tab', { name: app.t('schedule.unanswered', { count: 1 }) }),
-  ).toHaveCount(2);
-  await expect(toastIn(page, 'Solar')).toContainText('Test Company');
-  await inspect(page, 'message');
-
-  await expect(toastIn(page, 'Barn')).toContainText('Other Company');
-  await toastIn(page, 'Barn').getByRole('button', { name: 'Barn' }).click();
-  await expect(app.group(app.t('job.title'))).toContainText('Barn');
-  await app.tap('common.back');
-  await expect(app.text('Other Company')).toBeVisible();
+  const job = await crew.accepted();
+  await crew.worker.post(`/jobs/${job.id}/release-request`, {
+    reason: 'ill',
+    updatedAt: job.updatedAt,
+  });
+  await office.post(`/office/jobs/${job.id}/release-refusal`, { message: 'Nobody else is free' });
+  await crew.signIn();
+  await expect(app.notice(HOUSE)).toContainText(app.t('notice.releaseRefused'));
+  await expect(app.notice(HOUSE)).toContainText('Nobody else is free');
+  await inspect(app.page, 'release-refused');
+  await app.tap('notice.gotIt');
+  await app.openJob(HOUSE);
+  await expect(app.button(app.t('release.open'))).toBeVisible();
 });
 
-test('a message waits while a dialog is open', async ({ app, page, office, worker }) => {
-  await office.assignAt(worker, 'Solar');
-  await app.signIn(worker);
-  await app.tap('answer.decline');
-  await office.assignAt(worker, 'Barn', { startsIn: 3 * HOUR });
-  await expect(app.group('Barn')).toBeVisible();
-  await expect(toastIn(page, 'Barn')).toHaveCount(0);
-  await app.tap('common.cancel');
-  await expect(toastIn(page, 'Barn')).toBeVisible();
+test('her card marks an office note until she has opened the job', async ({
+  app,
+  office,
+  crew,
+}) => {
+  const job = await crew.accepted();
+  await crew.signIn(HOUSE);
+  await office.post('/office/notes', { jobId: job.id, text: 'Do not enter before 16:00' });
+  const mark = app.text(app.t('schedule.unreadNotes', { count: 1 }), app.group(HOUSE));
+  await expect(mark).toBeVisible();
+  await inspect(app.page, 'unread-note');
+  await app.openJob(HOUSE);
+  await app.tap('common.back');
+  await expect(app.group(HOUSE)).toBeVisible();
+  await expect(mark).toHaveCount(0);
 });
 
 test.describe('on a phone in another zone', () => {

@@ -1,27 +1,24 @@
 // What the app says of a write is true, and says which write it means.
-import { HOUR } from '../server/test/support/company.js';
-import { answering, expect, officeSees, SLOW_LINK, test } from './support/fixtures.js';
+import { HOUSE, test } from './support/crew.js';
+import { answering, expect, officeSees, SLOW_LINK } from './support/fixtures.js';
 import { inspect } from './support/inspection.js';
 
-const NAME = 'Test House';
 const unavailable = answering(503, { code: 'unavailable' });
 
 test.use(SLOW_LINK);
 
 test('an Accept whose reply was lost is never called unsent, and Discard does not hide it', async ({
   app,
-  page,
   office,
-  worker,
+  crew,
 }) => {
-  const job = await office.assign(worker);
-  await app.signIn(worker);
-  const card = app.group(NAME);
+  const job = await crew.signInToOffer();
+  const card = app.group(HOUSE);
   await expect(card).toBeVisible();
-  await page.route('**/me/changes?*', unavailable);
-  await page.reload();
-  await page.route('**/status', unavailable);
-  await page.route('**/status', (route) => route.fetch().then(() => unavailable(route)), {
+  await app.page.route('**/me/changes?*', unavailable);
+  await app.page.reload();
+  await app.page.route('**/status', unavailable);
+  await app.page.route('**/status', (route) => route.fetch().then(() => unavailable(route)), {
     times: 1,
   });
   await app.tap('answer.accept');
@@ -29,17 +26,17 @@ test('an Accept whose reply was lost is never called unsent, and Discard does no
   await expect(card).toContainText(app.t('delivery.stuck') + app.t('delivery.mayHaveIt'), {
     timeout: 30_000,
   });
-  await inspect(page, 'stuck');
+  await inspect(app.page, 'stuck');
 
   await app.banner().click();
   await app.tap('outbox.sendNow');
   await expect(app.text(app.t('outbox.serverFailing'))).toBeVisible();
   await app.tap('common.discard');
   await app.tap('common.discard', app.dialog());
-  await expect(app.notice(NAME)).toContainText(app.t('delivery.unsure'));
-  await page.unroute('**/me/changes?*');
+  await expect(app.notice(HOUSE)).toContainText(app.t('delivery.unsure'));
+  await app.page.unroute('**/me/changes?*');
   await app.tap('outbox.sendNow');
-  await expect(app.text(app.t('delivery.sent'), app.notice(NAME))).toBeVisible();
+  await expect(app.text(app.t('delivery.sent'), app.notice(HOUSE))).toBeVisible();
   await app.tap('common.back');
   await expect(app.text(app.t('status.accepted'), card)).toBeVisible();
   await expect(app.text(app.t('delivery.sent'), card)).toBeVisible();
@@ -47,33 +44,25 @@ test('an Accept whose reply was lost is never called unsent, and Discard does no
 
 test('a Decline that lost to her other phone’s Accept is named as what failed', async ({
   app,
-  page,
-  office,
-  worker,
+  crew,
 }) => {
-  const job = await office.assign(worker);
-  await app.signIn(worker);
-  await expect(app.group(NAME)).toBeVisible();
+  const job = await crew.signInToOffer();
   await app.goOffline();
-  await app.decline(NAME, 'changed my mind');
-  await worker.step(job, 'accepted');
+  await app.decline(HOUSE, 'changed my mind');
+  await crew.worker.step(job, 'accepted');
   await app.setOffline(false);
   await expect(
-    app.text(`${app.t('writes.declined')} · ${app.t('delivery.refused')}`, app.group(NAME)),
+    app.text(`${app.t('writes.declined')} · ${app.t('delivery.refused')}`, app.group(HOUSE)),
   ).toBeVisible();
-  await expect(app.text(app.t('status.accepted'), app.group(NAME))).toBeVisible();
-  await inspect(page, 'other-phone');
+  await expect(app.text(app.t('status.accepted'), app.group(HOUSE))).toBeVisible();
+  await inspect(app.page, 'other-phone');
 });
 
 test('Send now says that there is no connection, and an Undo is not “All sent”', async ({
   app,
-  page,
-  office,
-  worker,
+  crew,
 }) => {
-  await office.assign(worker);
-  await app.signIn(worker);
-  await expect(app.group(NAME)).toBeVisible();
+  await crew.signInToOffer();
   await app.goOffline();
   await app.tap('answer.accept');
   await app.banner().click();
@@ -93,22 +82,19 @@ test('Send now says that there is no connection, and an Undo is not “All sent�
   });
   await app.setOffline(false);
   await expect(app.banner()).toContainText(app.t('banner.synced', { when: '' }));
-  expect(await page.evaluate(() => window.said)).not.toContain(app.t('banner.allSent'));
+  expect(await app.page.evaluate(() => window.said)).not.toContain(app.t('banner.allSent'));
 });
 
 test('outbox rows say what they are, and Undo says what goes with it', async ({
   app,
-  page,
   office,
+  crew,
   addCompany,
 }) => {
-  const first = await office.hire();
-  const worker = await (await addCompany({ name: 'Other Company' })).hireAlso(first);
   await office.post('/office/catalog-items', { name: 'Soap', kind: 'supply' });
-  const job = await office.assign(first, { startsIn: HOUR });
-  await app.signIn(worker);
-  await app.choose('Test Company');
-  await app.openJob(NAME);
+  const job = await crew.offer();
+  await crew.signInToBoth(await addCompany({ name: 'Other Company' }));
+  await app.openJob(HOUSE);
   await expect(app.text(app.t('photos.empty'))).toBeVisible();
   await app.goOffline();
   await app.tap('answer.accept', app.group(app.t('job.title')));
@@ -120,7 +106,7 @@ test('outbox rows say what they are, and Undo says what goes with it', async ({
   await app.tap('common.back');
   await app.tap('extras.add');
   await app.field('description').fill('Cleaned the oven');
-  await page.getByRole('textbox', { name: 'BRL' }).fill('25');
+  await app.page.getByRole('textbox', { name: 'BRL' }).fill('25');
   await app.attachPhoto();
   await app.tap('common.submit');
   await expect(app.group(app.t('extras.title'))).toContainText('Cleaned the oven');
@@ -130,11 +116,11 @@ test('outbox rows say what they are, and Undo says what goes with it', async ({
   const supply = `${app.t('writes.supply')} · 3 × Soap · ${app.t('supplyAction.request')}`;
   await expect(app.text(supply)).toBeVisible();
   await expect(
-    page.getByText(new RegExp(`^${app.t('writes.extra')} · R\\$\\s?25.00$`)),
+    app.page.getByText(new RegExp(`^${app.t('writes.extra')} · R\\$\\s?25.00$`)),
   ).toBeVisible();
-  await expect(page.getByText(/^Test House · .* · Test Company$/)).toHaveCount(5);
+  await expect(app.page.getByText(/^Test House · .* · Test Company$/)).toHaveCount(5);
   await app.text(app.t('outbox.photosOf.extra')).scrollIntoViewIfNeeded();
-  await inspect(page, 'outbox');
+  await inspect(app.page, 'outbox');
 
   const undo = app.button(app.t('common.undo'));
   await undo.last().click();
@@ -143,7 +129,7 @@ test('outbox rows say what they are, and Undo says what goes with it', async ({
   await expect(app.text(app.t('outbox.photosOf.extra'))).toHaveCount(0);
   await undo.first().click();
   await expect(app.dialog()).toContainText(app.t('writes.in_progress'));
-  await inspect(page, 'undo');
+  await inspect(app.page, 'undo');
   await app.tap('ask.undo.label', app.dialog());
   await expect(undo).toHaveCount(1);
   await app.restoreApi();

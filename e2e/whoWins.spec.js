@@ -2,14 +2,12 @@
 import { historyOf, HOUR } from '../server/test/support/company.js';
 import { submitPage } from '../server/client/worker.js';
 import { overNetwork } from '../server/client/transport.js';
-import { expect, officeSees, SLOW_LINK, test } from './support/fixtures.js';
-
-const NAME = 'Test House';
+import { HOUSE, test } from './support/crew.js';
+import { expect, officeSees, SLOW_LINK } from './support/fixtures.js';
 
 /** She answers with no signal, `meanwhile` happens, and the signal returns. */
-async function answerOffline({ app, worker }, meanwhile, answer = () => app.tap('answer.accept')) {
-  if (worker) await app.signIn(worker);
-  await expect(app.group(NAME)).toBeVisible();
+async function answerOffline(app, meanwhile, answer = () => app.tap('answer.accept')) {
+  await expect(app.group(HOUSE)).toBeVisible();
   await app.goOffline();
   await answer();
   await expect(app.text(app.t('delivery.unsent'))).toBeVisible();
@@ -18,12 +16,12 @@ async function answerOffline({ app, worker }, meanwhile, answer = () => app.tap(
 }
 
 async function saysNotDelivered(app, cause) {
-  await expect(app.notice(NAME)).toContainText(app.t('delivery.refused'));
-  await expect(app.notice(NAME)).toContainText(cause);
+  await expect(app.notice(HOUSE)).toContainText(app.t('delivery.refused'));
+  await expect(app.notice(HOUSE)).toContainText(cause);
 }
 
 const showsChip = (app, status) =>
-  expect(app.text(app.t(`status.${status}`), app.group(NAME))).toBeVisible();
+  expect(app.text(app.t(`status.${status}`), app.group(HOUSE))).toBeVisible();
 
 /** Changes her next write on its way, as an older or faulty app might have sent it. */
 const alterNextWrite = (page, change) =>
@@ -34,79 +32,77 @@ test.use(SLOW_LINK);
 test('row 1: an ended session returns to Sign-in with the number unsent', async ({
   app,
   office,
-  worker,
+  crew,
   server,
 }) => {
-  const job = await office.assign(worker);
-  await answerOffline({ app, worker }, async () => {
-    const { resetUrl } = await office.post(`/office/memberships/${worker.membershipId}/reset`);
+  const job = await crew.signInToOffer();
+  await answerOffline(app, async () => {
+    const { resetUrl } = await office.post(`/office/memberships/${crew.worker.membershipId}/reset`);
     await submitPage(overNetwork(server.url), resetUrl, { password: 'a new password' });
   });
   await expect(app.text(app.t('signIn.unsent', { count: 1 }))).toBeVisible();
-  await app.signIn({ ...worker, password: 'a new password' });
+  await app.signIn({ ...crew.worker, password: 'a new password' });
   await expect(app.text(app.t('delivery.sent'))).toBeVisible();
   expect(historyOf(await office.job(job))).toEqual(['accepted applied']);
 });
 
 test('row 2: a revoked company goes, and a notice lists its waiting items', async ({
   app,
-  page,
   office,
+  crew,
   addCompany,
 }) => {
   const other = await addCompany({ name: 'Other Company' });
-  const first = await office.hire();
-  const worker = await other.hireAlso(first);
-  await office.assign(worker);
-  await app.signIn(worker);
-  await app.choose('Test Company');
-  await answerOffline({ app }, () => office.revoke(first));
+  await crew.offer();
+  const there = await crew.signInToBoth(other);
+  await answerOffline(app, () => office.revoke(crew.worker));
   const notice = app.notice(app.t('notice.companyLost', { name: 'Test Company' }));
-  await expect(notice).toContainText(app.t('writes.accepted') + NAME);
+  await expect(notice).toContainText(app.t('writes.accepted') + HOUSE);
   await expect(app.text('Other Company')).toBeVisible();
 
-  await page.reload();
+  await app.page.reload();
   await app.tap('common.dismiss', notice);
   await expect(notice).toHaveCount(0);
-  await other.revoke(worker);
+  await other.revoke(there);
   await expect(app.field('email')).toBeVisible();
 });
 
-test('row 3: a repeated write shows nothing new', async ({ app, page, office, worker }) => {
-  const job = await office.assign(worker);
-  await page.route('**/status', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await answerOffline({ app, worker }, () => {});
+test('row 3: a repeated write shows nothing new', async ({ app, office, crew }) => {
+  const job = await crew.signInToOffer();
+  await app.page.route('**/status', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await answerOffline(app, () => {});
   await expect(app.text(app.t('delivery.sent'))).toBeVisible();
   expect(historyOf(await office.job(job))).toEqual(['accepted applied']);
 });
 
 test('row 4: a refused reason is not delivered, and her text is kept for editing', async ({
   app,
-  page,
   office,
-  worker,
+  crew,
 }) => {
-  const job = await office.assign(worker);
-  await alterNextWrite(page, (request) => ({
+  const job = await crew.signInToOffer();
+  await alterNextWrite(app.page, (request) => ({
     postData: { ...request.postDataJSON(), declineReason: 'x' },
   }));
   await answerOffline(
-    { app, worker },
+    app,
     () => {},
-    () => app.decline(NAME, 'my own words'),
+    () => app.decline(HOUSE, 'my own words'),
   );
   await saysNotDelivered(app, app.t('errors.reason_too_short', { min: 3 }));
-  await app.tap('common.edit', app.notice(NAME));
+  await app.tap('common.edit', app.notice(HOUSE));
   await expect(app.field('declineReason')).toHaveValue('my own words');
   await app.tap('common.save');
   await officeSees(office, job, { declineReason: 'my own words' });
-  await expect(app.notice(NAME)).toHaveCount(0);
+  await expect(app.notice(HOUSE)).toHaveCount(0);
 });
 
-test('row 5: an unknown job is not delivered', async ({ app, page, office, worker }) => {
-  const job = await office.assign(worker);
-  await alterNextWrite(page, (request) => ({ url: request.url().replace(job.id, 'unknown') }));
-  await answerOffline({ app, worker }, () => {});
+test('row 5: an unknown job is not delivered', async ({ app, crew }) => {
+  const job = await crew.signInToOffer();
+  await alterNextWrite(app.page, (request) => ({ url: request.url().replace(job.id, 'unknown') }));
+  await answerOffline(app, () => {});
   await saysNotDelivered(app, app.t('errors.not_found'));
   await showsChip(app, 'pending');
 });
@@ -114,40 +110,40 @@ test('row 5: an unknown job is not delivered', async ({ app, page, office, worke
 test('row 6: a job given to someone else goes, and a notice says why', async ({
   app,
   office,
-  worker,
+  crew,
 }) => {
-  const [job, colleague] = [await office.assign(worker), await office.invite()];
-  await answerOffline({ app, worker }, () => office.change(job, { assigneeId: colleague.id }));
+  const [job, colleague] = [await crew.signInToOffer(), await office.invite()];
+  await answerOffline(app, () => office.change(job, { assigneeId: colleague.id }));
   await saysNotDelivered(app, app.t('notice.reassigned'));
   await expect(app.text(app.t('schedule.empty'))).toBeVisible();
 });
 
 test('row 7: a cancelled job is read-only, with a notice that outlives a restart', async ({
   app,
-  page,
   office,
-  worker,
+  crew,
 }) => {
-  const job = await office.assign(worker);
-  await answerOffline({ app, worker }, () => office.cancel(job));
+  const job = await crew.signInToOffer();
+  await answerOffline(app, () => office.cancel(job));
   await saysNotDelivered(app, app.t('notice.cancelled'));
-  await page.reload();
+  await app.page.reload();
   await showsChip(app, 'cancelled');
-  await expect(app.group(NAME).getByRole('button')).toHaveCount(1);
+  await expect(app.group(HOUSE).getByRole('button')).toHaveCount(1);
   await app.tap('common.dismiss');
-  await expect(app.notice(NAME)).toHaveCount(0);
+  await expect(app.notice(HOUSE)).toHaveCount(0);
 });
 
-test('row 8: a changed job shows its new terms and asks again', async ({ app, office, worker }) => {
-  const job = await office.assign(worker, { payCents: 20000 });
+test('row 8: a changed job shows its new terms and asks again', async ({ app, office, crew }) => {
+  const job = await crew.signInToOffer({ payCents: 20000 });
   const end = new Date(Date.parse(job.end) + HOUR);
-  await answerOffline({ app, worker }, () => office.change(job, { end, payCents: 12345 }));
+  await answerOffline(app, () => office.change(job, { end, payCents: 12345 }));
   await saysNotDelivered(app, app.t('notice.changed'));
-  for (const card of [app.notice(NAME), app.group(NAME)])
+  await app.tap('steady.seeChange');
+  for (const card of [app.notice(HOUSE), app.group(HOUSE)])
     await expect(card).toContainText(/200.00.*123.45/);
-  await app.tap('answer.accept', app.notice(NAME));
-  await expect(app.text(app.t('delivery.sent'), app.group(NAME))).toBeVisible();
-  await expect(app.notice(NAME)).toHaveCount(0);
+  await app.tap('answer.accept', app.notice(HOUSE));
+  await expect(app.text(app.t('delivery.sent'), app.group(HOUSE))).toBeVisible();
+  await expect(app.notice(HOUSE)).toHaveCount(0);
   expect(historyOf(await office.job(job)).slice(1)).toEqual([
     'accepted job_changed',
     'accepted applied',
@@ -156,24 +152,19 @@ test('row 8: a changed job shows its new terms and asks again', async ({ app, of
 
 test('rows 9 and 10: the answer that her other phone also gave is simply sent', async ({
   app,
-  office,
-  worker,
+  crew,
 }) => {
-  const job = await office.assign(worker);
-  await answerOffline({ app, worker }, () => worker.step(job, 'accepted'));
+  const job = await crew.signInToOffer();
+  await answerOffline(app, () => crew.worker.step(job, 'accepted'));
   await expect(app.text(app.t('delivery.sent'))).toBeVisible();
-  await expect(app.notice(NAME)).toHaveCount(0);
+  await expect(app.notice(HOUSE)).toHaveCount(0);
 });
 
-test('row 11: her other phone answered first, and its answer stands', async ({
-  app,
-  office,
-  worker,
-}) => {
-  const job = await office.assign(worker);
-  await answerOffline({ app, worker }, () =>
-    worker.step(job, 'declined', { declineReason: 'other phone' }),
+test('row 11: her other phone answered first, and its answer stands', async ({ app, crew }) => {
+  const job = await crew.signInToOffer();
+  await answerOffline(app, () =>
+    crew.worker.step(job, 'declined', { declineReason: 'other phone' }),
   );
-  await saysNotDelivered(app, app.t('errors.status_conflict'));
+  await saysNotDelivered(app, app.t('delivery.conflict', { status: app.t('status.declined') }));
   await showsChip(app, 'declined');
 });

@@ -43,11 +43,15 @@ export function appIn(page, url, language = 'en') {
     open: () => page.goto(url),
     setOffline: (offline) => page.context().setOffline(offline),
 
+    async centreOf(control) {
+      const { x, y, width, height } = await control.boundingBox();
+      return [x + width / 2, y + height / 2];
+    },
     /** Two taps at one spot, 200 ms apart, whatever is there by the second. */
     async doubleTap(control) {
       await control.click({ trial: true });
-      const { x, y, width, height } = await control.boundingBox();
-      const tap = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+      const spot = await app.centreOf(control);
+      const tap = () => page.touchscreen.tap(...spot);
       await Promise.all([tap(), page.waitForTimeout(200).then(tap)]);
     },
 

@@ -31,12 +31,15 @@ function useOldRules(t) {
   });
 }
 
+const moveTo2030 = (t) => t.mock.method(Date, 'now', () => Date.parse('2030-01-01T12:00:00Z'));
+
 const spanOf = (company, start, end) =>
   createFormat('pt', company).dayAndSpan({ start, end }).replace(/\s/g, ' ');
 
 test('a phone with Brazil’s old summer time shows São Paulo’s real time and day', async (t) => {
   const company = (await phoneOfCompanyIn('America/Sao_Paulo')).membership();
   useOldRules(t);
+  moveTo2030(t);
   process.env.TZ = 'Etc/GMT+2';
   assert.equal(
     spanOf(company, '2030-01-31T02:15:00Z', '2030-01-31T02:45:00Z'),
@@ -48,6 +51,7 @@ test('a phone with Brazil’s old summer time shows São Paulo’s real time and
 test('a zone that the phone does not know is right across a change of its clocks', async (t) => {
   const company = (await phoneOfCompanyIn('America/Ciudad_Juarez')).membership();
   useOldRules(t);
+  moveTo2030(t);
   const night = ['2030-03-10T08:59:00Z', '2030-03-10T09:00:00Z'];
   process.env.TZ = 'America/Denver';
   assert.equal(spanOf(company, ...night), 'Dom., 10 de mar., 1:59 – 3:00');
@@ -57,6 +61,17 @@ test('a zone that the phone does not know is right across a change of its clocks
     ['2030-03-10T06:30:00Z', '2030-03-11T06:30:00Z'].map((it) => companyDayOf(it, company)),
     ['2030-03-09', '2030-03-11'],
   );
+});
+
+test('a day names its year when that is not this year on the company’s clock', (t) => {
+  moveTo2030(t);
+  process.env.TZ = 'Etc/GMT+3';
+  const company = { utcOffsets: [{ from: null, minutes: -180 }] };
+  assert.equal(
+    spanOf(company, '2030-01-01T01:00:00Z', '2030-01-01T04:00:00Z'),
+    'Seg., 31 de dez. de 2029, 22:00 – ter., 1 de jan., 1:00',
+  );
+  assert.equal(createFormat('en', company).longDay('2031-01-02'), 'Thursday, January 2, 2031');
 });
 
 test('a time names an offset of part of an hour, and one of none', () => {

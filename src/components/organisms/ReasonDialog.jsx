@@ -17,6 +17,7 @@ const PURPOSES = {
 
 /** What happened to the job since the dialog opened, as the props of a StatusLine. */
 function newsOf(job, jobNow, i18n) {
+  if (jobNow?.updatedAt === job.updatedAt) return undefined;
   const notice = describeNotice({ known: job, job: jobNow ?? null });
   if (notice) {
     const { icon, color } = NOTICE_TONES[notice.kind];

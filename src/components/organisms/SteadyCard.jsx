@@ -33,7 +33,9 @@ export default function SteadyCard({ job, delivery, children }) {
     });
   }
 
-  const hasNewTerms = job?.status === 'pending' && job.offerId !== held.offerId;
+  // A job that an older release cached has no offer id until it is fetched again.
+  const isNewOffer = Boolean(held.offerId) && job?.offerId !== held.offerId;
+  const hasNewTerms = isNewOffer && job?.status === 'pending';
   return (
     <View style={[{ height: held.height }, held.isCut && styles.cut]}>
       <View style={{ minHeight: held.minHeight }}>

@@ -4,11 +4,10 @@ import { byFields } from '../../../rules/order.js';
 import { covers } from '../../services/sync/cache/view.js';
 import { COMPANY_LOST, isOfLostCompany, isWaiting } from '../../services/sync/outbox/items.js';
 import { isAnswered } from './delivery.js';
-import { entryOf, isAnswerTo } from './entries.js';
+import { entryOf, isAnswerTo, isSilent } from './entries.js';
 
-/** The app queues these by itself, so their failure is nothing for her to act on. */
-const AUTOMATIC_KINDS = [COMPANY_LOST, 'noticeSeen', 'noteRead', 'restoreReport'];
-const isOwnWork = ({ kind }) => !AUTOMATIC_KINDS.includes(kind);
+/** An item that only tells the office what she has read is no loss to her. */
+const isOwnWork = (item) => ![COMPANY_LOST, 'noticeSeen'].includes(item.kind) && !isSilent(item);
 
 /** These say what the office had done at the time. The notice's other lines say how it is now. */
 const OFFICE_CODES = ['job_cancelled', 'job_reassigned', 'job_changed'];
@@ -104,8 +103,9 @@ function recordNotice(group, { items, lists }) {
   };
 }
 
-function restoredJob({ jobId, companyId, had, now = null }) {
-  const [, ...lines] = describeNotice({ known: had, job: now, isRestored: true }).lines;
+function restoredJob({ jobId, companyId, had, now = null }, lists) {
+  const job = lists[companyId]?.jobs.byId.get(jobId) ?? now;
+  const [, ...lines] = describeNotice({ known: had, job, isRestored: true }).lines;
   return {
     jobId,
     companyId,
@@ -115,11 +115,11 @@ function restoredJob({ jobId, companyId, had, now = null }) {
 }
 
 /** One for all her companies, since they share the server that was restored. */
-const restoreNotice = ({ restore: { id, jobs, missing }, memberships }) => ({
+const restoreNotice = ({ restore: { id, jobs, missing }, memberships, lists }) => ({
   ...headlineOnly('restored'),
   key: `restore ${id}`,
   companyId: (jobs[0] ?? memberships?.[0])?.companyId,
-  jobs: jobs.map(restoredJob),
+  jobs: jobs.map((job) => restoredJob(job, lists)),
   missing,
   entries: [],
   slots: [],
