@@ -9,8 +9,7 @@ export const plain = (value) => String(value ?? '').replace(STEERS_THE_TERMINAL,
 export const oneLine = (value) => plain(value).replaceAll('\n', ' ↵ ');
 
 /** `columns` maps each heading to a field's name, or to a function of the row. */
-function printTable(rows, columns) {
-  if (rows.length === 0) return console.log('Nothing to show.');
+export function tableOf(rows, columns) {
   const cell = (row, pick) => oneLine(typeof pick === 'function' ? pick(row) : row[pick]);
   const lines = [
     Object.keys(columns),
@@ -23,14 +22,12 @@ function printTable(rows, columns) {
   const padded = lines.map((line, row) =>
     line.map((text, at) => text + ' '.repeat(widths[at] - sizes[row][at])),
   );
-  console.log(padded.map((line) => line.join('   ').trimEnd()).join('\n'));
+  return padded.map((line) => line.join('   ').trimEnd()).join('\n');
 }
 
 /** A table that follows other output, if it has any rows. */
 export function printTableBelow(rows, columns) {
-  if (rows.length === 0) return;
-  console.log('');
-  printTable(rows, columns);
+  if (rows.length > 0) console.log(`\n${tableOf(rows, columns)}`);
 }
 
 /** One line a field, so that a link or a key can be copied whole. */
@@ -49,5 +46,6 @@ const printJson = (value) => console.log(plain(JSON.stringify(value, null, 2)));
 
 export function print(result, { json }, columns) {
   if (json) return printJson(result);
-  return Array.isArray(result) ? printTable(result, columns) : printFields(result, columns);
+  if (!Array.isArray(result)) return printFields(result, columns);
+  console.log(result.length > 0 ? tableOf(result, columns) : 'Nothing to show.');
 }

@@ -147,11 +147,11 @@ const MISTAKES = {
     await assert.rejects(text`jobs move ${short(job)} --start ${'02/01/2031 17h'}`, /could mean/);
     const moved = await json`jobs move ${short(job)} --start ${'2 jan 17h'}`;
     assert.equal(moved.end, '2031-01-02T22:00:00.000Z');
-    await work('J', job);
-    earn('J', '2031-01-02', 6000);
   },
 
-  async '2031-01-02'() {
+  async '2031-01-02'(day) {
+    await work('J', (await json`jobs unanswered`)[0]);
+    earn('J', day, 6000);
     const issued = await json`invoices issue --all --last-day 31/12/2030`;
     assert.equal(issued.length, LETTERS.length);
     assert.match(await text`invoices issue --all --last-day 31/12/2030`, /Nothing changed/);

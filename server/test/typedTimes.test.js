@@ -83,6 +83,7 @@ test('what has two meanings, or none, is refused with the cause', () => {
     ['2027-07-01 14:00 EST', /"est" was not understood/],
     ['soon 14:00', /"soon" was not understood/],
     ['tomorrow morning', /"morning" was not understood/],
+    ['2027-13-01 9h', /was not understood/],
     ['dia 32 9h', /"32" was not understood/],
     [`14:00${' '.repeat(200)}x`, /at most 100 characters/],
     ...['tomorrow', '2027-01-25 25:00', '2027-01-25 9:00-11:00', '25 jan 14', '10.02', '9', ''].map(

@@ -33,7 +33,7 @@ const CAUSES = {
   },
   not_started: { words: () => 'Accepted, but not started', command: coverOrSettle },
   wrong_day: {
-    words: ({ status }) => `${status === 'completed' ? 'Completed' : 'Started'} before its day`,
+    words: ({ status }) => `Begun before its day; now ${status.replace('_', ' ')}`,
     command: (id) => `jobs reoffer ${id}`,
   },
   change_unseen: {
@@ -56,7 +56,7 @@ const CAUSES = {
   },
   left_in_progress: {
     words: () => 'Still in progress after its end',
-    command: (id) => `jobs complete ${id}`,
+    command: (id) => `jobs complete ${id}, with --reason if it has no photo`,
   },
   no_proof: {
     words: ({ photosToCome }) =>

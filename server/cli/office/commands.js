@@ -50,7 +50,7 @@ async function perform(entry, command, settings) {
     edited.length > 0 && edited.every((before) => results.some((it) => isAsBefore(before, it)));
   const remark = changedNothing
     ? `Nothing changed: it was already so. ${entry.hint?.(result) || ''}`.trim()
-    : entry.remark?.(result, input, office);
+    : await entry.remark?.(result, input, office);
   // Scripts read JSON from standard output, so words for people go beside it.
   if (remark) (settings.json ? console.error : console.log)(plain(remark));
 }

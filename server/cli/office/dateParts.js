@@ -46,8 +46,10 @@ const dayOfMonth = {
   extract: (_, [, day]) => (day >= 1 && day <= 31 ? { day: Number(day) } : null),
 };
 
-/** chrono would pick a day for each of these, or take the 14 of "25 jan 14" for a year. */
-const GUESSED = /week(end|day)|^(next|last|this) (week|month)|few|several|couple|^(for|within) /;
+/** chrono would pick a day for each of these, and turn 2027-13-01 round. */
+const GUESSED =
+  /week(end|day)|^(next|last|this) (week|month)|few|several|couple|^(for|within) |^\d{4}\D(1[3-9]|[23]\d)/;
+/** The 14 of "25 jan 14" is more likely an hour. */
 const hasShortYear = ({ start, text }) => start.isCertain('year') && / \d{1,3}$/.test(text);
 
 /** Which of `day`, `weekday` and `hour` a part states. None, for a range or a guess. */

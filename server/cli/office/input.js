@@ -25,7 +25,7 @@ const READERS = {
   end: (typed, office, { start, job }) => readEnd(typed, calendarOf(office), start ?? job.start),
   on: (typed, office) => readMoment(typed, calendarOf(office)),
   from: day,
-  to: day,
+  to: (typed, office, { from }) => readDay(typed, { ...calendarOf(office), from }),
   lastDay: day,
   pay: amount,
   amount,

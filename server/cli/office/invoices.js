@@ -1,4 +1,4 @@
-import { printTableBelow } from '../output.js';
+import { printTableBelow, tableOf } from '../output.js';
 import { pathOf } from './client.js';
 import { findAmong } from './finders.js';
 import { moneyIn, newest, timeIn, WORKER } from './listing.js';
@@ -18,6 +18,7 @@ async function issue({ api, list }, { invoice, all, worker, lastDay }) {
   const issueOne = (draft) => api.post(`${pathOf('invoices', draft)}/issue`, { lastDay });
   if (invoice) return issueOne(invoice);
   const drafts = await list('/office/invoices', { status: 'draft', userId: worker?.id });
+  drafts.sort((a, b) => a.workerName.localeCompare(b.workerName));
   const issued = [];
   // One call each, so that a large payroll never holds the database. Running it again finishes it.
   for (const draft of drafts) {
@@ -25,6 +26,29 @@ async function issue({ api, list }, { invoice, all, worker, lastDay }) {
       issued.push(await issueOne(draft));
   }
   return issued;
+}
+
+/** It asks the server anew, since a worker whose every job is unsettled has no draft to issue. */
+async function whatWasLeftOut(issued, { worker, lastDay }, office) {
+  const filters = Object.entries({ lastDay, userId: worker?.id ?? issued.userId });
+  const query = new URLSearchParams(filters.filter(([, value]) => value));
+  const { jobs, extras } = await office.api.get(`/office/unsettled?${query}`);
+  const left = [...jobs, ...extras];
+  const table = tableOf(left, {
+    Id: 'id',
+    Day: 'day',
+    Worker: 'workerName',
+    Property: 'propertyName',
+    Why: ({ status, description, amountCents }) =>
+      description
+        ? `pending extra of ${office.showMoney(amountCents)}: ${description}`
+        : `job is ${status === 'completed' ? 'completed, but lacks proof or pay' : status}`,
+  });
+  const remarks = [
+    issued.length === 0 && 'Nothing changed: no draft has work to issue.',
+    left.length > 0 && `These are not settled, and were left out. See office attention.\n${table}`,
+  ];
+  return remarks.filter(Boolean).join('\n');
 }
 
 export default {
@@ -67,7 +91,7 @@ export default {
       },
       edits: 'invoice',
       run: issue,
-      remark: (issued) => issued.length === 0 && 'Nothing changed: no draft has work to issue.',
+      remark: whatWasLeftOut,
     },
     'reopen <invoice>': {
       about: 'make an unpaid invoice her draft again, joined with the present one',

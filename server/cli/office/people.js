@@ -34,7 +34,7 @@ async function revoke({ api, list }, { worker }) {
   return { ...revoked, jobs: (await Promise.all(held)).flat() };
 }
 
-function printLooseEnds({ jobs, properties = [] }, office) {
+function printLooseEnds({ jobs, properties }, office) {
   if (properties.length > 0) console.log('\nShe was given the door codes of these. Change them:');
   printTableBelow(properties, { Id: 'id', Property: 'name' });
   if (jobs.length === 0) return console.log('\nShe holds no jobs.');

@@ -11,9 +11,9 @@ const notes = {
   columns: (office) => ({
     ...whoAndWhere(office),
     Worker: ({ authorName }) => authorName ?? 'the office',
+    Note: 'text',
     For: ({ team }) => (team ? 'the team' : 'her'),
     Read: ({ authorId, readAt }) => (authorId ? '' : (office.showTime(readAt) ?? 'not yet')),
-    Note: 'text',
   }),
   commands: {
     list: newest('notes', BY_JOB),

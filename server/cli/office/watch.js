@@ -11,8 +11,8 @@ function detailOf({ kind, record, refusal }, { showMoney }) {
   if (kind === 'supply_line_added')
     return `${record.action}: ${record.quantity} × ${record.itemName}`;
   if (kind === 'restored') return 'her phone found the server restored: see office attention';
-  if (kind === 'day_blocked') return [record.date, record.reason].filter(Boolean).join(', ');
-  const said = ['declineReason', 'releaseReason', 'text', 'title', 'description', 'area', 'date'];
+  if (kind.startsWith('day_')) return [record.date, record.reason].filter(Boolean).join(', ');
+  const said = ['declineReason', 'releaseReason', 'text', 'title', 'description', 'area'];
   return said.map((field) => record[field]).find(Boolean);
 }
 

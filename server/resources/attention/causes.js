@@ -93,6 +93,8 @@ export const CAUSES = {
     rows: withJobs(it, 'notices')
       .innerJoin('offers as known', 'known.id', 'notices.offerId')
       .where('seenAt', 'is', null)
+      // A corrected pay asks nothing of her.
+      .where((row) => row('notices.status', '!=', 'completed').or('jobs.status', '!=', 'completed'))
       .where('notices.userId', 'in', crewIn(it, 'active'))
       .where((row) => row('jobs.end', '>', it.now).or('known.end', '>', it.now)),
     rank: COVER,
