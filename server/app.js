@@ -3,7 +3,7 @@ import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
-import { AUDIENCES } from './resources/audiences.js';
+import { serveApi } from './api.js';
 import { healthChecks } from './healthChecks.js';
 import { limitInFlight } from './http/fairness.js';
 import { healthRoute } from './http/health.js';
@@ -16,15 +16,11 @@ import pages from './pages/routes.js';
 import { inlineReaders } from './readers.js';
 import { READ_ROUTE } from './readRoute.js';
 import { publishingChanges } from './sync/publish.js';
-import { RESOURCES } from './resources/index.js';
-import { serveWrites } from './sync/routes.js';
 
 const BODY_MAX_BYTES = 1024 * 1024;
 // Below this, as for one job, compressing saves less than a packet's headers.
 const COMPRESSED_FROM_BYTES = 700;
 const SIGN_IN_CALLS_A_MINUTE = 600;
-
-const tableOf = (name) => RESOURCES.flatMap((resource) => resource[name] ?? []);
 
 const aboutTheServer = (app) => [
   healthRoute(healthChecks(app)),
@@ -87,8 +83,7 @@ export async function buildApp({ database, config, clock = Date.now, readers }) 
   await app.register(rateLimit, { global: false, max: SIGN_IN_CALLS_A_MINUTE, timeWindow: 60_000 });
 
   serve(app, { tag: 'Server' }, aboutTheServer(app));
-  for (const [name, audience] of Object.entries(AUDIENCES)) serve(app, audience, tableOf(name));
-  serveWrites(app, tableOf('writes'));
+  serveApi(app);
   await app.register(pages);
   if (config.webDir) await app.register(webApp);
 

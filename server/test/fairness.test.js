@@ -53,7 +53,7 @@ test('reads that were waiting when she hung up are never run', async (t) => {
   reads.hold({ userId: worker.id });
   const run = t.mock.method(server.app.readers, 'run');
   const phone = phoneOf(worker);
-  const calls = ['/notes', '/tickets'].map((path) => assert.rejects(phone.get(path)));
+  const calls = ['/notes', '/tickets', FEED].map((path) => assert.rejects(phone.get(path)));
   await eventually(() => assert.equal(run.mock.callCount(), calls.length));
 
   phone.hangUp();
