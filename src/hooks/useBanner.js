@@ -1,48 +1,34 @@
-import { useEffect, useState } from 'react';
-import { noticesOf } from '../stores/selectors/notices';
+import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { bannerOf } from '../stores/selectors/banner';
 import { useSyncStore } from '../stores/syncStore';
-import { useUnsentCount } from './useOutbox';
+import { useToday } from './useNow';
 
 const SLOW_AFTER_MS = 1500;
 const ALL_SENT_MS = 2500;
 
-const needsHer = ({ uploadState }) => uploadState === 'failed' || uploadState === 'parked';
+/** True for a moment after a queue that she has had time to notice was sent. Every screen shares it. */
+const useAllSent = create(() => false);
 
-/** From when the queue has waited long enough to mention, until just after it has emptied. */
-function useBacklog(isQueued, offline) {
-  const [backlog, setBacklog] = useState();
-  useEffect(() => {
-    const next = isQueued ? { deliveredBefore: useSyncStore.getState().deliveredCount } : undefined;
-    const wait = isQueued ? (offline ? 0 : SLOW_AFTER_MS) : ALL_SENT_MS;
-    const timer = setTimeout(setBacklog, wait, next);
-    return () => clearTimeout(timer);
-  }, [isQueued, offline]);
-  return backlog;
-}
+let backlog;
+useSyncStore.subscribe(({ items, photos, deliveredCount }) => {
+  if (items.length + photos.length > 0) {
+    backlog ??= { since: Date.now(), deliveredCount };
+    return;
+  }
+  // A queue that she emptied by Undo was not sent.
+  const wasSent = backlog && deliveredCount > backlog.deliveredCount;
+  if (wasSent && Date.now() - backlog.since > SLOW_AFTER_MS) {
+    useAllSent.setState(true);
+    setTimeout(useAllSent.setState, ALL_SENT_MS, false);
+  }
+  backlog = undefined;
+});
 
 /** What the banner says, and the screen that tells more. */
 export default function useBanner() {
-  const offline = useSyncStore((it) => it.offline);
-  const stalled = useSyncStore(({ photos }) => photos.filter(needsHer).length);
-  const unsent = useUnsentCount();
-  const queued = unsent - stalled;
-  const notices = useSyncStore((it) => noticesOf(it).filter((one) => !one.heldAnswer).length);
-  const backlog = useBacklog(queued > 0, offline);
-  // A queue that she emptied by Undo was not sent.
-  const wasSent = useSyncStore((it) => backlog && it.deliveredCount !== backlog.deliveredBefore);
-
-  const state =
-    (offline && 'offline') ||
-    (backlog && queued > 0 && 'busy') ||
-    (notices + stalled > 0 && 'attention') ||
-    (wasSent && 'allSent') ||
-    'idle';
-  return {
-    state,
-    queued: state === 'offline' || state === 'busy' ? queued : 0,
-    stalled,
-    notices,
-    lastSyncAt: useSyncStore((it) => it.lastSyncAt),
-    opens: notices > 0 && unsent === 0 ? 'Notices' : 'Outbox',
-  };
+  const banner = useSyncStore(useShallow(bannerOf));
+  const look = useAllSent() && banner.look === 'idle' ? 'allSent' : banner.look;
+  // At midnight the banner is drawn again, since the time last heard then needs its day.
+  return { ...banner, look, today: useToday() };
 }

@@ -9,18 +9,29 @@ import { useSyncStore } from '../stores/syncStore';
 /** The link waits here while its company's screens are being opened. */
 export const useLinkStore = create(() => ({ link: undefined }));
 
-/** `link` has a `companyId`, and a `screen` or a record's `collection` and `recordId`. */
+/**
+ * `link` has a `screen`, a `day`, or a record's `collection` and `recordId`. With no `companyId` it
+ * opens in the company on screen.
+ */
 export function openLink(link) {
-  if (!useSyncStore.getState().lists[link.companyId]) return;
-  changeSettings({ companyId: link.companyId });
+  const { companyId } = link;
+  if (companyId && !useSyncStore.getState().lists[companyId]) return;
+  if (companyId) changeSettings({ companyId });
   useLinkStore.setState({ link });
+}
+
+/** Accept and Decline open the job, and carry her answer to it. */
+function openNotification({ link, offer }, answer) {
+  if (!answer) return link && openLink(link);
+  const { companyId, jobId } = offer;
+  openLink({ companyId, collection: 'jobs', recordId: jobId, answered: { ...offer, answer } });
 }
 
 /** Follows tapped notifications while she is signed in, and leaves none of her messages to the next user. */
 export function useMessagesOf(userId) {
   useEffect(() => {
     if (!userId) return;
-    const stopWatching = watchNotificationTaps(openLink);
+    const stopWatching = watchNotificationTaps(openNotification);
     return () => {
       stopWatching();
       clearMessages();

@@ -1,5 +1,4 @@
 // Tells the services of the connection, the foreground and the background task.
-import i18next from 'i18next';
 import { defineBackgroundWork, scheduleBackgroundWork } from '../services/device/background';
 import {
   currentConnection,
@@ -10,10 +9,13 @@ import {
   watchConnection,
 } from '../services/device/connection';
 import { report } from '../services/device/crashReports';
-import { askForNotifications } from '../services/device/notifications';
-import { startUp } from './account';
+import { account, startUp } from './account';
+import './newsToast';
+import { askToNotify, withNotifications } from './notifications';
 import { currentServices as services, useSessionStore } from './sessionStore';
 import { useSettingsStore } from './settingsStore';
+
+const NEWS_PATIENCE_MS = 2000;
 
 let connection = { online: true };
 
@@ -41,14 +43,34 @@ export function goLive(live) {
   live.photos.setAppActive(isAppActive());
   // The screens can be mounted before the app has come to the front.
   if (isInForeground()) live.wake();
-  askForNotifications(i18next.t('messages.channel')).catch(report);
+  askToNotify().catch(report);
   scheduleBackgroundWork().catch(report);
   return () => stopWatching.forEach((stop) => stop());
 }
 
+/** Runs `answer` once the office has been asked for news, or without that on a slow link or as she leaves. */
+export async function afterLatestNews(answer) {
+  let stopWatching;
+  await new Promise((resolve) => {
+    stopWatching = watchAppState((isInFront) => isInFront || resolve());
+    setTimeout(resolve, NEWS_PATIENCE_MS);
+    services()?.engine.feed.check().then(resolve);
+  });
+  stopWatching();
+  await answer();
+  // Nobody is there to tap Undo, and no timer will end the wait for it.
+  if (!isInForeground()) await services()?.sleep();
+}
+
 defineBackgroundWork(async () => {
-  hearConnection(await currentConnection());
-  await startUp();
-  services()?.photos.setAppActive(isAppActive());
-  await services()?.catchUp();
+  await withNotifications(async () => {
+    hearConnection(await currentConnection());
+    await startUp();
+    services()?.photos.setAppActive(isAppActive());
+    await services()?.catchUp();
+    // A 401 has then finished ending her session.
+    await account.idle();
+  });
+  // Last, since uploads can outlast the time that the system gives.
+  await services()?.photos.sync();
 });

@@ -1,73 +1,50 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../core/theme';
-import { endMessage } from '../../helpers/toast';
 import useAnnouncement from '../../hooks/view/useAnnouncement';
-import useI18n from '../../hooks/view/useI18n';
-import useSettled, { SETTLE_MS } from '../../hooks/view/useSettled';
 import { layout } from '../../styles';
 import AppText from '../atoms/AppText';
-import IconButton from '../atoms/IconButton';
+import Icon from '../atoms/Icon';
 import Touchable from '../atoms/Touchable';
 
-/**
- * A tap goes to what she was aiming at. So it passes through a toast that has no `link` or has only
- * just come, and one that has only just gone still takes it, in place of an Accept beneath.
- */
+/** A tap ends it, and opens its `link` if it has one. The office's news keeps to the banner's two lines. */
 export default function MessageToast({ message, onOpen }) {
-  const { id, title, text, link, failed, duration } = message;
-  const { t } = useI18n();
-  const takesTaps = useSettled(id, { atFirst: false }) && link;
+  const { title, text, link, failed, duration, onEnd } = message;
   const announcement = useAnnouncement([title, text].filter(Boolean).join('. '));
-  const [gone, setGone] = useState(false);
   useEffect(() => {
-    const timer = gone
-      ? setTimeout(endMessage, link ? SETTLE_MS : 0, id)
-      : setTimeout(setGone, duration, true);
+    const timer = setTimeout(onEnd, duration);
     return () => clearTimeout(timer);
-  }, [id, link, duration, gone]);
+  }, [onEnd, duration]);
 
-  function open() {
-    endMessage(id);
-    onOpen(link);
+  function press() {
+    onEnd();
+    if (link) onOpen(link);
   }
 
-  const Body = link ? Touchable : View;
+  const line = { color: 'onDark', maxFontSizeMultiplier: 1.3, numberOfLines: link && 1 };
   return (
-    <View
-      {...announcement}
-      pointerEvents={takesTaps ? undefined : 'none'}
-      style={[styles.toast, failed && styles.failed, gone && styles.gone]}
-    >
-      <Body {...(link && { onDark: true, onPress: open })} style={[layout.fill, styles.body]}>
-        {title && (
-          <AppText variant="smallStrong" color="onDark">
-            {title}
-          </AppText>
-        )}
-        <AppText color="onDark">{text}</AppText>
-      </Body>
-      {link && (
-        <IconButton
-          icon="remove"
-          color="onDark"
-          label={t('messages.close')}
-          onPress={() => endMessage(id)}
-        />
-      )}
+    <View {...announcement} testID="toast" style={[styles.toast, failed && styles.failed]}>
+      <Touchable onDark onPress={press} style={[layout.row, styles.body]}>
+        <View style={layout.fill}>
+          {title && (
+            <AppText variant="smallStrong" {...line}>
+              {title}
+            </AppText>
+          )}
+          {text && (
+            <AppText variant="small" {...line}>
+              {text}
+            </AppText>
+          )}
+        </View>
+        {link && <Icon name="next" size={12} color="onDark" />}
+      </Touchable>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: {
-    flexDirection: 'row',
-    width: '92%',
-    maxWidth: 480,
-    borderRadius: 8,
-    backgroundColor: colors.text,
-  },
-  gone: { opacity: 0 },
+  toast: { alignSelf: 'stretch', backgroundColor: colors.text },
   failed: { backgroundColor: colors.danger },
-  body: { paddingVertical: 12, paddingHorizontal: 14, borderRadius: 8 },
+  body: { paddingHorizontal: 16 },
 });

@@ -1,54 +1,66 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, TOUCH_TARGET } from '../../core/theme';
+import { currentMessageOf, useToastStore } from '../../helpers/toast';
 import useI18n from '../../hooks/view/useI18n';
 import { layout } from '../../styles';
 import AppText from '../atoms/AppText';
 import Icon from '../atoms/Icon';
 import Touchable from '../atoms/Touchable';
 
-const HEIGHT = 28;
 const LOOKS = {
   idle: { ground: 'primaryTint', color: 'muted', icon: 'synced' },
-  offline: { ground: 'danger', color: 'onDark', icon: 'offline' },
-  busy: { ground: 'secondary', color: 'onDark', icon: 'waiting' },
+  sending: { ground: 'primaryTint', color: 'muted', icon: 'waiting' },
+  cutOff: { ground: 'danger', color: 'onDark', icon: 'offline' },
   attention: { ground: 'secondary', color: 'onDark', icon: 'problem' },
   allSent: { ground: 'success', color: 'onDark', icon: 'sent' },
 };
 
-/** It is always there and always one line high, so that no change of connection moves the screen. */
-function ConnectionBanner({ state, queued, stalled, notices, lastSyncAt, opens, onOpen }) {
+const LINE = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.3 };
+
+/**
+ * It is always there and always as high, so that no change of connection moves the screen. A toast
+ * takes its place for a moment.
+ */
+function ConnectionBanner({ look, problem, lastSyncAt, opens, onOpen, ...counts }) {
   const { t, format } = useI18n();
-  const { ground, color, icon } = LOOKS[state];
-  const news = [
-    state === 'offline' && t('banner.offline'),
-    state === 'allSent' && t('banner.allSent'),
-    queued > 0 && t('banner.queued', { count: queued }),
-    stalled > 0 && t('banner.stalled', { count: stalled }),
-    notices > 0 && t('banner.notices', { count: notices }),
+  const isReplaced = useToastStore((it) => Boolean(currentMessageOf(it)));
+  const { ground, color, icon } = LOOKS[look];
+  const counted = (name) => counts[name] > 0 && t(`banner.${name}`, { count: counts[name] });
+  const parts = [
+    problem && t(problem === 'noSignal' ? 'banner.offline' : `banner.${problem}`),
+    ...['stuck', 'queued', 'stalled', 'notices'].map(counted),
   ].filter(Boolean);
-  const synced = lastSyncAt
-    ? t('banner.synced', { when: format.recent(lastSyncAt) })
-    : t('outbox.neverSynced');
   return (
-    <View style={[styles.banner, { backgroundColor: colors[ground] }]}>
-      <View style={styles.icon}>
-        <Icon name={icon} size={14} color={color} />
-      </View>
-      <Touchable onDark testID="banner" onPress={() => onOpen(opens)} style={styles.target}>
-        <View aria-live={state === 'idle' ? undefined : 'polite'} style={[layout.row, styles.line]}>
+    <View
+      inert={isReplaced}
+      aria-hidden={isReplaced}
+      style={{ backgroundColor: colors[ground], height: TOUCH_TARGET }}
+    >
+      <Touchable
+        onDark={color === 'onDark'}
+        testID="banner"
+        onPress={() => onOpen(opens)}
+        style={[layout.row, styles.target]}
+      >
+        <Icon name={icon} size={16} color={color} />
+        <View style={layout.fill}>
           <AppText
-            variant={state === 'idle' ? 'small' : 'smallStrong'}
+            variant="smallStrong"
             color={color}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.3}
-            style={layout.fill}
+            aria-live={color === 'onDark' ? 'polite' : undefined}
+            {...LINE}
           >
-            {news.slice(0, 2).join(' · ') || synced}
+            {parts.slice(0, 2).join(' · ') ||
+              t(look === 'allSent' ? 'banner.allSent' : 'banner.nothingQueued')}
           </AppText>
-          <Icon name="next" size={12} color={color} />
+          <AppText variant="small" color={color} {...LINE}>
+            {lastSyncAt
+              ? t('banner.synced', { when: format.recent(lastSyncAt) })
+              : t('banner.neverSynced')}
+          </AppText>
         </View>
+        <Icon name="next" size={12} color={color} />
       </Touchable>
     </View>
   );
@@ -56,10 +68,4 @@ function ConnectionBanner({ state, queued, stalled, notices, lastSyncAt, opens, 
 
 export default memo(ConnectionBanner);
 
-const styles = StyleSheet.create({
-  banner: { height: HEIGHT, flexDirection: 'row', alignItems: 'flex-end' },
-  icon: { width: 56, height: HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  // The target reaches up into the app bar, clear of its back button.
-  target: { flex: 1, height: TOUCH_TARGET, justifyContent: 'flex-end' },
-  line: { height: HEIGHT, paddingRight: 16 },
-});
+const styles = StyleSheet.create({ target: { paddingHorizontal: 16 } });

@@ -1,9 +1,8 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { TAB_BAR_HEIGHT } from '../../core/theme';
 import { currentMessageOf, useToastStore } from '../../helpers/toast';
-import useBottomInset from '../../hooks/view/useBottomInset';
 import MessageToast from '../molecules/MessageToast';
 
 const CONFIG = {
@@ -13,27 +12,31 @@ const CONFIG = {
   success: () => null,
 };
 
-/** Shows the message queue above the tab bar, or above the keyboard: the library minds only iOS's. */
+// The library's own spring would swing out over what lies below.
+const SLIDE = { type: 'timing', duration: 120 };
+
+/** Shows the current message in the banner's place, where it covers no control and moves nothing. */
 export default function Toasts({ onOpen }) {
   const message = useToastStore(currentMessageOf);
+  const insets = useSafeAreaInsets();
+  const top = useToastStore((it) => it.top) ?? insets.top;
   useEffect(() => {
     if (message) Toast.show({ type: 'message', props: { message, onOpen } });
     else Toast.hide();
   }, [message, onOpen]);
   return (
-    <View pointerEvents="box-none" style={[styles.area, { bottom: useBottomInset() }]}>
+    <View pointerEvents="box-none" style={[styles.area, { top }]}>
       <Toast
         config={CONFIG}
-        position="bottom"
-        bottomOffset={TAB_BAR_HEIGHT + 12}
+        topOffset={0}
         autoHide={false}
-        avoidKeyboard={false}
         swipeable={false}
+        animationConfig={SLIDE}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  area: { position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden' },
+  area: { position: 'absolute', bottom: 0, left: 0, right: 0, overflow: 'hidden' },
 });

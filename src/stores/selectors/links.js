@@ -11,8 +11,6 @@ export function routeOf({ screen, collection, recordId, day }, lists) {
   if (screen) return [screen];
   if (collection === 'tickets') return ['Ticket', { ticketId: recordId }];
   if (collection === 'invoices') return ['Invoice', { invoiceId: recordId }];
-  if (collection === 'notices' && lists.notices.rows.some(({ jobId }) => jobId === recordId))
-    return ['Notices'];
   const record = lists[collection]?.byId.get(recordId);
   const job = lists.jobs.byId.get(recordId) ?? (record && jobOf(record, lists));
   if (job) return ['Job', { jobId: job.id }];

@@ -11,6 +11,7 @@ import useI18n from '../../../hooks/view/useI18n';
 import LanguageChoice from '../../LanguageChoice';
 import SignOutButton from '../../SignOutButton';
 import ScreenLayout from '../shared/ScreenLayout';
+import NotificationsSection from './NotificationsSection';
 
 export default function WorkerProfileScreen({ navigation }) {
   const { t } = useI18n();
@@ -31,6 +32,7 @@ export default function WorkerProfileScreen({ navigation }) {
         <TitledSection title={t('profile.language')} icon="language">
           <LanguageChoice />
         </TitledSection>
+        <NotificationsSection />
         <TitledSection title={t('profile.sending')} icon="outbox">
           <SwitchRow
             label={t('profile.wifiOnly')}
