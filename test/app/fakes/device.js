@@ -15,9 +15,15 @@ export function factoryReset() {
     isRunningTask: false,
     listeners: new Set(),
     permissions: { notifications: 'granted', camera: 'granted', location: 'granted' },
-    notifications: [],
-    lastNotificationTap: null,
-    notificationChannel: undefined,
+    notifications: {
+      shown: new Map(),
+      scheduled: new Map(),
+      channels: new Map(),
+      categories: new Map(),
+      // The title of each that made a sound or a banner.
+      alerts: [],
+      lastTap: null,
+    },
     files: new Map(),
     documents: 'file:///first/documents',
     requests: [],

@@ -4,6 +4,7 @@ import { leaveApp, openLink, submitSignInPage } from '../support/system';
 import { device, isIos, listen, permission } from './device';
 import { aes, camera, fileSystem, imageManipulator, imagePicker } from './media';
 import { networking } from './networking';
+import { notifications } from './notifications';
 
 const esModule = (exports) => ({ __esModule: true, ...exports });
 
@@ -88,25 +89,6 @@ const webBrowser = () => ({
     if (!device.password) return { type: 'cancel' };
     return { type: 'success', url: await submitSignInPage(device.password) };
   },
-});
-
-const notifications = () => ({
-  AndroidImportance: { HIGH: 6 },
-  setNotificationHandler() {},
-  setNotificationChannelAsync: async (_id, { name }) => void (device.notificationChannel = name),
-  getPermissionsAsync: async () => permission('notifications'),
-  // She says yes, if she is asked. Android 13 asks nothing for an app with no channel.
-  async requestPermissionsAsync() {
-    const canAsk = isIos() || device.notificationChannel;
-    if (canAsk && device.permissions.notifications === 'unasked')
-      device.permissions.notifications = 'granted';
-    return permission('notifications');
-  },
-  scheduleNotificationAsync: async ({ content }) => void device.notifications.push(content),
-  getLastNotificationResponse: () => device.lastNotificationTap,
-  clearLastNotificationResponse: () => void (device.lastNotificationTap = null),
-  addNotificationResponseReceivedListener: (listener) => listen('notificationTap', listener),
-  dismissAllNotificationsAsync: async () => void (device.notifications = []),
 });
 
 export const FAKES = {

@@ -91,7 +91,7 @@ export async function launch() {
   // The library's own error prints the whole tree, at every try.
   const find = (query, name, group) =>
     eventually(() => {
-      const scope = group ? screen.queryByLabelText(group) : screen.root;
+      const scope = group ? screen.queryByLabelText(group) : screen.UNSAFE_root;
       const found = scope && query(within(scope));
       if (found) return found;
       const shown = textsOf(screen.toJSON()).join(' | ');

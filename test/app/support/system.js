@@ -2,6 +2,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { submitPage } from '../../../server/client/worker';
 import { device, emit, isIos } from '../fakes/device';
+import { fireDueNotifications } from '../fakes/notifications';
 import { runOverdueTimers } from '../fakes/timers';
 import { transport } from './network';
 
@@ -46,10 +47,36 @@ export function runBackgroundTask() {
   return [...device.tasks.values()][0].run().finally(() => (device.isRunningTask = false));
 }
 
-export function tapNotification(content) {
-  device.lastNotificationTap = { notification: { request: { content } } };
-  emit('notificationTap', device.lastNotificationTap);
-  returnToApp();
+/** The notifications that she would see on pulling down the shade. */
+export const shade = () =>
+  [...device.notifications.shown.values()].map(({ identifier, content, channel, buttons }) => ({
+    identifier,
+    title: content.title,
+    body: content.body,
+    channel,
+    buttons: buttons?.map(({ buttonTitle }) => buttonTitle),
+  }));
+
+export const swipeAway = ({ identifier }) => device.notifications.shown.delete(identifier);
+
+/** Taps a notification, or its button with this title. Android leaves it showing after a button. */
+export function tapNotification({ identifier }, title) {
+  const request = device.notifications.shown.get(identifier);
+  const button = title && request.buttons.find(({ buttonTitle }) => buttonTitle === title);
+  if (!button || isIos()) swipeAway(request);
+  device.notifications.lastTap = {
+    actionIdentifier: button?.identifier ?? 'expo.modules.notifications.actions.DEFAULT',
+    notification: { request },
+  };
+  emit('notificationTap', device.notifications.lastTap);
+  if (!button || button.options.opensAppToForeground) returnToApp();
+}
+
+/** Sets the phone's clock, which then runs on. The test must restore its mocks. */
+export function moveClockTo(instant) {
+  const ahead = new Date(instant) - new Date();
+  jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + ahead);
+  return fireDueNotifications();
 }
 
 /** She types her password into the real hosted page. Gives the link that it ends on. */
