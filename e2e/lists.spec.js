@@ -46,7 +46,7 @@ test('two properties of one name are told apart, and a long title stays on its c
     await openTicket(worker, id, 'Vazamento'.repeat(id === twin.id ? 1 : 12));
   }
   await openTab(app, worker, 'maintenance');
-  for (const address of ['1 Test Street', '2 Other Street'])
+  for (const address of [office.property.address, '2 Other Street'])
     await expect(app.text(address)).toBeVisible();
   await expect(app.text(app.t('maintenance.window'))).toBeVisible();
   await look(page, 'tickets', app.text(app.t('maintenance.window')));

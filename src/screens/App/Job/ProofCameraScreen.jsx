@@ -14,6 +14,14 @@ import useI18n from '../../../hooks/view/useI18n';
 import ScreenLayout from '../shared/ScreenLayout';
 import { withJob } from './withJob';
 
+const CAPTION_MAX = 20;
+
+/** A caption that grew as she typed would push the shutter's bar over her text. */
+function shortened(name) {
+  const letters = [...name];
+  return letters.length > CAPTION_MAX ? `${letters.slice(0, CAPTION_MAX).join('')}…` : name;
+}
+
 /** The area that she last chose on this job, and what she typed for Other. */
 function useAreaChoice(job, areas) {
   const draft = useDraft(`area/${job.id}`);
@@ -51,7 +59,7 @@ function ProofCamera({ job }) {
         {...useCameraAccess()}
         onShutter={(camera) => captureFromCamera(camera, (id) => queuePhoto(id, details))}
         captions={[
-          t('photos.area', { area: areaName(t, area) }),
+          t('photos.area', { area: shortened(areaName(t, area)) }),
           count > 0 ? t('photos.taken', { count }) : t('photos.empty'),
         ]}
       >
