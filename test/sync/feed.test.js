@@ -174,10 +174,11 @@ test('the safety net mends a change that nobody recorded, on a pull and once a d
   assert.equal(address(), 'second');
 });
 
-test('a job leaves the phone with its month, and is fetched again when she looks there', async () => {
+test('a finished job leaves the phone with its month, and is fetched again when she looks there', async () => {
   const { phone, worker, job, wait, services, rows, restart, office } = await scene();
   await worker.add('/notes', { jobId: job.id, text: 'Old' });
   await worker.addPhoto(JPEG, 'job', job.id);
+  await worker.step(job, 'declined', { declineReason: 'no bus' });
   await phone.do(services().sleep);
   await wait(35 * DAY);
   await phone.do(services().wake);

@@ -6,12 +6,16 @@ export function oneOfEach({ id: jobId, propertyId, updatedAt }, { itemId, notice
   const fresh = (fields) => ({ id: randomUUID(), jobId, ...fields });
   return [
     ['step', { jobId, status: 'accepted', updatedAt }],
+    ['release', { jobId, reason: 'No bus', updatedAt }],
+    ['releaseWithdrawn', { jobId, updatedAt }],
     ['release', { jobId, reason: 'I am ill', updatedAt }],
     ['noticeSeen', { id: notice.id, updatedAt: notice.updatedAt }],
     ['photoDiscard', { id: randomUUID(), parentType: 'job', parentId: jobId }],
     ['note', { id: kept, jobId, text: 'first' }],
     ['note', { id: deleted, jobId, text: 'mistake' }],
     ['noteEdit', { id: kept, jobId, text: 'edited' }],
+    ['noteRead', { id: kept, jobId }],
+    ['restoreReport', { id: randomUUID(), jobs: [], missing: [] }],
     ['noteDelete', { id: deleted, jobId }],
     ['supply', fresh({ itemId, action: 'request', quantity: 2 })],
     ['extra', fresh({ description: 'Windows', amountCents: 2550 })],

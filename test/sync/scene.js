@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { after } from 'node:test';
+import { termsOf } from '../../rules/offers.js';
 import { JPEG } from '../../server/test/support/company.js';
 import { openServer } from '../../simulation/server.js';
 import { createStage } from '../../simulation/stage.js';
@@ -24,9 +25,13 @@ export async function scene({ jobs: count = 1 } = {}) {
   phone.network.log.length = 0;
   const { device, services, photos } = phone;
 
-  const queue = (kind, payload) => phone.engine().enqueue({ kind, companyId: office.id, payload });
-  const step = ({ id, updatedAt }, status, more) =>
-    queue('step', { jobId: id, status, updatedAt, ...more });
+  const queue = (kind, payload, label, on = phone) =>
+    on.engine().enqueue({ kind, companyId: office.id, payload, label });
+  function step(job, status, more, on) {
+    const { id: jobId, offerId, updatedAt } = job;
+    const label = [job.propertyName, job.start, termsOf(job)];
+    return queue('step', { jobId, status, offerId, updatedAt, ...more }, label, on);
+  }
   const requests = (sort) => () => phone.network.log.filter(({ traffic }) => traffic === sort);
 
   function shoot(bytes = JPEG) {

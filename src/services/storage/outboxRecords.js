@@ -7,7 +7,7 @@ const ITEM_FORMAT = 1;
 export const WRITE_FIELDS = ['seq', 'id', 'companyId', 'kind', 'createdAt', 'payload', 'label'];
 
 // An item is stored as [format, ...these], which takes half the bytes of an object.
-const FIELDS = [...WRITE_FIELDS, 'handedOver', 'refusal', 'failures'];
+const FIELDS = [...WRITE_FIELDS, 'handedOver', 'refusal', 'failures', 'predatesRestore'];
 
 function encode(item) {
   const values = FIELDS.map((name) => item[name] ?? null);

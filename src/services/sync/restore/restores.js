@@ -1,4 +1,5 @@
 import { isInLine } from '../outbox/items.js';
+import { KINDS } from '../outbox/kinds/index.js';
 import { lossesOf, snapshotOf } from './losses.js';
 
 /**
@@ -23,6 +24,18 @@ export function createRestores({ record, makingRoom, cache, cursor, outbox, stor
     cursor.current().ahead.length === 0 &&
     !outbox.all().some(isInLine);
 
+  async function remember() {
+    if (state.pending) return;
+    const companies = Object.entries(store.getState().lists).map(([companyId, { jobs }]) => [
+      companyId,
+      snapshotOf(listsOf(companyId), jobs.rows),
+    ]);
+    const pending = { id: newId(), serverTime: cursor.current().serverTime };
+    const detailed = { ...pending, companies: Object.fromEntries(companies) };
+    // With no room for the details, both sides are still told.
+    await save({ ...state, pending: detailed }).catch(() => save({ ...state, pending }));
+  }
+
   return {
     load: async () => void (state = (await record.load()) ?? {}),
     notice: () => state.notice,
@@ -31,15 +44,10 @@ export function createRestores({ record, makingRoom, cache, cursor, outbox, stor
 
     /** Call it before the restored server's records replace the cached ones. */
     async begin() {
-      if (state.pending) return;
-      const companies = Object.entries(store.getState().lists).map(([companyId, { jobs }]) => [
-        companyId,
-        snapshotOf(listsOf(companyId), jobs.rows),
-      ]);
-      const pending = { id: newId(), serverTime: cursor.current().serverTime };
-      const detailed = { ...pending, companies: Object.fromEntries(companies) };
-      // With no room for the details, both sides are still told.
-      await save({ ...state, pending: detailed }).catch(() => save({ ...state, pending }));
+      await remember();
+      // These answers may be to terms that the restore lost, which their notices must not blame on the office.
+      const answers = outbox.all().filter(({ kind }) => KINDS[kind]?.stillHolds);
+      await outbox.save(answers.map((item) => ({ ...item, predatesRestore: true })));
     },
 
     /** Once the phone has caught up, reports what was lost. A kill only repeats a report, under the same id. */

@@ -46,11 +46,11 @@ export function createSentSteps({ record, makingRoom, cache }) {
     },
 
     /** Puts them back in their old places, under their old ids, so that a server which has them changes nothing. */
-    async queueAgain(outbox, { memberships, serverTime }) {
+    async queueAgain(outbox, { memberships, serverTime, restored }) {
       const isDue = ({ slot, companyId }) =>
         !outbox.find(slot) && memberships.some((it) => it.companyId === companyId);
       for (const { sentAt, ...item } of recent(serverTime).filter(isDue).filter(stillHolds))
-        await outbox.save([{ ...item, handedOver: 2 }]);
+        await outbox.save([{ ...item, handedOver: 2, predatesRestore: restored }]);
     },
   };
 }
