@@ -34,7 +34,8 @@ export function createFiles({ timeline, server, network, device, run }) {
         if (fault === 'fail') return reject(new Error('reset'));
         const page = proxyPage(network, { method: 'POST', url });
         if (page) return resolve({ ...page, body: page.data });
-        const deliver = () => server.receiveUpload({ url, headers, bytes, fields });
+        const deliver = () =>
+          server.receiveUpload({ url, headers: { ...headers, ...network.headers }, bytes, fields });
         if (fault === 'duplicate') await deliver();
         const reply = await deliver();
         if (fault === 'lostReply') reject(new Error('reset'));

@@ -1,17 +1,21 @@
 // `npm run simulate`.
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { Worker } from 'node:worker_threads';
 import { runs, seed, shares } from './shares.js';
 
-// A thread slows as its server's database and heap grow, so it is replaced.
-const SHARES_A_THREAD = 8;
+// No run ends in a power cut, so its files may stay in memory, where a commit waits for no disk.
+if (existsSync('/dev/shm')) process.env.TMPDIR = '/dev/shm';
+
+// A run makes much garbage that dies young.
+const resourceLimits = { maxYoungGenerationSizeMb: 192 };
 
 const totals = {};
 
 async function playShares() {
-  const thread = new Worker(new URL('thread.js', import.meta.url));
-  for (let played = 0; played < SHARES_A_THREAD && shares.length > 0; played += 1) {
+  const thread = new Worker(new URL('thread.js', import.meta.url), { resourceLimits });
+  while (shares.length > 0) {
     const share = shares.shift();
     thread.postMessage(share);
     const [{ fates = {}, failure }] = await once(thread, 'message');
@@ -24,8 +28,7 @@ async function playShares() {
       );
     }
   }
-  thread.postMessage(null);
-  if (shares.length > 0) await playShares();
+  await thread.terminate();
 }
 
 await Promise.all(

@@ -68,25 +68,33 @@ export function createNetwork(timeline, server, userId) {
     faults: { read: [], write: [], feed: [] },
     hasSafetyNet: true,
     log: [],
+    // Requests that have yet to reach the server, and when the poll that it now holds was asked.
+    inTransit: 0,
+    pollAskedAt: undefined,
     mostWritesOut: 0,
   };
 
   /** The server's hold happens in virtual time: the poll is asked again when the server wakes her. */
-  async function hold(request, respond) {
+  async function hold(request, respond, connection) {
     const ask = () => server.receive({ ...request, url: `${request.url}&wait=0` });
     const first = await ask();
     const { cursor, reset } = JSON.parse(first.data);
     if (reset || cursor !== Number(/after=(\d+)/.exec(request.url)?.[1])) return respond(first);
-    const answerIn = (ms) =>
-      timeline.schedule(ms, async () => {
-        stopListening();
-        respond(await ask());
-      });
-    let timer = answerIn(POLL_HOLD_MS);
-    const stopListening = server.onWake(userId(), () => {
-      timeline.cancel(timer);
-      timer = answerIn(0);
+    if (connection.hasEnded) return;
+    network.pollAskedAt = timeline.now();
+    const timer = timeline.schedule(POLL_HOLD_MS, () => {
+      connection.endHold();
+      respond(first);
     });
+    const stopListening = server.onWake(userId(), () => {
+      connection.endHold();
+      timeline.schedule(0, async () => respond(await ask()));
+    });
+    connection.endHold = () => {
+      connection.endHold = network.pollAskedAt = undefined;
+      timeline.cancel(timer);
+      stopListening();
+    };
   }
 
   network.adapterFor = (run) => (config) =>
@@ -109,7 +117,11 @@ export function createNetwork(timeline, server, userId) {
       network.log.push({ ...request, traffic, isHeld, at: timeline.now() });
       let out = traffic === 'write';
       if (out) network.mostWritesOut = Math.max(network.mostWritesOut, (run.writesOut += 1));
+      const connection = {};
       const finish = (settle, value) => {
+        connection.hasEnded = true;
+        connection.endHold?.();
+        run.connections.delete(drop);
         if (out) run.writesOut -= 1;
         out = false;
         server.connections.delete(drop);
@@ -123,12 +135,16 @@ export function createNetwork(timeline, server, userId) {
         );
       const deliver = (ms = ONE_WAY_MS) =>
         new Promise((respond) => {
-          timeline.schedule(ms, async () =>
-            isHeld ? hold(request, respond) : respond(await server.receive(request)),
-          );
+          network.inTransit += 1;
+          timeline.schedule(ms, async () => {
+            network.inTransit -= 1;
+            if (isHeld) await hold(request, respond, connection);
+            else respond(await server.receive(request));
+          });
         });
       config.signal.addEventListener('abort', () => finish(reject, new Error('aborted')));
       server.connections.add(drop);
+      run.connections.add(drop);
       const fault = network.online ? (network.faults[traffic].shift() ?? 'none') : 'lostRequest';
       const page = proxyPage(network, request);
       if (page) answer(page);

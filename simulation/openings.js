@@ -16,6 +16,7 @@ const office = (list, change, more) => move(`office ${list}`, { change, ...more 
 const accept = move('tap', { answer: 'yes' });
 const decline = move('tap', { answer: 'no' });
 const offline = move('signal', { online: false });
+const [backUp, restore] = [move('backUpOrRestore'), move('backUpOrRestore')];
 const moveJob = (days) => move('move', { days, hours: 1 });
 const on = (phone, details) => ({ ...details, phone });
 
@@ -94,6 +95,36 @@ export const OPENINGS = {
     [move('badUpload', { fault: 'duplicate' }), move('proof'), wait(2000)],
     [offline, move('afterPhoto'), move('discardPhoto')],
   ),
+  'a note that a firewall refuses is ahead of her answers': [
+    move('proxy', { rule: 'firewall' }),
+    move('note', { text: 'In ../shed' }),
+    move('editNote', { pick: 1 }),
+    accept,
+    wait(60_000),
+    move('answersArrived'),
+  ],
+  'her request to be released is refused, made again and taken back': steps(
+    accept,
+    move('cannotMakeIt', { reason: 'fell ill' }),
+    move('refuseRelease'),
+    move('cannotMakeIt', { reason: 'no bus' }),
+    move('raise'),
+    move('canMakeIt'),
+  ),
+  'a restore loses her Accept and the cancel': steps(backUp, accept, move('cancel'), restore),
+  'a restore loses a Decline, a new offer and its Accept': steps(
+    backUp,
+    decline,
+    move('reoffer'),
+    accept,
+    restore,
+  ),
+  'a restore loses a raise, under which her other phone starts': [
+    steps(backUp, accept, move('raise')),
+    on(1, offline),
+    on(1, accept),
+    restore,
+  ],
   'her "Got it" overtakes a further change': steps(
     accept,
     move('raise'),

@@ -24,11 +24,12 @@ export function createPhone({
   let jitter = 0;
 
   phone.boot = () => {
-    const run = { alive: true, writesOut: 0 };
+    const run = { alive: true, writesOut: 0, connections: new Set() };
     run.died = new Promise((resolve) => {
       run.kill = () => {
         if (!run.alive) return;
         run.alive = false;
+        run.connections.forEach((drop) => drop());
         disk.killAt = null;
         Object.assign(phone, { state: {}, account: null });
         timeline.schedule(RESTART_MS, () => void phone.boot());

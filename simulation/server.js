@@ -1,11 +1,11 @@
-import { rm, writeFile } from 'node:fs/promises';
-import Database from 'better-sqlite3';
+import { once } from 'node:events';
 import { buildApp } from '../server/app.js';
 import { inProcess } from '../server/client/transport.js';
 import { readConfig } from '../server/config.js';
-import { openDatabase, sqliteFile } from '../server/db/open.js';
-import { scratchSettings } from '../server/test/support/database.js';
+import { openDatabase } from '../server/db/open.js';
+import { onPostgres, scratchSettings } from '../server/test/support/database.js';
 import { CHEAP_PASSWORDS } from '../server/test/support/company.js';
+import { postgresBackups, sqliteBackups } from './backups.js';
 
 /** The real server, shared by many runs, each with its own companies and its own clock. `prepare` may fill it first. */
 export async function openServer(prepare) {
@@ -26,6 +26,21 @@ export async function openServer(prepare) {
     await database.close();
   }
 
+  async function whileStopped(work) {
+    await stop();
+    await work();
+    await start();
+  }
+
+  /** PostgreSQL wakes the polls in real time, and in order. Virtual time must not run ahead of that. */
+  async function awaitWakeUps() {
+    const heard = once(database.wakeUps, 'simulation');
+    await database.write((db) => db.wake('simulation'));
+    await heard;
+  }
+
+  const backups = (onPostgres ? postgresBackups : sqliteBackups)(config, whileStopped);
+
   await start();
   return {
     get database() {
@@ -37,22 +52,14 @@ export async function openServer(prepare) {
       clock = now;
       runs += 1;
       const remoteAddress = `127.1.${runs >> 8}.${runs & 255}`;
-      return (request) => inProcess(app)({ ...request, remoteAddress });
-    },
-    restart: () => stop().then(start),
-    /** Gives the function that puts the SQLite database back to how it is now. */
-    async backUp() {
-      const file = sqliteFile(config.dataDir);
-      const live = new Database(file, { readonly: true });
-      const bytes = live.serialize();
-      live.close();
-      return async () => {
-        await stop();
-        await Promise.all(['-wal', '-shm'].map((end) => rm(file + end, { force: true })));
-        await writeFile(file, bytes);
-        await start();
+      return async (request) => {
+        const reply = await inProcess(app)({ ...request, remoteAddress });
+        if (onPostgres && request.method !== 'GET') await awaitWakeUps();
+        return reply;
       };
     },
-    close: () => stop().then(remove),
+    restart: () => whileStopped(() => {}),
+    backUp: backups.take,
+    close: () => stop().then(backups.remove).then(remove),
   };
 }

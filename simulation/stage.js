@@ -4,6 +4,7 @@ import { staffOffice, TEST_COMPANY } from '../server/test/support/company.js';
 import { createCaller } from '../server/client/caller.js';
 import { deleteExpired } from '../server/db/expiry.js';
 import { signIn } from '../server/client/worker.js';
+import { onPostgres } from '../server/test/support/database.js';
 import { createPhone } from './phone.js';
 import { createTimeline } from './timeline.js';
 
@@ -83,6 +84,7 @@ export function createStage(realServer, onWrite) {
     },
     /** Gives the function that puts the server back to how it is now. */
     async backUp() {
+      if (onPostgres) cutConnections();
       const restore = await realServer.backUp();
       return () => {
         cutConnections();

@@ -24,6 +24,7 @@ export function createTimeline(start) {
       return event;
     },
     cancel: (event) => void (events = events.filter((other) => other !== event)),
+    isQuietFor: (ms) => events.every(({ at }) => at > now + ms),
     sleep: (ms) => new Promise((resolve) => timeline.schedule(ms, resolve)),
 
     /** Time passes with every device asleep, so no timer runs meanwhile. */

@@ -4,6 +4,7 @@ import { HOUR } from '../server/test/support/company.js';
 import { watchAnswers } from './checks/answers.js';
 import { watchOutcomes } from './checks/outcomes.js';
 import { watchQueues } from './checks/queues.js';
+import { watchRestores } from './checks/restores.js';
 import { addFirstRecords } from './firstRecords.js';
 import { createModel } from './model.js';
 import { createStage } from './stage.js';
@@ -19,7 +20,7 @@ function arrivalsIn({ url, headers, text }, reply) {
         path: url,
         body: sent,
         status: reply.status,
-        mark: reply.headers[POSITION_HEADER],
+        cursor: reply.headers[POSITION_HEADER],
         answer,
       },
     ];
@@ -28,7 +29,7 @@ function arrivalsIn({ url, headers, text }, reply) {
     path: sent.writes[at].path,
     body: sent.writes[at].body,
     status,
-    mark: position,
+    cursor: position,
     answer: body,
   }));
 }
@@ -48,6 +49,7 @@ export async function createWorld(realServer) {
       answers.onArrival(arrival);
       queues.onArrival(arrival);
       outcomes.onArrival(arrival, feedRows);
+      if (arrival.path === '/photos' && arrival.status < 300) model.addPhoto(arrival.body);
       const seen = acknowledgements.get(arrival.path + arrival.body.updatedAt);
       if (seen && arrival.status === 200) model.see(seen);
     }
@@ -56,13 +58,18 @@ export async function createWorld(realServer) {
   const answers = watchAnswers(model, check);
   const queues = watchQueues(check);
   const outcomes = watchOutcomes(check);
+  const restores = watchRestores(model, answers, check, stage.timeline.now);
   const offices = [await stage.addCompany('A'), await stage.addCompany('B')];
+  offices.forEach(({ property }) => model.setProperty(property));
   const workers = [{ seats: new Map() }, { seats: new Map() }];
   const world = {
     ...stage,
     model,
     answers,
     queues,
+    restores,
+    // The last time that the server changed with no word to the phones. They learn of it at their next poll.
+    silentChangeAt: 0,
     acknowledgements,
     check,
     broken,
@@ -116,6 +123,7 @@ export async function createWorld(realServer) {
   function watch(...screen) {
     answers.onScreen(...screen);
     queues.onScreen(...screen);
+    restores.onScreen(...screen);
   }
 
   const seats = [

@@ -1,4 +1,5 @@
 import {
+  isInLine,
   isOfLostCompany,
   isWaiting,
   mayHaveArrived,
@@ -22,6 +23,7 @@ export function watchAnswers(model, check) {
 
   function watchItem(user, item, tap) {
     check(tap.userId === user.id, 'an item was shown to another user', tap);
+    tap.wasSetAside ||= isWaiting(item) && !isInLine(item);
     if (isWaiting(item)) return;
     if (tap.told !== item.refusal.code) forgetChip(tap);
     tap.told = item.refusal.code;
@@ -33,12 +35,12 @@ export function watchAnswers(model, check) {
   }
 
   function watchWording(job, screen) {
-    const { standing, slot } = deliveryOf(job, screen) ?? {};
+    const { state, slot } = deliveryOf(job, screen) ?? {};
     const tap = tapOf(screen.items.find((item) => item.slot === slot) ?? {});
-    if (standing === 'sent') check(model.hasReached(job), 'a card said Sent too soon', job);
-    if (standing === 'unsent')
+    if (state === 'sent') check(model.hasReached(job), 'a card said Sent too soon', job);
+    if (state === 'unsent' || state === 'blocked')
       check(!tap.arrived, 'a card said Not sent yet of what had arrived', tap);
-    if (standing === 'refused' && !isUnsettled(tap))
+    if (state === 'refused' && !isUnsettled(tap))
       check(!tookEffect(model.outcomeOf(tap)), 'a card said Not delivered of what was', tap);
   }
 
@@ -52,7 +54,12 @@ export function watchAnswers(model, check) {
       (isSameOffer && PROGRESS[job.status] < PROGRESS[last.status]);
     // Her other phone's Decline can win over what this one showed.
     const overruled = isSameOffer && job.status === 'declined';
-    check(!steppedBack || overruled, 'a chip stepped back', [last, job]);
+    // A raise asks her again, though her Decline is still on its way.
+    const isAskedAgain = last?.status === 'declined' && job.offerId !== last.offerId;
+    check(!steppedBack || overruled || (isSameOffer && isAskedAgain), 'a chip stepped back', [
+      last,
+      job,
+    ]);
     chips.set(key, job);
   }
 
@@ -85,7 +92,7 @@ export function watchAnswers(model, check) {
       const tap = taps[body.tap];
       if (!tap) return;
       const isNew = !model.outcomeOf(tap);
-      const expected = model.receive(tap, answer.code);
+      const expected = model.receive(tap);
       tap.arrived = true;
       const agrees = status === 200 ? tookEffect(expected) : answer.code === expected;
       check(agrees, 'the server and the model differ', {
@@ -96,9 +103,12 @@ export function watchAnswers(model, check) {
       });
       // An item that she was told "may have arrived" can still be on its way.
       if (!isNew || !model.outcomeOf(tap) || tap.wasUnsure || isUnsettled(tap)) return;
+      // One that was set aside keeps its order only among the answers to its own job.
       const queue = tap.phoneName + tap.userId;
-      check(!(lastDecided.get(queue) > tap.place), 'answers arrived out of order', tap);
-      lastDecided.set(queue, tap.place);
+      for (const line of tap.wasSetAside ? [queue + tap.jobId] : [queue + tap.jobId, queue]) {
+        check(!(lastDecided.get(line) > tap.place), 'answers arrived out of order', tap);
+        lastDecided.set(line, tap.place);
+      }
     },
 
     /** Runs the model's `restore`, and notes the taps that it makes the office forget. */
@@ -116,7 +126,7 @@ export function watchAnswers(model, check) {
       for (const tap of taps) {
         if (tap.takenBack) check(!tap.arrived, 'an undone or unsaved answer arrived', tap);
         // One that was refused when it went again stays so, even if a further restore undoes the cause.
-        if (tap.isOwedAgain && !tap.told && keptCopies(tap.phoneName))
+        if (tap.isOwedAgain && !tap.told && !tap.seemedVoid && keptCopies(tap.phoneName))
           check(model.outcomeOf(tap), 'an answer that a restore lost was not sent again', tap);
       }
     },

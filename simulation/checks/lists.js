@@ -24,10 +24,10 @@ function firstDifference(...lists) {
 
 /** Wherever she is signed in, the cache must equal what the REST lists give her, record for record. */
 export async function checkLists({ transport, timeline, phones, check }, worker) {
-  const hers = phones.filter((phone) => phone.engine() && phone.state.user.id === worker.id);
-  if (hers.length === 0) return;
-  const caller = workerCaller(transport, hers[0].state.token, 'none');
-  const screens = hers.map((phone) => phone.services().snapshot());
+  const own = phones.filter((phone) => phone.engine() && phone.state.user.id === worker.id);
+  if (own.length === 0) return;
+  const caller = workerCaller(transport, own[0].state.token, 'none');
+  const screens = own.map((phone) => phone.services().snapshot());
   const memberships = await caller.get('/me/memberships');
   for (const { memberships: cached } of screens) {
     const isEqual = isDeepStrictEqual(cached, memberships);
@@ -41,19 +41,5 @@ export async function checkLists({ transport, timeline, phones, check }, worker)
       const difference = firstDifference(records(companyId, collection), rows);
       check(!difference, `${holder}’s ${collection} differ from the server’s`, difference);
     }
-  }
-}
-
-/** Every change to a job that she had accepted is a notice on her phone, unless she has dealt with it. */
-export function checkNotices({ model, check }, phone) {
-  const userId = phone.state.user.id;
-  for (const job of model.jobs().filter(({ news }) => news.has(userId))) {
-    const notices = phone.services().snapshot().lists[job.companyId]?.notices.rows;
-    if (notices)
-      check(
-        notices.some(({ jobId }) => jobId === job.id),
-        'she missed an office change',
-        job,
-      );
   }
 }

@@ -8,8 +8,9 @@ function needs(later, item) {
   const [{ jobId, status, ticketId, id, parentId }, made] = [later.payload, item.payload];
   if (item.kind !== 'step')
     return NEW_RECORDS.includes(item.kind) && [ticketId, id, parentId].includes(made.id);
-  const before =
-    later.kind === 'release' ? 'accepted' : later.kind === 'step' && STEP_BEFORE[status];
+  const before = later.kind.startsWith('release')
+    ? 'accepted'
+    : later.kind === 'step' && STEP_BEFORE[status];
   return jobId === made.jobId && before === made.status;
 }
 
@@ -19,15 +20,32 @@ const isLaterAnswer = ({ kind, seq, payload }, item) =>
   payload.jobId === item.payload.jobId &&
   !STEP_BEFORE[payload.status];
 
+/** A later write on the same record, with an outcome of its own, takes the place of these refused ones. */
+const REPEATED_BY = {
+  ticketDone: ['ticketDone'],
+  block: ['block', 'unblock'],
+  unblock: ['block', 'unblock'],
+  noteEdit: ['noteEdit', 'noteDelete'],
+};
+
+const repeats = ({ kind, seq, payload }, item) =>
+  REPEATED_BY[item.kind]?.includes(kind) &&
+  seq > item.seq &&
+  (payload.id ?? payload.ticketId) === (item.payload.id ?? item.payload.ticketId);
+
 /** Follows every write and photo that a phone has shown: none may leave it without a word. */
 export function watchQueues(check) {
   const delivered = new Set();
+  const answered = new Set();
   const givenUp = new Set();
   const shown = new Map();
   let wasRestored = false;
 
   return {
-    onArrival: ({ id, status }) => status < 300 && delivered.add(id),
+    onArrival({ id, status }) {
+      answered.add(id);
+      if (status < 300) delivered.add(id);
+    },
     /** A restore can lose the record that a photo was waiting for. */
     onRestore: () => (wasRestored = true),
 
@@ -54,6 +72,8 @@ export function watchQueues(check) {
           delivered.has(one.id) ||
           givenUp.has(one.id) ||
           isAnsweredAgain ||
+          (one.kind === 'noteRead' && answered.has(one.id)) ||
+          before.some((it) => repeats(it, one) && answered.has(it.id)) ||
           (wasRestored && one.hasNewParent);
         check(isAccounted, 'something that she queued vanished', one);
       }

@@ -30,5 +30,5 @@ export const signedIn = (move) => async (world, device, details) => {
   if (device.engine()) await move(world, device, details);
 };
 
-export const queue = (device, { companyId }, kind, payload) =>
-  device.do(() => device.engine().enqueue({ kind, companyId, payload }));
+export const queue = (device, { companyId }, kind, payload, label) =>
+  device.do(() => device.engine().enqueue({ kind, companyId, payload, label }));

@@ -41,9 +41,9 @@ const onItem = (weight, isAllowed, move) => [
 
 /** An edited answer is another tap to the model, since it goes under another id. */
 function retap({ answers }, item, reason) {
-  const { phoneName, userId, jobId, companyId, offer, version, status, place } =
+  const { phoneName, userId, jobId, companyId, offerId, shownStatus, at, status, place } =
     answers.tapOf(item);
-  const same = { phoneName, userId, jobId, companyId, offer, version, status };
+  const same = { phoneName, userId, jobId, companyId, offerId, shownStatus, at, status };
   return answers.addTap({ ...same, reason, place: item.refusal ? undefined : place }).number;
 }
 
@@ -55,6 +55,12 @@ export const CORRECTIONS = {
   discard: onItem(3, isStuck, (world, device, item, going) =>
     giveUp(world, device, going, () => device.engine().discard(item.slot)),
   ),
+  retry: onItem(1, isStuck, (world, device, item) => void device.engine().retry(item.slot)),
+  dismissRestore: [
+    1,
+    { phone },
+    (world, device) => device.engine() && device.do(device.engine().dismissRestore),
+  ],
   dismiss: onItem(
     3,
     (item) => !isWaiting(item),

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { HOUR } from '../../server/test/support/company.js';
 import { settle } from '../checks/verdict.js';
-import { FAULTS } from '../network.js';
+import { FAULTS, PROXIES } from '../network.js';
 import { phone } from './choices.js';
 
 async function backUp(world) {
   const [server, model] = [await world.backUp(), world.model.backUp()];
+  const backedUpAt = world.timeline.now();
   const accounts = world.workers.map(({ password, seats }) => ({
     password,
     seats: new Map(seats),
@@ -13,6 +14,7 @@ async function backUp(world) {
   world.restore = async () => {
     await server();
     world.answers.onRestore(model);
+    world.restores.onRestore(backedUpAt);
     accounts.forEach(({ password, seats }, at) =>
       Object.assign(world.workers[at], { password, seats: new Map(seats) }),
     );
@@ -37,7 +39,9 @@ export const MISHAPS = {
     { days: fc.constantFrom(4, 8, 35) },
     (world, _, { days }) => {
       world.phones.forEach((it) => (it.mayHaveLostCopies = true));
+      if (days > 7) world.restores.onFeedExpired();
       world.timeline.skip(days * 24 * HOUR);
+      world.silentChangeAt = world.timeline.now();
       return world.tidyServer();
     },
   ],
@@ -51,6 +55,23 @@ export const MISHAPS = {
     },
     (world, { network }, { traffic, fault, times }) =>
       network.faults[traffic].push(...Array(times).fill(fault)),
+  ],
+  // It stays until the story is next calm.
+  proxy: [
+    4,
+    { phone, rule: fc.constantFrom('firewall', ...Object.keys(PROXIES)) },
+    (world, { network }, { rule }) => (network.proxy = rule),
+  ],
+  // Never drawn. An opening uses it to hold that only what a proxy refuses is still waiting.
+  answersArrived: [
+    0,
+    { phone },
+    ({ check }, device) =>
+      check(
+        !device.items().some(({ kind }) => kind === 'step'),
+        'an answer was held up',
+        device.items(),
+      ),
   ],
   badUpload: [
     2,
@@ -82,6 +103,7 @@ export const MISHAPS = {
     (world, device, { online = !device.network.online }) => device.setOnline(online),
   ],
   leaveOrReturn: [3, { phone }, (world, device) => world.setAsleep(device, !device.isAsleep)],
+  backgroundTask: [1, { phone }, (world, device) => void device.services()?.catchUp()],
   kill: [1, { phone }, (world, device) => device.run.kill()],
   killAtWrite: [
     5,
@@ -94,6 +116,7 @@ export const MISHAPS = {
     { phone, space: fc.constantFrom('free', 'tight', 'full') },
     (world, device, { space }) => {
       device.disk.space = space;
+      device.hadFullDisk ||= space !== 'free';
       device.mayHaveLostCopies = true;
     },
   ],
@@ -123,7 +146,10 @@ export const MISHAPS = {
   expireSession: [
     1,
     { worker: fc.nat(1) },
-    (world, _, { worker }) => world.expireSessions(world.workers[worker]),
+    (world, _, { worker }) => {
+      world.silentChangeAt = world.timeline.now();
+      return world.expireSessions(world.workers[worker]);
+    },
   ],
   restartServer: [1, {}, (world) => world.restartServer()],
   // The first backs the server up, and any later one restores it.

@@ -14,7 +14,6 @@ const addExtra = (office, _, { id }) =>
 /** By list, what the office can do to one of its records. A refusal is as good as a change. */
 const CHANGES = {
   properties: {
-    rename: patch((name) => ({ name })),
     newCode: patch((accessCode) => ({ accessCode })),
     addPhoto: (office, path) => office.upload('POST', `${path}/photos`, JPEG),
     clearPhotos: (office, path) => office.call('DELETE', `${path}/photos`),
@@ -28,6 +27,8 @@ const CHANGES = {
   },
   jobs: {
     addNote: (office, _, { id }, text) => office.call('POST', '/office/notes', { jobId: id, text }),
+    addTeamNote: (office, _, { id }, text) =>
+      office.call('POST', '/office/notes', { jobId: id, text, team: true }),
     addExtra,
   },
   'supply-lines': { fulfil: patch(() => ({ status: 'fulfilled' })) },

@@ -4,8 +4,8 @@ import { shiftDay } from '../../rules/days.js';
 import { JPEG } from '../../server/test/support/company.js';
 import { nth, phone, pick, queue, rowsOn, signedIn } from './choices.js';
 
-// One text in five is refused.
-const text = fc.constantFrom('First words', 'Other words', 'Third words', 'More words', ' ');
+// The server refuses the last of these, and a firewall the one before.
+const text = fc.constantFrom('First words', 'Other words', 'Third words', 'In ../shed', ' ');
 
 /** A move on one of the records that her screen shows in `collection`. */
 const onRecord = (weight, collection, details, move) => [
@@ -71,13 +71,21 @@ export const RECORDS = {
       addWithPhoto(world, device, job, chosen.kind, REPORTS[chosen.kind](job, chosen.text, device)),
   ),
   proof: onRecord(4, 'jobs', {}, (device, job, _, world) =>
-    shoot(world, device, job, { parentType: 'job', parentId: job.id, propertyId: job.propertyId }),
+    shoot(world, device, job, {
+      parentType: 'job',
+      parentId: job.id,
+      propertyId: job.propertyId,
+      offerId: job.offerId,
+    }),
   ),
   note: onRecord(4, 'jobs', { text }, (device, job, chosen) =>
     queue(device, job, 'note', { id: randomUUID(), jobId: job.id, text: chosen.text }),
   ),
   editNote: onRecord(4, 'notes', { text }, (device, note, chosen) =>
     queue(device, note, 'noteEdit', { id: note.id, jobId: note.jobId, text: chosen.text }),
+  ),
+  readNote: onRecord(1, 'notes', {}, (device, note) =>
+    queue(device, note, 'noteRead', { id: note.id, jobId: note.jobId }),
   ),
   deleteNote: onRecord(1, 'notes', {}, (device, note) =>
     queue(device, note, 'noteDelete', { id: note.id, jobId: note.jobId }),
