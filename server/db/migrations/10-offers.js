@@ -100,7 +100,8 @@ async function notices(tx) {
   }
   // So does one with no difference to tell: a "raise" from no pay to zero.
   await sql`delete from notices where kind = 'changed' and exists (select 1 from jobs
-    join offers on offers.id = notices."offerId" where offers.id = jobs.id || '_known'
+    join offers on offers.id = jobs.id || '_known'
+    where jobs.id = notices."jobId" and offers.id = notices."offerId"
     and coalesce(jobs."payCents", 0) = coalesce(offers."payCents", 0))`.execute(tx);
   for (const name of ['kind', 'before', 'after']) await dropColumn(tx, 'notices', name);
 }
