@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
@@ -10,17 +11,49 @@ const LAYERS = [
   ['./src/services'],
   ['./rules'],
 ];
+// The resources that others import, in order. Any other comes before these, so none is in a circle.
+const SHARED_RESOURCES = [
+  'audiences.js',
+  'restores',
+  'tickets',
+  'records',
+  'jobs',
+  'notices',
+  'invoices',
+  'unavailability',
+  'proof',
+  'companies',
+  'accounts',
+  'memberships',
+  'pictures',
+  'lists.js',
+];
+const RESOURCE_LAYERS = [
+  ...new Set([
+    'index.js',
+    ...readdirSync(`${__dirname}/server/resources`).filter(
+      (name) => !SHARED_RESOURCES.includes(name),
+    ),
+    ...SHARED_RESOURCES,
+  ]),
+].map((name) => [`./server/resources/${name}`]);
 const SERVER_LAYERS = [
   ['./server/cli', './server/demo'],
   [
     './server/app.js',
     './server/start.js',
     './server/upkeep.js',
+    './server/api.js',
+    './server/healthChecks.js',
+    './server/readers.js',
+    './server/readerThread.js',
     './server/readRoute.js',
     './server/client',
   ],
   ['./server/pages'],
-  ['./server/resources'],
+  ['./server/feed'],
+  ...RESOURCE_LAYERS,
+  ['./server/sync'],
   ['./server/files'],
   ['./server/http'],
   ['./server/db'],
@@ -98,7 +131,7 @@ module.exports = [
     },
   },
   {
-    files: ['{server,scripts,simulation,e2e,bench,test}/**'],
+    files: ['{server,scripts,simulation,e2e,bench,test}/**', 'eslint.config.js'],
     languageOptions: { globals: globals.node },
   },
   {

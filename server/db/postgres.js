@@ -4,7 +4,7 @@ import { shareWakeUps } from './postgresWakeUps.js';
 import { queriesOver } from './queries.js';
 
 const CONNECTIONS = 10;
-const READER_CONNECTIONS = 4;
+const READER_CONNECTIONS = 2;
 const SCHEMA_LOCK = 7_001;
 const ATTEMPTS = 4;
 // A deadlock, or two transactions inserting one key: the next attempt sees the winner's row.

@@ -7,9 +7,6 @@ import { namedCompany } from '../sync/perform.js';
 import { callerOfToken } from './accounts/sessions.js';
 import { companyOfKey } from './companies/queries.js';
 
-// OLD
-export { bearer };
-
 async function identify(request, companyId = null) {
   const { server, arrivedAt: now } = request;
   request.caller = await callerOfToken(server.database, { token: bearer(request), companyId, now });

@@ -95,7 +95,7 @@ export const publishingChanges = (database, now) => ({
   ...database,
   write: (work) =>
     database.write(async (tx) => {
-      const db = checking(tx, refuseUnrecorded.later ?? (() => {}));
+      const db = checking(tx, refuseUnrecorded);
       openJournal(db);
       const result = await work(db);
       await publishChanges(db, now());

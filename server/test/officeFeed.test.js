@@ -8,7 +8,7 @@ import { overNetwork } from '../client/transport.js';
 import { workerCaller } from '../client/worker.js';
 import { RESOURCES } from '../resources/index.js';
 import { expireOfficeEvents } from '../resources/officeFeed/expiry.js';
-import { DAY } from '../time.js';
+import { DAY, later } from '../time.js';
 import { assertRefused } from './support/assertions.js';
 import { JPEG, staffOffice } from './support/company.js';
 import { onPostgres, scratchSettings } from './support/database.js';
@@ -47,6 +47,7 @@ test('the office hears each of her writes once, in order, with the record as it 
   const { updatedAt } = await worker.step(job, 'accepted');
   await worker.step(job, 'accepted');
   await worker.post(`/jobs/${job.id}/release-request`, { reason: 'Fever', updatedAt });
+  await twice(() => worker.delete(`/jobs/${job.id}/release-request`, { updatedAt }));
   await worker.step(job, 'in_progress');
   const photo = await worker.addPhoto(JPEG, 'job', job.id);
   await worker.addPhoto(JPEG, 'job', job.id, { id: photo.id });
@@ -77,6 +78,12 @@ test('the office hears each of her writes once, in order, with the record as it 
   await worker.patch(`/tickets/${ticket.id}`, { status: 'done' });
   const block = await worker.add('/unavailability', { date: shiftDay(job.day, 9) });
   await twice(() => worker.delete(`/unavailability/${block.id}`));
+  const freed = await worker.add('/unavailability', { date: shiftDay(job.day, 5) });
+  await worker.step(await office.assign(worker, { start: later(job.start, 5 * DAY) }), 'accepted');
+  const order = await office.post('/office/notes', { ...onJob, text: 'Not before 16:00' });
+  await twice(() => worker.post(`/notes/${order.id}/read`));
+  await worker.add('/restore-reports', { jobs: [], missing: [] });
+  await office.hire({ displayName: 'Newcomer' });
 
   const { events, cursor: next } = await changes(office, cursor);
   const heard = [
@@ -85,6 +92,7 @@ test('the office hears each of her writes once, in order, with the record as it 
     ['step_refused', 'status', 'cancelled'],
     ['job_accepted', 'status', 'accepted'],
     ['release_requested', 'releaseReason', 'Fever'],
+    ['release_withdrawn', 'releaseReason', null],
     ['job_started', 'status', 'in_progress'],
     ['photo_added', 'remoteUrl', photo.remoteUrl],
     ['job_completed', 'status', 'completed'],
@@ -100,6 +108,12 @@ test('the office hears each of her writes once, in order, with the record as it 
     ['ticket_done', 'status', 'done'],
     ['day_blocked', 'date', block.date],
     ['day_unblocked', 'date', block.date],
+    ['day_blocked', 'date', freed.date],
+    ['job_accepted', 'status', 'accepted'],
+    ['day_unblocked', 'date', freed.date],
+    ['note_read', 'text', 'Not before 16:00'],
+    ['restored', 'jobs', []],
+    ['worker_joined', 'displayName', 'Newcomer'],
   ];
   assert.deepEqual(
     events.map(({ kind, record }, at) => [kind, heard[at]?.[1], record[heard[at]?.[1]]]),
@@ -112,7 +126,7 @@ test('the office hears each of her writes once, in order, with the record as it 
   assert.deepEqual((await changes(await server.company(), 0)).events, []);
   assert.equal(
     RESOURCES.flatMap(({ writes }) => writes ?? []).length,
-    15,
+    18,
     'Add the new write here.',
   );
 });

@@ -61,6 +61,8 @@ export async function fill(server, office, worker) {
   return { server, office, worker, records };
 }
 
+const NOTHING_LOST = { jobs: [], missing: [] };
+
 /** What makes each route's request valid. A route that is not here needs only its record's id. */
 const REQUESTS = {
   'POST /auth/start': ({ worker }) => ({
@@ -81,6 +83,7 @@ const REQUESTS = {
   'PATCH /jobs/{id}/status': ({ records }) => ({
     body: { status: 'completed', updatedAt: records.jobs.updatedAt },
   }),
+  'POST /restore-reports': () => ({ body: { id: randomUUID(), ...NOTHING_LOST } }),
   'PATCH /me': () => ({ body: { locale: 'pt' } }),
   async 'POST /jobs/{id}/release-request'({ office, worker }) {
     const { id, updatedAt } = await worker.step(await office.assign(worker), 'accepted');
@@ -153,6 +156,17 @@ const REQUESTS = {
     const path = `/office/invoices/${records.invoices.id}/payments`;
     return { paymentId: (await office.post(path, { amountCents: 1 })).payments[0].id };
   },
+  async 'POST /office/jobs/{id}/release-refusal'({ office, worker }) {
+    const { id, updatedAt } = await worker.step(await office.assign(worker), 'accepted');
+    await worker.post(`/jobs/${id}/release-request`, { reason: MARK, updatedAt });
+    return { id, body: { message: 'Nobody else is free' } };
+  },
+  'POST /office/jobs/cancel': ({ records }) => ({ body: { jobIds: [records.jobs.id] } }),
+  'POST /office/jobs/reassign': async ({ office, worker }) => ({
+    body: { jobIds: [(await office.assign(worker)).id], assigneeId: (await office.invite()).id },
+  }),
+  'POST /office/restore-reports/{id}/acknowledge': ({ worker }) =>
+    worker.add('/restore-reports', NOTHING_LOST),
   'PATCH /office/jobs/{id}': () => ({ body: { payCents: 600 } }),
   'POST /office/catalog-items': () => ({ body: { name: 'New', kind: 'supply' } }),
   'PATCH /office/catalog-items/{id}': () => ({ body: { name: 'New' } }),

@@ -32,7 +32,7 @@ export function movesOf({ office, crew, properties, pick, now, days = [0, 0, 1] 
     const record = pick(await listed(office, `/office/${path}`));
     return record && act(record, `/office/${path.split('?')[0]}/${record.id}`);
   };
-  const ofHers = (path, act) => async () => {
+  const ofWorker = (path, act) => async () => {
     const worker = pick(crew);
     const record = pick(await listed(worker, `/${path}`));
     return record && act(worker, record, `/${path}/${record.id}`);
@@ -73,7 +73,7 @@ export function movesOf({ office, crew, properties, pick, now, days = [0, 0, 1] 
       send(office, 'POST', `${path}/complete`),
     ),
     officeNote: ofOffice('jobs', ({ id }) =>
-      send(office, 'POST', '/office/notes', { jobId: id, text: word() }),
+      send(office, 'POST', '/office/notes', { jobId: id, text: word(), team: pick([true, false]) }),
     ),
     officeExtra: ofOffice('jobs', ({ id }) =>
       send(office, 'POST', '/office/extras', { jobId: id, description: word(), amountCents: 10 }),
@@ -96,10 +96,22 @@ export function movesOf({ office, crew, properties, pick, now, days = [0, 0, 1] 
         send(worker, 'POST', `/jobs/${id}/release-request`, { reason: word(), updatedAt }),
       'accepted',
     ),
-    seeNotice: ofHers('notices', (worker, _, path) => send(worker, 'POST', `${path}/seen`)),
+    withdrawRelease: onJob(
+      (worker, { id, updatedAt }) =>
+        send(worker, 'DELETE', `/jobs/${id}/release-request`, { updatedAt }),
+      'accepted',
+    ),
+    refuseRelease: ofOffice('jobs?status=accepted', (_, path) =>
+      send(office, 'POST', `${path}/release-refusal`, { message: word() }),
+    ),
+    completeOnWord: ofOffice('jobs', (_, path) =>
+      send(office, 'POST', `${path}/complete`, { reason: word() }),
+    ),
+    seeNotice: ofWorker('notices', (worker, _, path) => send(worker, 'POST', `${path}/seen`)),
     note: onJob((worker, job) => add(worker, '/notes', { jobId: job.id, text: word() })),
-    editNote: ofHers('notes', (worker, _, path) => send(worker, 'PATCH', path, { text: word() })),
-    deleteNote: ofHers('notes', (worker, _, path) => send(worker, 'DELETE', path)),
+    readNote: ofWorker('notes', (worker, _, path) => send(worker, 'POST', `${path}/read`)),
+    editNote: ofWorker('notes', (worker, _, path) => send(worker, 'PATCH', path, { text: word() })),
+    deleteNote: ofWorker('notes', (worker, _, path) => send(worker, 'DELETE', path)),
     photo: onJob((worker, job) => photo(worker, 'job', job)),
     incident: reporting('/incidents', 'incident', () => ({
       category: 'other',
@@ -128,11 +140,11 @@ export function movesOf({ office, crew, properties, pick, now, days = [0, 0, 1] 
         description: word(),
         priority: 'low',
       }),
-    ticketPhoto: ofHers('tickets', (worker, ticket) => photo(worker, 'ticket', ticket)),
-    comment: ofHers('tickets', (worker, _, path) =>
+    ticketPhoto: ofWorker('tickets', (worker, ticket) => photo(worker, 'ticket', ticket)),
+    comment: ofWorker('tickets', (worker, _, path) =>
       add(worker, `${path}/comments`, { text: word() }),
     ),
-    markDone: ofHers('tickets', (worker, _, path) =>
+    markDone: ofWorker('tickets', (worker, _, path) =>
       send(worker, 'PATCH', path, { status: 'done' }),
     ),
     moveTicket: ofOffice('tickets', (_, path) =>
@@ -140,8 +152,9 @@ export function movesOf({ office, crew, properties, pick, now, days = [0, 0, 1] 
     ),
     block: () =>
       add(pick(crew), '/unavailability', { date: shiftDay(now().slice(0, 10), pick([0, 1])) }),
-    unblock: ofHers('unavailability', (worker, _, path) => send(worker, 'DELETE', path)),
+    unblock: ofWorker('unavailability', (worker, _, path) => send(worker, 'DELETE', path)),
     renameProperty: editProperty(() => ({ name: word() })),
+    readdress: editProperty(() => ({ address: word() })),
     doorCode: editProperty(() => ({ accessCode: word() })),
     housePhoto: () =>
       office.upload('POST', `/office/properties/${pick(properties).id}/photos`, JPEG),
