@@ -90,6 +90,3 @@ export const readFill = (text) =>
       return { companyId, collection, after };
     });
   });
-
-// OLD
-export const markOf = cursorOf;

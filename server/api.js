@@ -4,11 +4,10 @@ import { AUDIENCES } from './resources/audiences.js';
 import { RESOURCES } from './resources/index.js';
 import { serveWrites } from './sync/routes.js';
 
-const tableOf = (name) =>
-  [...new Set([...RESOURCES, feed])].flatMap((resource) => resource[name] ?? []);
+const tableOf = (name) => [...RESOURCES, feed].flatMap((resource) => resource[name] ?? []);
 
 /** Serves the feed, and every resource's routes and writes. */
 export function serveApi(app) {
   for (const [name, audience] of Object.entries(AUDIENCES)) serve(app, audience, tableOf(name));
-  serveWrites(app, tableOf('writes'));
+  serveWrites(app, AUDIENCES.user, tableOf('writes'));
 }

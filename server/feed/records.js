@@ -5,34 +5,14 @@ import { shaped } from '../http/shapes.js';
 import { RESOURCES } from '../resources/index.js';
 import { recordsFrom, workerRows } from '../resources/lists.js';
 import { COLLECTIONS, keptDays, visibleRows } from '../sync/collections.js';
-// OLD
-import * as oldJobs from '../resources/jobs/queries.js';
-import * as oldNotices from '../resources/notices/queries.js';
-import { PHOTOS } from '../resources/photos/queries.js';
 
-const OLD = (name) =>
-  ({
-    photos: PHOTOS,
-    jobs: {
-      collection: 'jobs',
-      shape: oldJobs.jobShape,
-      select: (rows) => rows.select(oldJobs.jobColumns),
-    },
-    notices: {
-      collection: 'notices',
-      shape: oldNotices.noticeShape,
-      present: oldNotices.presentNotices,
-      select: (rows) => rows.selectAll('notices'),
-    },
-  })[name];
-
-const listOf = (collection) =>
-  RESOURCES.flatMap(({ lists = [] }) => lists).find((list) => list.collection === collection) ??
-  OLD(collection);
+const LISTS = Object.fromEntries(
+  RESOURCES.flatMap(({ lists = [] }) => lists).map((list) => [list.collection, list]),
+);
 
 /** The records that she sees, as their REST list gives them. `narrow` may add to the query. */
 export async function recordsIn(viewer, collection, { ids, narrow = (rows) => rows } = {}) {
-  const list = listOf(collection);
+  const list = LISTS[collection];
   const rows = workerRows(viewer, list, { ids, ...keptDays(collection, viewer.windows) });
   const records = await recordsFrom(viewer, list, narrow(rows).execute());
   return records.map((record) => shaped(list.shape, record));

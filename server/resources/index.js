@@ -1,6 +1,5 @@
 import * as accounts from './accounts/routes.js';
 import * as attention from './attention/routes.js';
-import * as changes from '../feed/routes.js';
 import * as companies from './companies/routes.js';
 import * as extras from './extras/routes.js';
 import * as incidents from './incidents/routes.js';
@@ -23,7 +22,6 @@ import * as workers from './workers/routes.js';
 export const RESOURCES = [
   accounts,
   attention,
-  changes,
   companies,
   extras,
   incidents,

@@ -1,5 +1,4 @@
 import { POSITION_HEADER } from '../../rules/feed.js';
-import { AUDIENCES } from '../resources/audiences.js';
 import { describe, JSON_TYPE, requiredHeaders, serve } from '../http/routes.js';
 import { batchRoute } from './batch.js';
 import { performWrites } from './perform.js';
@@ -7,24 +6,28 @@ import { performWrites } from './perform.js';
 // Low enough for a reply that holds one job.
 const COMPRESSED_FROM_BYTES = 400;
 
-const WRITER = { ...AUDIENCES.user, headers: requiredHeaders('X-Company-Id', 'Idempotency-Key') };
-
 /**
  * Gives each kind of write, `{method, path, summary, body, status, reply, apply}`, its own route and
  * a place in `/batch`. A kind may also have:
  * - `isBodyOptional`;
  * - `kept`: `{shrink(reply), restore(db, shrunk)}`, for a reply too large to keep whole.
  */
-export function serveWrites(app, kinds) {
+export function serveWrites(app, audience, kinds) {
+  const headers = requiredHeaders('X-Company-Id', 'Idempotency-Key');
   for (const kind of kinds) {
     app.route({
       method: kind.method,
       url: kind.path,
-      schema: describe(kind, WRITER),
+      schema: describe(kind, { ...audience, headers }),
       compress: { threshold: COMPRESSED_FROM_BYTES },
-      onRequest: WRITER.guard,
-      async handler({ caller: { userId }, headers, params, body }, reply) {
-        const { 'idempotency-key': id, 'x-company-id': companyId } = headers;
+      onRequest: audience.guard,
+      async handler(request, reply) {
+        const {
+          caller: { userId },
+          params,
+          body,
+        } = request;
+        const { 'idempotency-key': id, 'x-company-id': companyId } = request.headers;
         const write = { id, companyId, kind, params, body };
         const [{ status, json, cursor }] = await app.database.write((db) =>
           performWrites({ db, config: app.config, userId, now: app.now() }, [write]),
@@ -34,5 +37,5 @@ export function serveWrites(app, kinds) {
       },
     });
   }
-  serve(app, AUDIENCES.user, [batchRoute(kinds)]);
+  serve(app, audience, [batchRoute(kinds)]);
 }

@@ -24,7 +24,7 @@ const refusedAt = (office, after) =>
   assertRefused(office.call('GET', `/office/changes?after=${after}`), 410, 'cursor_unknown');
 const addNote = (worker, job, text) => worker.add('/notes', { jobId: job.id, text });
 const twice = (call) => call().then(call);
-const textsOf = ({ events }) => events.map(({ record }) => record.text);
+const textsOf = ({ events }) => events.flatMap(({ record }) => record.text ?? record.reason ?? []);
 
 async function scene() {
   const office = await server.company();
@@ -137,9 +137,10 @@ test(
   async () => {
     const { office, worker, job } = await scene();
     const colleague = await office.hire();
-    const hers = await office.assignAt(colleague, 'Elsewhere');
-    const commit = await heldBeforeCommit(server, () => addNote(worker, job, 'slow'));
-    await addNote(colleague, hers, 'quick');
+    const block = (who, reason) =>
+      who.add('/unavailability', { date: shiftDay(job.day, 9), reason });
+    const commit = await heldBeforeCommit(server, () => block(worker, 'slow'));
+    await block(colleague, 'quick');
     const first = await changes(office, 0);
     await commit();
     assert.deepEqual(

@@ -33,9 +33,3 @@ export const PHOTOS = {
   order: ['photos.takenAt', 'photos.id'],
   present: (context, rows) => rows.map((row) => withUrl(context, row)),
 };
-
-// OLD
-export const herPhotos = (context, days) => [
-  visibleRows(context, 'photos', days).selectAll('photos'),
-];
-import { visibleRows } from '../../sync/collections.js';

@@ -75,6 +75,3 @@ export function workerTicket(context, id) {
   requireMaintenance(context);
   return workerRecord(context, TICKETS, id);
 }
-
-// OLD
-export const herTicket = workerTicket;
