@@ -69,8 +69,9 @@ test('declined, offered again and accepted, it does not end as Declined', async 
   );
 });
 
-test('a job that was taken from her, a new job and her note are each named', async () => {
-  const { office, worker, job, write, wait, restore, told } = await backedUp();
+test('a job that was taken from her, a new job and her records are each named', async () => {
+  const { office, worker, job, write, wait, restore, told, reports } = await backedUp();
+  await write('block', { id: '2030-02-14', date: '2030-02-14' });
   await write('note', { id: randomUUID(), jobId: (await office.assign(worker)).id, text: 'Lost' });
   await wait(1000);
   await office.change(job, { assigneeId: (await office.invite()).id });
@@ -79,7 +80,11 @@ test('a job that was taken from her, a new job and her note are each named', asy
     [undefined, 'pending'],
     ['pending', undefined],
   ]);
-  assert.deepEqual(told().missing, [{ companyId: office.id, collection: 'notes', count: 1 }]);
+  assert.deepEqual(told().missing, [
+    { companyId: office.id, collection: 'notes', count: 1 },
+    { companyId: office.id, collection: 'blockedDays', count: 1 },
+  ]);
+  assert.equal((await reports()).length, 1);
 });
 
 test('after a sign-out the phone cannot tell what was lost, and still tells both sides', async () => {

@@ -6,6 +6,7 @@ import {
   id,
   instant,
   listOf,
+  matching,
   oneOf,
   required,
   text,
@@ -39,7 +40,8 @@ const jobState = nested({
 const lostJob = nested({ jobId: required(id()), had: jobState, now: jobState });
 
 const lostRecords = nested({
-  collection: required(oneOf(RESTORED_LISTS)),
+  // `oneOf` would lower its case.
+  collection: required(matching(RegExp(`^(${RESTORED_LISTS.join('|')})$`), 'the name of a list')),
   count: required(wholeNumber(1, Number.MAX_SAFE_INTEGER)),
 });
 

@@ -21,8 +21,7 @@ export function createConnection({ call, token, store, onUnauthenticated }) {
 
   function learn(news) {
     const state = store.getState();
-    if (Object.keys(news).some((name) => news[name] !== state[name]))
-      store.setState({ ...news, offline: Boolean({ ...state, ...news }.problem) });
+    if (Object.keys(news).some((name) => news[name] !== state[name])) store.setState(news);
   }
 
   const abortAll = () => inFlight.forEach((request) => request.abort());
