@@ -48,7 +48,7 @@ export function createArchive({ connection, clock, record, cache, change, onBug 
         await change(() =>
           replace(
             [...pages.filter((it) => !isSameList(it, page)), { ...page, rows }].filter(
-              cache.isHers,
+              cache.isOfKnownCompany,
             ),
           ),
         );
@@ -87,7 +87,7 @@ export function createArchive({ connection, clock, record, cache, change, onBug 
       const gone = new Set(changes.flatMap((it) => it.gone ?? []));
       const isOutdated = ({ rows }) => reset || rows.some(({ id }) => gone.has(id));
       const kept = pages.filter(
-        (page) => cache.isHers(page) && (isInFocus(page) || !isOutdated(page)),
+        (page) => cache.isOfKnownCompany(page) && (isInFocus(page) || !isOutdated(page)),
       );
       if (kept.length < pages.length) await replace(kept);
       if (reset || gone.size > 0) task.run();

@@ -15,7 +15,7 @@ export function createCache({ lists, membershipsRecord, cursor }) {
   // For records that an outcome gave, the position from which the feed may overwrite them.
   const newerThanFeed = new Map();
 
-  const isHers = ({ companyId }) => memberships?.some((it) => it.companyId === companyId);
+  const isOfKnownCompany = ({ companyId }) => memberships?.some((it) => it.companyId === companyId);
   const everyList = () =>
     COLLECTIONS.flatMap((collection) =>
       (memberships ?? []).map(({ companyId }) => lists.get({ companyId, collection })),
@@ -46,7 +46,7 @@ export function createCache({ lists, membershipsRecord, cursor }) {
 
   return {
     memberships: () => memberships,
-    isHers,
+    isOfKnownCompany,
     list: lists.get,
 
     async load() {
@@ -95,15 +95,15 @@ export function createCache({ lists, membershipsRecord, cursor }) {
         everyList()
           .filter(({ progress }) => reset || progress.from !== from)
           .forEach(startOver);
-        stale.filter(isHers).forEach(startOver);
-        for (const { records = [], gone = [], ...list } of changes.filter(isHers)) {
+        stale.filter(isOfKnownCompany).forEach(startOver);
+        for (const { records = [], gone = [], ...list } of changes.filter(isOfKnownCompany)) {
           const set = setterFor(list);
           gone.forEach((id) => set(id));
           records.forEach((record) => set(record.id, record));
         }
-        for (const { companyId, day } of days.filter(isHers))
+        for (const { companyId, day } of days.filter(isOfKnownCompany))
           edited({ companyId, collection: 'jobs' }).setProgress({ knownDay: day });
-        for (const part of parts.filter(isHers).map(unpackPart))
+        for (const part of parts.filter(isOfKnownCompany).map(unpackPart))
           takePart(edited(part), part, setterFor(part));
 
         if (!digests || reached < positionOf(latest) || newerThanFeed.size > 0) return;
@@ -122,7 +122,7 @@ export function createCache({ lists, membershipsRecord, cursor }) {
     async takeOutcomes(outcomes) {
       await cursor.note(outcomes.map(({ position }) => position));
       await editing((edited) => {
-        for (const outcome of outcomes.filter(isHers)) {
+        for (const outcome of outcomes.filter(isOfKnownCompany)) {
           const { collection, id, position, settle } = outcome;
           const list = edited(outcome);
           const { after } = list.progress();

@@ -44,10 +44,10 @@ export function createCompanyWatch({ outbox, record }) {
 
     /** It can be run again after a failure, and changes nothing when all is in step. */
     async follow(memberships) {
-      const isHers = ({ companyId }) => memberships.some((it) => it.companyId === companyId);
-      const lost = outbox.waiting().filter((item) => !isHers(item));
+      const isCurrent = ({ companyId }) => memberships.some((it) => it.companyId === companyId);
+      const lost = outbox.waiting().filter((item) => !isCurrent(item));
       for (const companyId of new Set(lost.map((it) => it.companyId))) await park(companyId);
-      for (const company of known.filter((it) => !isHers(it))) await tellOfLoss(company);
+      for (const company of known.filter((it) => !isCurrent(it))) await tellOfLoss(company);
       for (const { companyId } of memberships) await resume(companyId);
 
       const now = memberships.map(({ companyId, companyName, utcOffsets, currency }) => ({
