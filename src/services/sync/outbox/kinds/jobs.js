@@ -33,7 +33,6 @@ const isUnopposed = (job, write) =>
 const onJob = {
   collection: 'jobs',
   recordId: ({ jobId }) => jobId,
-  isSentAgainAfterRestore: true,
   versionIn: (outcome) => jobIn(outcome)?.updatedAt,
 
   // An outcome can be an old one repeated, so it only ever moves a cached job forward.
