@@ -51,7 +51,7 @@ test('news that waited behind a dialog is told as it now stands', async ({
 }) => {
   await app.tap('common.back');
   await office.assignAt(worker, 'Barn', { payCents: 12000 });
-  await expect(toastIn(page)).toContainText(`${app.t('messages.job_assigned')}Barn`);
+  await expect(toastIn(page)).toContainText(`${app.t('messages.job_assigned')} Barn`);
   await coversNothing(page);
   await inspect(page, 'offer');
   await app.tap('answer.decline', app.group('Barn'));
@@ -66,7 +66,7 @@ test('news that waited behind a dialog is told as it now stands', async ({
   await app.field('declineReason').fill('Too far');
   await app.tap('answer.decline', app.dialog());
 
-  await expect(toastIn(page)).toContainText(`${app.t('notice.cancelled')}Mill`);
+  await expect(toastIn(page)).toContainText(`${app.t('notice.cancelled')} Mill`);
   await toastIn(page).click();
   await expect(page.getByRole('heading', { name: app.t('notice.title') })).toBeVisible();
   await expect(toastIn(page)).toHaveCount(0);

@@ -272,6 +272,6 @@ describe('with the app open', () => {
     const { app } = await settledIn();
     const { localChannel } = require('../../src/stores/account');
     localChannel.emit({ kind: 'job_assigned', title: 'a test' });
-    await app.sees('a test');
+    await app.sees(/a test$/);
   });
 });

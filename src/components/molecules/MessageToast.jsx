@@ -7,7 +7,7 @@ import AppText from '../atoms/AppText';
 import Icon from '../atoms/Icon';
 import Touchable from '../atoms/Touchable';
 
-/** A tap ends it, and opens its `link` if it has one. The office's news keeps to the banner's two lines. */
+/** A tap ends it, and opens its `link` if it has one. News keeps to the banner's height. */
 export default function MessageToast({ message, onOpen }) {
   const { title, text, link, failed, duration, onEnd } = message;
   const announcement = useAnnouncement([title, text].filter(Boolean).join('. '));
@@ -21,22 +21,24 @@ export default function MessageToast({ message, onOpen }) {
     if (link) onOpen(link);
   }
 
-  const line = { color: 'onDark', maxFontSizeMultiplier: 1.3, numberOfLines: link && 1 };
   return (
     <View {...announcement} testID="toast" style={[styles.toast, failed && styles.failed]}>
       <Touchable onDark onPress={press} style={[layout.row, styles.body]}>
-        <View style={layout.fill}>
+        <AppText
+          variant="small"
+          color="onDark"
+          maxFontSizeMultiplier={1.3}
+          numberOfLines={title && 3}
+          style={layout.fill}
+        >
           {title && (
-            <AppText variant="smallStrong" {...line}>
+            <AppText variant="smallStrong" color="onDark">
               {title}
             </AppText>
           )}
-          {text && (
-            <AppText variant="small" {...line}>
-              {text}
-            </AppText>
-          )}
-        </View>
+          {Boolean(title && text) && '\n'}
+          {text}
+        </AppText>
         {link && <Icon name="next" size={12} color="onDark" />}
       </Touchable>
     </View>
