@@ -27,9 +27,9 @@ const record = jsonRecord(AsyncStorage, TOLD_KEY);
 const saving = createRetryingTask(clock, save, report);
 let opening;
 
-function save() {
+async function save() {
   const { told, ...rest } = useToldStore.getState();
-  return told && record.saveOrRemove({ ...rest, told: [...told] });
+  if (told) await record.saveOrRemove({ ...rest, told: [...told] });
 }
 
 function change(changes) {

@@ -1,13 +1,13 @@
 // Both functions are pure. Their `facts` are the store's `state`, the passing `messages`, the keys
-// that she has been `told`, how her last session `ended`, and
-// `t` and `formatFor` in her language.
+// that she has been `told`, how her last session `ended`, and `t`
+// and `formatFor` in her language.
 import { newsOf } from './news.js';
 import { jobRemindersOf, unsentAnswersOf } from './reminders.js';
 import { summarised, worded } from './topics.js';
 import { troublesOf } from './troubles.js';
 
 /** iOS keeps only the 64 soonest. Later ones are set as these pass. */
-export const SCHEDULED_MAX = 60;
+const SCHEDULED_MAX = 60;
 
 const topicsOf = (facts) => [...troublesOf(facts), ...newsOf(facts)];
 const isNew = ({ keys }, told) => keys.some((key) => !told.has(key));
@@ -32,9 +32,9 @@ function notificationOf(topic, facts) {
 }
 
 /**
- * The notifications that should exist at `now`. Further facts:
- * `remindersOff`, `heardAt`, and the keys that the system has `listed`, shown or scheduled. What she
- * was told and is no longer listed, she has swiped away, so it does not come back.
+ * The notifications that should exist at `now`. It also takes `remindersOff`, when the office was
+ * last heard (`heardAt`), and the keys that the system has `listed` as shown or scheduled. News that
+ * was told and is no longer listed has been swiped away, and does not come back.
  */
 export function notificationsOf(facts, now) {
   const { state, remindersOff, told, listed } = facts;

@@ -4,6 +4,9 @@ import { unreadNotesOf } from '../notes.js';
 import { noticesOf } from '../notices.js';
 import { aboutJob, offerButtons, offersOf, placeAndTime } from './topics.js';
 
+/** A message on one of these has typed text for its title, which must stay off the lock screen. */
+const TYPED_TITLES = ['extras', 'tickets'];
+
 const offerKeyStart = (job) => `offer/${job.id}/`;
 const offerKey = (job) => `${offerKeyStart(job)}${job.offeredAt}/${job.payCents}`;
 
@@ -34,6 +37,8 @@ const noticeKeys = ({ key, kind, terms, lines, change, slots, offer }) =>
     offer && offerKey(offer),
   ].filter(Boolean);
 
+const isAboutTicket = ({ kind, when }) => kind === 'undelivered' && !when;
+
 const noticeTopic = (notice) => ({
   id: notice.key,
   group: 'notices',
@@ -42,7 +47,8 @@ const noticeTopic = (notice) => ({
   keys: noticeKeys(notice),
   link: { screen: 'Notices' },
   offer: notice.offer && offerButtons(notice.offer),
-  words: (i18n) => noticeWords(notice, i18n),
+  // A ticket's title is text that someone typed.
+  words: (i18n) => noticeWords(isAboutTicket(notice) ? { ...notice, title: '' } : notice, i18n),
 });
 
 function noteTopic(job, lists) {
@@ -63,15 +69,14 @@ function noteTopic(job, lists) {
 export const isPassing = ({ kind, collection }) =>
   kind === 'job_withdrawn' || (collection !== 'jobs' && collection !== 'notices');
 
-function stillHolds({ kind, companyId, collection, recordId }, lists) {
+function stillHolds({ kind, companyId, collection }, record, lists) {
   if (companyId && !lists[companyId]) return false;
-  const record = lists[companyId]?.[collection]?.byId.get(recordId);
   if (kind === 'job_withdrawn') return !record || record.status === 'cancelled';
   // The office's own notes are told from the cache, until she has read them.
   return collection !== 'notes' || Boolean(record?.authorId);
 }
 
-const messageTopic = ({ key, kind, companyId, title, day, collection, recordId }) => ({
+const messageTopic = ({ key, kind, companyId, title, day, collection, recordId }, record) => ({
   id: recordId ?? key,
   group: 'updates',
   companyId,
@@ -81,7 +86,10 @@ const messageTopic = ({ key, kind, companyId, title, day, collection, recordId }
   isToastOnly: kind === 'job_withdrawn',
   words: ({ t, format }) => ({
     headline: t(`messages.${kind}`),
-    subject: joined([title, day && format.shortDay(day)]),
+    subject: joined([
+      TYPED_TITLES.includes(collection) ? record?.propertyName : title,
+      day && format.shortDay(day),
+    ]),
   }),
 });
 
@@ -101,7 +109,10 @@ export function newsOf({ state, messages, told }) {
   const add = (topic) => topics.set(topic.id, topic);
   const companies = Object.values(state.lists);
 
-  for (const message of messages) if (stillHolds(message, state.lists)) add(messageTopic(message));
+  for (const message of messages) {
+    const record = state.lists[message.companyId]?.[message.collection]?.byId.get(message.recordId);
+    if (stillHolds(message, record, state.lists)) add(messageTopic(message, record));
+  }
   for (const job of offersOf(state)) add(offerTopic(job, told));
   for (const notice of noticesOf(state)) add(noticeTopic(notice));
   const notes = companies.flatMap((lists) =>
