@@ -1,4 +1,4 @@
-import { onHerPhone, timeIn } from './listing.js';
+import { showDelivery, timeIn } from './listing.js';
 import { printLost } from './restores.js';
 
 const reassign = (id) => `jobs reassign ${id} --worker WORKER`;
@@ -24,11 +24,11 @@ const CAUSES = {
     command: (id) => `${reassign(id)}, or jobs refuse-release`,
   },
   unanswered: {
-    words: (row) => `Not answered; ${onHerPhone(row.delivered)}`,
+    words: (row) => `Not answered; ${showDelivery(row.delivered)}`,
     command: reassign,
   },
   overdue: {
-    words: (row) => `Not answered, and overdue; ${onHerPhone(row.delivered)}`,
+    words: (row) => `Not answered, and overdue; ${showDelivery(row.delivered)}`,
     command: coverOrSettle,
   },
   not_started: { words: () => 'Accepted, but not started', command: coverOrSettle },
@@ -38,7 +38,7 @@ const CAUSES = {
   },
   change_unseen: {
     words: ({ noticeKind, delivered }) =>
-      `Has not seen the notice (${noticeKind.replace('_', ' ')}); ${onHerPhone(delivered)}`,
+      `Has not seen the notice (${noticeKind.replace('_', ' ')}); ${showDelivery(delivered)}`,
     command: (id) => `jobs show ${id}, and ring her`,
   },
   worker_revoked: { words: () => 'She no longer works here', command: coverOrSettle },

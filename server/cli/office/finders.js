@@ -43,10 +43,12 @@ const byName =
 const byId =
   (noun, ...collections) =>
   async (typed, office) => {
-    const prefix = folded(typed);
-    const lookUp = (collection) =>
-      office.api.get(`/office/lookup?${new URLSearchParams({ collection, prefix })}`);
-    const matches = ID.test(prefix) ? await Promise.all(collections.map(lookUp)) : [];
+    // Our own ids are in lower case, but a client may choose others.
+    const prefixes = [...new Set([typed.trim(), folded(typed)])].filter((it) => ID.test(it));
+    const queries = collections.flatMap((collection) =>
+      prefixes.map((prefix) => new URLSearchParams({ collection, prefix })),
+    );
+    const matches = await Promise.all(queries.map((it) => office.api.get(`/office/lookup?${it}`)));
     return onlyOne(noun, typed, matches.flat(), ({ at, label, status }) =>
       [office.showTime(at), label, status].filter(Boolean).join('  '),
     );
@@ -73,6 +75,6 @@ export const FINDERS = {
 /** The one of `rows` whose id starts as typed. */
 export function findAmong(noun, typed, rows, describe) {
   const prefix = folded(typed);
-  const matches = rows.filter(({ id }) => prefix && id.startsWith(prefix));
+  const matches = rows.filter(({ id }) => prefix && folded(id).startsWith(prefix));
   return onlyOne(noun, typed, matches, describe);
 }

@@ -2,7 +2,7 @@ import { JOB_STATUSES } from '../../../rules/jobs.js';
 import { later } from '../../time.js';
 import { printTableBelow } from '../output.js';
 import { pathOf } from './client.js';
-import { byStatus, moneyIn, onHerPhone, PROPERTY, timeIn, TO_COME, WORKER } from './listing.js';
+import { byStatus, moneyIn, showDelivery, PROPERTY, timeIn, TO_COME, WORKER } from './listing.js';
 
 const start = { '--start <time>': 'such as "2030-01-31 9:00" or "friday 14h", in company time' };
 const end = { '--end <time>': 'the same way; a time alone is the next one after the start' };
@@ -148,7 +148,7 @@ export default {
       run: ({ api }, { job }) => api.get(pathOf('jobs', job)),
       columns: (office) => ({
         ...fullColumns(office),
-        Offer: (job) => (job.status === 'pending' ? onHerPhone(job.offerDelivered) : ''),
+        Offer: (job) => (job.status === 'pending' ? showDelivery(job.offerDelivered) : ''),
       }),
       printMore({ history, notices }, office) {
         printTableBelow(history, historyColumns(office));
@@ -156,7 +156,7 @@ export default {
           'Notice to': 'workerName',
           Change: 'kind',
           Seen: ({ seenAt, delivered }) =>
-            office.showTime(seenAt) ?? `no; ${onHerPhone(delivered)}`,
+            office.showTime(seenAt) ?? `no; ${showDelivery(delivered)}`,
         });
       },
     },

@@ -31,6 +31,6 @@ export const whoAndWhere = (office) => ({
   Worker: 'workerName',
 });
 
-export const onHerPhone = (delivered) => (delivered ? 'on her phone' : 'not on her phone yet');
+export const showDelivery = (delivered) => (delivered ? 'on her phone' : 'not on her phone yet');
 
 export const TO_COME = { 'Photos to come': ({ photosToCome }) => photosToCome || '' };

@@ -21,7 +21,8 @@ const hasCents = (currency) =>
 
 /** The usual spelling of a language with its country, or nothing. People also write pt_br. */
 function localeNamed(typed) {
-  const [, language, region] = /^([a-z]{2,3})[-_]([a-z]{2})$/i.exec(String(typed).trim()) ?? [];
+  if (typeof typed !== 'string') return undefined;
+  const [, language, region] = /^([a-z]{2,3})[-_]([a-z]{2})$/i.exec(typed.trim()) ?? [];
   const countries = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
   return (
     region && countries.of(region.toUpperCase()) && new Intl.Locale(language, { region }).baseName
