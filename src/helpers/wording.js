@@ -84,12 +84,17 @@ export function lineWords(line, i18n) {
   return joined([deliveryWords(entry, i18n), entry.cause && problemWords(entry.cause, i18n)]);
 }
 
+function noticeSubject(notice, i18n) {
+  if (notice.restore) return i18n.t('notice.checkAnswers');
+  // A lost company is named in the headline.
+  return notice.kind === 'companyLost' ? '' : joined([titleOf(notice, i18n), timeOf(notice, i18n)]);
+}
+
 /** A whole notice as plain text. */
 export function noticeWords(notice, i18n) {
-  const subject = joined([titleOf(notice, i18n), timeOf(notice, i18n)]);
   return {
     headline: noticeHeadline(notice, i18n),
-    subject: { companyLost: '', restored: i18n.t('notice.checkAnswers') }[notice.kind] ?? subject,
+    subject: noticeSubject(notice, i18n),
     lines: notice.lines.slice(1).map((line) => lineWords(line, i18n)),
   };
 }

@@ -22,9 +22,9 @@ function lossesOf(slots) {
 const removeRow = (change) => attempt(change).then(rearrangeLists);
 
 /** "Got it" names the version that she read, so that a later change is still news. */
-const dismissNotice = ({ kind, slots, change, companyId, title, when }) =>
+const dismissNotice = ({ restore, slots, change, companyId, title, when }) =>
   removeRow(async ({ engine }) => {
-    if (kind === 'restored') return engine.dismissRestore();
+    if (restore) return engine.dismissRestore();
     if (change) {
       const seen = { id: change.id, updatedAt: change.updatedAt };
       await engine.enqueue(writeAbout({ companyId, title, start: when }, 'noticeSeen', seen));

@@ -6,7 +6,7 @@ import { WORDS } from '../../locales/index.js';
 import { termsOf } from '../../rules/offers.js';
 import { HOUR } from '../../server/test/support/company.js';
 import { createFormat } from '../../src/helpers/format.js';
-import { noticeWords, subjectName } from '../../src/helpers/wording.js';
+import { lineWords, noticeWords, subjectName } from '../../src/helpers/wording.js';
 import { entryOf } from '../../src/stores/selectors/entries.js';
 import { noticesOf } from '../../src/stores/selectors/notices.js';
 import { ACCEPT_MS, scene } from './scene.js';
@@ -133,6 +133,30 @@ test('a refusal from before she lost its company joins that company’s notice',
     [kind, title, company.currency, entries.map(({ when }) => when), others],
     ['companyLost', 'Test Company', 'BRL', [job.start], []],
   );
+});
+
+test('after a restore she is told what her phone knew and the office has lost', async () => {
+  const { office, job, i18n, notices, words, backUp, phone } = await story();
+  const restore = await backUp();
+  await office.cancel(job);
+  await office.assignAt({ id: job.assigneeId }, 'Barn');
+  await notices();
+  await restore();
+  assert.deepEqual(await words(), [
+    'The office’s records went back to an earlier copy.',
+    'Check your answers',
+  ]);
+  const [notice] = await notices();
+  const told = notice.restore.jobs.map(({ terms, lines }) => [
+    terms.propertyName,
+    ...lines.map((line) => lineWords(line, i18n)),
+  ]);
+  assert.deepEqual(told.sort(), [
+    ['Barn', 'The office no longer has this job for you.'],
+    ['Test House', 'Status: was Cancelled, now Pending', 'It waits for your answer.'],
+  ]);
+  await phone.do(() => phone.engine().dismissRestore());
+  assert.deepEqual(await notices(), []);
 });
 
 test('a blocked day is worded from its date, whatever words an older release stored', () => {

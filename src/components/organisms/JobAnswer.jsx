@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { deliveryWords } from '../../helpers/wording';
 import useI18n from '../../hooks/view/useI18n';
 import AppText from '../atoms/AppText';
@@ -28,10 +29,13 @@ function warningsOf({ job, overdue, clashes, unreadNotes, delivery }, i18n) {
 export default function JobAnswer({ answer, actions }) {
   const i18n = useI18n();
   const { t } = i18n;
-  const { job, termsBefore, delivery } = answer;
+  const { job, delivery } = answer;
+  // An offer that she never answered has no notice, but she may have been reading it when it changed.
+  const [firstShown] = useState(job);
+  const known = answer.termsBefore ?? firstShown;
   return (
     <>
-      {termsBefore && <TermChanges known={termsBefore} job={job} />}
+      {job.status === 'pending' && known !== job && <TermChanges known={known} job={job} />}
       {job.releaseReason && (
         <StatusLine
           text={t('release.asked', { reason: job.releaseReason })}

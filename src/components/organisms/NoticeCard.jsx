@@ -15,7 +15,7 @@ import OutboxEntry from './OutboxEntry';
 /** A lost company or a restore is about no one job, so it has a title of its own and no time. */
 function headingOf(notice, { headline, subject }, i18n) {
   if (notice.kind === 'companyLost') return { title: headline };
-  if (notice.kind === 'restored') return { headline, title: subject };
+  if (notice.restore) return { headline, title: subject };
   return {
     headline,
     title: titleOf(notice, i18n) ?? i18n.t('notice.untitled'),
@@ -34,7 +34,7 @@ export default function NoticeCard({ notice, actions: { jobActions, outboxAction
   const { icon, color, tint } = NOTICE_TONES[kind];
   const message = lines.find((line) => line.message)?.message;
   const dismissal = {
-    label: t(notice.change || kind === 'restored' ? 'notice.gotIt' : 'common.dismiss'),
+    label: t(notice.change || notice.restore ? 'notice.gotIt' : 'common.dismiss'),
     onPress: () => outboxActions.dismiss(notice),
   };
   useAnnouncement(`${words.headline} ${words.subject}`.trim(), { once: true });

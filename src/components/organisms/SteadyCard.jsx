@@ -57,7 +57,7 @@ export default function SteadyCard({ job, delivery, children }) {
 }
 
 const styles = StyleSheet.create({
-  cut: { overflow: 'hidden' },
+  cut: { overflow: 'hidden', borderRadius: 10 },
   gauge: { position: 'absolute', top: 0, bottom: 0, width: 1 },
   cover: {
     position: 'absolute',

@@ -45,6 +45,13 @@ function currentJob(jobId, jobs, change, known) {
   return jobs && covers(jobs, known?.day) ? null : undefined;
 }
 
+/** She answered terms that a restored server no longer has, so it was not the office that changed them. */
+const wasLostInRestore = (answer, known, job) =>
+  Boolean(answer?.predatesRestore && job) &&
+  known === answer.label?.[2] &&
+  job.status !== 'cancelled' &&
+  known?.offerId !== job.offerId;
+
 /** A refused answer's entry, with a cause that is still true of the job. */
 function withCurrentCause(entry, job) {
   const code = entry.cause?.code;
@@ -81,6 +88,7 @@ function recordNotice(group, { items, lists }) {
       job,
       refused: answer && { step: entry.action, code: answer.refusal.code },
       releaseRefusal: change?.releaseRefusal,
+      isRestored: wasLostInRestore(answer, known, job),
     });
   if (!described && refused.length === 0) return [];
 
@@ -119,8 +127,7 @@ const restoreNotice = ({ restore: { id, jobs, missing }, memberships, lists }) =
   ...headlineOnly('restored'),
   key: `restore ${id}`,
   companyId: (jobs[0] ?? memberships?.[0])?.companyId,
-  jobs: jobs.map((job) => restoredJob(job, lists)),
-  missing,
+  restore: { jobs: jobs.map((job) => restoredJob(job, lists)), missing },
   entries: [],
   slots: [],
 });

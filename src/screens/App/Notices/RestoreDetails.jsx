@@ -23,7 +23,7 @@ function MissingRecords({ collection, count }) {
 }
 
 /** What this phone knew and the restored server does not. */
-export default function RestoreDetails({ notice: { jobs, missing } }) {
+export default function RestoreDetails({ jobs, missing }) {
   const { t } = useI18n();
   return (
     <>

@@ -23,7 +23,7 @@ function NoticeRow({ notice, onPress }) {
     <AlertRow
       tone={NOTICE_TONES[notice.kind]}
       headline={headline}
-      detail={joined([subject, notice.kind !== 'restored' && i18n.namedCompany])}
+      detail={joined([subject, !notice.restore && i18n.namedCompany])}
       onPress={onPress}
     />
   );

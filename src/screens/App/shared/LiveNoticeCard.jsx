@@ -37,7 +37,7 @@ export default function LiveNoticeCard({ notice, isGone }) {
           <GoneNotice notice={notice} answer={answer} actions={actions} />
         ) : (
           <NoticeCard notice={notice} actions={actions}>
-            {notice.kind === 'restored' && <RestoreDetails notice={notice} />}
+            {notice.restore && <RestoreDetails {...notice.restore} />}
           </NoticeCard>
         )}
       </SteadyCard>
