@@ -120,14 +120,14 @@ test('“I can’t make it” needs a reason, waits offline, and leaves the job 
 
   await app.restartOffline();
   const card = app.group(HOUSE);
-  await expect(card).toContainText(app.t('release.stillHers'));
+  await expect(card).toContainText(app.t('release.stillYours'));
   await expect(card).toContainText(app.t('delivery.unsent'));
   await inspect(app.page, 'asked');
   await app.restoreApi();
   await officeSees(office, job, { status: 'accepted', releaseReason: app.t('answer.ill') });
   await expect(app.text(app.t('delivery.sent'), card)).toBeVisible();
   await office.cancel(job);
-  await expect(card).not.toContainText(app.t('release.stillHers'));
+  await expect(card).not.toContainText(app.t('release.stillYours'));
 });
 
 test('she takes back “I can’t make it” with no signal, and a raise is no answer to it', async ({
@@ -151,7 +151,7 @@ test('she takes back “I can’t make it” with no signal, and a raise is no a
   await expect(app.group(HOUSE)).toContainText(
     `${app.t('writes.releaseWithdrawn')} · ${app.t('delivery.unsent')}`,
   );
-  await expect(app.group(HOUSE)).not.toContainText(app.t('release.stillHers'));
+  await expect(app.group(HOUSE)).not.toContainText(app.t('release.stillYours'));
   await app.setOffline(false);
   await officeSees(office, job, { status: 'accepted', releaseReason: null });
 });

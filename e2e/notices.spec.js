@@ -32,9 +32,7 @@ test('changes made while the app was closed wait as notices, until she has seen 
   await office.cancel(today);
   await office.change(friday, { assigneeId: (await office.invite()).id });
   await app.open();
-  await expect(app.page.getByRole('button', { name: app.t('notice.cancelled') })).toContainText(
-    'Solar',
-  );
+  for (const name of ['Solar', 'Barn']) await expect(app.notice(name)).toBeVisible();
 
   await app.restartOffline();
   await app.page.getByRole('button', { name: app.t('notice.reassigned') }).click();

@@ -101,6 +101,7 @@ for (const place of ['her list', 'the job’s page']) {
     const tapThere = await aimAt(app, acceptIn(app, card));
     await office.change(job, { payCents: 7700 });
     await expect(card).toContainText('77');
+    await expect(acceptIn(app, card)).toBeDisabled();
     await inspect(app.page, 'new-terms');
     await tapThere();
     await expect(app.button(app.t('steady.seeChange'))).toHaveCount(0);

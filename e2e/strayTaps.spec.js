@@ -34,7 +34,7 @@ for (const key of ['common.cancel', 'answer.decline']) {
     await assignAll(crew);
     await crew.signIn();
     await app.tap('answer.decline', app.group('Loft'));
-    await app.choose(app.t('answer.ill'));
+    if (key === 'answer.decline') await app.choose(app.t('answer.ill'));
     const button = app.button(app.t(key), app.dialog());
     const spot = await app.centreOf(button);
     await slideUnder(app.button(app.t('answer.accept'), app.group('Mill')), spot);

@@ -117,7 +117,7 @@ export function appIn(page, url, language = 'en') {
     day(day) {
       const options = { weekday: 'long', day: 'numeric', month: 'long', timeZone: 'UTC' };
       const name = new Date(day).toLocaleDateString(language, options);
-      return page.getByRole('button', { name: new RegExp(`^${name}(,|$)`, 'i') });
+      return page.getByRole('button', { name: new RegExp(`^${name}(,| de \\d{4}|$)`, 'i') });
     },
     async decline(name, reason) {
       await app.tap('answer.decline', app.group(name));

@@ -39,7 +39,7 @@ export default function JobAnswer({ answer, actions }) {
       {job.releaseReason && (
         <StatusLine
           text={t('release.asked', { reason: job.releaseReason })}
-          detail={t('release.stillHers')}
+          detail={t('release.stillYours')}
         />
       )}
       {warningsOf(answer, i18n).map((text) => (

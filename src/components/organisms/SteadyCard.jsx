@@ -1,7 +1,7 @@
 import { useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../core/theme';
-import { ArrangementContext } from '../../hooks/view/useArrangement';
+import { ArrangementContext, NewTermsContext } from '../../hooks/view/useArrangement';
 import useI18n from '../../hooks/view/useI18n';
 import AppButton from '../atoms/AppButton';
 
@@ -41,7 +41,7 @@ export default function SteadyCard({ job, delivery, children }) {
       <View style={{ minHeight: held.minHeight }}>
         {/* A new view always reports its size, even if that has not changed. */}
         {arrangement && <View key={held.round} onLayout={onLayout} style={styles.gauge} />}
-        {children}
+        <NewTermsContext value={hasNewTerms}>{children}</NewTermsContext>
       </View>
       {(hasNewTerms || held.isCut) && (
         <AppButton

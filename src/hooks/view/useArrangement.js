@@ -7,6 +7,9 @@ import { create } from 'zustand';
 
 export const ArrangementContext = createContext();
 
+/** True inside a card whose new terms she has not looked at yet. */
+export const NewTermsContext = createContext(false);
+
 const useRequests = create(() => ({ count: 0 }));
 
 export const rearrangeLists = () => useRequests.setState(({ count }) => ({ count: count + 1 }));
