@@ -20,5 +20,9 @@ export function isOnlyEvidence({ id, companyId, parentId }, { lists, photos: que
   );
   if (incidents.byId.has(parentId)) return others.length === 0;
   const job = jobs.byId.get(parentId);
-  return job?.status === 'completed' && !others.some((it) => isProofOf(it, job));
+  return (
+    job?.status === 'completed' &&
+    job.completedBy !== 'office' &&
+    !others.some((it) => isProofOf(it, job))
+  );
 }
