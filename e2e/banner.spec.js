@@ -6,14 +6,17 @@ import { inspect } from './support/inspection.js';
 const says = (app, key, values) =>
   expect(app.banner()).toContainText(app.t(`banner.${key}`, values));
 
+let job;
+
+test.beforeEach(async ({ app, office, worker }) => {
+  job = await office.assign(worker);
+  await app.signIn(worker);
+});
+
 test('the banner tells no signal from no server, and when she last heard from the office', async ({
   app,
   page,
-  office,
-  worker,
 }) => {
-  await office.assign(worker);
-  await app.signIn(worker);
   await says(app, 'synced', { when: '' });
   await inspect(page, 'idle');
   await app.goOffline();
@@ -44,10 +47,7 @@ test('every screen’s banner counts what waits from its first frame, and not wh
   app,
   page,
   office,
-  worker,
 }) => {
-  const job = await office.assign(worker);
-  await app.signIn(worker);
   let release;
   const released = new Promise((resolve) => (release = resolve));
   await page.route(/\/status$|\/batch$/, async (route) => {
@@ -70,8 +70,9 @@ test('every screen’s banner counts what waits from its first frame, and not wh
   await app.tab('profile').click();
   await app.text(app.t('notifications.missed.browser')).scrollIntoViewIfNeeded();
   await inspect(page, 'profile');
-  for (const text of await page.evaluate(() => [...window.said]))
-    expect(text).toContain(app.t('banner.queued', { count: 1 }));
+  const said = await page.evaluate(() => [...window.said]);
+  expect(said.length).toBeGreaterThan(0);
+  for (const text of said) expect(text).toContain(app.t('banner.queued', { count: 1 }));
 
   release();
   await officeSees(office, job, { status: 'accepted' });
