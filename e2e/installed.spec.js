@@ -2,7 +2,7 @@
 import { chromium } from '@playwright/test';
 import { cp, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { writeServiceWorker } from '../scripts/installable.js';
+import { writeServiceWorker } from '../scripts/serviceWorker.js';
 import { readConfig } from '../server/config.js';
 import { overNetwork } from '../server/client/transport.js';
 import { addCompany } from '../server/resources/companies/queries.js';

@@ -13,7 +13,7 @@ const SOURCES = [
   'locales',
   'public',
   'rules',
-  'scripts/installable.js',
+  'scripts',
   'src',
 ];
 
