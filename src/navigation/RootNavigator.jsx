@@ -8,24 +8,24 @@ import { paperTheme } from '../core/theme';
 import { usePictureStore, useStartUp } from '../hooks/useAccount';
 import { useActiveMembership } from '../hooks/useCompanies';
 import { openLink, useMessagesOf } from '../hooks/useRecordLinks';
-import { CannotStartScreen, CompanyPickerScreen, SignInScreen } from '../screens/Auth';
-import useCompanyNavigator from './useCompanyNavigator';
+import useLoaded from '../hooks/view/useLoaded';
+import { CannotStartScreen, SignInScreen } from '../screens/Auth';
 
-function screenFor({ phase, user, retry }, membership, { CompanyNavigator, loadAgain }) {
+// In a browser this is a second script, which arrives while she signs in.
+const loadSignedInScreens = () => import('./SignedInScreens');
+
+function screenFor({ phase, user, retry }, membership, { Component: SignedInScreens, loadAgain }) {
   if (phase === 'starting') return null;
   if (phase !== 'ready') return <CannotStartScreen reason={phase} onRetry={retry} />;
   if (!user) return <SignInScreen />;
-  if (!membership) return <CompanyPickerScreen />;
-  if (!CompanyNavigator)
-    return <ListState state={loadAgain ? 'offline' : 'loading'} onRetry={loadAgain} />;
-  // The key throws away every screen of the company that she leaves.
-  return <CompanyNavigator key={membership.id} />;
+  if (SignedInScreens) return <SignedInScreens membership={membership} />;
+  return <ListState state={loadAgain ? 'offline' : 'loading'} onRetry={loadAgain} />;
 }
 
 export default function RootNavigator() {
   const start = useStartUp();
   const membership = useActiveMembership();
-  const code = useCompanyNavigator();
+  const code = useLoaded(loadSignedInScreens);
   const pictureStore = usePictureStore();
   useMessagesOf(start.user?.id);
   // Dialogs are drawn by Paper's provider, so these contexts must be outside it.

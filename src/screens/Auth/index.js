@@ -1,3 +1,2 @@
 export { default as CannotStartScreen } from './CannotStartScreen';
-export { default as CompanyPickerScreen } from './CompanyPickerScreen';
 export { default as SignInScreen } from './SignInScreen';
