@@ -12,7 +12,7 @@ function enlargeText(scale) {
   const sizes = texts.map((it) => parseFloat(getComputedStyle(it).fontSize));
   texts.forEach((it, at) => {
     it.dataset.enlarged = 'yes';
-    it.style.fontSize = `${sizes[at] * (it.closest('[role=tab], [aria-hidden], [data-testid=banner]') ? 1.15 : scale)}px`;
+    it.style.fontSize = `${sizes[at] * (it.closest('[role=tab], [aria-hidden], [data-testid=banner], [data-testid=toast]') ? 1.15 : scale)}px`;
   });
 }
 
@@ -48,7 +48,11 @@ function layoutFaults() {
 
 /** What is wrong with the screen: serious axe findings, clipped text and small controls. */
 export async function faultsOf(page, textScale) {
-  if (textScale > 1) await page.evaluate(enlargeText, textScale);
+  if (textScale > 1) {
+    await page.evaluate(enlargeText, textScale);
+    // Coming back from the phone's settings makes the lists measure their cards again.
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  }
   const { violations } = await new AxeBuilder({ page }).analyze();
   const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
   return [
