@@ -3,7 +3,7 @@ import Piscina from 'piscina';
 import { openReader } from './db/open.js';
 import { Refusal } from './http/refusal.js';
 import { runTask } from './readers.js';
-// Loads every route now, so that a thread is given no read until it can answer at once.
+// Loads every route as the thread starts, so that no read has to wait for that.
 import './readRoute.js';
 
 const config = Piscina.workerData;

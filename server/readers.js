@@ -7,17 +7,19 @@ import { Refusal } from './http/refusal.js';
 /** Calls a task, `{module, name}`: the URL of a module, and the name of a function that it exports. */
 export const runTask = async ({ module, name }, context) => (await import(module))[name](context);
 
-/** Threads that start when they are needed. One that dies or passes the time limit is replaced. */
-function openPool({ logger, ...config }, threads) {
-  const pool = new Piscina({
+const startThreads = ({ logger, ...config }, threads) =>
+  new Piscina({
     filename: new URL('readerThread.js', import.meta.url).href,
     workerData: config,
-    minThreads: 0,
+    minThreads: threads,
     maxThreads: threads,
-    idleTimeout: Infinity,
     // An idle thread must still tend its connections to PostgreSQL.
     atomics: 'disabled',
   }).on('error', console.error);
+
+/** Threads that start with the first read. One that dies or passes the time limit is replaced. */
+function openPool(config, threads) {
+  let pool;
   // Reads wait here and not in the pool, so that the time limit counts only the read itself.
   const inTurn = fairQueue(threads);
   let isClosed = false;
@@ -25,6 +27,7 @@ function openPool({ logger, ...config }, threads) {
   async function run(task, input, isAbandoned) {
     // An abandoned read is dropped only before it starts: aborting it would cost its thread.
     if (isClosed || isAbandoned?.()) throw new Refusal('unavailable');
+    pool ??= startThreads(config, threads);
     const signal = AbortSignal.timeout(config.taskTimeoutMs);
     const { result, refusal, fault } = await pool
       .run({ task, input }, { signal })
@@ -40,7 +43,7 @@ function openPool({ logger, ...config }, threads) {
     run: (task, input, isAbandoned) => inTurn(input, () => run(task, input, isAbandoned)),
     close() {
       isClosed = true;
-      return pool.close();
+      return pool?.close();
     },
   };
 }
