@@ -11,7 +11,7 @@ import { backUp } from './backup.js';
 import { moveToPostgres } from './move.js';
 import { plain } from './output.js';
 
-/** Only the first company may make a database: anywhere else, an empty one is a mistyped setting. */
+/** Only `company add` may make a database. For any other command, a missing one means a wrong setting. */
 async function withDatabase(work, { mustExist = true } = {}) {
   const config = readConfig(process.env);
   const database = await openConfiguredDatabase(config, { mustExist, report: console.error });
@@ -42,7 +42,7 @@ export async function newOfficeKey({ id }) {
   return company;
 }
 
-/** Whoever claimed the account loses it now, not only when she opens the link. */
+/** The password and sessions end at once, so that an intruder cannot go on until the link is opened. */
 export async function resetAccount(options) {
   const { email } = valid(emailForm, options);
   return inTransaction(async (context) => {
