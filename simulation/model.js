@@ -50,7 +50,9 @@ export function createModel(now) {
 
   function isProof(photoId) {
     const { parentType, parentId, offerId } = state.photos.get(photoId) ?? {};
-    return parentType === 'job' && counts(state.jobs.get(parentId), offerId);
+    if (parentType !== 'job') return false;
+    // It shows the same visit even if a restore has lost the raise under which she took it.
+    return everyOffer.get(offerId).question === currentOffer(state.jobs.get(parentId)).question;
   }
 
   const hasProof = (job, named) =>
