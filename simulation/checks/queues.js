@@ -67,7 +67,8 @@ export function watchQueues(check) {
       const before = shown.get(phone.name + user.id) ?? [];
       for (const one of before.filter(({ id }) => !now.some((it) => it.id === id))) {
         const isAnsweredAgain =
-          one.refusal && before.some((it) => isLaterAnswer(it, one) && delivered.has(it.id));
+          (one.refusal || answered.has(one.id)) &&
+          before.some((it) => isLaterAnswer(it, one) && delivered.has(it.id));
         const isAccounted =
           delivered.has(one.id) ||
           givenUp.has(one.id) ||
