@@ -157,7 +157,7 @@ export const COLLECTIONS = {
     path: '/unavailability',
     isPersonal: true,
     // Two workers may have chosen the same id.
-    match: { 'unavailability.id': 'id', viewerId: 'userId' },
+    match: { 'unavailability.id': 'id', viewerId: 'userId', viewerCompanyId: 'companyId' },
     rules: [
       { pairs: (db, days) => ownRows(db, 'unavailability').where(onDays(days, { day: 'date' })) },
     ],
@@ -215,7 +215,7 @@ export const COLLECTIONS = {
     rules: [
       {
         pairs: (db, days) =>
-          seenBy(db, withJob(db, 'extras'), 'extras.companyId', 'extras.userId').where(
+          seenBy(db, withJob(db, 'extras'), 'jobs.companyId', 'extras.userId').where(
             onDays(days, {
               day: 'jobs.day',
               stillOpen: (it) => [it('extras.status', '=', 'pending')],

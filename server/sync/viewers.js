@@ -4,7 +4,7 @@ import { windowsAt } from '../../rules/feed.js';
 import { prepared } from '../db/queries.js';
 import { COLLECTIONS, keptDays } from './collections.js';
 
-/** Past this many records of one list, she is told to fetch the list again. */
+/** Past this many changes to one collection, each worker is told to fetch her list again. */
 const NAMED_ONE_BY_ONE = 300;
 
 // A record's own row comes first, so that it reaches her ahead of what depends on it.
@@ -22,17 +22,13 @@ const LINKS = Object.entries(COLLECTIONS)
 
 export const LINKED_TABLES = LINKS.map(({ table }) => table);
 
-/** The pairs of worker and record that match either version of a row. */
+/** The pairs of worker and record that match a row. `slots` hold its columns and the phone's windows. */
 function pairsMatching(db, link, slots) {
   const { collection, match, isOwn } = link;
   // A change to a record itself is told however old the record is.
   const all = link.pairs(db, isOwn ? {} : keptDays(collection, slots));
   return Object.entries(match)
-    .reduce(
-      (pairs, [theirs, its]) =>
-        pairs.where(theirs, 'in', [slots[`old ${its}`], slots[`new ${its}`]]),
-      all.where('viewerCompanyId', '=', slots.companyId),
-    )
+    .reduce((pairs, [theirs, its]) => pairs.where(theirs, '=', slots[its]), all)
     .select([
       sql.lit(LINKS.indexOf(link)).as('link'),
       'viewerId as userId',
@@ -49,19 +45,11 @@ function statementFor(links) {
   return statements.get(key) ?? statements.set(key, prepared(build)).get(key);
 }
 
-/** The statement's values for each `[old row, new row]`, with no repeats. */
-function valuesFor({ companyId, now }, links, versions) {
+/** The columns of each row that the links match on, with no repeats. */
+function keysOf(links, rows) {
   const columns = links.flatMap(({ match }) => Object.values(match));
-  const all = versions.map(([old, next]) =>
-    Object.fromEntries(
-      columns.flatMap((name) => [
-        [`old ${name}`, old[name]],
-        [`new ${name}`, next[name]],
-      ]),
-    ),
-  );
-  const distinct = new Map(all.map((values) => [JSON.stringify(values), values]));
-  return [...distinct.values()].map((values) => ({ ...values, ...windowsAt(now), companyId }));
+  const keys = rows.map((row) => Object.fromEntries(columns.map((name) => [name, row[name] ?? null])));
+  return [...new Map(keys.map((key) => [JSON.stringify(key), key])).values()];
 }
 
 /** A record changed for her if it shows the row, or if she saw it on only one side of the write. */
@@ -82,11 +70,10 @@ function differences(before, after) {
 }
 
 function shortened(changes) {
-  const listOf = ({ userId, collection }) => `${userId} ${collection}`;
   const counts = {};
-  for (const change of changes) counts[listOf(change)] = (counts[listOf(change)] ?? 0) + 1;
+  for (const { collection } of changes) counts[collection] = (counts[collection] ?? 0) + 1;
   return changes.map(({ userId, collection, recordId, isOwn }) => {
-    const isNamed = isOwn || counts[listOf({ userId, collection })] <= NAMED_ONE_BY_ONE;
+    const isNamed = isOwn || counts[collection] <= NAMED_ONE_BY_ONE;
     return { userId, collection, recordId: isNamed ? recordId : null };
   });
 }
@@ -100,9 +87,10 @@ export async function changesMadeBy(context, table, versions, write) {
   const links = LINKS.filter(
     (link) => link.table === table && (link.columns?.some(differs) ?? true),
   );
-  const calls = links.length > 0 ? valuesFor(context, links, versions) : [];
-  const look = async () =>
-    (await Promise.all(calls.map((values) => statementFor(links)(context.db, values)))).flat();
+  const keys = links.length > 0 ? keysOf(links, versions.flat()) : [];
+  const windows = windowsAt(context.now);
+  const pairsFor = (key) => statementFor(links)(context.db, { ...key, ...windows });
+  const look = async () => (await Promise.all(keys.map(pairsFor))).flat();
   const before = await look();
   const result = await write();
   return { result, changes: shortened(differences(before, await look())) };
