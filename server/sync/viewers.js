@@ -48,7 +48,9 @@ function statementFor(links) {
 /** The columns of each row that the links match on, with no repeats. */
 function keysOf(links, rows) {
   const columns = links.flatMap(({ match }) => Object.values(match));
-  const keys = rows.map((row) => Object.fromEntries(columns.map((name) => [name, row[name] ?? null])));
+  const keys = rows.map((row) =>
+    Object.fromEntries(columns.map((name) => [name, row[name] ?? null])),
+  );
   return [...new Map(keys.map((key) => [JSON.stringify(key), key])).values()];
 }
 

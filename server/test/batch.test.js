@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { stepKind } from '../resources/jobs/step.js';
+import { writes as jobWrites } from '../resources/jobs/step.js';
 import { assertRefused } from './support/assertions.js';
 import { historyOf } from './support/company.js';
 import { testServer } from './support/server.js';
@@ -61,6 +61,7 @@ test('a write has one outcome, whether it comes alone or in a batch', async () =
 test('a fault stops the batch, keeps what came before, and is not remembered', async (t) => {
   const jobs = await Promise.all([1, 2, 3].map(() => office.assign(worker)));
   const writes = jobs.map((job) => step(job, 'accepted'));
+  const stepKind = jobWrites.find(({ path }) => path === '/jobs/:id/status');
   const { apply } = stepKind;
   const faulty = t.mock.method(stepKind, 'apply', async (context) => {
     const job = await apply(context);
