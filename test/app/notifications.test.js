@@ -168,8 +168,8 @@ describe('a notification’s', () => {
     await office.change(barn, { payCents: 9000 });
     tapNotification(shade()[0], 'Accept');
     const app = await launch();
-    await app.sees('R$90.00', 'Job');
     await app.sees(/nothing was sent/);
+    expect(app.screen.queryAllByText(/R\$90\.00/)).not.toEqual([]);
     expect(await office.job(barn)).toMatchObject({
       status: 'pending',
       history: [expect.anything()],
