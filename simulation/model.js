@@ -169,7 +169,7 @@ export function createModel(now) {
     /** Her "Got it" has arrived, for the notice as it stood at `version`. */
     see({ jobId, userId, version }) {
       const known = state.jobs.get(jobId)?.known;
-      if (known?.get(userId)?.changedAt <= version) known.delete(userId);
+      if (Math.floor(known?.get(userId)?.changedAt) <= version) known.delete(userId);
     },
 
     /** The answer that this arrival of a tap should get. A tap is decided once. */
