@@ -172,11 +172,7 @@ test('the Decline dialog shows a change at once, and keeps her text', async ({
   await officeSees(office, job, { status: 'declined', declineReason: 'Too far' });
 });
 
-test('the Decline dialog says that the job was cancelled, and sends nothing', async ({
-  app,
-  office,
-  crew,
-}) => {
+test('the Decline dialog tells of a cancellation', async ({ app, office, crew }) => {
   const job = await crew.signInToOffer();
   await app.tap('answer.decline');
   await office.cancel(job);

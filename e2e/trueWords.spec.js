@@ -86,7 +86,7 @@ test('Send now says that there is no connection, and an Undo is not â€œAll sentâ
     });
   });
   await app.setOffline(false);
-  await expect(app.banner()).toContainText(app.t('banner.synced', { when: '' }));
+  await expect(app.banner()).toHaveText(new RegExp(`^${app.t('banner.nothingQueued')}`));
   expect(await app.page.evaluate(() => window.said)).not.toContain(app.t('banner.allSent'));
 });
 

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { deliveryWords } from '../../helpers/wording';
+import { NewTermsContext } from '../../hooks/view/useArrangement';
 import useI18n from '../../hooks/view/useI18n';
 import AppText from '../atoms/AppText';
 import AnswerButtons from '../molecules/AnswerButtons';
@@ -33,9 +34,11 @@ export default function JobAnswer({ answer, actions }) {
   // An offer that she never answered has no notice, but she may have been reading it when it changed.
   const [firstShown] = useState(job);
   const known = answer.termsBefore ?? firstShown;
+  // The lines would move her buttons, so they wait until she asks to see the change.
+  const showsChanges = !useContext(NewTermsContext) && job.status === 'pending' && known !== job;
   return (
     <>
-      {job.status === 'pending' && known !== job && <TermChanges known={known} job={job} />}
+      {showsChanges && <TermChanges known={known} job={job} />}
       {job.releaseReason && (
         <StatusLine
           text={t('release.asked', { reason: job.releaseReason })}
