@@ -60,7 +60,7 @@ function checkNotice({ model, check, restores }, { job, phone, tap, notice }) {
   const isOver = ['cancelled', 'reassigned'].includes(news?.headline);
   const isLost = known && !job.offers.some(({ id }) => id === known.offer.id);
   if (notice?.kind === 'restored')
-    return check(restores.happenedSince(tap?.at), 'a notice blamed a restore for nothing', detail);
+    return check(tap && restores.hasHappened(), 'a notice blamed a restore for nothing', detail);
   if (isLost && !isOver)
     return check(
       restores.mayGoUnnoticed(phone, known.offer.at),

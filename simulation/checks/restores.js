@@ -6,7 +6,6 @@ export function watchRestores(model, answers, check, now) {
   // By phone and user: the office's jobs as she last saw them, and what she must still be told.
   const views = new Map();
   const debts = new Map();
-  let restoredAt = -Infinity;
   let membersAtRestore;
   let feedExpiredAt = -Infinity;
 
@@ -32,7 +31,7 @@ export function watchRestores(model, answers, check, now) {
   }
 
   function watchNotice(debt, { id, jobs }) {
-    check(restoredAt > -Infinity, 'she was told of a restore that never was', id);
+    check(membersAtRestore, 'she was told of a restore that never was', id);
     for (const { now: terms } of jobs)
       check(!terms || model.hasReached(terms), 'a restore’s notice invented a job', terms);
     if (debt && id !== debt.earlierNotice) debt.named ??= jobs.map(({ jobId }) => jobId);
@@ -42,7 +41,7 @@ export function watchRestores(model, answers, check, now) {
     membersAtRestore.has(userId + companyId) && model.isMember(userId, companyId);
 
   return {
-    happenedSince: (time) => restoredAt >= time,
+    hasHappened: () => Boolean(membersAtRestore),
     /** The server keeps a week of her feed. After that it cannot tell a lost cursor from an old one. */
     onFeedExpired: () => (feedExpiredAt = now()),
     mayGoUnnoticed: (phone, time) => feedExpiredAt >= time || phone.hadFullDisk,
@@ -57,7 +56,6 @@ export function watchRestores(model, answers, check, now) {
 
     /** A phone knew more than the backup if it had seen a job that was changed after it. */
     onRestore(backedUpAt) {
-      restoredAt = now();
       membersAtRestore = model.members();
       debts.clear();
       for (const [key, { phone, userId, screen }] of views) {
