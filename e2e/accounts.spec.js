@@ -202,6 +202,7 @@ test('the picker says which of her companies she has lost', async ({
   await app.tab('schedule').waitFor();
   await office.revoke(worker);
   await expect(page.getByRole('radio')).toHaveCount(2);
-  await expect(app.text(app.t('notice.companyLost', { name: 'Test Company' }))).toBeVisible();
+  const picker = page.getByRole('radiogroup').locator('..');
+  await expect(picker).toContainText(app.t('notice.companyLost', { name: 'Test Company' }));
   await look(page, 'picker');
 });

@@ -78,7 +78,7 @@ test('a ticket is opened, commented on and marked done offline, with before and 
   await write(app, 'timeline.add', 'New washer');
   await app.button('Mark done').click();
   await app.button('Yes, it is done').click();
-  await expect(app.text('No connection · 5 queued')).toBeVisible();
+  await expect(app.banner()).toContainText(app.t('banner.queued', { count: 5 }));
 
   await app.restartOffline();
   await app.restoreApi();

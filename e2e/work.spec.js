@@ -22,7 +22,7 @@ testOnJob('queued photos outlive a restart', async ({ app, office, job }) => {
   await app.setOffline(true);
   await app.takeProof(3, 'Kitchen');
   await app.restartOffline();
-  await expect(app.text('No connection · 3 queued')).toBeVisible();
+  await expect(app.banner()).toContainText(app.t('banner.queued', { count: 3 }));
   await app.openJob('Test House');
   await expect(app.text('Queued')).toHaveCount(3);
   await app.restoreApi();
@@ -64,7 +64,7 @@ test('a whole job done offline reaches the office in order over mobile data, and
   await app.takeProof(1);
   await write(app, 'notes.add', 'All done');
   await app.button('Complete').click();
-  await expect(app.text('No connection · 5 queued')).toBeVisible();
+  await expect(app.banner()).toContainText(app.t('banner.queued', { count: 5 }));
 
   const reconnectedAt = new Date().toISOString();
   await app.setOffline(false);

@@ -35,6 +35,7 @@ test('with Wi-Fi only, Complete goes over mobile data and the photo follows on W
   await takePhoto(app);
   await app.tap('Back');
   await app.tap('Complete');
+  await app.tap('Complete', 'Complete this job?');
   await officeSees(office, job, { status: 'completed', photosToCome: 1 });
   await app.sees('Waiting for Wi-Fi');
   connectBy('wifi');

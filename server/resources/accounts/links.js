@@ -43,7 +43,8 @@ export function mayReset(memberships, companyId) {
 }
 
 /**
- * A link with its user, or nothing if it is dead. Every link sets a new password, since a company
+ * Gives a link with its user, or nothing if it is unknown or has expired.
+ * Every link sets a new password, since a company
  * that has held one of hers may know the old one. An invite `asksCurrent` too, unless the account
  * has only ever been this company's.
  */
@@ -69,8 +70,8 @@ export async function readLink(db, { purpose, token, now }) {
 }
 
 /**
- * Uses a link up, and with it the company's other link for her. Gives false if it, or what its page
- * had to ask, changed since it was read. The new password ends her sessions, so none from before a
+ * Uses a link up, and with it the company's other link for her. Gives false if the link or her
+ * account has changed since the page was read. The new password ends her sessions, so none from before a
  * revocation comes back to life.
  */
 export async function redeemLink(db, { link, token, passwordHash, now }) {

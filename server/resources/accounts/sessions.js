@@ -7,7 +7,7 @@ const IDLE_LIMIT_MS = 90 * DAY;
 // A session's end is moved on at most once an hour, so that reads stay reads.
 const RENEWAL_MS = DAY / 24;
 
-// With her membership of one company, if any, since every read needs both and a query is its main cost.
+// Joins her membership of the company, since most requests need both and one query is cheaper than two.
 const findSession = prepared((db, by) =>
   db
     .selectFrom('sessions')

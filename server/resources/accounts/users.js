@@ -8,8 +8,8 @@ export const userByEmail = (db, email) => users(db).where('email', '=', email).e
 export const userById = (db, id) => users(db).where('id', '=', id).executeTakeFirst();
 
 /**
- * Puts everything that opens or ends her access in one order. It is taken before any row, and is
- * not her own row, which the change feed locks last.
+ * Makes sign-ins and password changes for one account run one at a time. It is a named lock, because
+ * the change feed locks her `users` row last, and taking that row first could deadlock.
  */
 export const lockAccount = (db, userId) => db.lock(`account ${userId}`);
 

@@ -3,7 +3,7 @@ import { createLock } from '../tasks/lock.js';
 
 const KEPT_MS = 30 * 24 * 3_600_000;
 
-/** A kill between queueing a record and removing its draft leaves both. */
+/** The app can be killed after a record was queued and before its draft was removed. */
 const wasSent = ({ id }, { items, lists }) =>
   items.some(({ payload }) => payload?.id === id) ||
   Object.values(lists).some((company) => Object.values(company).some(({ byId }) => byId.has(id)));

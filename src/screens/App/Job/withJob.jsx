@@ -4,12 +4,12 @@ import { useJob } from '../../../hooks/useJobs';
 import useI18n from '../../../hooks/view/useI18n';
 import MissingRecord from '../shared/MissingRecord';
 
-/** She adds to a job that she has taken on, also just after finishing it. */
+/** She can add photos and reports to a job that is accepted, in progress or completed. */
 export const isTakenOn = (job) => isCommitted(job) || job.status === 'completed';
 
 /**
- * Makes a screen, opened with a `jobId`, of a page that takes the `job`. The page ends, saying why,
- * once the job is no longer hers to work on.
+ * Wraps a page, and gives it the `job` that the route's `jobId` names. Once she can no longer work on
+ * that job, the reason is shown in the page's place.
  */
 export function withJob(Page) {
   return function JobPage({ route }) {

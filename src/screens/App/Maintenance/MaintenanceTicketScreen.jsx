@@ -24,7 +24,7 @@ import PhotoButtons from '../shared/PhotoButtons';
 import RecordSection from '../shared/RecordSection';
 import ScreenLayout from '../shared/ScreenLayout';
 
-/** It echoes the version on her screen, so that it cannot undo what the office has done since. */
+/** Sends the version that she saw, so that the server refuses it if the office has changed the status since. */
 function MarkDone({ ticket }) {
   const { t } = useI18n();
   const [asked, setAsked] = useState();
