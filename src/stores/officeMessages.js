@@ -29,7 +29,9 @@ let opening;
 
 async function save() {
   const { told, ...rest } = useToldStore.getState();
-  if (told) await record.saveOrRemove({ ...rest, told: [...told] });
+  if (!told) return;
+  const isEmpty = !rest.userId && told.size === 0;
+  await (isEmpty ? record.remove() : record.saveOrRemove({ ...rest, told: [...told] }));
 }
 
 function change(changes) {
