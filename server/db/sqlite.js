@@ -19,24 +19,6 @@ class Compiler extends SqliteQueryCompiler {
 
 const DIALECT = { Adapter: SqliteAdapter, Compiler };
 
-const columnNames = new WeakMap();
-
-/** Twice as fast, for a list, as the objects that the driver makes itself. */
-function rowsOf(query, parameters) {
-  const lists = query.raw().all(parameters);
-  if (!columnNames.has(query))
-    columnNames.set(
-      query,
-      query.columns().map(({ name }) => name),
-    );
-  const columns = columnNames.get(query);
-  return lists.map((values) => {
-    const row = {};
-    for (let at = 0; at < columns.length; at += 1) row[columns[at]] = values[at];
-    return row;
-  });
-}
-
 function connect(file, { writes } = {}) {
   const handle = new Database(file);
   handle.pragma(`cache_size = -${writes ? CACHE_KIB.writer : CACHE_KIB.reader}`);
@@ -54,7 +36,7 @@ function connect(file, { writes } = {}) {
     // After a full disk has rolled a transaction back, what is left of it must not run on its own.
     if (writes && !handle.inTransaction) throw new Error('The transaction has ended.');
     const query = statement(text);
-    if (query.reader) return { rows: writes ? query.all(parameters) : rowsOf(query, parameters) };
+    if (query.reader) return { rows: query.all(parameters) };
     return { rows: [], numAffectedRows: BigInt(query.run(parameters).changes) };
   });
   return { handle, queries, run: (text) => statement(text).run() };

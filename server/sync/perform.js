@@ -27,13 +27,9 @@ function refused(error) {
 
 async function lockMembers(db, userId, writes) {
   const shared = writes.every(({ kind }) => COLLECTIONS[collectionAt(kind?.path)]?.isPersonal);
+  const companyIds = writes.map(({ companyId }) => companyId).filter(isId);
   const members = new Map();
-  for (const companyId of new Set(
-    writes
-      .map((it) => it.companyId)
-      .filter(isId)
-      .sort(),
-  ))
+  for (const companyId of new Set(companyIds.sort()))
     members.set(companyId, await lockMember(db, { userId, companyId, shared }));
   return members;
 }
@@ -42,8 +38,10 @@ async function apply(context, { kind, params, body }) {
   const sent = kind.isBodyOptional ? (body ?? {}) : body;
   try {
     const input = { body: kind.body && valid(kind.body, sent), params: checkedParams(params) };
-    const result = await inSavepoint(context.db, () => kind.apply({ ...input, ...context }));
-    return { status: kind.status ?? 200, reply: shaped(kind.reply, result) };
+    const reply = await inSavepoint(context.db, async () =>
+      shaped(kind.reply, await kind.apply({ ...input, ...context })),
+    );
+    return { status: kind.status ?? 200, reply };
   } catch (error) {
     await error.keep?.();
     return refused(error);

@@ -15,7 +15,7 @@ export const unsettledShape = record({
 });
 
 /** A query, with no columns yet, for the jobs that are neither billed, declined nor cancelled. */
-export function unbilledJobs({ db, companyId }) {
+function unbilledJobs({ db, companyId }) {
   const unfinished = db
     .selectFrom('jobs')
     .select('id')
