@@ -13,6 +13,8 @@ const startThreads = ({ logger, ...config }, threads) =>
     workerData: config,
     minThreads: threads,
     maxThreads: threads,
+    // V8 would let each thread keep 48 MB for short-lived objects.
+    resourceLimits: { maxYoungGenerationSizeMb: 6 },
     // An idle thread must still tend its connections to PostgreSQL.
     atomics: 'disabled',
   }).on('error', console.error);
