@@ -226,7 +226,7 @@ test('the thread holds the notes of the team and of the office', async ({
 
 for (const [opener, control] of [
   ['photos.add', 'camera.shoot'],
-  ['supplies.add', 'supplies.empty'],
+  ['supplies.add', 'supplies.noCatalog'],
   ['incidents.add', 'common.submit'],
 ]) {
   test(`a cancellation closes the page behind ${opener}`, async ({ app, page, office, worker }) => {

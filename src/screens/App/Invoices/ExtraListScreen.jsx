@@ -32,7 +32,7 @@ export default function ExtraListScreen() {
             <ExtraRow extra={item} about={aboutOf(item)} />
           </View>
         )}
-        ListFooterComponent={<AppText variant="small">{t('extras.window')}</AppText>}
+        footer={<AppText variant="small">{t('extras.window')}</AppText>}
         state={state}
         icon="extras"
         empty={t('extras.empty')}

@@ -77,7 +77,7 @@ export default function InvoiceListScreen({ navigation }) {
             <ExtrasButton navigation={navigation} />
           </>
         }
-        ListFooterComponent={<AppText variant="small">{t('invoice.window')}</AppText>}
+        footer={<AppText variant="small">{t('invoice.window')}</AppText>}
         state={state}
         icon="invoices"
         empty={t('invoice.none')}

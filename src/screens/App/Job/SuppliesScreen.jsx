@@ -39,7 +39,7 @@ function Supplies({ job }) {
             {drafts.includes(`supply/${job.id}/${item.id}`) && <DraftLine />}
           </Touchable>
         )}
-        ListFooterComponent={<SuppliesSection job={job} />}
+        footer={<SuppliesSection job={job} />}
       />
       {chosen && <SupplyDialog job={job} item={chosen} onClose={() => setChosen()} />}
     </ScreenLayout>

@@ -81,7 +81,7 @@ export default function MaintenanceListScreen({ navigation }) {
         state={state}
         icon="maintenance"
         empty={t('maintenance.empty')}
-        ListFooterComponent={<AppText variant="small">{t('maintenance.window')}</AppText>}
+        footer={<AppText variant="small">{t('maintenance.window')}</AppText>}
         header={
           <>
             <AppButton
