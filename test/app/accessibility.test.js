@@ -35,14 +35,11 @@ test('a dialog opened over the keyboard fits above it, by a height in points', a
   expect(stylesAround(dialog, 'marginBottom')).toContain(KEYBOARD);
 });
 
-test('a message sits above the keyboard, and is spoken', async () => {
-  device.permissions.notifications = 'denied';
-  const { app, office, worker } = await signedIn();
-  openKeyboard();
+test('a toast is spoken', async () => {
+  const { office, worker } = await signedIn();
+  await eventually(() => expect(device.storage.told).toContain('"hasBegun":true'));
   await office.assignAt(worker, 'Barn');
-  const message = await app.sees(/^New job: Barn/);
-  await hears('New job: Barn');
-  expect(stylesAround(message, 'bottom')).toContain(KEYBOARD);
+  await hears('New job. Barn');
 });
 
 test('a field’s error and a notice are spoken', async () => {

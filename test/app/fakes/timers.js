@@ -1,6 +1,7 @@
 // Android runs no timer in the background, but for a task's. iOS runs none while the app is suspended.
 import { device, isIos } from './device';
 
+const timers = new Set();
 const overdue = new Map();
 
 const arePaused = () =>
@@ -11,6 +12,7 @@ export function installTimers() {
   globalThis.setTimeout = (work, ms, ...input) => {
     const run = () => work(...input);
     const timer = set(() => (arePaused() ? overdue.set(timer, run) : run()), ms);
+    timers.add(timer);
     return timer;
   };
   globalThis.clearTimeout = (timer) => {
@@ -26,4 +28,8 @@ export function runOverdueTimers() {
   }
 }
 
-export const dropOverdueTimers = () => overdue.clear();
+/** An app's timers end with it. */
+export function dropTimers() {
+  timers.forEach((timer) => clearTimeout(timer));
+  timers.clear();
+}

@@ -3,7 +3,7 @@ import { middayZone, staffOffice } from '../../../server/test/support/company';
 import { scratchSettings } from '../../../server/test/support/database';
 import { addCompanyByCli, spawnServer } from '../../../server/test/support/process';
 import { device, emit, isIos } from '../fakes/device';
-import { dropOverdueTimers } from '../fakes/timers';
+import { dropTimers } from '../fakes/timers';
 import { openRadio, transport } from './network';
 import { FRAME_MS } from './system';
 
@@ -53,7 +53,7 @@ export async function kill() {
   running = undefined;
   emit('killed');
   device.listeners.clear();
-  dropOverdueTimers();
+  dropTimers();
   jest.resetModules();
 }
 
