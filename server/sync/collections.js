@@ -91,13 +91,13 @@ const WORK_AT_TICKET = decidedBy('jobs', {
   viewerId: 'assigneeId',
 });
 const JOBS_PLACE = showing('jobs', { 'jobs.id': 'id' }, ['propertyId', 'day']);
-const JOBS_PROPERTY_NAME = showing('properties', { 'jobs.propertyId': 'id' }, ['name']);
 const NOTE_READS = showing('note_reads', { 'notes.id': 'noteId', viewerId: 'userId' });
 
 /**
  * Each collection has its `table`, the `path` of its REST list, and one or more `rules`. A rule's
  * `pairs(db, {from, to, ticketsFrom})` joins each record to each worker who sees it, and `links`
  * names the other tables that the rule reads or that the record shows.
+ * - `showsNamesFrom`: a rename in one of these tables has the whole crew fetch the list again.
  * - `window`: which of the phone's windows it is kept from, if not `from`.
  * - `isPersonal`: a worker's write here changes nothing that a colleague sees.
  * - `tracksDelivery`: the office can ask whether a record has reached her phone.
@@ -106,24 +106,24 @@ export const COLLECTIONS = {
   jobs: {
     table: 'jobs',
     path: '/jobs',
+    showsNamesFrom: ['properties'],
     isPersonal: true,
     tracksDelivery: true,
     rules: [
       {
         pairs: (db, days) => seenByHolder(db, db.selectFrom('jobs'), days),
-        links: [JOBS_PROPERTY_NAME],
       },
     ],
   },
   notices: {
     table: 'notices',
     path: '/notices',
+    showsNamesFrom: ['properties'],
     isPersonal: true,
     tracksDelivery: true,
     rules: [
       {
         pairs: (db) => ownRows(db, 'notices').where('seenAt', 'is', null),
-        links: [showing('properties', { 'notices.companyId': 'companyId' }, ['name'])],
       },
     ],
   },
@@ -165,6 +165,7 @@ export const COLLECTIONS = {
   notes: {
     table: 'notes',
     path: '/notes',
+    showsNamesFrom: ['memberships'],
     rules: [
       {
         pairs: (db, days) => seenByHolder(db, withJob(db, 'notes'), days),
@@ -200,10 +201,11 @@ export const COLLECTIONS = {
   supplyLines: {
     table: 'supply_lines',
     path: '/supply-lines',
+    showsNamesFrom: ['catalog_items'],
     rules: [
       {
         pairs: (db, days) => seenByHolder(db, withJob(db, 'supply_lines'), days),
-        links: [ITS_JOB, showing('catalog_items', { itemId: 'id' }, ['name'])],
+        links: [ITS_JOB],
       },
     ],
   },
@@ -211,6 +213,7 @@ export const COLLECTIONS = {
   extras: {
     table: 'extras',
     path: '/extras',
+    showsNamesFrom: ['properties'],
     window: 'yearFrom',
     rules: [
       {
@@ -221,7 +224,7 @@ export const COLLECTIONS = {
               stillOpen: (it) => [it('extras.status', '=', 'pending')],
             }),
           ),
-        links: [JOBS_PLACE, JOBS_PROPERTY_NAME],
+        links: [JOBS_PLACE],
       },
     ],
   },
@@ -235,21 +238,19 @@ export const COLLECTIONS = {
   tickets: {
     table: 'tickets',
     path: '/tickets',
+    showsNamesFrom: ['properties', 'memberships'],
     window: 'yearFrom',
     rules: [
       {
         pairs: (db, { from }) => ticketsSeen(db, from),
-        links: [
-          WORK_AT_TICKET,
-          showing('ticket_events', { 'tickets.id': 'ticketId' }),
-          showing('properties', { 'tickets.propertyId': 'id' }, ['name']),
-        ],
+        links: [WORK_AT_TICKET, showing('ticket_events', { 'tickets.id': 'ticketId' })],
       },
     ],
   },
   invoices: {
     table: 'invoices',
     path: '/invoices',
+    showsNamesFrom: ['memberships'],
     window: 'yearFrom',
     rules: [
       {

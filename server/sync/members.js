@@ -1,4 +1,4 @@
-// A company's lock, and what a change to a company or a membership means for the feeds.
+// A company's lock, and the changes that have workers fetch whole lists again.
 import { prepared } from '../db/queries.js';
 import { COLLECTIONS } from './collections.js';
 import { journalOf } from './journal.js';
@@ -48,24 +48,30 @@ async function wholeListsOfCrew({ db, companyId }, collections) {
   return crew.flatMap(({ userId }) => wholeLists(userId, collections));
 }
 
-async function membershipChanges(context, old, next) {
+function ownLists(old, next) {
   const [wasActive, isActive] = [old, next].map(({ state }) => state === 'active');
-  const differs = (name) => old[name] !== next[name];
-  const own = [
+  const collections = [
     // A phone may still hold this company from before a revocation that it never heard of.
     isActive && !wasActive && Object.keys(COLLECTIONS),
     (isActive || wasActive) && 'memberships',
-    isActive && differs('maintenanceEnabled') && ['tickets', 'photos'],
-    isActive && differs('displayName') && 'invoices',
+    isActive && old.maintenanceEnabled !== next.maintenanceEnabled && ['tickets', 'photos'],
   ];
-  return [
-    ...wholeLists(next.userId, own.filter(Boolean).flat()),
-    ...(differs('displayName') ? await wholeListsOfCrew(context, ['notes', 'tickets']) : []),
-  ];
+  return wholeLists(next.userId, collections.filter(Boolean).flat());
 }
 
-/** By table: the lists that workers must fetch again after its row has changed. */
-export const MEMBER_CHANGES = {
-  memberships: membershipChanges,
-  companies: (context) => wholeListsOfCrew(context, ['memberships']),
-};
+function crewLists(table, old, next) {
+  if (table === 'companies') return ['memberships'];
+  const isRenamed = old.name !== next.name || old.displayName !== next.displayName;
+  return Object.keys(COLLECTIONS).filter(
+    (collection) => isRenamed && COLLECTIONS[collection].showsNamesFrom?.includes(table),
+  );
+}
+
+/** The lists that workers must fetch again after a row of `table` has changed. */
+export async function staleLists(context, table, old, next) {
+  const forCrew = crewLists(table, old, next);
+  return [
+    ...(table === 'memberships' ? ownLists(old, next) : []),
+    ...(forCrew.length > 0 ? await wholeListsOfCrew(context, forCrew) : []),
+  ];
+}

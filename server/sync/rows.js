@@ -1,7 +1,7 @@
 // The only way to write to a table that workers see. Each write enters itself in the journal.
 import { Refusal } from '../http/refusal.js';
 import { record } from './journal.js';
-import { lockCompany, MEMBER_CHANGES } from './members.js';
+import { lockCompany, staleLists } from './members.js';
 import { changesMadeBy, LINKED_TABLES } from './viewers.js';
 
 const RECORDED_TABLES = new Set([...LINKED_TABLES, 'memberships']);
@@ -20,8 +20,7 @@ async function recorded(context, table, versions, write) {
     write(context.db.unchecked),
   );
   record(context, changes);
-  for (const [old, next] of versions)
-    record(context, (await MEMBER_CHANGES[table]?.(context, old, next)) ?? []);
+  for (const [old, next] of versions) record(context, await staleLists(context, table, old, next));
   return result;
 }
 

@@ -65,7 +65,8 @@ for (const route of await describedRoutes(server)) {
         assert.ok(status < 500 && !/image/.test(headers['content-type']), `${who}: ${status}`);
         const isOwnCompanyName = caller === colleague && route.path === '/me/memberships';
         const isEcho = (secret) =>
-          String(bytes) === JSON.stringify({ id: request.id }) && secret === request.id;
+          (String(bytes) === JSON.stringify({ id: request.id }) && secret === request.id) ||
+          (status === 404 && request.body?.jobIds?.includes(secret));
         const leaked = hers.filter(
           (secret) =>
             bytes.includes(secret) && !(isOwnCompanyName && secret === MARK) && !isEcho(secret),

@@ -52,7 +52,7 @@ test('a write that goes round the journal fails, and one through it needs no mor
       name: 'Loft',
     }),
   );
-  await phone.poll();
+  await phone.catchUp();
   assert.equal(phone.records(office.id, 'jobs')[0].propertyName, 'Loft');
 });
 
