@@ -6,7 +6,7 @@ export function watchRestores(model, answers, check, now) {
   // By phone and user: the office's jobs as she last saw them, and what she must still be told.
   const views = new Map();
   const debts = new Map();
-  let membersAtRestore;
+  let membersSinceRestore;
   let feedExpiredAt = -Infinity;
 
   /** Whether the office's `job`, as the phone has it, leaves this tap without force. */
@@ -31,19 +31,18 @@ export function watchRestores(model, answers, check, now) {
   }
 
   function watchNotice(debt, { id, jobs }) {
-    check(membersAtRestore, 'she was told of a restore that never was', id);
+    check(membersSinceRestore, 'she was told of a restore that never was', id);
     for (const { now: terms } of jobs)
       check(!terms || model.hasReached(terms), 'a restore’s notice invented a job', terms);
     if (debt && id !== debt.earlierNotice) debt.named ??= jobs.map(({ jobId }) => jobId);
   }
 
-  const staysIn = (userId, companyId) =>
-    membersAtRestore.has(userId + companyId) && model.isMember(userId, companyId);
-
   return {
-    hasHappened: () => Boolean(membersAtRestore),
+    hasHappened: () => Boolean(membersSinceRestore),
     /** The server keeps a week of her feed. After that it cannot tell a lost cursor from an old one. */
     onFeedExpired: () => (feedExpiredAt = now()),
+    /** A phone reports only to the companies that she still works for. */
+    onRevoke: (userId, companyId) => membersSinceRestore?.delete(userId + companyId),
     mayGoUnnoticed: (phone, time) => feedExpiredAt >= time || phone.hadFullDisk,
 
     onScreen(phone, user, screen) {
@@ -56,7 +55,7 @@ export function watchRestores(model, answers, check, now) {
 
     /** A phone knew more than the backup if it had seen a job that was changed after it. */
     onRestore(backedUpAt) {
-      membersAtRestore = model.members();
+      membersSinceRestore = model.members();
       debts.clear();
       for (const [key, { phone, userId, screen }] of views) {
         const jobs = Object.values(screen.lists).flatMap((it) => [...it.jobs.confirmed.values()]);
@@ -72,7 +71,7 @@ export function watchRestores(model, answers, check, now) {
         if (feedExpiredAt >= backedUpAt || phone.hadFullDisk) continue;
         const detail = { phone: phone.name, lost, named };
         if (!check(named, 'she was not told of a restore', detail)) continue;
-        for (const office of offices.filter(({ id }) => staysIn(userId, id))) {
+        for (const office of offices.filter(({ id }) => membersSinceRestore.has(userId + id))) {
           const rows = await office.get('/office/attention');
           const isTold = rows.some((row) => row.cause === 'restored' && row.userId === userId);
           check(isTold, 'the office was not told of a restore', detail);

@@ -186,6 +186,7 @@ export const OFFICE_JOBS = {
       const [office, worker] = seatOf(world, chosen);
       world.phones.forEach((it) => (it.mayHaveLostCopies = true));
       if (!world.model.leave(worker.id, office.id)) return world.hire(office, worker);
+      world.restores.onRevoke(worker.id, office.id);
       return office.revoke(worker.seats.get(office));
     },
   ],
