@@ -49,6 +49,10 @@ export const stepForm = form({
 /** She has said yes and has not finished: the job holds her time. */
 export const isCommitted = (job) => job.status === 'accepted' || job.status === 'in_progress';
 
+/** The job is still to be done. */
+export const OPEN_STATUSES = ['pending', 'accepted', 'in_progress'];
+export const isOpen = (job) => OPEN_STATUSES.includes(job.status);
+
 const ACCESS_AFTER_END_MS = 7 * 86_400_000;
 
 /** Door codes are given for no more than a week after the job's end. In milliseconds. */

@@ -54,12 +54,28 @@ export function prepared(build) {
   };
 }
 
-/** Narrows a query to the rows that equal each filter that was given. */
-export const whereGiven = (query, filters) =>
-  Object.entries(filters).reduce(
-    (narrowed, [column, value]) => (value == null ? narrowed : narrowed.where(column, '=', value)),
+/**
+ * Narrows a query by an id, by a function that builds a Kysely expression, or by `{column: value}`,
+ * where a list is any of its values. Kysely's own `and` would skip an undefined value, and so pick
+ * more rows than were meant.
+ */
+export function whereMatching(query, where) {
+  if (typeof where === 'function') return query.where(where);
+  const operator = (value) => (Array.isArray(value) ? 'in' : value === null ? 'is' : '=');
+  return Object.entries(typeof where === 'object' ? where : { id: where }).reduce(
+    (narrowed, [column, value]) => narrowed.where(column, operator(value), value),
     query,
   );
+}
+
+/** The same by a request's filters, where one that was not given narrows nothing. */
+export const whereGiven = (query, filters) =>
+  whereMatching(query, Object.fromEntries(Object.entries(filters).filter(([, it]) => it != null)));
+
+/** A query with no columns yet. */
+export const rowsWhere = (db, table, where) => whereMatching(db.selectFrom(table), where);
+export const findRows = (db, table, where) => rowsWhere(db, table, where).selectAll().execute();
+export const findRow = async (db, table, where) => (await findRows(db, table, where))[0];
 
 /** The rows of `query` whose `column` is one of `ids`, as a function from an id to its rows. */
 export async function groupedBy(query, column, ids) {

@@ -1,4 +1,5 @@
 import { PHOTO_MAX_BYTES } from '../../rules/photos.js';
+import { findRow } from '../db/queries.js';
 import { Refusal } from '../http/refusal.js';
 import { record, shapeOf } from '../http/shapes.js';
 import { extensionOf, HEAD_BYTES } from './formats.js';
@@ -93,12 +94,7 @@ async function receive(context, accepted, received) {
 
 /** Asks the database, since a transaction that seemed to fail may have committed. */
 export async function removeUnlessNamed({ database, config }, table, file) {
-  const named = await database.read
-    .selectFrom(table)
-    .select('id')
-    .where('file', '=', file)
-    .executeTakeFirst();
-  if (!named) await removeFile(config.dataDir, file);
+  if (!(await findRow(database.read, table, { file }))) await removeFile(config.dataDir, file);
 }
 
 /**

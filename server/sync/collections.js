@@ -1,10 +1,9 @@
 // Who sees what. A worker's REST lists, her feed, and whom a write wakes all follow from this table.
 import { sql } from 'kysely';
-import { JOB_STATUSES } from '../../rules/jobs.js';
+import { JOB_STATUSES, OPEN_STATUSES } from '../../rules/jobs.js';
 import { UNFINISHED } from '../../rules/tickets.js';
 import { whereGiven } from '../db/queries.js';
 
-const UNFINISHED_JOB = ['pending', 'accepted', 'in_progress'];
 const SHOWS_TEAM_NOTES = ['accepted', 'in_progress', 'completed'];
 const SHOWS_TICKETS = ['pending', ...SHOWS_TEAM_NOTES];
 
@@ -44,7 +43,7 @@ const seenByHolder = (db, rows, days, alias = 'jobs') =>
     onDays(days, {
       day: `${alias}.day`,
       lastDay: `${alias}.lastDay`,
-      stillOpen: (it) => [statusIn(`${alias}.status`, UNFINISHED_JOB)(it)],
+      stillOpen: (it) => [statusIn(`${alias}.status`, OPEN_STATUSES)(it)],
     }),
   );
 

@@ -1,5 +1,5 @@
 // A company's lock, and the changes that have workers fetch whole lists again.
-import { prepared } from '../db/queries.js';
+import { findRows, prepared } from '../db/queries.js';
 import { COLLECTIONS } from './collections.js';
 import { journalOf } from './journal.js';
 
@@ -39,12 +39,7 @@ const wholeLists = (userId, collections) =>
   collections.map((collection) => ({ userId, collection, recordId: null }));
 
 async function wholeListsOfCrew({ db, companyId }, collections) {
-  const crew = await db
-    .selectFrom('memberships')
-    .select('userId')
-    .where('companyId', '=', companyId)
-    .where('state', '=', 'active')
-    .execute();
+  const crew = await findRows(db, 'memberships', { companyId, state: 'active' });
   return crew.flatMap(({ userId }) => wholeLists(userId, collections));
 }
 

@@ -7,6 +7,7 @@ import {
   hkdfSync,
   randomBytes,
 } from 'node:crypto';
+import { findRow } from '../db/queries.js';
 import { Refusal } from '../http/refusal.js';
 import { later } from '../time.js';
 import { lockCompany } from './members.js';
@@ -53,11 +54,7 @@ export async function onceForKey(context, { route, request, officeKey }, work) {
   const secret = sealingKey(officeKey, id);
   const fingerprint = createHmac('sha256', secret).update(canonical(sent)).digest('base64url');
 
-  const first = await db
-    .selectFrom('office_outcomes')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirst();
+  const first = await findRow(db, 'office_outcomes', id);
   if (first) {
     const kept = unseal(secret, first.sealed);
     if (first.fingerprint !== fingerprint) throw new Refusal('key_reused');

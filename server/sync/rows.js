@@ -1,4 +1,6 @@
 // The only way to write to a table that workers see. Each write enters itself in the journal.
+// `where` is as for `whereMatching`.
+import { findRows, whereMatching } from '../db/queries.js';
 import { Refusal } from '../http/refusal.js';
 import { record } from './journal.js';
 import { lockCompany, staleLists } from './members.js';
@@ -24,15 +26,9 @@ async function recorded(context, table, versions, write) {
   return result;
 }
 
-/** `where` is an id, `{column: value}`, or a function that builds a Kysely expression. */
-function matching(query, where) {
-  if (typeof where === 'function') return query.where(where);
-  return query.where((it) => it.and(typeof where === 'string' ? { id: where } : where));
-}
-
 async function lockedRows({ db, companyId }, table, where) {
   await lockCompany(db, companyId);
-  return matching(db.selectFrom(table), where).selectAll().execute();
+  return findRows(db, table, where);
 }
 
 /** Gives the stored row. */
@@ -57,7 +53,7 @@ export async function updateRows(context, table, where, values) {
   if (rows.length === 0 || Object.keys(given).length === 0) return rows;
   const versions = rows.map((row) => [row, { ...row, ...given }]);
   return recorded(context, table, versions, (db) =>
-    matching(db.updateTable(table), where).set(given).returningAll().execute(),
+    whereMatching(db.updateTable(table), where).set(given).returningAll().execute(),
   );
 }
 
@@ -67,6 +63,6 @@ export async function deleteRows(context, table, where) {
   if (rows.length === 0) return rows;
   const versions = rows.map((row) => [row, row]);
   return recorded(context, table, versions, (db) =>
-    matching(db.deleteFrom(table), where).returningAll().execute(),
+    whereMatching(db.deleteFrom(table), where).returningAll().execute(),
   );
 }

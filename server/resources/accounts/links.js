@@ -1,3 +1,4 @@
+import { findRow, whereMatching } from '../../db/queries.js';
 import { DAY, later, MINUTE } from '../../time.js';
 import { joinCompany } from '../memberships/joining.js';
 import { membershipsOf } from '../memberships/queries.js';
@@ -8,8 +9,7 @@ const LINK_LIFE_MS = 7 * DAY;
 // How long a used link still recognises its own form, sent again by a double tap or a reload.
 const REPEAT_MS = 10 * MINUTE;
 
-const ofMember = (query, { userId, companyId }) =>
-  query.where('userId', '=', userId).where('companyId', '=', companyId);
+const ofMember = (query, { userId, companyId }) => whereMatching(query, { userId, companyId });
 
 export const endLinks = (db, member) => ofMember(db.deleteFrom('links'), member).execute();
 
@@ -49,14 +49,8 @@ export function mayReset(memberships, companyId) {
  * has only ever been this company's.
  */
 export async function readLink(db, { purpose, token, now }) {
-  const link = await db
-    .selectFrom('links')
-    .selectAll()
-    .where('hash', '=', digest(token))
-    .where('purpose', '=', purpose)
-    .where('expiresAt', '>', now)
-    .executeTakeFirst();
-  if (!link) return undefined;
+  const link = await findRow(db, 'links', { hash: digest(token), purpose });
+  if (!link || link.expiresAt <= now) return undefined;
   const { userId, companyId } = link;
   const memberships = await membershipsOf(db, userId);
   if (purpose === 'reset' && companyId && !mayReset(memberships, companyId)) return undefined;

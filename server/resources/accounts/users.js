@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { findRow, whereMatching } from '../../db/queries.js';
 import { forgetGuesses } from './guesses.js';
 
-const users = (db) => db.selectFrom('users').selectAll();
-
-export const userByEmail = (db, email) => users(db).where('email', '=', email).executeTakeFirst();
-
-export const userById = (db, id) => users(db).where('id', '=', id).executeTakeFirst();
+export const userByEmail = (db, email) => findRow(db, 'users', { email });
+export const userById = (db, id) => findRow(db, 'users', id);
 
 /**
  * Makes sign-ins and password changes for one account run one at a time. It is a named lock, because
@@ -36,12 +34,7 @@ export async function replacePassword(db, userId, passwordHash) {
   await lockAccount(db, userId);
   await db.deleteFrom('sessions').where('userId', '=', userId).execute();
   await db.deleteFrom('sign_ins').where('userId', '=', userId).execute();
-  await db
-    .deleteFrom('links')
-    .where('userId', '=', userId)
-    .where('purpose', '=', 'reset')
-    .where('usedAt', 'is', null)
-    .execute();
+  await whereMatching(db.deleteFrom('links'), { userId, purpose: 'reset', usedAt: null }).execute();
   await forgetGuesses(db, userId);
   await db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
   // A phone that is waiting for changes learns now, and drops its door codes.

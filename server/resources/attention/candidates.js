@@ -1,9 +1,9 @@
 import { ROLES } from '../../../rules/accounts.js';
-import { found } from '../../http/refusal.js';
 import { boolean, choice, list, record, string } from '../../http/shapes.js';
 import { historyOf } from '../jobs/history.js';
-import { jobsOf } from '../jobs/queries.js';
+import { companyJob } from '../jobs/queries.js';
 import { blocksDuring, clashWarning, jobsDuring } from '../jobs/warnings.js';
+import { crewOf } from '../memberships/queries.js';
 
 const REFUSALS = { declined: 'She declined it', release_requested: 'She asked to be released' };
 const WHEN_AND_WHERE = ['start', 'end', 'propertyId'];
@@ -23,15 +23,8 @@ async function refusalsOf(context, jobId) {
 
 async function candidatesFor(context) {
   const { db, companyId, params } = context;
-  const job = found(
-    await jobsOf(db, companyId).where('jobs.id', '=', params.id).executeTakeFirst(),
-  );
-  const crew = await db
-    .selectFrom('memberships')
-    .select(['userId as id', 'displayName', 'role'])
-    .where('companyId', '=', companyId)
-    .where('state', '=', 'active')
-    .execute();
+  const job = await companyJob(db, { companyId, id: params.id });
+  const crew = await crewOf(db, companyId).where('state', '=', 'active').execute();
   const clashes = await jobsDuring(context, job).execute();
   const blocks = await blocksDuring(context, job);
   const refusals = await refusalsOf(context, job.id);

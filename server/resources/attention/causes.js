@@ -1,6 +1,7 @@
 // Each cause is a query, so nothing is stored and a row goes when its cause does.
 import { sql } from 'kysely';
 import { dayOf, shiftDay } from '../../../rules/days.js';
+import { OPEN_STATUSES } from '../../../rules/jobs.js';
 import { isOnPhone } from '../../sync/delivery.js';
 import { DAY, later, MINUTE } from '../../time.js';
 import { jobHasProof } from '../proof/queries.js';
@@ -102,11 +103,7 @@ export const CAUSES = {
     delivered: isOnPhone('notices', 'notices.userId'),
   }),
   worker_revoked: (it) => ({
-    rows: withStatus(it, 'pending', 'accepted', 'in_progress').where(
-      'assigneeId',
-      'in',
-      crewIn(it, 'revoked'),
-    ),
+    rows: withStatus(it, ...OPEN_STATUSES).where('assigneeId', 'in', crewIn(it, 'revoked')),
   }),
   day_blocked: (it) => ({
     rows: withStatus(it, 'pending')

@@ -1,6 +1,6 @@
 import { dayOf } from '../../../rules/days.js';
 import { form } from '../../../rules/fields.js';
-import { groupedBy } from '../../db/queries.js';
+import { findRow, groupedBy } from '../../db/queries.js';
 import { paged, pageFields } from '../../http/lists.js';
 import { found } from '../../http/refusal.js';
 import * as shape from '../../http/shapes.js';
@@ -69,13 +69,8 @@ async function needingAttention(context) {
 
 async function acknowledgeIncident(context) {
   const { db, companyId, params, now } = context;
-  const incident = await db
-    .selectFrom('incidents')
-    .selectAll()
-    .where('id', '=', params.id)
-    .where('companyId', '=', companyId)
-    .executeTakeFirst();
-  if (found(incident).acknowledgedAt) return incident;
+  const incident = found(await findRow(db, 'incidents', { id: params.id, companyId }));
+  if (incident.acknowledgedAt) return incident;
   return (await updateRows(context, 'incidents', incident.id, { acknowledgedAt: now }))[0];
 }
 

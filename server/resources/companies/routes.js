@@ -1,8 +1,9 @@
 import { form, required } from '../../../rules/fields.js';
+import { findRow } from '../../db/queries.js';
 import { uploading } from '../../files/upload.js';
 import { maybe, record, string } from '../../http/shapes.js';
 import { updateRows } from '../../sync/rows.js';
-import { dropPictureOf, takePicture } from '../pictures/changes.js';
+import { dropPictures, takePicture } from '../pictures/changes.js';
 import { pictureUrl } from '../pictures/queries.js';
 import { allCompanies, localeField, replaceOfficeKey } from './queries.js';
 
@@ -22,7 +23,8 @@ async function ownCompany({ db, companyId, config }) {
 
 async function setLogo(context, logoId) {
   const { db, companyId } = context;
-  await dropPictureOf(context, companyId, db.selectFrom('companies').select('logoId as pictureId'));
+  const before = await findRow(db, 'companies', companyId);
+  if (before.logoId) await dropPictures(context, before.logoId);
   await updateRows(context, 'companies', companyId, { logoId });
   return ownCompany(context);
 }

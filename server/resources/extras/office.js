@@ -6,8 +6,8 @@ import { sendMessage } from '../../sync/journal.js';
 import { insertRow, updateRows } from '../../sync/rows.js';
 import { setLine } from '../invoices/billing.js';
 import { addPayHistory } from '../invoices/history.js';
-import { requireOnceHers } from '../jobs/assignments.js';
-import { referencedJob } from '../jobs/references.js';
+import { wasEverAssigned } from '../jobs/assignments.js';
+import { referencedJob } from '../jobs/queries.js';
 import { companyRecord } from '../lists.js';
 import { officeList } from '../records/lists.js';
 import { EXTRAS } from './queries.js';
@@ -58,9 +58,8 @@ async function addExtra(context) {
   const { db, companyId, currency, now, body } = context;
   const job = await referencedJob(context, body.jobId);
   const userId = body.userId ?? job.assigneeId;
-  await requireOnceHers(db, job, userId).catch((error) => {
-    throw error instanceof Refusal ? new Refusal('never_her_job', { field: 'userId' }) : error;
-  });
+  if (!(await wasEverAssigned(db, job, userId)))
+    throw new Refusal('never_her_job', { field: 'userId' });
   const { id } = await insertRow(context, 'extras', {
     ...body,
     id: randomUUID(),

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { id } from '../../../rules/fields.js';
 import { INCIDENT_CATEGORIES, incidentForm } from '../../../rules/incidents.js';
 import { choice, instant, maybe, string } from '../../http/shapes.js';
-import { propertyAtTap } from '../jobs/assignments.js';
+import { offerAtTap } from '../jobs/assignments.js';
 import { addingTo } from '../records/adding.js';
 import { officeList, recordList, workerList } from '../records/lists.js';
 
@@ -35,7 +35,8 @@ export const writes = [
     form: incidentForm.shape({ propertyId: id() }),
     async more(context, job, createdAt) {
       const { propertyId, at } = context.body;
-      return { propertyId: await propertyAtTap(context, job, { propertyId, at: at && createdAt }) };
+      const offer = await offerAtTap(context, job, { propertyId, at: at && createdAt });
+      return { propertyId: offer.propertyId };
     },
   }),
 ];

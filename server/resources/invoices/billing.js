@@ -1,17 +1,12 @@
 // What is on a worker's draft.
 import { randomUUID } from 'node:crypto';
+import { findRow, rowsWhere } from '../../db/queries.js';
 import { Refusal } from '../../http/refusal.js';
 import { deleteRows, insertRow, updateRows } from '../../sync/rows.js';
 import { hasProof } from '../proof/queries.js';
 
 export const draftOf = ({ db, companyId }, userId) =>
-  db
-    .selectFrom('invoices')
-    .select('id')
-    .where('userId', '=', userId)
-    .where('companyId', '=', companyId)
-    .where('status', '=', 'draft')
-    .executeTakeFirst();
+  findRow(db, 'invoices', { userId, companyId, status: 'draft' });
 
 export function openDraft(context, userId) {
   const { companyId, currency, now: createdAt } = context;
@@ -20,20 +15,14 @@ export function openDraft(context, userId) {
 }
 
 /** An empty draft stays only if it holds the record of a voided payment. */
-export function deleteIfEmpty(context, id) {
-  const rowsIn = (table) =>
-    context.db.selectFrom(table).select('invoiceId').where('invoiceId', '=', id);
-  const isEmptyIn = (it, table) => it.not(it.exists(rowsIn(table)));
-  return deleteRows(context, 'invoices', (it) =>
-    it.and([it('id', '=', id), isEmptyIn(it, 'invoice_lines'), isEmptyIn(it, 'payments')]),
-  );
+export async function deleteIfEmpty(context, invoiceId) {
+  for (const table of ['invoice_lines', 'payments'])
+    if (await findRow(context.db, table, { invoiceId })) return;
+  await deleteRows(context, 'invoices', invoiceId);
 }
 
 const billedLine = (db, { kind, refId }) =>
-  db
-    .selectFrom('invoice_lines')
-    .where('kind', '=', kind)
-    .where('refId', '=', refId)
+  rowsWhere(db, 'invoice_lines', { kind, refId })
     .innerJoin('invoices', 'invoices.id', 'invoice_lines.invoiceId')
     .select(['invoiceId', 'amountCents', 'status'])
     .executeTakeFirst();
@@ -62,7 +51,7 @@ export async function setLine(context, userId, line) {
 }
 
 /** Completed jobs that lack proof or pay are listed apart, so that finding them reads no others. */
-const markSettled = (db, { id: jobId, companyId }, isSettled) =>
+const noteWhetherSettled = (db, { id: jobId, companyId }, isSettled) =>
   (isSettled
     ? db.deleteFrom('unsettled_jobs').where('jobId', '=', jobId)
     : db
@@ -80,6 +69,16 @@ export async function billJob(context, job) {
   const line = { kind: 'job', refId: job.id, label: job.propertyName, day: job.day };
   const isCompleted = job.status === 'completed';
   const isDue = isCompleted && ((await hasProof(db, job.id)) || (await billedLine(db, line)));
-  await markSettled(db, job, !isCompleted || (isDue && job.payCents != null));
+  await noteWhetherSettled(db, job, !isCompleted || (isDue && job.payCents != null));
   return setLine(context, job.assigneeId, { ...line, amountCents: (isDue && job.payCents) || 0 });
+}
+
+/** After a job has moved, the lines of its extras take its new day, unless they have been issued. */
+export function followJobDay(context, { id: jobId, day }) {
+  const onDrafts = rowsWhere(context.db, 'extras', { jobId, 'invoices.status': 'draft' })
+    .innerJoin('invoices', 'invoices.id', 'extras.invoiceId')
+    .select('extras.id');
+  const stale = (it) =>
+    it.and([it('kind', '=', 'extra'), it('refId', 'in', onDrafts), it('day', '!=', day)]);
+  return updateRows(context, 'invoice_lines', stale, { day });
 }

@@ -1,8 +1,8 @@
 // Work that an invoice leaves out, because it has not been billed yet.
 import { dayOf } from '../../../rules/days.js';
 import { day, form, id } from '../../../rules/fields.js';
-import { JOB_STATUSES } from '../../../rules/jobs.js';
-import { whereGiven } from '../../db/queries.js';
+import { JOB_STATUSES, OPEN_STATUSES } from '../../../rules/jobs.js';
+import { rowsWhere, whereGiven } from '../../db/queries.js';
 import { paged, pageFields } from '../../http/lists.js';
 import { choice, instant, integer, list, record, string } from '../../http/shapes.js';
 import { workerName } from '../memberships/queries.js';
@@ -16,16 +16,9 @@ export const unsettledShape = record({
 
 /** A query, with no columns yet, for the jobs that are neither billed, declined nor cancelled. */
 function unbilledJobs({ db, companyId }) {
-  const unfinished = db
-    .selectFrom('jobs')
-    .select('id')
-    .where('companyId', '=', companyId)
-    .where('status', 'in', ['pending', 'accepted', 'in_progress']);
-  const completed = db
-    .selectFrom('unsettled_jobs')
-    .select('jobId as id')
-    .where('companyId', '=', companyId);
-  return db.selectFrom('jobs').where('jobs.id', 'in', unfinished.unionAll(completed));
+  const open = rowsWhere(db, 'jobs', { companyId, status: OPEN_STATUSES }).select('id');
+  const completed = rowsWhere(db, 'unsettled_jobs', { companyId }).select('jobId as id');
+  return db.selectFrom('jobs').where('jobs.id', 'in', open.unionAll(completed));
 }
 
 const described = (rows, table, user) =>
@@ -40,11 +33,8 @@ const described = (rows, table, user) =>
 /** The unbilled jobs up to `lastDay` or else today, and the pending extras, of one worker or of all. */
 export async function unsettledWork(context, { userId, lastDay, ...page }) {
   const { db, companyId, timeZone, now } = context;
-  const jobs = whereGiven(unbilledJobs(context), { assigneeId: userId }).where(
-    'jobs.day',
-    '<=',
-    lastDay ?? dayOf(now, timeZone),
-  );
+  const until = lastDay ?? dayOf(now, timeZone);
+  const jobs = whereGiven(unbilledJobs(context), { assigneeId: userId }).where('day', '<=', until);
   const extras = whereGiven(db.selectFrom('extras').innerJoin('jobs', 'jobs.id', 'jobId'), {
     'extras.companyId': companyId,
     'extras.status': 'pending',

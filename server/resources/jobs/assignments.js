@@ -1,16 +1,13 @@
 // Who was offered a job, and where. What she sends about a job that was once hers is still taken.
+import { rowsWhere } from '../../db/queries.js';
 import { found } from '../../http/refusal.js';
-
-const offersTo = (db, userId) =>
-  db.selectFrom('offers').selectAll('offers').where('userId', '=', userId);
 
 /** The offers of this job that she has had, oldest first. */
 const offersOfJob = (db, job, userId) =>
-  offersTo(db, userId).where('jobId', '=', job.id).orderBy('createdAt').execute();
+  rowsWhere(db, 'offers', { userId, jobId: job.id }).selectAll().orderBy('createdAt').execute();
 
-export async function requireOnceHers(db, job, userId) {
-  if (job.assigneeId !== userId) found((await offersOfJob(db, job, userId))[0]);
-}
+export const wasEverAssigned = async (db, job, userId) =>
+  job.assigneeId === userId || (await offersOfJob(db, job, userId)).length > 0;
 
 /**
  * The id of the offer that her write answers: the one that it names, or else the one that was
@@ -40,13 +37,9 @@ export async function offerAtTap({ db, userId }, job, { offerId, propertyId, at 
   );
 }
 
-export const propertyAtTap = async (context, job, tap) =>
-  (await offerAtTap(context, job, tap)).propertyId;
-
 export const hadJobAt = ({ db, userId, companyId }, propertyId) =>
-  offersTo(db, userId)
+  rowsWhere(db, 'offers', { userId, propertyId, companyId })
     .innerJoin('properties', 'properties.id', 'offers.propertyId')
-    .where('offers.propertyId', '=', propertyId)
-    .where('companyId', '=', companyId)
+    .select('offers.id')
     .limit(1)
     .executeTakeFirst();

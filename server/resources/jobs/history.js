@@ -1,6 +1,7 @@
 // A job's history as the office reads it: who took each step, and what each change was.
 import { JOB_STATUSES } from '../../../rules/jobs.js';
 import { anything, choice, instant, list, maybe, record, string } from '../../http/shapes.js';
+import { membershipOf } from '../memberships/queries.js';
 
 const OTHER_STEPS = [
   'release_requested',
@@ -29,16 +30,9 @@ export const historyShape = list(
 
 const TERMS = ['assigneeId', 'propertyId', 'address', 'type', 'start', 'end', 'payCents'];
 
-async function nameOf({ db, companyId }, term, job) {
-  if (term === 'propertyId') return job.propertyName;
-  if (term !== 'assigneeId') return undefined;
-  const { displayName } = await db
-    .selectFrom('memberships')
-    .select('displayName')
-    .where('userId', '=', job.assigneeId)
-    .where('companyId', '=', companyId)
-    .executeTakeFirst();
-  return displayName;
+async function nameOf(context, term, job) {
+  if (term === 'assigneeId') return (await membershipOf(context, job.assigneeId)).displayName;
+  return term === 'propertyId' ? job.propertyName : undefined;
 }
 
 /** `step` is `{jobId, status, outcome, at, userId?, reason?, changes?}`. The office has no `userId`. */
@@ -53,10 +47,8 @@ export async function addOfficeStep(context, step, before, after) {
   const isMoved = before.propertyId !== after.propertyId;
   for (const term of TERMS.filter((name) => before[name] !== after[name])) {
     if (term === 'address' && isMoved) continue;
-    const [fromName, toName] = [
-      await nameOf(context, term, before),
-      await nameOf(context, term, after),
-    ];
+    const fromName = await nameOf(context, term, before);
+    const toName = await nameOf(context, term, after);
     changes.push({ term, from: before[term], to: after[term], fromName, toName });
   }
   const entry = { jobId: after.id, outcome: 'applied', at: context.now };

@@ -1,34 +1,25 @@
 // What the office can do to a job. Each function takes the job as it stands.
-import { canBeCancelled, isCommitted } from '../../../rules/jobs.js';
+import { canBeCancelled, isOpen } from '../../../rules/jobs.js';
+import { findRow } from '../../db/queries.js';
 import { invalidField, Refusal, wrongState } from '../../http/refusal.js';
 import { updateRows } from '../../sync/rows.js';
 import { tapTime } from '../../sync/tapTime.js';
 import { billJob } from '../invoices/billing.js';
 import { addPayHistory } from '../invoices/history.js';
+import { membershipOf } from '../memberships/queries.js';
 import { forgetNamedPhotos } from '../proof/named.js';
 import { hasProof } from '../proof/queries.js';
 import { addOfficeStep } from './history.js';
 import { jobsOf } from './queries.js';
 import { carryingOffer, daysOf, insertJob, newOffer, saveChange } from './saving.js';
 
-const isOpen = (job) => job.status === 'pending' || isCommitted(job);
-
-const isInCrew = ({ db, companyId }, userId) =>
-  db
-    .selectFrom('memberships')
-    .select('id')
-    .where('userId', '=', userId)
-    .where('companyId', '=', companyId)
-    .where('state', '!=', 'revoked')
-    .executeTakeFirst();
+async function isInCrew(context, userId) {
+  const membership = await membershipOf(context, userId);
+  return membership && membership.state !== 'revoked';
+}
 
 async function addressOf({ db, companyId }, propertyId) {
-  const property = await db
-    .selectFrom('properties')
-    .select('address')
-    .where('id', '=', propertyId)
-    .where('companyId', '=', companyId)
-    .executeTakeFirst();
+  const property = await findRow(db, 'properties', { id: propertyId, companyId });
   if (!property) throw new Refusal('unknown_reference', { field: 'propertyId' });
   return property.address;
 }

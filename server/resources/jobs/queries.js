@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { JOB_STATUSES, JOB_TYPES } from '../../../rules/jobs.js';
 import { prepared } from '../../db/queries.js';
-import { found } from '../../http/refusal.js';
+import { found, Refusal } from '../../http/refusal.js';
 import { choice, instant, integer, maybe, record, string } from '../../http/shapes.js';
 
 export const jobShape = record({
@@ -55,3 +55,10 @@ const findJob = prepared((db, by) =>
 );
 
 export const companyJob = async (db, by) => found((await findJob(db, by))[0]);
+
+/** The job that the `jobId` in an office's request names. */
+export async function referencedJob({ db, companyId }, id) {
+  const [job] = await findJob(db, { companyId, id });
+  if (!job) throw new Refusal('unknown_reference', { field: 'jobId' });
+  return job;
+}

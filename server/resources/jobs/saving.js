@@ -6,7 +6,7 @@ import { firstOfferId, offerCounts } from '../../../rules/offers.js';
 import { sendMessage } from '../../sync/journal.js';
 import { insertRow, updateRows } from '../../sync/rows.js';
 import { nextVersion } from '../../time.js';
-import { followJobDay } from '../invoices/extraLines.js';
+import { followJobDay } from '../invoices/billing.js';
 import { noticeOfficeChange } from '../notices/changes.js';
 import { addOfficeStep } from './history.js';
 import { companyJob } from './queries.js';

@@ -9,7 +9,7 @@ import {
   stepValues,
 } from '../../../rules/jobs.js';
 import { offerCounts } from '../../../rules/offers.js';
-import { Refusal } from '../../http/refusal.js';
+import { found, Refusal } from '../../http/refusal.js';
 import { tellOffice } from '../../sync/officeEvents.js';
 import { keeping } from '../../sync/perform.js';
 import { updateRows } from '../../sync/rows.js';
@@ -20,7 +20,7 @@ import { noticeAnswer, noticeStep } from '../notices/changes.js';
 import { namePhotos } from '../proof/named.js';
 import { hasProofOrToCome } from '../proof/queries.js';
 import { liftBlocks } from '../unavailability/queries.js';
-import { answeredOfferId, requireOnceHers } from './assignments.js';
+import { answeredOfferId, wasEverAssigned } from './assignments.js';
 import { addHistory } from './history.js';
 import { companyJob, jobShape } from './queries.js';
 
@@ -37,7 +37,7 @@ const EVENTS = {
 async function readWrite(context) {
   const { db, userId, companyId, params, body, now } = context;
   const { createdAt, ...job } = await companyJob(db, { companyId, id: params.id });
-  await requireOnceHers(db, job, userId);
+  found(await wasEverAssigned(db, job, userId));
   const offerId = await answeredOfferId(context, job, body);
   const earliest = offerCounts(offerId, job) ? (job.startedAt ?? job.offeredAt) : createdAt;
   return { job, write: { ...body, offerId, at: tapTime(body.at, earliest, now) } };

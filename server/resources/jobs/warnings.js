@@ -1,5 +1,6 @@
 import { shiftDay } from '../../../rules/days.js';
-import { isCommitted } from '../../../rules/jobs.js';
+import { isOpen } from '../../../rules/jobs.js';
+import { rowsWhere } from '../../db/queries.js';
 import { DAY } from '../../time.js';
 import { workerName } from '../memberships/queries.js';
 import { inScheduleOrder, jobsOf } from './queries.js';
@@ -21,10 +22,8 @@ export const jobsDuring = ({ db, companyId }, job) =>
 
 /** A warning, with its worker's `userId`, for each block on a day that the job touches. */
 export async function blocksDuring({ db, companyId }, job) {
-  const blocks = await db
-    .selectFrom('unavailability')
+  const blocks = await rowsWhere(db, 'unavailability', { companyId })
     .selectAll()
-    .where('companyId', '=', companyId)
     .where((it) => it.between('date', job.day, job.lastDay))
     .orderBy('date')
     .execute();
@@ -61,15 +60,14 @@ async function bookingWarnings(context, job) {
 
 /** What looks like a slip in a job that the office has just offered or changed. It is saved all the same. */
 export async function warningsFor(context, job) {
-  const isOpen = job.status === 'pending' || isCommitted(job);
   const slips = [
     job.status === 'pending' && job.start < context.now && ['in_past', 'It starts in the past.'],
-    isOpen &&
+    isOpen(job) &&
       Date.parse(job.end) - Date.parse(job.start) > DAY && ['over_a_day', 'It lasts over a day.'],
     job.payCents == null && ['no_pay', 'It has no pay.'],
   ];
   return [
-    ...(isOpen ? await bookingWarnings(context, job) : []),
+    ...(isOpen(job) ? await bookingWarnings(context, job) : []),
     ...slips.filter(Boolean).map(([code, message]) => ({ code, message })),
   ];
 }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { ROLES } from '../../../rules/accounts.js';
-import { prepared } from '../../db/queries.js';
+import { findRow, prepared } from '../../db/queries.js';
 import { found } from '../../http/refusal.js';
 import {
   boolean,
@@ -69,3 +69,6 @@ export const workerName = (table, column) =>
   sql`(select "displayName" from memberships
     where memberships."userId" = ${sql.ref(`${table}.${column}`)}
     and memberships."companyId" = ${sql.ref(`${table}.companyId`)})`;
+
+export const membershipOf = ({ db, companyId }, userId) =>
+  findRow(db, 'memberships', { userId, companyId });

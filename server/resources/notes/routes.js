@@ -9,7 +9,7 @@ import { tellOffice } from '../../sync/officeEvents.js';
 import { deleteRows, insertRow, updateRows } from '../../sync/rows.js';
 import { tapTime } from '../../sync/tapTime.js';
 import { later } from '../../time.js';
-import { referencedJob } from '../jobs/references.js';
+import { referencedJob } from '../jobs/queries.js';
 import { companyRecord, workerRecord } from '../lists.js';
 import { workerName } from '../memberships/queries.js';
 import { addingTo } from '../records/adding.js';

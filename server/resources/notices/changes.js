@@ -1,18 +1,12 @@
 // When a notice begins and ends. A worker has at most one about a job.
 import { randomUUID } from 'node:crypto';
 import { describeNotice } from '../../../rules/notices.js';
+import { findRow } from '../../db/queries.js';
 import { deleteRows, insertRow, updateRows } from '../../sync/rows.js';
 import { nextVersion } from '../../time.js';
 import { termsOfOffer } from './queries.js';
 
-const openNotice = (db, jobId, userId) =>
-  db
-    .selectFrom('notices')
-    .selectAll()
-    .where('jobId', '=', jobId)
-    .where('userId', '=', userId)
-    .where('seenAt', 'is', null)
-    .executeTakeFirst();
+const openNotice = (db, jobId, userId) => findRow(db, 'notices', { jobId, userId, seenAt: null });
 
 /** Whether a notice that holds this offer and status would tell her anything about `job`. */
 async function hasNews(db, { offerId, status, releaseRefusal }, job) {

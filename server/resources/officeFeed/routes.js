@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { form, wholeNumber } from '../../../rules/fields.js';
 import { POLL_HOLD_MS } from '../../../rules/protocol.js';
+import { findRow } from '../../db/queries.js';
 import { Refusal } from '../../http/refusal.js';
 import { anything, instant, integer, list, maybe, record, string } from '../../http/shapes.js';
 import { workerName } from '../memberships/queries.js';
@@ -42,8 +43,7 @@ async function eventsAfter(db, companyId, cursor) {
 }
 
 async function requireHeld(db, companyId, cursor) {
-  const event = eventsOf(db, companyId).select('serial').where('cursor', '=', cursor);
-  if (await event.executeTakeFirst()) return;
+  if (await findRow(db, 'office_events', { companyId, cursor })) return;
   if (cursor !== (await boundsOf(db, companyId)).oldest)
     throw new Refusal('cursor_unknown', { field: 'after' });
 }

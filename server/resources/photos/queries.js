@@ -19,8 +19,6 @@ export const photoShape = record({
 
 export const allPhotos = (db) => db.selectFrom('photos').selectAll('photos');
 
-export const photoById = (db, id) => allPhotos(db).where('id', '=', id).executeTakeFirst();
-
 export const withUrl = ({ config }, photo) => ({
   remoteUrl: `${config.publicUrl}/photos/${photo.id}`,
   ...photo,

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { POSITION_HEADER } from '../../../rules/feed.js';
 import { day, form, id, oneOf, required } from '../../../rules/fields.js';
 import { PARENT_TYPES, photoForm } from '../../../rules/photos.js';
-import { whereGiven } from '../../db/queries.js';
+import { findRow, whereGiven } from '../../db/queries.js';
 import { JPEG, takeUpload, uploading } from '../../files/upload.js';
 import { paged, pageFields, rangeFields } from '../../http/lists.js';
 import { boolean, extended, list, record, string } from '../../http/shapes.js';
@@ -11,7 +11,7 @@ import { listRoute } from '../lists.js';
 import { workerName } from '../memberships/queries.js';
 import { forgetNamedPhoto } from '../proof/named.js';
 import { isProof } from '../proof/queries.js';
-import { allPhotos, photoById, PHOTOS, photoShape, withUrl } from './queries.js';
+import { allPhotos, PHOTOS, photoShape, withUrl } from './queries.js';
 import { savePhoto } from './saving.js';
 
 export { viewer } from './viewing.js';
@@ -24,7 +24,7 @@ const placeOfPhoto =
   (select "propertyId" from jobs where jobs.id = photos."jobId"),
   (select "propertyId" from tickets where tickets.id = photos."parentId")))`.as('propertyName');
 
-const proofMark = sql`exists (select 1 from jobs where ${isProof('photos')})`.as('isProof');
+const isProofColumn = sql`exists (select 1 from jobs where ${isProof('photos')})`.as('isProof');
 
 export const lists = [PHOTOS];
 
@@ -63,7 +63,7 @@ export const writes = [
     async apply(context) {
       const { id } = context.params;
       const [parent] = await forgetNamedPhoto(context, context.body.parentId, id);
-      if (parent && !(await photoById(context.db, id))) {
+      if (parent && !(await findRow(context.db, 'photos', id))) {
         const jobId = parent.parentType === 'job' ? parent.parentId : null;
         await tellOffice(context, 'photo_discarded', { id, ...parent, jobId });
       }
@@ -85,7 +85,7 @@ export const office = [
       const { db, companyId, query } = context;
       const { parentType, parentId, jobId } = query;
       const newest = whereGiven(allPhotos(db), { parentType, parentId, jobId })
-        .select([workerName('photos', 'userId').as('workerName'), placeOfPhoto, proofMark])
+        .select([workerName('photos', 'userId').as('workerName'), placeOfPhoto, isProofColumn])
         .where('companyId', '=', companyId)
         .orderBy('createdAt', 'desc')
         .orderBy('id');

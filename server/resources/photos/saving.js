@@ -1,5 +1,6 @@
 import { firstOfferId } from '../../../rules/offers.js';
 import { photoForm } from '../../../rules/photos.js';
+import { findRow } from '../../db/queries.js';
 import { found, Refusal, valid } from '../../http/refusal.js';
 import { shaped } from '../../http/shapes.js';
 import { lockMember } from '../../sync/members.js';
@@ -11,7 +12,7 @@ import { billJob } from '../invoices/billing.js';
 import { offerAtTap } from '../jobs/assignments.js';
 import { companyJob } from '../jobs/queries.js';
 import { workerTicket } from '../tickets/queries.js';
-import { photoById, photoShape, withUrl } from './queries.js';
+import { photoShape, withUrl } from './queries.js';
 
 const RECORD_TABLES = { incident: 'incidents', supply: 'supply_lines', extra: 'extras' };
 
@@ -35,20 +36,12 @@ async function ownParent(context, sent) {
     const job = await companyJob(db, { companyId, id });
     return { job, jobId: id, ...(await offerOfPhoto(context, job, sent)) };
   }
-  return found(
-    await db
-      .selectFrom(RECORD_TABLES[parentType])
-      .select('jobId')
-      .where('id', '=', id)
-      .where('userId', '=', userId)
-      .where('companyId', '=', companyId)
-      .executeTakeFirst(),
-  );
+  return found(await findRow(db, RECORD_TABLES[parentType], { id, userId, companyId }));
 }
 
 async function addPhoto(context, sent, file) {
   const { db, userId, companyId, now } = context;
-  const first = await photoById(db, sent.id);
+  const first = await findRow(db, 'photos', sent.id);
   if (first?.userId === userId && first.companyId === companyId) return first;
   const { job, jobId, propertyId, offerId } = (await ownParent(context, sent)) ?? {};
   const photo = await insertRow(context, 'photos', {

@@ -1,3 +1,4 @@
+import { findRow } from '../../db/queries.js';
 import { imageQuery, sendPhoto, sendPicture } from '../../files/send.js';
 import { found } from '../../http/refusal.js';
 import { image } from '../../http/shapes.js';
@@ -18,9 +19,7 @@ const fileRoute = (table, { summary, allows, send }) => ({
   async handle(context) {
     const { database, userId, params } = context;
     const db = database.read;
-    const row = found(
-      await db.selectFrom(table).selectAll().where('id', '=', params.id).executeTakeFirst(),
-    );
+    const row = found(await findRow(db, table, params.id));
     const callers = userId ? await activeMembershipsOf(db, userId) : [context];
     const { companyId } = found(callers.find((it) => it.companyId === row.companyId));
     if (userId) found(await allows({ db, userId, companyId }, row));

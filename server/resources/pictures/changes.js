@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { whereMatching } from '../../db/queries.js';
 import { PICTURE, removeUnlessNamed, takeUpload } from '../../files/upload.js';
 import { logFault } from '../../http/plumbing.js';
-import { found, refuseUnknown } from '../../http/refusal.js';
+import { refuseUnknown } from '../../http/refusal.js';
 
 /** Gives `transact` the list that `dropPictures` fills, and removes those files after the commit. */
 async function removingDropped(context, transact) {
@@ -27,25 +28,16 @@ export const takePicture = (context, attach, propertyId = null) =>
     takeUpload(context, { accepted: PICTURE, table: 'pictures' }, async (db, { file, fields }) => {
       refuseUnknown(undefined, fields);
       const id = randomUUID();
+      const { companyId } = context;
       await db
         .insertInto('pictures')
-        .values({ id, companyId: context.companyId, propertyId, file, isClean: 1 })
+        .values({ id, companyId, propertyId, file, isClean: 1 })
         .execute();
       return attach({ ...context, db, droppedFiles }, id);
     }),
   );
 
-export async function dropPictures({ db, droppedFiles }, column, value) {
-  const rows = await db
-    .deleteFrom('pictures')
-    .where(column, '=', value)
-    .returning('file')
-    .execute();
+export async function dropPictures({ db, droppedFiles }, where) {
+  const rows = await whereMatching(db.deleteFrom('pictures'), where).returning('file').execute();
   droppedFiles.push(...rows.map(({ file }) => file));
-}
-
-/** Drops the one picture of a record, which `query` selects as `pictureId`, before it gets another or none. */
-export async function dropPictureOf(context, recordId, query) {
-  const { pictureId } = found(await query.where('id', '=', recordId).executeTakeFirst());
-  if (pictureId) await dropPictures(context, 'id', pictureId);
 }

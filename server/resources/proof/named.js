@@ -1,5 +1,6 @@
 // A write can name photos that are still on her phone.
 import { sql } from 'kysely';
+import { whereMatching } from '../../db/queries.js';
 
 /** Notes the photos that her write named, so that the office can tell which are still to come. */
 export async function namePhotos({ db, userId }, parentType, parentId, photoIds) {
@@ -15,11 +16,7 @@ export const forgetNamedPhotos = (db, parentId) =>
 
 /** Gives the record that had named the photo. The parent is asked for because it has the index. */
 export const forgetNamedPhoto = ({ db, userId }, parentId, photoId) =>
-  db
-    .deleteFrom('named_photos')
-    .where('parentId', '=', parentId)
-    .where('photoId', '=', photoId)
-    .where('userId', '=', userId)
+  whereMatching(db.deleteFrom('named_photos'), { parentId, photoId, userId })
     .returning(['parentType', 'parentId'])
     .execute();
 

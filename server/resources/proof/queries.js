@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { findRows, rowsWhere } from '../../db/queries.js';
 
 /** `isProofOf` in SQL, for rows of `jobs` and of `photos` under this name. */
 export const isProof = (photos) => {
@@ -12,19 +13,12 @@ export const jobHasProof = sql`(jobs."completionReason" is not null
   or exists (select 1 from photos as proof where ${isProof('proof')}))`;
 
 export const hasProof = async (db, jobId) =>
-  Boolean(
-    await db
-      .selectFrom('jobs')
-      .select('id')
-      .where('id', '=', jobId)
-      .where(jobHasProof)
-      .executeTakeFirst(),
-  );
+  Boolean(await rowsWhere(db, 'jobs', jobId).select('id').where(jobHasProof).executeTakeFirst());
 
 /** A photo still on her phone lets her complete the job. One that has arrived counts only as proof. */
 export async function hasProofOrToCome(db, job, photoIds) {
   if (await hasProof(db, job.id)) return true;
   if (!photoIds?.length) return false;
-  const arrived = await db.selectFrom('photos').select('id').where('id', 'in', photoIds).execute();
+  const arrived = await findRows(db, 'photos', { id: photoIds });
   return arrived.length < new Set(photoIds).size;
 }

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { decimal, editOf, form, listOf, required, text } from '../../../rules/fields.js';
-import { opensProperty } from '../../../rules/jobs.js';
+import { OPEN_STATUSES, opensProperty } from '../../../rules/jobs.js';
 import { RECORD_PHOTOS_MAX } from '../../../rules/photos.js';
 import { ACCESS_FIELDS, AREA_MAX, STANDARD_AREAS } from '../../../rules/properties.js';
+import { rowsWhere } from '../../db/queries.js';
 import { uploading } from '../../files/upload.js';
 import { pageFields } from '../../http/lists.js';
 import { Refusal } from '../../http/refusal.js';
@@ -42,11 +43,8 @@ async function refuseDuplicate(context, { id, name, address }) {
 
 /** Tells each worker who may read the access details now, with the day of her first such job. */
 async function announceAccess(context, { id, name: title }) {
-  const jobs = await context.db
-    .selectFrom('jobs')
+  const jobs = await rowsWhere(context.db, 'jobs', { propertyId: id, status: OPEN_STATUSES })
     .selectAll()
-    .where('propertyId', '=', id)
-    .where('status', 'in', ['accepted', 'in_progress'])
     .orderBy('start', 'desc')
     .execute();
   const opening = jobs.filter((job) => opensProperty(job, Date.parse(context.now)));
@@ -82,7 +80,7 @@ async function changeHousePhotos(context, change) {
 
 async function removeHousePhotos(context) {
   const property = await changeHousePhotos(context, () => []);
-  await dropPictures(context, 'propertyId', property.id);
+  await dropPictures(context, { propertyId: property.id });
   return property;
 }
 

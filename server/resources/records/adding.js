@@ -1,10 +1,11 @@
 import { id, instant, required } from '../../../rules/fields.js';
+import { found } from '../../http/refusal.js';
 import { shaped } from '../../http/shapes.js';
 import { COLLECTIONS } from '../../sync/collections.js';
 import { tellOffice } from '../../sync/officeEvents.js';
 import { insertRow } from '../../sync/rows.js';
 import { tapTime } from '../../sync/tapTime.js';
-import { requireOnceHers } from '../jobs/assignments.js';
+import { wasEverAssigned } from '../jobs/assignments.js';
 import { companyJob } from '../jobs/queries.js';
 import { companyRecord, tableOf } from '../lists.js';
 import { namePhotos } from '../proof/named.js';
@@ -28,7 +29,7 @@ export const addingTo = (type, { summary, form, more, event, announce }) => ({
     const { db, userId, companyId, now } = context;
     const { at, photoIds, ...fields } = context.body;
     const job = await companyJob(db, { companyId, id: fields.jobId });
-    await requireOnceHers(db, job, userId);
+    found(await wasEverAssigned(db, job, userId));
     const createdAt = tapTime(at, job.createdAt, now);
     await insertRow(context, tableOf(type), {
       ...fields,

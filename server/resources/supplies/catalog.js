@@ -32,7 +32,7 @@ export const ITEMS = {
 async function updateItem(context, values) {
   const { id, imageId, retired } = await companyRecord(context, ITEMS, context.params.id);
   found(!retired || !values.imageId);
-  if (imageId && 'imageId' in values) await dropPictures(context, 'id', imageId);
+  if (imageId && 'imageId' in values) await dropPictures(context, imageId);
   await updateRows(context, 'catalog_items', id, values);
   return companyRecord(context, ITEMS, id);
 }

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { rowsWhere } from '../../db/queries.js';
 import { Refusal, wrongState } from '../../http/refusal.js';
 import { insertRow, updateRows } from '../../sync/rows.js';
 import { endLinks, issueLink } from '../accounts/links.js';
 import { lockAccount, userFor } from '../accounts/users.js';
+import { membershipOf } from '../memberships/queries.js';
 
 /** Where the office can have named a worker before she joined, as table and column. */
 const NAMED_IN = [
@@ -14,16 +16,10 @@ const NAMED_IN = [
   ['memberships', 'userId'],
 ];
 
-async function accountFor({ db, companyId }, email) {
-  const { id: userId } = await userFor(db, email);
-  await lockAccount(db, userId);
-  const membership = await db
-    .selectFrom('memberships')
-    .selectAll()
-    .where('userId', '=', userId)
-    .where('companyId', '=', companyId)
-    .executeTakeFirst();
-  return { userId, membership };
+async function accountFor(context, email) {
+  const { id: userId } = await userFor(context.db, email);
+  await lockAccount(context.db, userId);
+  return { userId, membership: await membershipOf(context, userId) };
 }
 
 async function newInviteUrl(context, userId) {
@@ -62,15 +58,8 @@ export async function correctEmail(context, worker, email) {
   await endLinks(db, { userId: worker.id, companyId });
   for (const [table, column] of NAMED_IN)
     await updateRows(context, table, { companyId, [column]: worker.id }, { [column]: userId });
-  await db
-    .updateTable('offers')
-    .set({ userId })
-    .where('userId', '=', worker.id)
-    .where(
-      'propertyId',
-      'in',
-      db.selectFrom('properties').select('id').where('companyId', '=', companyId),
-    )
-    .execute();
+  const properties = rowsWhere(db, 'properties', { companyId }).select('id');
+  const offered = (it) => it('userId', '=', worker.id).and('propertyId', 'in', properties);
+  await updateRows(context, 'offers', offered, { userId });
   return newInviteUrl(context, userId);
 }

@@ -1,7 +1,7 @@
 import { ROLES } from '../../../rules/accounts.js';
 import { editOf, email, flag, form, oneOf, required, text } from '../../../rules/fields.js';
 import { ACCESS_FIELDS } from '../../../rules/properties.js';
-import { whereGiven } from '../../db/queries.js';
+import { rowsWhere, whereGiven } from '../../db/queries.js';
 import { paged, pageFields } from '../../http/lists.js';
 import { Refusal } from '../../http/refusal.js';
 import { choice, extended, list, record, string } from '../../http/shapes.js';
@@ -31,24 +31,17 @@ const namedWorker = ({ db, companyId, params }) => crewMember(db, companyId, par
 
 /** The properties that have access details, and where she was offered a job that she has accepted. */
 function propertiesOpenedTo({ db, companyId }, userId) {
-  const accepted = db
-    .selectFrom('job_history')
+  const accepted = rowsWhere(db, 'job_history', { status: 'accepted', outcome: 'applied' })
     .select('position')
     .whereRef('job_history.jobId', '=', 'offers.jobId')
     .whereRef('job_history.userId', '=', 'offers.userId')
-    .whereRef('job_history.arrivedAt', '>=', 'offers.createdAt')
-    .where('status', '=', 'accepted')
-    .where('outcome', '=', 'applied');
-  const offers = db
-    .selectFrom('offers')
+    .whereRef('job_history.arrivedAt', '>=', 'offers.createdAt');
+  const offers = rowsWhere(db, 'offers', { 'offers.userId': userId })
     .select('offers.id')
-    .where('offers.userId', '=', userId)
     .whereRef('offers.propertyId', '=', 'properties.id')
     .where((it) => it.exists(accepted));
-  return db
-    .selectFrom('properties')
+  return rowsWhere(db, 'properties', { companyId })
     .select(['id', 'name'])
-    .where('companyId', '=', companyId)
     .where((it) => it.or(ACCESS_FIELDS.map((name) => it(name, 'is not', null))))
     .where((it) => it.exists(offers))
     .orderBy('name')
