@@ -1,9 +1,10 @@
 import buildSerializer from 'fast-json-stringify';
 import { AUDIENCES } from './resources/audiences.js';
-import { RESOURCES } from './resources/index.js';
+import { entriesFor } from './resources/index.js';
 
 const ROUTES = new Map(
-  RESOURCES.flatMap((resource) => Object.keys(AUDIENCES).flatMap((name) => resource[name] ?? []))
+  Object.keys(AUDIENCES)
+    .flatMap(entriesFor)
     .filter(({ method }) => method === 'GET')
     .map((route) => [route.path, route]),
 );

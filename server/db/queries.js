@@ -84,3 +84,7 @@ export async function groupedBy(query, column, ids) {
   for (const row of rows) groups.get(row[column]).push(row);
   return (id) => groups.get(id);
 }
+
+/** A column of another table's row, whose id is in `idColumn`. */
+export const lookedUp = (table, column, idColumn) =>
+  sql`(select ${sql.ref(column)} from ${sql.table(table)} as other where other.id = ${sql.ref(idColumn)})`;

@@ -2,12 +2,12 @@
 // and the phone's `windows`.
 import { sortKeyOf } from '../../rules/feed.js';
 import { shaped } from '../http/shapes.js';
-import { RESOURCES } from '../resources/index.js';
+import { entriesFor } from '../resources/index.js';
 import { recordsFrom, workerRows } from '../resources/lists.js';
 import { COLLECTIONS, keptDays, visibleRows } from '../sync/collections.js';
 
 const LISTS = Object.fromEntries(
-  RESOURCES.flatMap(({ lists = [] }) => lists).map((list) => [list.collection, list]),
+  entriesFor('worker').flatMap(({ list }) => (list ? [[list.collection, list]] : [])),
 );
 
 /** The records that she sees, as their REST list gives them. `narrow` may add to the query. */

@@ -116,36 +116,34 @@ async function withRecords({ database, userId, query, request, reply }, end, aft
   return reply.type(JSON_TYPE).send(json);
 }
 
-export const user = [
-  {
-    method: 'GET',
-    path: '/me/changes',
-    summary: 'Wait for changes after a cursor, and with `records=1` get the changed records too',
-    query: feedQuery,
-    reply: feedShape,
-    compress: { threshold: COMPRESSED_FROM_BYTES, zlibOptions: ZLIB_OPTIONS },
-    unmanaged: true,
-    async handle(context) {
-      const { database, userId, query, request, reply } = context;
-      const holdMs = query.wait == null ? POLL_HOLD_MS : query.wait * 1000;
-      // Listening starts before the first look, so a commit between the two still wakes her.
-      const news = waitForNews(database.wakeUps, userId, reply.raw, holdMs);
-      const currentEnd = () => feedEndOf(database.read, userId);
-      async function afterNews(end) {
-        if (end.position !== query.after || holdMs === 0) return end;
-        await news.ended;
-        const [newEnd] = await Promise.all([
-          currentEnd(),
-          confirmSession(database.read, bearer(request)),
-        ]);
-        return newEnd;
-      }
-      try {
-        const answer = query.records ? withRecords : withoutRecords;
-        return await answer(context, await currentEnd(), afterNews);
-      } finally {
-        news.end();
-      }
-    },
+export const changesRoute = {
+  method: 'GET',
+  path: '/me/changes',
+  summary: 'Wait for changes after a cursor, and with `records=1` get the changed records too',
+  query: feedQuery,
+  reply: feedShape,
+  compress: { threshold: COMPRESSED_FROM_BYTES, zlibOptions: ZLIB_OPTIONS },
+  unmanaged: true,
+  async handle(context) {
+    const { database, userId, query, request, reply } = context;
+    const holdMs = query.wait == null ? POLL_HOLD_MS : query.wait * 1000;
+    // Listening starts before the first look, so a commit between the two still wakes her.
+    const news = waitForNews(database.wakeUps, userId, reply.raw, holdMs);
+    const currentEnd = () => feedEndOf(database.read, userId);
+    async function afterNews(end) {
+      if (end.position !== query.after || holdMs === 0) return end;
+      await news.ended;
+      const [newEnd] = await Promise.all([
+        currentEnd(),
+        confirmSession(database.read, bearer(request)),
+      ]);
+      return newEnd;
+    }
+    try {
+      const answer = query.records ? withRecords : withoutRecords;
+      return await answer(context, await currentEnd(), afterNews);
+    } finally {
+      news.end();
+    }
   },
-];
+};

@@ -19,11 +19,3 @@ export function checkRange({ from, to }) {
     throw new Refusal('range_too_long', { field: 'to', params: { max: RANGE_MAX_DAYS } });
   }
 }
-
-/** Narrows a query to the days from `from` to `to`, both included and both optional. */
-export function withinDays(rows, column, { from, to }) {
-  checkRange({ from, to });
-  return rows
-    .$if(Boolean(from), (query) => query.where(column, '>=', from))
-    .$if(Boolean(to), (query) => query.where(column, '<=', to));
-}

@@ -1,58 +1,100 @@
 // How a collection's records are read, for the feed and for REST alike. Each resource describes its
-// own as a list, `{collection, shape, select, order, present?}`: `select(rows, context)` chooses the
-// columns, and `present(context, rows)` makes records of them.
+// own as a list, `{collection, shape, order}`, which may also have:
+// - `columns(context)`, which are read besides the table's own;
+// - `present(context, rows)`, which makes records of the rows;
+// - `check(context)`, which may refuse a worker's request for them.
 import { form } from '../../rules/fields.js';
+import { whereGiven } from '../db/queries.js';
 import { checkRange, paged, pageFields } from '../http/lists.js';
 import { found } from '../http/refusal.js';
-import { list as listShape } from '../http/shapes.js';
+import { extended, list as listShape } from '../http/shapes.js';
 import { COLLECTIONS, visibleRows } from '../sync/collections.js';
 
-export const tableOf = (list) => COLLECTIONS[list.collection].table;
+export const NEWEST_FIRST = [['createdAt', 'desc'], 'id'];
 
-/** All of the company's, as its office sees them. */
-export const companyRows = (context, list) =>
-  list
-    .select(context.db.selectFrom(tableOf(list)), context)
-    .where(`${tableOf(list)}.companyId`, '=', context.companyId);
+export const tableOf = (list) => COLLECTIONS[list.collection].table;
+export const pathOf = (list) => COLLECTIONS[list.collection].path;
+
+/** The same list as the office reads it, with more `fields`, and the `columns` that give them. */
+export const forOffice = (list, { fields, columns = [], order = list.order }) => ({
+  ...list,
+  order,
+  shape: extended(list.shape, fields),
+  columns: (context) => [...(list.columns?.(context) ?? []), ...columns],
+});
+
+const withColumns = (context, list, rows) =>
+  rows.selectAll(tableOf(list)).select(list.columns?.(context) ?? []);
+
+const companyRows = (context, list, filters) =>
+  whereGiven(withColumns(context, list, context.db.selectFrom(tableOf(list))), filters).where(
+    'companyId',
+    '=',
+    context.companyId,
+  );
 
 /** Those that she sees. `options` are those of `visibleRows`. */
 export const workerRows = (context, list, options) =>
-  list.select(visibleRows(context, list.collection, options), context);
+  withColumns(context, list, visibleRows(context, list.collection, options));
 
 export const recordsFrom = async (context, list, rows) =>
   list.present ? list.present(context, await rows) : rows;
 
-async function oneOf(context, list, rows) {
-  const [record] = await recordsFrom(context, list, rows.execute());
-  return found(record);
+const onlyRecord = async (context, list, rows) =>
+  found((await recordsFrom(context, list, rows.execute()))[0]);
+
+/** A record by its id, which is the one in the request's path unless another is given. */
+export const companyRecord = (context, list, id = context.params.id) =>
+  onlyRecord(context, list, companyRows(context, list, {}).where('id', '=', id));
+
+export function workerRecord(context, list, id = context.params.id) {
+  list.check?.(context);
+  return onlyRecord(context, list, workerRows(context, list, { ids: [id] }));
 }
 
-export const companyRecord = (context, list, id) =>
-  oneOf(context, list, companyRows(context, list).where(`${tableOf(list)}.id`, '=', id));
-
-export const workerRecord = (context, list, id) =>
-  oneOf(context, list, workerRows(context, list, { ids: [id] }));
-
-/** One page of `rows`, as the request's `limit` and `offset` ask. */
-export function pageOf(context, list, rows, order = list.order) {
-  const ordered = order.reduce((query, column) => query.orderBy(...[column].flat()), rows);
-  return recordsFrom(context, list, paged(ordered, context.query));
-}
-
-/**
- * Her REST list. `query` may hold `from`, `to` and `ticketsFrom`; any other field of it must equal
- * the column of that name. `check(context)` may refuse her.
- */
-export const listRoute = (list, { summary, query = {}, check }) => ({
+/** A page of `rowsOf(context, filters)`, where `filters` are the request's values for `query`. */
+const pageRoute = (list, path, { summary, query }, rowsOf) => ({
   method: 'GET',
-  path: COLLECTIONS[list.collection].path,
+  path,
   summary,
   query: form({ ...query, ...pageFields }),
   reply: listShape(list.shape),
   handle(context) {
-    const { from, to, ticketsFrom, limit, offset, ...equal } = context.query;
-    check?.(context);
-    checkRange({ from, to });
-    return pageOf(context, list, workerRows(context, list, { from, to, ticketsFrom, equal }));
+    const { limit, offset, ...filters } = context.query;
+    const rows = rowsOf(context, filters);
+    checkRange(filters);
+    const ordered = list.order.reduce((all, column) => all.orderBy(...[column].flat()), rows);
+    return recordsFrom(context, list, paged(ordered, { limit, offset }));
   },
 });
+
+/**
+ * Her REST list, whose `list` the feed reads too. `query` may hold `from`, `to` and `ticketsFrom`;
+ * any other field of it must equal the column of that name.
+ */
+export const listRoute = (list, route) => ({
+  list,
+  ...pageRoute(list, pathOf(list), route, (context, { from, to, ticketsFrom, ...equal }) => {
+    list.check?.(context);
+    return workerRows(context, list, { from, to, ticketsFrom, equal });
+  }),
+});
+
+/** The office's list of the rows that match `only`. Its `from` and `to` apply to `dayColumn`. */
+export const officeListRoute = (list, { only, dayColumn, ...route }) =>
+  pageRoute(list, `/office${pathOf(list)}`, route, (context, { from, to, ...equal }) =>
+    companyRows(context, list, { ...equal, ...only })
+      .$if(Boolean(from), (rows) => rows.where(dayColumn, '>=', from))
+      .$if(Boolean(to), (rows) => rows.where(dayColumn, '<=', to)),
+  );
+
+const routeToOne = (prefix, find) => (list, summary) => ({
+  method: 'GET',
+  path: `${prefix}${pathOf(list)}/:id`,
+  summary,
+  reply: list.shape,
+  handle: (context) => find(context, list),
+});
+
+export const recordRoute = routeToOne('', workerRecord);
+export const officeRecordRoute = routeToOne('/office', companyRecord);

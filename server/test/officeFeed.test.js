@@ -6,7 +6,7 @@ import { shiftDay } from '../../rules/days.js';
 import { officeCaller } from '../client/caller.js';
 import { overNetwork } from '../client/transport.js';
 import { workerCaller } from '../client/worker.js';
-import { RESOURCES } from '../resources/index.js';
+import { entriesFor } from '../resources/index.js';
 import { expireOfficeEvents } from '../resources/officeFeed/expiry.js';
 import { DAY, later } from '../time.js';
 import { assertRefused } from './support/assertions.js';
@@ -124,11 +124,7 @@ test('the office hears each of her writes once, in order, with the record as it 
   assert.deepEqual((await changes(office, events[17].cursor)).events, events.slice(18));
   assert.deepEqual(await changes(office, next), { cursor: next, events: [] });
   assert.deepEqual((await changes(await server.company(), 0)).events, []);
-  assert.equal(
-    RESOURCES.flatMap(({ writes }) => writes ?? []).length,
-    18,
-    'Add the new write here.',
-  );
+  assert.equal(entriesFor('writes').length, 18, 'Add the new write here.');
 });
 
 test(

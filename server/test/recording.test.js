@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { shiftDay } from '../../rules/days.js';
 import { PAGE_MAX } from '../../rules/protocol.js';
 import { submitPage, signIn, workerCaller } from '../client/worker.js';
-import { RESOURCES } from '../resources/index.js';
+import { entriesFor } from '../resources/index.js';
 import { COLLECTIONS } from '../sync/collections.js';
 import { updateRows } from '../sync/rows.js';
 import { assertRefused } from './support/assertions.js';
@@ -33,7 +33,7 @@ function addNotes({ id: jobId, companyId }, count) {
 }
 
 test('each collection is one resource’s list', () => {
-  const listed = RESOURCES.flatMap(({ lists = [] }) => lists.map((it) => it.collection));
+  const listed = entriesFor('worker').flatMap(({ list }) => list?.collection ?? []);
   assert.deepEqual(listed.sort(), Object.keys(COLLECTIONS).sort());
 });
 

@@ -42,7 +42,7 @@ async function pageOfRows(context) {
     .selectFrom(causes.reduce((union, rows) => union.unionAll(rows)).as('causes'))
     .leftJoin('properties', 'properties.id', 'causes.propertyId')
     .selectAll('causes')
-    .select(['properties.name as propertyName', workerName('causes', 'userId').as('workerName')]);
+    .select(['properties.name as propertyName', workerName('causes').as('workerName')]);
   const order = ['rank', 'at', 'recordId', 'cause', 'userId'];
   return paged(
     order.reduce((sorted, column) => sorted.orderBy(`causes.${column}`), rows),

@@ -50,7 +50,7 @@ async function save(context, before, action, values) {
   return { ...extra, invoiceId };
 }
 
-const namedExtra = (context) => companyRecord(context, EXTRAS, context.params.id);
+const namedExtra = (context) => companyRecord(context, EXTRAS);
 
 const approval = ({ now }) => ({ status: 'approved', rejectionReason: null, decidedAt: now });
 

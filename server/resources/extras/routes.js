@@ -5,8 +5,6 @@ import { EXTRAS } from './queries.js';
 
 export { office } from './office.js';
 
-export const lists = [EXTRAS];
-
 export const worker = [workerList(EXTRAS, 'Her requests for extra pay')];
 
 export const writes = [

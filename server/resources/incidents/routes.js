@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
 import { id } from '../../../rules/fields.js';
 import { INCIDENT_CATEGORIES, incidentForm } from '../../../rules/incidents.js';
+import { lookedUp } from '../../db/queries.js';
 import { choice, instant, maybe, string } from '../../http/shapes.js';
 import { offerAtTap } from '../jobs/assignments.js';
 import { addingTo } from '../records/adding.js';
@@ -17,13 +17,11 @@ const INCIDENTS = recordList({
   },
 });
 
-export const lists = [INCIDENTS];
-
 export const worker = [workerList(INCIDENTS, 'The incidents on her jobs')];
 
 export const office = [
   officeList(INCIDENTS, 'List incidents, newest first', {
-    place: sql`(select name from properties where id = incidents."propertyId")`.as('propertyName'),
+    place: lookedUp('properties', 'name', 'incidents.propertyId').as('propertyName'),
     fields: { acknowledgedAt: maybe(instant) },
   }),
 ];

@@ -12,7 +12,7 @@ import { INVOICES } from './queries.js';
 /** The caller's clock may run a little ahead of ours. */
 const CLOCK_ALLOWANCE_MS = 5 * MINUTE;
 
-export const officeInvoice = (context) => companyRecord(context, INVOICES, context.params.id);
+export const officeInvoice = (context) => companyRecord(context, INVOICES);
 
 /** Saves `values`, keeps the `entry` in the pay history, and tells her with a message of this `kind`. */
 async function save(context, before, { values, kind, entry }) {

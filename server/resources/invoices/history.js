@@ -33,13 +33,9 @@ export const payHistoryRoute = {
   ),
   handle({ db, companyId, query }) {
     const { userId, invoiceId } = query;
-    const entries = db
-      .selectFrom('pay_history')
+    const entries = whereGiven(db.selectFrom('pay_history'), { companyId, userId, invoiceId })
       .selectAll()
-      .select(workerName('pay_history', 'userId').as('workerName'));
-    return paged(
-      whereGiven(entries, { companyId, userId, invoiceId }).orderBy('position', 'desc'),
-      query,
-    );
+      .select(workerName('pay_history').as('workerName'));
+    return paged(entries.orderBy('position', 'desc'), query);
   },
 };

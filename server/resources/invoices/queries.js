@@ -1,6 +1,7 @@
 import { byFields } from '../../../rules/order.js';
 import { groupedBy } from '../../db/queries.js';
 import { choice, instant, integer, list, maybe, record, string } from '../../http/shapes.js';
+import { NEWEST_FIRST } from '../lists.js';
 import { workerName } from '../memberships/queries.js';
 
 export const INVOICE_STATUSES = ['draft', 'issued', 'partially_paid', 'paid'];
@@ -61,8 +62,7 @@ async function withLines({ db }, invoices) {
 export const INVOICES = {
   collection: 'invoices',
   shape: invoiceShape,
-  select: (rows) =>
-    rows.selectAll('invoices').select(workerName('invoices', 'userId').as('workerName')),
-  order: [['createdAt', 'desc'], 'id'],
+  columns: () => [workerName('invoices').as('workerName')],
+  order: NEWEST_FIRST,
   present: withLines,
 };

@@ -1,8 +1,6 @@
 import { day, form, id, instant, oneOf, required, wholeNumber } from '../../../rules/fields.js';
-import { whereGiven } from '../../db/queries.js';
-import { pageFields } from '../../http/lists.js';
-import { extended, list } from '../../http/shapes.js';
-import { companyRows, listRoute, pageOf, workerRecord } from '../lists.js';
+import { extended } from '../../http/shapes.js';
+import { listRoute, officeListRoute, officeRecordRoute, recordRoute } from '../lists.js';
 import { addPayment, issueInvoice, officeInvoice, reopenInvoice, voidPayment } from './changes.js';
 import { payHistoryRoute } from './history.js';
 import { INVOICE_STATUSES, INVOICES, invoiceShape } from './queries.js';
@@ -12,51 +10,24 @@ const changing = { reply: invoiceShape, reread: officeInvoice };
 
 async function withUnsettled(context, invoice) {
   const { lastDay } = context.body;
-  return {
-    ...invoice,
-    unsettled: await unsettledWork(context, { userId: invoice.userId, lastDay }),
-  };
+  const unsettled = await unsettledWork(context, { userId: invoice.userId, lastDay });
+  return { ...invoice, unsettled };
 }
-
-export const lists = [INVOICES];
 
 export const worker = [
   listRoute(INVOICES, {
     summary: 'Her invoices, newest first; with `from`, older ones only if not fully paid before it',
     query: { from: day() },
   }),
-  {
-    method: 'GET',
-    path: '/invoices/:id',
-    summary: 'One of her invoices',
-    reply: invoiceShape,
-    handle: (context) => workerRecord(context, INVOICES, context.params.id),
-  },
+  recordRoute(INVOICES, 'One of her invoices'),
 ];
 
 export const office = [
-  {
-    method: 'GET',
-    path: '/office/invoices',
+  officeListRoute(INVOICES, {
     summary: 'List invoices, newest first',
-    query: form({ status: oneOf(INVOICE_STATUSES), userId: id(), ...pageFields }),
-    reply: list(invoiceShape),
-    handle(context) {
-      const { status, userId } = context.query;
-      return pageOf(
-        context,
-        INVOICES,
-        whereGiven(companyRows(context, INVOICES), { status, userId }),
-      );
-    },
-  },
-  {
-    method: 'GET',
-    path: '/office/invoices/:id',
-    summary: 'An invoice with its lines and payments',
-    reply: invoiceShape,
-    handle: officeInvoice,
-  },
+    query: { status: oneOf(INVOICE_STATUSES), userId: id() },
+  }),
+  officeRecordRoute(INVOICES, 'An invoice with its lines and payments'),
   {
     method: 'POST',
     path: '/office/invoices/:id/issue',

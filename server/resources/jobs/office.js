@@ -11,11 +11,11 @@ import {
   wholeNumber,
 } from '../../../rules/fields.js';
 import { JOB_STATUSES, JOB_TYPES } from '../../../rules/jobs.js';
-import { whereGiven } from '../../db/queries.js';
-import { paged, pageFields, rangeFields, withinDays } from '../../http/lists.js';
-import { found, Refusal } from '../../http/refusal.js';
+import { rangeFields } from '../../http/lists.js';
+import { Refusal } from '../../http/refusal.js';
 import * as shape from '../../http/shapes.js';
 import { isOnPhone } from '../../sync/delivery.js';
+import { companyRecord, forOffice, officeListRoute } from '../lists.js';
 import { workerName } from '../memberships/queries.js';
 import { noticesAbout, noticeStateShape } from '../notices/queries.js';
 import { photosToCome } from '../proof/named.js';
@@ -28,7 +28,7 @@ import {
   refuseRelease,
   reofferJob,
 } from './offers.js';
-import { companyJob, inScheduleOrder, jobShape, jobsOf } from './queries.js';
+import { companyJob, JOBS } from './queries.js';
 import { warningsFor } from './warnings.js';
 
 const JOBS_AT_ONCE = 200;
@@ -43,29 +43,27 @@ const termFields = {
   payCents: wholeNumber(0, 100_000_000),
 };
 
-const officeJobShape = shape.extended(jobShape, {
-  assigneeName: shape.string,
-  completionReason: shape.maybe(shape.string),
-  photosToCome: shape.integer,
-  offerDelivered: shape.boolean,
-});
-const offerShape = shape.extended(officeJobShape, {
-  warnings: shape.list(shape.record({ code: shape.string, message: shape.string })),
-});
-
 // A job that she has answered has plainly reached her.
 const offerDelivered = sql`case when jobs.status in ('pending', 'cancelled') then ${isOnPhone('jobs', 'jobs.assigneeId')} else 1 end`;
 
-const officeJobs = ({ db, companyId }) =>
-  jobsOf(db, companyId).select([
-    'jobs.completionReason',
+const OFFICE_JOBS = forOffice(JOBS, {
+  fields: {
+    assigneeName: shape.string,
+    completionReason: shape.maybe(shape.string),
+    photosToCome: shape.integer,
+    offerDelivered: shape.boolean,
+  },
+  columns: [
     workerName('jobs', 'assigneeId').as('assigneeName'),
     photosToCome('jobs', 'job'),
     offerDelivered.as('offerDelivered'),
-  ]);
+  ],
+});
+const offerShape = shape.extended(OFFICE_JOBS.shape, {
+  warnings: shape.list(shape.record({ code: shape.string, message: shape.string })),
+});
 
-const officeJob = async (context, jobId) =>
-  found(await officeJobs(context).where('jobs.id', '=', jobId).executeTakeFirst());
+const officeJob = (context, jobId) => companyRecord(context, OFFICE_JOBS, jobId);
 
 async function offered(context, jobId) {
   const job = await officeJob(context, jobId);
@@ -74,18 +72,15 @@ async function offered(context, jobId) {
 
 /** Runs `act(context, job, body)` on one job, and gives what `show` makes of the result. */
 async function actOn(context, jobId, { act, show = officeJob }, body) {
-  await act(
-    context,
-    await companyJob(context.db, { companyId: context.companyId, id: jobId }),
-    body,
-  );
+  const { db, companyId } = context;
+  await act(context, await companyJob(db, { companyId, id: jobId }), body);
   return show(context, jobId);
 }
 
 const onOneJob = (verb, { act, ...route }) => ({
   method: 'POST',
   path: `/office/jobs/:id/${verb}`,
-  reply: officeJobShape,
+  reply: OFFICE_JOBS.shape,
   ...route,
   handle: (context) => actOn(context, context.params.id, { act }, context.body),
 });
@@ -149,7 +144,7 @@ export const office = [
   }),
   onSeveralJobs('cancel', {
     summary: 'Cancel several jobs, all or none',
-    reply: shape.list(officeJobShape),
+    reply: shape.list(OFFICE_JOBS.shape),
     act: cancelJob,
   }),
   onSeveralJobs('reassign', {
@@ -159,29 +154,16 @@ export const office = [
     act: changeJob,
     show: offered,
   }),
-  {
-    method: 'GET',
-    path: '/office/jobs',
+  officeListRoute(OFFICE_JOBS, {
     summary: 'List jobs in schedule order',
-    query: form({
-      status: oneOf(JOB_STATUSES),
-      assigneeId: id(),
-      propertyId: id(),
-      ...rangeFields,
-      ...pageFields,
-    }),
-    reply: shape.list(officeJobShape),
-    handle({ query, ...context }) {
-      const { status, assigneeId, propertyId } = query;
-      const jobs = whereGiven(officeJobs(context), { status, assigneeId, propertyId });
-      return paged(inScheduleOrder(withinDays(jobs, 'jobs.day', query)), query);
-    },
-  },
+    query: { status: oneOf(JOB_STATUSES), assigneeId: id(), propertyId: id(), ...rangeFields },
+    dayColumn: 'day',
+  }),
   {
     method: 'GET',
     path: '/office/jobs/:id',
     summary: 'A job with every step that was applied or refused, and its workers’ notices',
-    reply: shape.extended(officeJobShape, {
+    reply: shape.extended(OFFICE_JOBS.shape, {
       history: historyShape,
       notices: shape.list(noticeStateShape),
     }),

@@ -1,6 +1,5 @@
-import { sql } from 'kysely';
 import { JOB_STATUSES, JOB_TYPES } from '../../../rules/jobs.js';
-import { prepared } from '../../db/queries.js';
+import { lookedUp, prepared } from '../../db/queries.js';
 import { found, Refusal } from '../../http/refusal.js';
 import { choice, instant, integer, maybe, record, string } from '../../http/shapes.js';
 
@@ -29,26 +28,20 @@ export const jobShape = record({
 });
 
 const LOOKED_UP = {
-  propertyName: sql`(select name from properties where properties.id = jobs."propertyId")`,
-  address: sql`(select address from offers where offers.id = jobs."offerId")`,
+  propertyName: lookedUp('properties', 'name', 'jobs.propertyId').as('propertyName'),
+  address: lookedUp('offers', 'address', 'jobs.offerId').as('address'),
 };
-
-const jobColumns = Object.keys(jobShape.properties).map(
-  (name) => LOOKED_UP[name]?.as(name) ?? `jobs.${name}`,
-);
+const jobColumns = Object.keys(jobShape.properties).map((it) => LOOKED_UP[it] ?? `jobs.${it}`);
 
 export const JOBS = {
   collection: 'jobs',
   shape: jobShape,
-  select: (rows) => rows.select(jobColumns),
+  columns: () => Object.values(LOOKED_UP),
   order: ['jobs.day', 'jobs.start', 'jobs.id'],
 };
 
 export const jobsOf = (db, companyId) =>
   db.selectFrom('jobs').select(jobColumns).where('jobs.companyId', '=', companyId);
-
-export const inScheduleOrder = (jobs) =>
-  JOBS.order.reduce((all, column) => all.orderBy(column), jobs);
 
 const findJob = prepared((db, by) =>
   jobsOf(db, by.companyId).select('jobs.createdAt').where('jobs.id', '=', by.id),

@@ -3,7 +3,7 @@ import { isOpen } from '../../../rules/jobs.js';
 import { rowsWhere } from '../../db/queries.js';
 import { DAY } from '../../time.js';
 import { workerName } from '../memberships/queries.js';
-import { inScheduleOrder, jobsOf } from './queries.js';
+import { jobsOf } from './queries.js';
 
 const OVERLAPS_NAMED = 5;
 /** A job that began longer ago than this was warned about for its own length. */
@@ -11,14 +11,17 @@ const LOOK_BACK_DAYS = 92;
 
 /** The company's other jobs that take up some of the same time. */
 export const jobsDuring = ({ db, companyId }, job) =>
-  inScheduleOrder(jobsOf(db, companyId))
+  jobsOf(db, companyId)
     .select(workerName('jobs', 'assigneeId').as('assigneeName'))
     .where('jobs.day', '>=', shiftDay(job.day, -LOOK_BACK_DAYS))
     .where('jobs.day', '<=', job.lastDay)
     .where('jobs.start', '<', job.end)
     .where('jobs.end', '>', job.start)
     .where('jobs.status', 'not in', ['declined', 'cancelled'])
-    .where('jobs.id', '!=', job.id);
+    .where('jobs.id', '!=', job.id)
+    .orderBy('jobs.day')
+    .orderBy('jobs.start')
+    .orderBy('jobs.id');
 
 /** A warning, with its worker's `userId`, for each block on a day that the job touches. */
 export async function blocksDuring({ db, companyId }, job) {

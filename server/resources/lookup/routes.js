@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { form, id, oneOf, required } from '../../../rules/fields.js';
+import { lookedUp, rowsWhere } from '../../db/queries.js';
 import { Refusal } from '../../http/refusal.js';
 import { instant, integer, list, maybe, record, string } from '../../http/shapes.js';
 import { workerName } from '../memberships/queries.js';
@@ -8,22 +9,21 @@ import { workerName } from '../memberships/queries.js';
 const IDS_SEARCHED = 1000;
 const MATCHES_MAX = 20;
 
-const named = (table, column) => workerName(table, column).as('label');
+const named = (table) => workerName(table).as('label');
+const PLACE = lookedUp('properties', 'name', 'jobs.propertyId');
 
 /** For each kind of record: the columns that tell two apart, and those that a command can change. */
 const COLUMNS = {
   jobs: [
-    sql`(select name from properties where properties.id = jobs."propertyId") || ', ' || ${workerName('jobs', 'assigneeId')}`.as(
-      'label',
-    ),
+    sql`${PLACE} || ', ' || ${workerName('jobs', 'assigneeId')}`.as('label'),
     'start as at',
     ...['status', 'start', 'end', 'updatedAt'],
   ],
   extras: ['description as label', 'createdAt as at', 'status', 'amountCents', 'rejectionReason'],
   incidents: ['description as label', 'createdAt as at', 'acknowledgedAt'],
-  invoices: [named('invoices', 'userId'), 'createdAt as at', 'status'],
-  photos: [named('photos', 'userId'), 'takenAt as at'],
-  'supply-lines': [named('supply_lines', 'userId'), 'createdAt as at', 'status'],
+  invoices: [named('invoices'), 'createdAt as at', 'status'],
+  photos: [named('photos'), 'takenAt as at'],
+  'supply-lines': [named('supply_lines'), 'createdAt as at', 'status'],
   tickets: ['title as label', 'createdAt as at', 'status'],
 };
 
@@ -67,10 +67,9 @@ export const office = [
       const table = collection.replace('-', '_');
       const ids = await idsStartingWith(context, table, prefix);
       if (ids.length === 0) return [];
-      return context.db
-        .selectFrom(table)
+      const rows = rowsWhere(context.db, table, { id: ids });
+      return rows
         .select(['id', ...COLUMNS[collection]])
-        .where('id', 'in', ids)
         .orderBy('id')
         .execute();
     },

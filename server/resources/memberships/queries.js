@@ -65,7 +65,7 @@ export const crewMember = async (db, companyId, membershipId) =>
   found(await crewOf(db, companyId).where('memberships.id', '=', membershipId).executeTakeFirst());
 
 /** The name that a row's company knows one of its workers by, as a column. */
-export const workerName = (table, column) =>
+export const workerName = (table, column = 'userId') =>
   sql`(select "displayName" from memberships
     where memberships."userId" = ${sql.ref(`${table}.${column}`)}
     and memberships."companyId" = ${sql.ref(`${table}.companyId`)})`;

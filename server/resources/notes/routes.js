@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { flag, form, id, instant as instantField, required } from '../../../rules/fields.js';
 import { canChangeNote, EDIT_WINDOW_MS, noteForm } from '../../../rules/notes.js';
+import { lookedUp } from '../../db/queries.js';
 import { found, Refusal } from '../../http/refusal.js';
 import { boolean, instant, maybe, record, shaped, string } from '../../http/shapes.js';
 import { sendMessage } from '../../sync/journal.js';
@@ -15,7 +16,7 @@ import { workerName } from '../memberships/queries.js';
 import { addingTo } from '../records/adding.js';
 import { officeList, ofItsJob, recordList, workerList } from '../records/lists.js';
 
-const JOBS_WORKER = sql`(select "assigneeId" from jobs where jobs.id = notes."jobId")`;
+const JOBS_WORKER = lookedUp('jobs', 'assigneeId', 'notes.jobId');
 
 const NOTES = recordList({
   collection: 'notes',
@@ -33,7 +34,7 @@ const NOTES = recordList({
   },
   columns: ({ userId }) => [
     'notes.userId as authorId',
-    workerName('notes', 'userId').as('authorName'),
+    workerName('notes').as('authorName'),
     ofItsJob('notes', 'propertyId'),
     ofItsJob('notes', 'day'),
     sql`(select "readAt" from note_reads
@@ -49,8 +50,8 @@ const announce = (context, note, { propertyName: title, day }) =>
  * arrived. An edit dated before the note comes from a clock that was set back, so it counts as now.
  */
 async function changeableNote(context) {
-  const { userId, params, body, now } = context;
-  const note = await companyRecord(context, NOTES, params.id);
+  const { userId, body, now } = context;
+  const note = await companyRecord(context, NOTES);
   found(note.authorId === userId);
   const at = body.at ?? now;
   const madeAt = at < note.tappedAt ? now : tapTime(at, note.editedAt ?? note.createdAt, now);
@@ -59,8 +60,6 @@ async function changeableNote(context) {
     throw new Refusal('note_locked');
   return note;
 }
-
-export const lists = [NOTES];
 
 export const worker = [workerList(NOTES, 'The notes on her jobs and on her team’s')];
 
@@ -137,8 +136,8 @@ export const writes = [
     summary: 'Say that she has opened the office’s note; doing so twice changes nothing',
     reply: NOTES.shape,
     async apply(context) {
-      const { userId, params, now } = context;
-      const note = await workerRecord(context, NOTES, params.id);
+      const { userId, now } = context;
+      const note = await workerRecord(context, NOTES);
       if (note.authorId || note.readAt) return note;
       await insertRow(context, 'note_reads', { noteId: note.id, userId, readAt: now });
       const read = shaped(NOTES.shape, { ...note, readAt: now });

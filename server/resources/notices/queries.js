@@ -87,7 +87,6 @@ async function presentNotices({ db }, rows) {
 export const NOTICES = {
   collection: 'notices',
   shape: noticeShape,
-  select: (rows) => rows.selectAll('notices'),
   order: ['notices.createdAt', 'notices.id'],
   present: presentNotices,
 };
@@ -113,7 +112,7 @@ export const noticeStateShape = record({
 /** Each worker's latest notice about a job, for the office. */
 export async function noticesAbout(context, jobId) {
   const rows = await noticesOfJobs(context.db, [jobId])
-    .select(workerName('notices', 'userId').as('workerName'))
+    .select(workerName('notices').as('workerName'))
     .select(isOnPhone('notices', 'notices.userId').as('delivered'))
     .orderBy('updatedAt')
     .execute();

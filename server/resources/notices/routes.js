@@ -5,8 +5,6 @@ import { listRoute, recordsFrom, workerRows } from '../lists.js';
 import { endNotice } from './changes.js';
 import { NOTICES } from './queries.js';
 
-export const lists = [NOTICES];
-
 export const worker = [
   listRoute(NOTICES, {
     summary: 'The office’s changes to her jobs that she has not yet seen, oldest first',

@@ -30,7 +30,7 @@ async function eventsAfter(db, companyId, cursor) {
     .leftJoin('properties', 'properties.id', 'jobs.propertyId')
     .selectAll('office_events')
     .select(['jobs.start as jobStart', 'properties.name as propertyName'])
-    .select(workerName('office_events', 'userId').as('workerName'))
+    .select(workerName('office_events').as('workerName'))
     .where('cursor', '>', cursor)
     .orderBy('cursor')
     .limit(EVENTS_A_REPLY)

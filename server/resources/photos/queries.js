@@ -17,8 +17,6 @@ export const photoShape = record({
   remoteUrl: string,
 });
 
-export const allPhotos = (db) => db.selectFrom('photos').selectAll('photos');
-
 export const withUrl = ({ config }, photo) => ({
   remoteUrl: `${config.publicUrl}/photos/${photo.id}`,
   ...photo,
@@ -27,7 +25,6 @@ export const withUrl = ({ config }, photo) => ({
 export const PHOTOS = {
   collection: 'photos',
   shape: photoShape,
-  select: (rows) => rows.selectAll('photos'),
   order: ['photos.takenAt', 'photos.id'],
   present: (context, rows) => rows.map((row) => withUrl(context, row)),
 };

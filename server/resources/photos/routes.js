@@ -2,16 +2,16 @@ import { sql } from 'kysely';
 import { POSITION_HEADER } from '../../../rules/feed.js';
 import { day, form, id, oneOf, required } from '../../../rules/fields.js';
 import { PARENT_TYPES, photoForm } from '../../../rules/photos.js';
-import { findRow, whereGiven } from '../../db/queries.js';
+import { findRow } from '../../db/queries.js';
 import { JPEG, takeUpload, uploading } from '../../files/upload.js';
-import { paged, pageFields, rangeFields } from '../../http/lists.js';
-import { boolean, extended, list, record, string } from '../../http/shapes.js';
+import { rangeFields } from '../../http/lists.js';
+import { boolean, record, string } from '../../http/shapes.js';
 import { tellOffice } from '../../sync/officeEvents.js';
-import { listRoute } from '../lists.js';
+import { forOffice, listRoute, NEWEST_FIRST, officeListRoute } from '../lists.js';
 import { workerName } from '../memberships/queries.js';
 import { forgetNamedPhoto } from '../proof/named.js';
 import { isProof } from '../proof/queries.js';
-import { allPhotos, PHOTOS, photoShape, withUrl } from './queries.js';
+import { PHOTOS, photoShape, withUrl } from './queries.js';
 import { savePhoto } from './saving.js';
 
 export { viewer } from './viewing.js';
@@ -24,9 +24,15 @@ const placeOfPhoto =
   (select "propertyId" from jobs where jobs.id = photos."jobId"),
   (select "propertyId" from tickets where tickets.id = photos."parentId")))`.as('propertyName');
 
-const isProofColumn = sql`exists (select 1 from jobs where ${isProof('photos')})`.as('isProof');
-
-export const lists = [PHOTOS];
+const OFFICE_PHOTOS = forOffice(PHOTOS, {
+  fields: { workerName: string, propertyName: string, isProof: boolean },
+  columns: [
+    workerName('photos').as('workerName'),
+    placeOfPhoto,
+    sql`exists (select 1 from jobs where ${isProof('photos')})`.as('isProof'),
+  ],
+  order: NEWEST_FIRST,
+});
 
 export const worker = [
   {
@@ -73,23 +79,5 @@ export const writes = [
 ];
 
 export const office = [
-  {
-    method: 'GET',
-    path: '/office/photos',
-    summary: 'List photos, newest first',
-    query: form({ ...filters, ...pageFields }),
-    reply: list(
-      extended(photoShape, { workerName: string, propertyName: string, isProof: boolean }),
-    ),
-    async handle(context) {
-      const { db, companyId, query } = context;
-      const { parentType, parentId, jobId } = query;
-      const newest = whereGiven(allPhotos(db), { parentType, parentId, jobId })
-        .select([workerName('photos', 'userId').as('workerName'), placeOfPhoto, isProofColumn])
-        .where('companyId', '=', companyId)
-        .orderBy('createdAt', 'desc')
-        .orderBy('id');
-      return (await paged(newest, query)).map((photo) => withUrl(context, photo));
-    },
-  },
+  officeListRoute(OFFICE_PHOTOS, { summary: 'List photos, newest first', query: filters }),
 ];

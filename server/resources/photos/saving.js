@@ -11,7 +11,8 @@ import { tapTime } from '../../sync/tapTime.js';
 import { billJob } from '../invoices/billing.js';
 import { offerAtTap } from '../jobs/assignments.js';
 import { companyJob } from '../jobs/queries.js';
-import { workerTicket } from '../tickets/queries.js';
+import { workerRecord } from '../lists.js';
+import { TICKETS } from '../tickets/queries.js';
 import { photoShape, withUrl } from './queries.js';
 
 const RECORD_TABLES = { incident: 'incidents', supply: 'supply_lines', extra: 'extras' };
@@ -31,7 +32,7 @@ async function offerOfPhoto(context, job, { offerId, propertyId, takenAt }) {
 async function ownParent(context, sent) {
   const { db, userId, companyId } = context;
   const { parentType, parentId: id } = sent;
-  if (parentType === 'ticket') return void (await workerTicket(context, id));
+  if (parentType === 'ticket') return void (await workerRecord(context, TICKETS, id));
   if (parentType === 'job') {
     const job = await companyJob(db, { companyId, id });
     return { job, jobId: id, ...(await offerOfPhoto(context, job, sent)) };

@@ -3,15 +3,13 @@ import { decimal, editOf, form, listOf, required, text } from '../../../rules/fi
 import { OPEN_STATUSES, opensProperty } from '../../../rules/jobs.js';
 import { RECORD_PHOTOS_MAX } from '../../../rules/photos.js';
 import { ACCESS_FIELDS, AREA_MAX, STANDARD_AREAS } from '../../../rules/properties.js';
-import { rowsWhere } from '../../db/queries.js';
+import { findRows, rowsWhere } from '../../db/queries.js';
 import { uploading } from '../../files/upload.js';
-import { pageFields } from '../../http/lists.js';
 import { Refusal } from '../../http/refusal.js';
-import { extended, list } from '../../http/shapes.js';
 import { sendMessage } from '../../sync/journal.js';
 import { insertRow, updateRows } from '../../sync/rows.js';
 import { followAddress } from '../jobs/offers.js';
-import { companyRecord, companyRows, pageOf } from '../lists.js';
+import { companyRecord, forOffice, officeListRoute } from '../lists.js';
 import { changePictures, dropPictures, takePicture } from '../pictures/changes.js';
 import { accessProperties, PROPERTIES } from './queries.js';
 
@@ -24,17 +22,17 @@ const propertyFields = {
   ...Object.fromEntries(ACCESS_FIELDS.map((name) => [name, text({ max: 300 })])),
 };
 
-const officeShape = extended(PROPERTIES.shape, accessProperties);
+const OFFICE_PROPERTIES = forOffice(PROPERTIES, { fields: accessProperties });
 
 const storedAreas = (areas) => JSON.stringify(areas?.length ? [...new Set(areas)] : STANDARD_AREAS);
 
-const namedProperty = (context) => companyRecord(context, PROPERTIES, context.params.id);
+const namedProperty = (context) => companyRecord(context, PROPERTIES);
 
 const { compare } = new Intl.Collator('en', { sensitivity: 'base', ignorePunctuation: true });
 
 /** Nobody could tell two properties with the same name and address apart. */
-async function refuseDuplicate(context, { id, name, address }) {
-  const all = await companyRows(context, PROPERTIES).execute();
+async function refuseDuplicate({ db, companyId }, { id, name, address }) {
+  const all = await findRows(db, 'properties', { companyId });
   const twin = all.find(
     (it) => it.id !== id && compare(it.name, name) === 0 && compare(it.address, address) === 0,
   );
@@ -91,7 +89,7 @@ export const office = [
     summary: 'Add a property',
     body: form(propertyFields),
     status: 201,
-    reply: officeShape,
+    reply: OFFICE_PROPERTIES.shape,
     async handle(context) {
       const { companyId, body } = context;
       await refuseDuplicate(context, body);
@@ -111,24 +109,17 @@ export const office = [
     path: '/office/properties/:id',
     summary: 'Edit a property; null clears a field',
     body: editOf(propertyFields),
-    reply: officeShape,
+    reply: OFFICE_PROPERTIES.shape,
     handle: editProperty,
   },
-  {
-    method: 'GET',
-    path: '/office/properties',
-    summary: 'List the properties',
-    query: form(pageFields),
-    reply: list(officeShape),
-    handle: (context) => pageOf(context, PROPERTIES, companyRows(context, PROPERTIES)),
-  },
+  officeListRoute(OFFICE_PROPERTIES, { summary: 'List the properties' }),
   {
     method: 'POST',
     path: '/office/properties/:id/photos',
     summary: 'Add a house photo',
     ...uploading(),
     status: 201,
-    reply: officeShape,
+    reply: OFFICE_PROPERTIES.shape,
     handle: (context) =>
       takePicture(
         context,
@@ -140,7 +131,7 @@ export const office = [
     method: 'DELETE',
     path: '/office/properties/:id/photos',
     summary: 'Remove a property’s house photos',
-    reply: officeShape,
+    reply: OFFICE_PROPERTIES.shape,
     unmanaged: true,
     handle: (context) => changePictures(context, removeHousePhotos),
   },

@@ -22,7 +22,6 @@ export const accessProperties = Object.fromEntries(
 export const PROPERTIES = {
   collection: 'properties',
   shape: propertyShape,
-  select: (rows) => rows.selectAll('properties'),
   order: ['name', 'id'],
   present: ({ config }, rows) =>
     rows.map((row) => ({

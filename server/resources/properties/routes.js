@@ -7,8 +7,6 @@ import { accessProperties, PROPERTIES } from './queries.js';
 
 export { office } from './office.js';
 
-export const lists = [PROPERTIES];
-
 export const worker = [
   listRoute(PROPERTIES, {
     summary: 'The properties of her jobs and tickets, without their access details',

@@ -1,13 +1,12 @@
 import { id, instant, required } from '../../../rules/fields.js';
 import { found } from '../../http/refusal.js';
 import { shaped } from '../../http/shapes.js';
-import { COLLECTIONS } from '../../sync/collections.js';
 import { tellOffice } from '../../sync/officeEvents.js';
 import { insertRow } from '../../sync/rows.js';
 import { tapTime } from '../../sync/tapTime.js';
 import { wasEverAssigned } from '../jobs/assignments.js';
 import { companyJob } from '../jobs/queries.js';
-import { companyRecord, tableOf } from '../lists.js';
+import { companyRecord, pathOf, tableOf } from '../lists.js';
 import { namePhotos } from '../proof/named.js';
 
 /** What every new record brings besides its form: its own id, and the time of the tap. */
@@ -20,7 +19,7 @@ export const newRecordFields = { id: required(id()), at: instant() };
  */
 export const addingTo = (type, { summary, form, more, event, announce }) => ({
   method: 'POST',
-  path: COLLECTIONS[type.collection].path,
+  path: pathOf(type),
   summary,
   body: form.shape({ ...newRecordFields, jobId: required(id()) }),
   status: 201,

@@ -2,11 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { editOf, form, oneOf, required, text } from '../../../rules/fields.js';
 import { ITEM_KINDS } from '../../../rules/supplies.js';
 import { uploading } from '../../files/upload.js';
-import { pageFields } from '../../http/lists.js';
 import { found } from '../../http/refusal.js';
-import { choice, list, maybe, record, string } from '../../http/shapes.js';
+import { choice, maybe, record, string } from '../../http/shapes.js';
 import { insertRow, updateRows } from '../../sync/rows.js';
-import { companyRecord, companyRows, listRoute, pageOf } from '../lists.js';
+import { companyRecord, listRoute, officeListRoute } from '../lists.js';
 import { changePictures, dropPictures, takePicture } from '../pictures/changes.js';
 import { pictureUrl } from '../pictures/queries.js';
 
@@ -22,7 +21,6 @@ const itemFields = { name: required(text({ max: 80 })), kind: required(oneOf(ITE
 export const ITEMS = {
   collection: 'catalog',
   shape: itemShape,
-  select: (rows) => rows.selectAll('catalog_items'),
   order: ['kind', 'name', 'id'],
   present: ({ config }, rows) =>
     rows.map((row) => ({ ...row, imageUrl: pictureUrl(config, row.imageId) })),
@@ -30,7 +28,7 @@ export const ITEMS = {
 
 /** Drops the item's picture if `values` gives it another, or none. */
 async function updateItem(context, values) {
-  const { id, imageId, retired } = await companyRecord(context, ITEMS, context.params.id);
+  const { id, imageId, retired } = await companyRecord(context, ITEMS);
   found(!retired || !values.imageId);
   if (imageId && 'imageId' in values) await dropPictures(context, imageId);
   await updateRows(context, 'catalog_items', id, values);
@@ -40,15 +38,7 @@ async function updateItem(context, values) {
 export const worker = [listRoute(ITEMS, { summary: 'The catalogue' })];
 
 export const office = [
-  {
-    method: 'GET',
-    path: '/office/catalog-items',
-    summary: 'The catalogue',
-    query: form(pageFields),
-    reply: list(itemShape),
-    handle: (context) =>
-      pageOf(context, ITEMS, companyRows(context, ITEMS).where('retired', '=', 0)),
-  },
+  officeListRoute(ITEMS, { summary: 'The catalogue', only: { retired: 0 } }),
   {
     method: 'POST',
     path: '/office/catalog-items',

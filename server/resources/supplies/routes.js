@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
 import { form, oneOf, required } from '../../../rules/fields.js';
 import { SUPPLY_ACTIONS, SUPPLY_STATUSES, supplyForm } from '../../../rules/supplies.js';
+import { lookedUp } from '../../db/queries.js';
 import { choice, integer, string } from '../../http/shapes.js';
 import { sendMessage } from '../../sync/journal.js';
 import { updateRows } from '../../sync/rows.js';
@@ -21,12 +21,10 @@ const LINES = recordList({
     status: choice(SUPPLY_STATUSES),
   },
   columns: () => [
-    sql`(select name from catalog_items where catalog_items.id = "itemId")`.as('itemName'),
+    lookedUp('catalog_items', 'name', 'itemId').as('itemName'),
     ofItsJob('supply_lines', 'day'),
   ],
 });
-
-export const lists = [catalog.ITEMS, LINES];
 
 export const worker = [...catalog.worker, workerList(LINES, 'The supply lines on her jobs')];
 
@@ -53,8 +51,8 @@ export const office = [
     body: form({ status: required(oneOf(SUPPLY_STATUSES)) }),
     reply: LINES.shape,
     async handle(context) {
-      const { params, body } = context;
-      const line = await companyRecord(context, LINES, params.id);
+      const { body } = context;
+      const line = await companyRecord(context, LINES);
       if (line.status === body.status) return line;
       await updateRows(context, 'supply_lines', line.id, body);
       const message = { kind: `supply_${body.status}`, title: line.itemName, day: line.day };

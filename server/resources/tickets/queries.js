@@ -1,9 +1,8 @@
-import { sql } from 'kysely';
 import { PRIORITIES, TICKET_STATUSES } from '../../../rules/tickets.js';
-import { groupedBy } from '../../db/queries.js';
+import { groupedBy, lookedUp } from '../../db/queries.js';
 import { Refusal } from '../../http/refusal.js';
 import { choice, instant, list, maybe, record, string } from '../../http/shapes.js';
-import { workerRecord } from '../lists.js';
+import { NEWEST_FIRST } from '../lists.js';
 import { workerName } from '../memberships/queries.js';
 
 const eventShape = record({
@@ -61,17 +60,8 @@ export async function withTimelineUpTo(db, ticket, eventCount) {
 export const TICKETS = {
   collection: 'tickets',
   shape: ticketShape,
-  select: (rows) =>
-    rows
-      .selectAll('tickets')
-      .select(
-        sql`(select name from properties where properties.id = "propertyId")`.as('propertyName'),
-      ),
-  order: [['createdAt', 'desc'], 'id'],
+  columns: () => [lookedUp('properties', 'name', 'tickets.propertyId').as('propertyName')],
+  order: NEWEST_FIRST,
+  check: requireMaintenance,
   present: withTimelines,
 };
-
-export function workerTicket(context, id) {
-  requireMaintenance(context);
-  return workerRecord(context, TICKETS, id);
-}

@@ -1,25 +1,29 @@
 import { day, form, id, oneOf, required } from '../../../rules/fields.js';
 import { noteForm } from '../../../rules/notes.js';
 import { TICKET_STATUSES } from '../../../rules/tickets.js';
-import { whereGiven } from '../../db/queries.js';
-import { pageFields } from '../../http/lists.js';
-import { extended, integer, list } from '../../http/shapes.js';
-import { companyRecord, companyRows, listRoute, pageOf } from '../lists.js';
+import { integer } from '../../http/shapes.js';
+import {
+  companyRecord,
+  forOffice,
+  listRoute,
+  officeListRoute,
+  officeRecordRoute,
+  recordRoute,
+} from '../lists.js';
 import { photosToCome } from '../proof/named.js';
 import { addEvent } from './events.js';
-import { requireMaintenance, TICKETS, ticketShape, workerTicket } from './queries.js';
+import { TICKETS } from './queries.js';
 
 export { writes } from './writes.js';
 
 const filters = { status: oneOf(TICKET_STATUSES), propertyId: id() };
 
-const officeShape = extended(ticketShape, { photosToCome: integer });
-const FOR_OFFICE = {
-  ...TICKETS,
-  select: (rows) => TICKETS.select(rows).select(photosToCome('tickets', 'ticket')),
-};
+const OFFICE_TICKETS = forOffice(TICKETS, {
+  fields: { photosToCome: integer },
+  columns: [photosToCome('tickets', 'ticket')],
+});
 
-const officeTicket = (context) => companyRecord(context, FOR_OFFICE, context.params.id);
+const officeTicket = (context) => companyRecord(context, OFFICE_TICKETS);
 
 async function addOfficeEvent(context) {
   const ticket = await officeTicket(context);
@@ -27,49 +31,23 @@ async function addOfficeEvent(context) {
   return addEvent(context, ticket, { ...context.body, at: context.now });
 }
 
-export const lists = [TICKETS];
-
 export const worker = [
   listRoute(TICKETS, {
     summary: 'The tickets that she opened or that are where she has work',
     query: { from: day(), ...filters },
-    check: requireMaintenance,
   }),
-  {
-    method: 'GET',
-    path: '/tickets/:id',
-    summary: 'One of those tickets',
-    reply: ticketShape,
-    handle: (context) => workerTicket(context, context.params.id),
-  },
+  recordRoute(TICKETS, 'One of those tickets'),
 ];
 
 export const office = [
-  {
-    method: 'GET',
-    path: '/office/tickets',
-    summary: 'List tickets, newest first',
-    query: form({ ...filters, ...pageFields }),
-    reply: list(officeShape),
-    handle(context) {
-      const { status, propertyId } = context.query;
-      const rows = whereGiven(companyRows(context, FOR_OFFICE), { status, propertyId });
-      return pageOf(context, FOR_OFFICE, rows);
-    },
-  },
-  {
-    method: 'GET',
-    path: '/office/tickets/:id',
-    summary: 'A ticket with its timeline',
-    reply: officeShape,
-    handle: officeTicket,
-  },
+  officeListRoute(OFFICE_TICKETS, { summary: 'List tickets, newest first', query: filters }),
+  officeRecordRoute(OFFICE_TICKETS, 'A ticket with its timeline'),
   {
     method: 'PATCH',
     path: '/office/tickets/:id',
     summary: 'Move a ticket on',
     body: form({ status: required(oneOf(TICKET_STATUSES)) }),
-    reply: officeShape,
+    reply: OFFICE_TICKETS.shape,
     reread: officeTicket,
     handle: addOfficeEvent,
   },
@@ -79,7 +57,7 @@ export const office = [
     summary: 'Comment on a ticket as the office',
     body: noteForm,
     status: 201,
-    reply: officeShape,
+    reply: OFFICE_TICKETS.shape,
     reread: officeTicket,
     handle: addOfficeEvent,
   },

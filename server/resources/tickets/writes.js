@@ -7,10 +7,11 @@ import { canSee } from '../../sync/collections.js';
 import { insertRow } from '../../sync/rows.js';
 import { tapTime } from '../../sync/tapTime.js';
 import { hadJobAt } from '../jobs/assignments.js';
+import { workerRecord } from '../lists.js';
 import { namePhotos } from '../proof/named.js';
 import { newRecordFields } from '../records/adding.js';
 import { addEvent } from './events.js';
-import { requireMaintenance, ticketShape, withTimelineUpTo, workerTicket } from './queries.js';
+import { requireMaintenance, TICKETS, ticketShape, withTimelineUpTo } from './queries.js';
 
 function shrunk(ticket) {
   if (!ticket?.timeline) return ticket;
@@ -69,7 +70,7 @@ export const writes = [
     kept,
     async apply(context) {
       const { id, text, at } = context.body;
-      const ticket = await workerTicket(context, context.params.id);
+      const ticket = await workerRecord(context, TICKETS);
       return addEvent(context, ticket, {
         id,
         text,
@@ -85,7 +86,7 @@ export const writes = [
     reply: ticketShape,
     kept,
     async apply(context) {
-      const ticket = await workerTicket(context, context.params.id);
+      const ticket = await workerRecord(context, TICKETS);
       if (ticket.status === 'closed') throw new Refusal('ticket_closed');
       if (ticket.status === 'done') return ticket;
       const { updatedAt } = context.body;

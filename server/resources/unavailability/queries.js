@@ -12,6 +12,3 @@ export async function liftBlocks(context, { id: jobId, day, lastDay }) {
   for (const block of await removeBlocks(context, (it) => it.between('date', day, lastDay)))
     await tellOffice(context, 'day_unblocked', block, { jobId });
 }
-
-export const blocksOf = ({ db, companyId }) =>
-  db.selectFrom('unavailability').selectAll().where('companyId', '=', companyId);

@@ -1,15 +1,15 @@
 import { dayOf } from '../../../rules/days.js';
-import { day, form, id, required } from '../../../rules/fields.js';
+import { day, id, required } from '../../../rules/fields.js';
 import { blockForm, blockProblem } from '../../../rules/unavailability.js';
-import { pageFields, rangeFields, withinDays } from '../../http/lists.js';
+import { rangeFields } from '../../http/lists.js';
 import { Refusal } from '../../http/refusal.js';
-import { extended, list, maybe, record, string } from '../../http/shapes.js';
+import { maybe, record, string } from '../../http/shapes.js';
 import { canSee, visibleRows } from '../../sync/collections.js';
 import { tellOffice } from '../../sync/officeEvents.js';
 import { insertRow } from '../../sync/rows.js';
-import { listRoute, pageOf } from '../lists.js';
+import { forOffice, listRoute, officeListRoute } from '../lists.js';
 import { workerName } from '../memberships/queries.js';
-import { blocksOf, removeBlocks } from './queries.js';
+import { removeBlocks } from './queries.js';
 
 const blockShape = record({
   id: string,
@@ -19,33 +19,22 @@ const blockShape = record({
   reason: maybe(string),
 });
 
-const BLOCKS = {
-  collection: 'blockedDays',
-  shape: blockShape,
-  select: (rows) => rows.selectAll('unavailability'),
-  order: ['date', 'userId'],
-};
-
-export const lists = [BLOCKS];
+const BLOCKS = { collection: 'blockedDays', shape: blockShape, order: ['date', 'userId'] };
+const OFFICE_BLOCKS = forOffice(BLOCKS, {
+  fields: { workerName: string },
+  columns: [workerName('unavailability').as('workerName')],
+});
 
 export const worker = [
   listRoute(BLOCKS, { summary: 'The days that she has blocked', query: rangeFields }),
 ];
 
 export const office = [
-  {
-    method: 'GET',
-    path: '/office/unavailability',
+  officeListRoute(OFFICE_BLOCKS, {
     summary: 'List blocked days',
-    query: form({ ...rangeFields, ...pageFields }),
-    reply: list(extended(blockShape, { workerName: string })),
-    handle(context) {
-      const blocks = blocksOf(context).select(
-        workerName('unavailability', 'userId').as('workerName'),
-      );
-      return pageOf(context, BLOCKS, withinDays(blocks, 'date', context.query));
-    },
-  },
+    query: rangeFields,
+    dayColumn: 'date',
+  }),
 ];
 
 export const writes = [

@@ -1,0 +1,20 @@
+// Each may export a table of routes for each audience, and the kinds of worker's `writes` that it takes.
+export * as accounts from './accounts/routes.js';
+export * as attention from './attention/routes.js';
+export * as companies from './companies/routes.js';
+export * as extras from './extras/routes.js';
+export * as incidents from './incidents/routes.js';
+export * as invoices from './invoices/routes.js';
+export * as jobs from './jobs/routes.js';
+export * as lookup from './lookup/routes.js';
+export * as memberships from './memberships/routes.js';
+export * as notes from './notes/routes.js';
+export * as notices from './notices/routes.js';
+export * as officeFeed from './officeFeed/routes.js';
+export * as photos from './photos/routes.js';
+export * as properties from './properties/routes.js';
+export * as restores from './restores/routes.js';
+export * as supplies from './supplies/routes.js';
+export * as tickets from './tickets/routes.js';
+export * as unavailability from './unavailability/routes.js';
+export * as workers from './workers/routes.js';
