@@ -1,7 +1,6 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { manifest } from '../manifest.js';
-import { addDataCommands } from './dataCommands.js';
 import { addOfficeCommands } from './office/commands.js';
 import { refuseRepeatedOptions } from './office/repeats.js';
 import { addOperatorCommands } from './operator.js';
@@ -12,7 +11,6 @@ const program = new Command('cleaning-crew-field')
   .version(manifest.version)
   .showHelpAfterError('Add --help to see the options.');
 addOperatorCommands(program);
-addDataCommands(program);
 addOfficeCommands(program);
 refuseRepeatedOptions(program);
 

@@ -83,17 +83,18 @@ const workers = {
   },
 };
 
+export const COMPANY_COLUMNS = {
+  Id: 'id',
+  Name: 'name',
+  'Time zone': 'timeZone',
+  Currency: 'currency',
+  Locale: 'locale',
+};
+
 const company = {
   name: 'company',
   about: 'the company itself',
-  columns: () => ({
-    Id: 'id',
-    Name: 'name',
-    'Time zone': 'timeZone',
-    Currency: 'currency',
-    Locale: 'locale',
-    Logo: 'logoUrl',
-  }),
+  columns: () => ({ ...COMPANY_COLUMNS, Logo: 'logoUrl' }),
   commands: {
     show: { about: 'show the company', run: (office) => office.company },
     edit: {
