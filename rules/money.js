@@ -15,11 +15,11 @@ const SPELLINGS = [
  */
 export function readAmount(typed, currency) {
   if (typed.length > TYPED_MAX) return { code: 'amount_unreadable' };
-  const mark = `(?:${SYMBOL}|${currency})`;
+  const sign = `(?:${SYMBOL}|${currency})`;
   const amount = typed
     .normalize('NFKC')
     .trim()
-    .replace(new RegExp(`^${mark}|${mark}$`, 'gi'), '')
+    .replace(new RegExp(`^${sign}|${sign}$`, 'gi'), '')
     .trim();
   if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(amount)) return { code: 'amount_ambiguous' };
   const match = /\d/.test(amount) && SPELLINGS.map((one) => one.exec(amount)).find(Boolean);

@@ -1,4 +1,5 @@
 import buildSerializer from 'fast-json-stringify';
+import { memoized } from './memoized.js';
 import { AUDIENCES } from './resources/audiences.js';
 import { entriesFor } from './resources/index.js';
 
@@ -9,13 +10,10 @@ const ROUTES = new Map(
     .map((route) => [route.path, route]),
 );
 
-const serializers = new Map();
+const serializerOf = memoized((routePath) => buildSerializer(ROUTES.get(routePath).reply));
 
 export const READ_ROUTE = { module: import.meta.url, name: 'readRoute' };
 
 /** The readers' task for a GET: its reply as JSON. */
-export async function readRoute({ routePath, ...context }) {
-  const { handle, reply } = ROUTES.get(routePath);
-  if (!serializers.has(routePath)) serializers.set(routePath, buildSerializer(reply));
-  return serializers.get(routePath)(await handle(context));
-}
+export const readRoute = async ({ routePath, ...context }) =>
+  serializerOf(routePath)(await ROUTES.get(routePath).handle(context));

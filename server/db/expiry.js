@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-export const EXPIRING_TABLES = [
+const EXPIRING_TABLES = [
   'links',
   'sign_ins',
   'sessions',

@@ -1,4 +1,5 @@
 import { PostgresAdapter, PostgresQueryCompiler, sql } from 'kysely';
+import { memoized } from '../memoized.js';
 import { openPool } from './postgresPool.js';
 import { shareWakeUps } from './postgresWakeUps.js';
 import { queriesOver } from './queries.js';
@@ -10,11 +11,8 @@ const ATTEMPTS = 4;
 // A deadlock, or two transactions inserting one key: the next attempt sees the winner's row.
 const LOST_RACE = new Set(['40P01', '23505']);
 
-const statementNames = new Map();
-function statementName(text) {
-  if (!statementNames.has(text)) statementNames.set(text, `crew${statementNames.size}`);
-  return statementNames.get(text);
-}
+let statementCount = 0;
+const statementName = memoized(() => `crew${statementCount++}`);
 
 const queriesOn = (query) =>
   queriesOver(

@@ -93,8 +93,8 @@ function replyOf(opening, { viewers, memberships }, pieces) {
 export const FEED_JSON = { module: import.meta.url, name: 'feedJson' };
 
 /**
- * The reply's JSON. Her feed's `end` was read before this is called, so no record is older than it. `cursor`
- * is the phone's `{position, stamp}` if the server knows it; without one she starts again.
+ * The reply's JSON. `end` is where her feed ended before this was called, so no record is older.
+ * `cursor` is the phone's `{position, stamp}` if the server knows it; without one she starts again.
  */
 export async function feedJson({ db, config, userId, now, end, cursor, ...asked }) {
   const { isRestored, fill, size, withDigests } = asked;

@@ -1,4 +1,4 @@
-// The passing message on a row of the feed.
+// A row of the feed may carry a message, which tells her in words what changed.
 import { prepared } from '../db/queries.js';
 
 const NEWEST_MESSAGES = 20;

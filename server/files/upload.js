@@ -2,11 +2,11 @@ import { PHOTO_MAX_BYTES } from '../../rules/photos.js';
 import { findRow } from '../db/queries.js';
 import { Refusal } from '../http/refusal.js';
 import { record, shapeOf } from '../http/shapes.js';
-import { extensionOf, HEAD_BYTES } from './formats.js';
+import { extensionOf, SIGNATURE_BYTES } from './formats.js';
 import { shrinkUpload } from './images.js';
 import { keepFile, removeFile, withIncoming } from './store.js';
 
-const FORM_OVERHEAD_BYTES = 64 * 1024;
+const FORM_OVERSIGNATURE_BYTES = 64 * 1024;
 const LIMITS = { fileSize: PHOTO_MAX_BYTES, files: 1, fields: 20, fieldSize: 2048, parts: 21 };
 
 /** A worker's photo is evidence: it is decoded to see that it is whole, and kept as she sent it. */
@@ -55,13 +55,14 @@ async function* fromRequest(source) {
 
 /** Passes a file's chunks on. One of the wrong type is refused on its first bytes. */
 async function* checked(stream, { extensions, refusal }) {
-  let head = Buffer.alloc(0);
+  let start = Buffer.alloc(0);
   const checkType = () => {
-    if (!extensions.includes(extensionOf(head))) throw aboutFile(refusal);
+    if (!extensions.includes(extensionOf(start))) throw aboutFile(refusal);
   };
   for await (const chunk of fromRequest(stream)) {
-    if (head.length < HEAD_BYTES) head = Buffer.concat([head, chunk.subarray(0, HEAD_BYTES)]);
-    if (head.length >= HEAD_BYTES) checkType();
+    if (start.length < SIGNATURE_BYTES)
+      start = Buffer.concat([start, chunk.subarray(0, SIGNATURE_BYTES)]);
+    if (start.length >= SIGNATURE_BYTES) checkType();
     if (stream.truncated) break;
     yield chunk;
   }
@@ -77,7 +78,7 @@ const storeChecked = (context, stream, accepted) =>
 async function receive(context, accepted, received) {
   const { request } = context;
   if (!request.isMultipart()) throw aboutFile('field_required');
-  if (request.headers['content-length'] > PHOTO_MAX_BYTES + FORM_OVERHEAD_BYTES)
+  if (request.headers['content-length'] > PHOTO_MAX_BYTES + FORM_OVERSIGNATURE_BYTES)
     throw aboutFile('photo_too_large');
   try {
     for await (const part of fromRequest(request.parts({ limits: LIMITS }))) {

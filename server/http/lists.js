@@ -6,11 +6,15 @@ import { invalidField, Refusal } from './refusal.js';
 export const pageFields = { limit: wholeNumber(1, PAGE_MAX), offset: wholeNumber(0, 1e9) };
 export const rangeFields = { from: day(), to: day() };
 
-export const paged = (rows, { limit, offset }) =>
-  rows
-    .limit(limit ?? PAGE_MAX)
-    .offset(offset ?? 0)
-    .execute();
+export const pageAskedFor = ({ limit, offset }) => ({
+  limit: limit ?? PAGE_MAX,
+  offset: offset ?? 0,
+});
+
+export function paged(rows, query) {
+  const { limit, offset } = pageAskedFor(query);
+  return rows.limit(limit).offset(offset).execute();
+}
 
 export function checkRange({ from, to }) {
   if (!from || !to) return;

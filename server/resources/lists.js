@@ -4,10 +4,11 @@
 // - `present(context, rows)`, which makes records of the rows;
 // - `check(context)`, which may refuse a worker's request for them.
 import { form } from '../../rules/fields.js';
-import { whereGiven } from '../db/queries.js';
-import { checkRange, paged, pageFields } from '../http/lists.js';
+import { prepared, whereGiven } from '../db/queries.js';
+import { checkRange, pageAskedFor, paged, pageFields } from '../http/lists.js';
 import { found } from '../http/refusal.js';
 import { extended, list as listShape } from '../http/shapes.js';
+import { memoized } from '../memoized.js';
 import { COLLECTIONS, visibleRows } from '../sync/collections.js';
 
 export const NEWEST_FIRST = [['createdAt', 'desc'], 'id'];
@@ -26,8 +27,8 @@ export const forOffice = (list, { fields, columns = [], order = list.order }) =>
 const withColumns = (context, list, rows) =>
   rows.selectAll(tableOf(list)).select(list.columns?.(context) ?? []);
 
-const companyRows = (context, list, filters) =>
-  whereGiven(withColumns(context, list, context.db.selectFrom(tableOf(list))), filters).where(
+const companyRows = (context, list) =>
+  withColumns(context, list, context.db.selectFrom(tableOf(list))).where(
     'companyId',
     '=',
     context.companyId,
@@ -45,26 +46,27 @@ const onlyRecord = async (context, list, rows) =>
 
 /** A record by its id, which is the one in the request's path unless another is given. */
 export const companyRecord = (context, list, id = context.params.id) =>
-  onlyRecord(context, list, companyRows(context, list, {}).where('id', '=', id));
+  onlyRecord(context, list, companyRows(context, list).where('id', '=', id));
 
 export function workerRecord(context, list, id = context.params.id) {
   list.check?.(context);
   return onlyRecord(context, list, workerRows(context, list, { ids: [id] }));
 }
 
-/** A page of `rowsOf(context, filters)`, where `filters` are the request's values for `query`. */
-const pageRoute = (list, path, { summary, query }, rowsOf) => ({
+const inOrder = (list, rows) =>
+  list.order.reduce((all, column) => all.orderBy(...[column].flat()), rows);
+
+/** `readPage(context)` gives the rows that the request's `query`, `limit` and `offset` ask for. */
+const pageRoute = (list, path, { summary, query }, readPage) => ({
   method: 'GET',
   path,
   summary,
   query: form({ ...query, ...pageFields }),
   reply: listShape(list.shape),
   handle(context) {
-    const { limit, offset, ...filters } = context.query;
-    const rows = rowsOf(context, filters);
-    checkRange(filters);
-    const ordered = list.order.reduce((all, column) => all.orderBy(...[column].flat()), rows);
-    return recordsFrom(context, list, paged(ordered, { limit, offset }));
+    if (context.userId) list.check?.(context);
+    checkRange(context.query);
+    return recordsFrom(context, list, readPage(context));
   },
 });
 
@@ -72,21 +74,33 @@ const pageRoute = (list, path, { summary, query }, rowsOf) => ({
  * Her REST list, whose `list` the feed reads too. `query` may hold `from`, `to` and `ticketsFrom`;
  * any other field of it must equal the column of that name.
  */
-export const listRoute = (list, route) => ({
-  list,
-  ...pageRoute(list, pathOf(list), route, (context, { from, to, ticketsFrom, ...equal }) => {
-    list.check?.(context);
-    return workerRows(context, list, { from, to, ticketsFrom, equal });
-  }),
-});
+export function listRoute(list, route) {
+  const statementFor = memoized((filters) =>
+    prepared((db, by) => {
+      const { from, to, ticketsFrom, ...equal } = Object.fromEntries(
+        filters.map((it) => [it, by[it]]),
+      );
+      const member = { db, userId: by.userId, companyId: by.companyId };
+      const rows = workerRows(member, list, { from, to, ticketsFrom, equal });
+      return inOrder(list, rows).limit(by.limit).offset(by.offset);
+    }),
+  );
+  function readPage({ db, userId, companyId, query }) {
+    const given = Object.keys(route.query ?? {}).filter((name) => query[name] != null);
+    return statementFor(given)(db, { ...query, ...pageAskedFor(query), userId, companyId });
+  }
+  return { list, ...pageRoute(list, pathOf(list), route, readPage) };
+}
 
 /** The office's list of the rows that match `only`. Its `from` and `to` apply to `dayColumn`. */
 export const officeListRoute = (list, { only, dayColumn, ...route }) =>
-  pageRoute(list, `/office${pathOf(list)}`, route, (context, { from, to, ...equal }) =>
-    companyRows(context, list, { ...equal, ...only })
-      .$if(Boolean(from), (rows) => rows.where(dayColumn, '>=', from))
-      .$if(Boolean(to), (rows) => rows.where(dayColumn, '<=', to)),
-  );
+  pageRoute(list, `/office${pathOf(list)}`, route, (context) => {
+    const { from, to, limit, offset, ...equal } = context.query;
+    const rows = whereGiven(companyRows(context, list), { ...equal, ...only })
+      .$if(Boolean(from), (query) => query.where(dayColumn, '>=', from))
+      .$if(Boolean(to), (query) => query.where(dayColumn, '<=', to));
+    return paged(inOrder(list, rows), { limit, offset });
+  });
 
 const routeToOne = (prefix, find) => (list, summary) => ({
   method: 'GET',

@@ -7,7 +7,7 @@ import { whereGiven } from '../db/queries.js';
 const SHOWS_TEAM_NOTES = ['accepted', 'in_progress', 'completed'];
 const SHOWS_TICKETS = ['pending', ...SHOWS_TEAM_NOTES];
 
-/** Names the statuses that are left out, or SQLite would walk a whole company's jobs by status. */
+/** Written as `not in` the others, since with `in` SQLite would walk a company's jobs by status. */
 export const statusIn = (column, statuses) => (it) =>
   it(
     column,

@@ -13,7 +13,7 @@ export function record({ db, companyId }, changes) {
 }
 
 /**
- * Adds a passing message, `{kind, title?, day?, opens?}`, to a record that this transaction has
+ * Adds a message, `{kind, title?, day?, opens?}`, to a record that this transaction has
  * changed. It goes to each worker for whom the record changed, or only `to` one, and never to the
  * writer.
  */

@@ -15,6 +15,7 @@ export function checkWriteId(id) {
   if (!isWriteId(id)) throw invalidField('Idempotency-Key', '1 to 128 visible ASCII characters');
 }
 
+// The column `mark` holds her cursor after the write.
 const find = prepared((db, by) =>
   db
     .selectFrom('outcomes')

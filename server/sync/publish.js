@@ -63,7 +63,7 @@ async function append(db, userId, changes, expiresAt) {
 }
 
 /** Writes out and empties the journal. Gives the new cursor of each worker who got a change. */
-export async function publishChanges(db, now) {
+async function publishChanges(db, now) {
   const workers = byWorker(journalOf(db).changes.splice(0));
   const cursors = [...workers.keys()]
     .sort()
@@ -72,7 +72,7 @@ export async function publishChanges(db, now) {
 }
 
 /**
- * Names the record of her write to her, even if it did not change or she cannot see it. Her phone
+ * Puts the record of her write in her feed, even if it did not change or she cannot see it. Her phone
  * takes it from the reply, and relies on the feed to correct that.
  */
 export const nameToWriter = (context, collection, recordId) =>
@@ -82,12 +82,6 @@ export const nameToWriter = (context, collection, recordId) =>
 export async function cursorAfterWrite({ db, userId, now }) {
   const cursors = await publishChanges(db, now);
   return cursors.get(userId) ?? (await feedEndOf(db, userId)).cursor;
-}
-
-/** Both of those, for a worker's write that does not go through perform.js. */
-export function answerWrite(context, collection, recordId) {
-  nameToWriter(context, collection, recordId);
-  return cursorAfterWrite(context);
 }
 
 /** The same database, whose every write keeps a journal and publishes it before the commit. */

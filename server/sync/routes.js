@@ -22,15 +22,11 @@ export function serveWrites(app, audience, kinds) {
       compress: { threshold: COMPRESSED_FROM_BYTES },
       onRequest: audience.guard,
       async handler(request, reply) {
-        const {
-          caller: { userId },
-          params,
-          body,
-        } = request;
+        const { caller, params, body } = request;
         const { 'idempotency-key': id, 'x-company-id': companyId } = request.headers;
         const write = { id, companyId, kind, params, body };
         const [{ status, json, cursor }] = await app.database.write((db) =>
-          performWrites({ db, config: app.config, userId, now: app.now() }, [write]),
+          performWrites({ db, config: app.config, userId: caller.userId, now: app.now() }, [write]),
         );
         if (cursor) reply.header(POSITION_HEADER, cursor);
         return reply.code(status).type(JSON_TYPE).send(json);

@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 import { windowsAt } from '../../rules/feed.js';
 import { prepared } from '../db/queries.js';
+import { memoized } from '../memoized.js';
 import { COLLECTIONS, keptDays } from './collections.js';
 
 /** Past this many changes to one collection, each worker is told to fetch her list again. */
@@ -23,27 +24,26 @@ const LINKS = Object.entries(COLLECTIONS)
 export const LINKED_TABLES = LINKS.map(({ table }) => table);
 
 /** The pairs of worker and record that match a row. `slots` hold its columns and the phone's windows. */
-function pairsMatching(db, link, slots) {
+function pairsMatching(db, place, slots) {
+  const link = LINKS[place];
   const { collection, match, isOwn } = link;
   // A change to a record itself is told however old the record is.
   const all = link.pairs(db, isOwn ? {} : keptDays(collection, slots));
   return Object.entries(match)
     .reduce((pairs, [theirs, its]) => pairs.where(theirs, '=', slots[its]), all)
     .select([
-      sql.lit(LINKS.indexOf(link)).as('link'),
+      sql.lit(place).as('link'),
       'viewerId as userId',
       `${COLLECTIONS[collection].table}.id as recordId`,
     ]);
 }
 
-const statements = new Map();
-
-function statementFor(links) {
-  const key = links.map((link) => LINKS.indexOf(link)).join();
-  const build = (db, slots) =>
-    links.map((link) => pairsMatching(db, link, slots)).reduce((all, one) => all.unionAll(one));
-  return statements.get(key) ?? statements.set(key, prepared(build)).get(key);
-}
+/** One statement for the links at these places in `LINKS`. */
+const statementFor = memoized((places) =>
+  prepared((db, slots) =>
+    places.map((at) => pairsMatching(db, at, slots)).reduce((all, one) => all.unionAll(one)),
+  ),
+);
 
 /** The columns of each row that the links match on, with no repeats. */
 function keysOf(links, rows) {
@@ -71,7 +71,7 @@ function differences(before, after) {
     .sort((one, other) => one.link - other.link);
 }
 
-function shortened(changes) {
+function withoutLongLists(changes) {
   const counts = {};
   for (const { collection } of changes) counts[collection] = (counts[collection] ?? 0) + 1;
   return changes.map(({ userId, collection, recordId, isOwn }) => {
@@ -91,9 +91,10 @@ export async function changesMadeBy(context, table, versions, write) {
   );
   const keys = links.length > 0 ? keysOf(links, versions.flat()) : [];
   const windows = windowsAt(context.now);
-  const pairsFor = (key) => statementFor(links)(context.db, { ...key, ...windows });
+  const statement = statementFor(links.map((link) => LINKS.indexOf(link)));
+  const pairsFor = (key) => statement(context.db, { ...key, ...windows });
   const look = async () => (await Promise.all(keys.map(pairsFor))).flat();
   const before = await look();
   const result = await write();
-  return { result, changes: shortened(differences(before, await look())) };
+  return { result, changes: withoutLongLists(differences(before, await look())) };
 }

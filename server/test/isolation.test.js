@@ -22,7 +22,7 @@ const HER_LISTS = [
   'catalog-items',
   'me/memberships',
 ];
-const allOfHers = ({ office, worker }) =>
+const recordsOf = ({ office, worker }) =>
   Promise.all([
     ...HER_LISTS.map((path) => worker.get(`/${path}`)),
     office.get('/office/jobs'),
@@ -57,7 +57,7 @@ for (const route of await describedRoutes(server)) {
         });
         delete others['another company’s worker naming hers'];
       }
-      const before = await allOfHers(company);
+      const before = await recordsOf(company);
       const { 'catalog-items': shared, unavailability: echoed, ...own } = records;
       const hers = [MARK, worker.id, worker.email, ...Object.values(own).map(({ id }) => id)];
       for (const [who, caller] of Object.entries(others)) {
@@ -73,7 +73,7 @@ for (const route of await describedRoutes(server)) {
         );
         assert.deepEqual(leaked, [], who);
       }
-      assert.deepEqual(await allOfHers(company), before);
+      assert.deepEqual(await recordsOf(company), before);
     }
 
     const { status, body } = await send(route.isOffice ? office : worker, route, request);

@@ -43,10 +43,9 @@ export function mayReset(memberships, companyId) {
 }
 
 /**
- * Gives a link with its user, or nothing if it is unknown or has expired.
- * Every link sets a new password, since a company
- * that has held one of hers may know the old one. An invite `asksCurrent` too, unless the account
- * has only ever been this company's.
+ * Gives a link with its user, or nothing if it is unknown or has expired. Every link sets a new
+ * password, since a company that has held one of her links may know the old one. An invite
+ * `asksCurrent` too, unless she has only ever worked for this company.
  */
 export async function readLink(db, { purpose, token, now }) {
   const link = await findRow(db, 'links', { hash: digest(token), purpose });

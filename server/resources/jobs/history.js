@@ -20,7 +20,7 @@ export const historyShape = list(
     userId: maybe(string),
     userName: maybe(string),
     reason: maybe(string),
-    // The same text, under its first name.
+    // The same text as `reason`, for clients that know only this name.
     declineReason: maybe(string),
     changes: list(
       record({ term: string, from: anything, to: anything, fromName: string, toName: string }),

@@ -3,7 +3,7 @@ import { canBeCancelled, isOpen } from '../../../rules/jobs.js';
 import { findRow } from '../../db/queries.js';
 import { invalidField, Refusal, wrongState } from '../../http/refusal.js';
 import { updateRows } from '../../sync/rows.js';
-import { tapTime } from '../../sync/tapTime.js';
+import { tapTime } from '../../time.js';
 import { billJob } from '../invoices/billing.js';
 import { addPayHistory } from '../invoices/history.js';
 import { membershipOf } from '../memberships/queries.js';

@@ -6,7 +6,7 @@ import { workerName } from '../memberships/queries.js';
 import { jobsOf } from './queries.js';
 
 const OVERLAPS_NAMED = 5;
-/** A job that began longer ago than this was warned about for its own length. */
+/** Jobs that began longer ago are not searched for overlaps. One so long has its own warning. */
 const LOOK_BACK_DAYS = 92;
 
 /** The company's other jobs that take up some of the same time. */

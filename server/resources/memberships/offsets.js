@@ -1,9 +1,10 @@
 import { tzOffset, tzScan } from '@date-fns/tz';
 import { MINUTE_MS } from '../../../rules/offsets.js';
+import { memoized } from '../../memoized.js';
 
 const YEARS_EACH_WAY = 5;
 
-function scan(timeZone, year) {
+const scan = memoized((timeZone, year) => {
   const start = new Date(Date.UTC(year - YEARS_EACH_WAY, 0));
   const end = new Date(Date.UTC(year + YEARS_EACH_WAY + 1, 0));
   const changes = tzScan(timeZone, { start, end }).map(({ date, offset }) => ({
@@ -15,14 +16,7 @@ function scan(timeZone, year) {
     minutes: offset,
   }));
   return [{ from: null, minutes: tzOffset(timeZone, start) }, ...changes];
-}
-
-const scanned = new Map();
+});
 
 /** The zone's offsets over whole years around `now`, so that they stay the same all year. */
-export function utcOffsetsOf(timeZone, now) {
-  const year = new Date(now).getUTCFullYear();
-  const key = `${timeZone} ${year}`;
-  if (!scanned.has(key)) scanned.set(key, scan(timeZone, year));
-  return scanned.get(key);
-}
+export const utcOffsetsOf = (timeZone, now) => scan(timeZone, new Date(now).getUTCFullYear());

@@ -8,8 +8,7 @@ import { boolean, instant, maybe, record, shaped, string } from '../../http/shap
 import { sendMessage } from '../../sync/journal.js';
 import { tellOffice } from '../../sync/officeEvents.js';
 import { deleteRows, insertRow, updateRows } from '../../sync/rows.js';
-import { tapTime } from '../../sync/tapTime.js';
-import { later } from '../../time.js';
+import { later, tapTime } from '../../time.js';
 import { referencedJob } from '../jobs/queries.js';
 import { companyRecord, workerRecord } from '../lists.js';
 import { workerName } from '../memberships/queries.js';

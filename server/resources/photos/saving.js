@@ -5,9 +5,9 @@ import { found, Refusal, valid } from '../../http/refusal.js';
 import { shaped } from '../../http/shapes.js';
 import { lockMember } from '../../sync/members.js';
 import { tellOffice } from '../../sync/officeEvents.js';
-import { answerWrite } from '../../sync/publish.js';
+import { cursorAfterWrite, nameToWriter } from '../../sync/publish.js';
 import { insertRow } from '../../sync/rows.js';
-import { tapTime } from '../../sync/tapTime.js';
+import { tapTime } from '../../time.js';
 import { billJob } from '../invoices/billing.js';
 import { offerAtTap } from '../jobs/assignments.js';
 import { companyJob } from '../jobs/queries.js';
@@ -71,5 +71,6 @@ export async function savePhoto({ db, config, userId, companyId, now }, { file, 
   if (!member) throw new Refusal('membership_revoked');
   const context = { db, config, now, ...member };
   const photo = await addPhoto(context, valid(photoForm, fields), file);
-  return { photo, cursor: await answerWrite(context, 'photos', photo.id) };
+  nameToWriter(context, 'photos', photo.id);
+  return { photo, cursor: await cursorAfterWrite(context) };
 }

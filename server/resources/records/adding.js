@@ -3,7 +3,7 @@ import { found } from '../../http/refusal.js';
 import { shaped } from '../../http/shapes.js';
 import { tellOffice } from '../../sync/officeEvents.js';
 import { insertRow } from '../../sync/rows.js';
-import { tapTime } from '../../sync/tapTime.js';
+import { tapTime } from '../../time.js';
 import { wasEverAssigned } from '../jobs/assignments.js';
 import { companyJob } from '../jobs/queries.js';
 import { companyRecord, pathOf, tableOf } from '../lists.js';

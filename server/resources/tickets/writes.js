@@ -5,7 +5,7 @@ import { found, Refusal } from '../../http/refusal.js';
 import { shaped } from '../../http/shapes.js';
 import { canSee } from '../../sync/collections.js';
 import { insertRow } from '../../sync/rows.js';
-import { tapTime } from '../../sync/tapTime.js';
+import { tapTime } from '../../time.js';
 import { hadJobAt } from '../jobs/assignments.js';
 import { workerRecord } from '../lists.js';
 import { namePhotos } from '../proof/named.js';
@@ -13,22 +13,25 @@ import { newRecordFields } from '../records/adding.js';
 import { addEvent } from './events.js';
 import { requireMaintenance, TICKETS, ticketShape, withTimelineUpTo } from './queries.js';
 
-function shrunk(ticket) {
+function withoutTimeline(ticket) {
   if (!ticket?.timeline) return ticket;
   const { timeline, comments, ...rest } = ticket;
   return { ...rest, eventCount: timeline.length };
 }
 
-const restored = async (db, ticket) =>
+const withTimeline = async (db, ticket) =>
   ticket?.eventCount
     ? shaped(ticketShape, await withTimelineUpTo(db, ticket, ticket.eventCount))
     : ticket;
 
 /** A timeline only grows, so an outcome keeps its length and not another copy of it. */
 const kept = {
-  shrink: (reply) => (reply.ticket ? { ...reply, ticket: shrunk(reply.ticket) } : shrunk(reply)),
+  shrink: (reply) =>
+    reply.ticket ? { ...reply, ticket: withoutTimeline(reply.ticket) } : withoutTimeline(reply),
   restore: async (db, reply) =>
-    reply.ticket ? { ...reply, ticket: await restored(db, reply.ticket) } : restored(db, reply),
+    reply.ticket
+      ? { ...reply, ticket: await withTimeline(db, reply.ticket) }
+      : withTimeline(db, reply),
 };
 
 export const writes = [
@@ -71,11 +74,8 @@ export const writes = [
     async apply(context) {
       const { id, text, at } = context.body;
       const ticket = await workerRecord(context, TICKETS);
-      return addEvent(context, ticket, {
-        id,
-        text,
-        at: tapTime(at, ticket.createdAt, context.now),
-      });
+      const tappedAt = tapTime(at, ticket.createdAt, context.now);
+      return addEvent(context, ticket, { id, text, at: tappedAt });
     },
   },
   {
