@@ -1,17 +1,16 @@
-import { useFonts } from 'expo-font';
+// First, so that a browser fetches the fonts while the rest of this script runs.
+import './src/core/fontFiles';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import './i18n';
 import DoubleTapShield from './src/components/atoms/DoubleTapShield';
-import { Roboto_400Regular, Roboto_700Bold } from './src/core/fontFiles';
 import RootNavigator from './src/navigation/RootNavigator';
 import './src/stores/crashReports';
 import './src/stores/liveSync';
 
 export default function App() {
-  const [fontsLoaded, fontError] = useFonts({ Roboto_400Regular, Roboto_700Bold });
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      {(fontsLoaded || fontError) && <RootNavigator />}
+      <RootNavigator />
       <DoubleTapShield />
     </SafeAreaProvider>
   );

@@ -1,10 +1,9 @@
-// Hermes has no Intl.PluralRules.
-import 'intl-pluralrules';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { Platform } from 'react-native';
 import { WORDS } from './locales';
+import './src/core/polyfills';
 
 if (Platform.OS === 'web')
   i18next.on('languageChanged', (language) => (document.documentElement.lang = language));

@@ -1,7 +1,8 @@
-import CompanyPickerScreen from '../screens/Auth/CompanyPickerScreen';
 import CompanyNavigator from './CompanyNavigator';
 
 export default function SignedInScreens({ membership }) {
   // The key throws away every screen of the company that she leaves.
-  return membership ? <CompanyNavigator key={membership.id} /> : <CompanyPickerScreen />;
+  if (membership) return <CompanyNavigator key={membership.id} />;
+  const CompanyPickerScreen = require('../screens/Auth/CompanyPickerScreen').default;
+  return <CompanyPickerScreen />;
 }

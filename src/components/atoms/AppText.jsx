@@ -1,20 +1,29 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import { Text } from 'react-native-paper';
+import { StyleSheet, Text } from 'react-native';
 import { colors, fonts } from '../../core/theme';
 
-/** `variant` names one of the styles below, and `color` one of the theme's colours. */
+/**
+ * `variant` names one of the styles below, and `color` one of the theme's colours. Paper's text would
+ * build its style anew for each of the many on a screen.
+ */
 function AppText({ variant = 'body', color, style, ...props }) {
-  return <Text style={[styles[variant], color && { color: colors[color] }, style]} {...props} />;
+  return <Text style={[styles[variant], inks[color], style]} {...props} />;
 }
 
 export default memo(AppText);
 
+const regular = { fontFamily: fonts.regular, color: colors.text, textAlign: 'left' };
+const bold = { ...regular, fontFamily: fonts.bold };
+
 const styles = StyleSheet.create({
-  body: { fontSize: 15 },
-  strong: { fontFamily: fonts.bold, fontSize: 15 },
-  small: { fontSize: 13, color: colors.muted },
-  smallStrong: { fontFamily: fonts.bold, fontSize: 13 },
-  title: { fontFamily: fonts.bold, fontSize: 18 },
-  heading: { fontFamily: fonts.bold, fontSize: 20, color: colors.primary },
+  body: { ...regular, fontSize: 15 },
+  strong: { ...bold, fontSize: 15 },
+  small: { ...regular, fontSize: 13, color: colors.muted },
+  smallStrong: { ...bold, fontSize: 13 },
+  title: { ...bold, fontSize: 18 },
+  heading: { ...bold, fontSize: 20, color: colors.primary },
 });
+
+const inks = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

@@ -36,19 +36,27 @@ function DayList({ day, today }) {
   );
 }
 
+function Days({ params }) {
+  const today = useToday();
+  const [day, pick] = useDay(today, params);
+  return (
+    <>
+      <LiveDayStrip day={day} today={today} onPick={pick} />
+      {/* Each day has its own list, which starts at the top. */}
+      <DayList key={day} day={day} today={today} />
+    </>
+  );
+}
+
 export default function ScheduleScreen({ navigation, route }) {
   const { t } = useI18n();
-  const today = useToday();
-  const [day, pick] = useDay(today, route.params);
   return (
     <ScreenLayout
       isTab
       title={t('tabs.schedule')}
       action={<LiveToAnswerButton onPress={() => navigation.navigate('ToAnswer')} />}
     >
-      <LiveDayStrip day={day} today={today} onPick={pick} />
-      {/* Each day has its own list, which starts at the top. */}
-      <DayList key={day} day={day} today={today} />
+      <Days params={route.params} />
     </ScreenLayout>
   );
 }

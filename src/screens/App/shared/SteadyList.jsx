@@ -39,7 +39,7 @@ export default function SteadyList({ rows, renderRow, isEmpty = rows.length === 
         data={currentRows(placed, rows)}
         renderItem={({ item }) => (item === ARRIVALS ? <ArrivalsHeading /> : renderRow(item))}
         isEmpty={isEmpty}
-        initialNumToRender={4}
+        initialNumToRender={3}
         windowSize={5}
         {...props}
       />

@@ -1,0 +1,1 @@
+// A browser lacks nothing that the app uses.
