@@ -1,15 +1,14 @@
 import i18next from 'i18next';
 import { useState } from 'react';
 import { showFailure, showMessage } from '../helpers/toast';
-import { isWaiting } from '../services/sync/outbox/items';
-import { entryOf, isSilent } from '../stores/selectors/entries';
+import { isUnsent } from '../services/sync/outbox/items';
+import { entryOf } from '../stores/selectors/entries';
 import { photoGroupsOf } from '../stores/selectors/queuedPhotos';
 import { currentServices } from '../stores/sessionStore';
 import { useSyncStore } from '../stores/syncStore';
 import { attempt } from './attempt';
 
-const unsentOf = (items) => items.filter((item) => isWaiting(item) && !isSilent(item));
-const countUnsent = ({ items, photos }) => unsentOf(items).length + photos.length;
+const countUnsent = ({ items, photos }) => items.filter(isUnsent).length + photos.length;
 
 /** What either queue still holds for the office. */
 export const useUnsentCount = () => useSyncStore(countUnsent);
@@ -17,7 +16,7 @@ export const useUnsentCount = () => useSyncStore(countUnsent);
 export function useOutbox() {
   const state = useSyncStore();
   return {
-    entries: unsentOf(state.items).map((item) => entryOf(item, state.lists)),
+    entries: state.items.filter(isUnsent).map((item) => entryOf(item, state.lists)),
     photoGroups: photoGroupsOf(state),
     lastSyncAt: state.lastSyncAt,
   };
@@ -34,7 +33,7 @@ function tellResult() {
   const { problem, items, photos } = useSyncStore.getState();
   const forWifi = photos.filter(({ uploadState }) => uploadState === 'wifi').length;
   if (problem) return showFailure(i18next.t(PROBLEM_WORDS[problem]));
-  if (unsentOf(items).length > 0) return showFailure(i18next.t('outbox.stuck'));
+  if (items.some(isUnsent)) return showFailure(i18next.t('outbox.stuck'));
   if (forWifi > 0) return showMessage(i18next.t('upload.wifiOnly', { count: forWifi }));
   if (photos.length > 0)
     return showMessage(i18next.t('outbox.photosLeft', { count: photos.length }));

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 import { byFields } from '../../rules/order';
-import { isWaiting } from '../services/sync/outbox/items';
+import { isUnsent } from '../services/sync/outbox/items';
 import { KINDS } from '../services/sync/outbox/kinds';
 import { entryOf } from '../stores/selectors/entries';
 import { unreadNotesOf } from '../stores/selectors/notes';
@@ -18,10 +18,7 @@ export function useRecords(collection, belongs, day) {
   const deliveries = useMemo(() => {
     const own = items.filter(
       (it) =>
-        isWaiting(it) &&
-        it.companyId === companyId &&
-        KINDS[it.kind].collection === collection &&
-        !KINDS[it.kind].isSilent,
+        isUnsent(it) && it.companyId === companyId && KINDS[it.kind].collection === collection,
     );
     return new Map(
       own.map((item) => [KINDS[item.kind].recordId(item.payload), entryOf(item).state]),

@@ -3,14 +3,15 @@ import { LAST_SESSION_KEY, sentStepsKey } from '../storage/keys.js';
 import { outboxRecords } from '../storage/outboxRecords.js';
 import { photoRecords } from '../storage/photoRecords.js';
 import { clearCopies, jsonRecord, parsed } from '../storage/records.js';
-import { COMPANY_LOST, isOfLostCompany, isWaiting } from '../sync/outbox/items.js';
+import { COMPANY_LOST, isOfLostCompany, isSilent, isWaiting } from '../sync/outbox/items.js';
 import { createLock } from '../tasks/lock.js';
 import { openServices } from './services.js';
 import { createSignOuts } from './signOuts.js';
 
 const SESSION = 'session';
 
-const isUnsent = (item) => item.kind !== COMPANY_LOST && (isWaiting(item) || isOfLostCompany(item));
+const isLeftUnsent = (item) =>
+  item.kind !== COMPANY_LOST && !isSilent(item) && (isWaiting(item) || isOfLostCompany(item));
 
 /**
  * Who is signed in on this phone. `onChange` gets `{user, token, services}`, or, with nobody signed
@@ -46,7 +47,7 @@ export function createAccount({ keychain, onChange, ...device }) {
     if (!reason) return undefined;
     const items = await outboxRecords(storage, userId).load();
     const photos = await photoRecords(storage, userId).load();
-    return { reason, email, unsent: items.filter(isUnsent).length + photos.length };
+    return { reason, email, unsent: items.filter(isLeftUnsent).length + photos.length };
   }
 
   /** Her queued items stay on the phone under her id. The copies of what the server holds go. */

@@ -65,6 +65,3 @@ const ANSWER_KINDS = ['step', 'release', 'releaseWithdrawn'];
 /** One of her steps on this job, her request to be released from it, or taking that back. */
 export const isAnswerTo = (jobId, { kind, payload }) =>
   ANSWER_KINDS.includes(kind) && payload.jobId === jobId;
-
-/** The app queued it by itself, so it is neither listed nor counted. */
-export const isSilent = ({ kind }) => Boolean(KINDS[kind]?.isSilent);

@@ -8,6 +8,12 @@ export const COMPANY_LOST = 'farewell';
 
 export const isWaiting = (item) => !item.refusal;
 
+/** The app queued it by itself, so it is neither listed nor counted, and she is not told of its refusal. */
+export const isSilent = ({ kind }) => Boolean(KINDS[kind]?.isSilent);
+
+/** What she queued, and the office has not acknowledged. */
+export const isUnsent = (item) => isWaiting(item) && !isSilent(item);
+
 /** Its payload, with the time of her tap. That is stored too, so every retry sends the same body. */
 export const withTapTime = ({ payload, createdAt }) => ({
   ...payload,

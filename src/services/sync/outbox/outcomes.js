@@ -1,4 +1,4 @@
-import { isOfLostCompany, isSameRecord, isWaiting } from './items.js';
+import { isOfLostCompany, isSameRecord, isSilent, isWaiting } from './items.js';
 import { KINDS } from './kinds/index.js';
 
 const refusalOf = ({ item, status, body }) => ({
@@ -48,9 +48,7 @@ export async function storeOutcomes({ outbox, cacheOutcomes, sentSteps }, outcom
     // She may have discarded it meanwhile; its real outcome replaces that. A dismissed one stays gone.
     const item = outbox.find(outcome.item.slot);
     if (item?.id !== outcome.item.id) continue;
-    // She did not write a silent item, so she is not told of its refusal.
-    if (outcome.status < 300 || (KINDS[item.kind].isSilent && outcome.status !== 403))
-      sent.push(item);
+    if (outcome.status < 300 || (isSilent(item) && outcome.status !== 403)) sent.push(item);
     else if (outcome.status !== 403) parked.push({ ...item, refusal: refusalOf(outcome) });
     // The feed says whether the company is lost. This says that no earlier try can have arrived.
     else if (item.handedOver === 1 && !outcome.body.arrived) {

@@ -1,6 +1,5 @@
 // What keeps this phone and the office from hearing each other, and needs her to act.
-import { hasTakenEffect, isStuck } from '../../../services/sync/outbox/items.js';
-import { KINDS } from '../../../services/sync/outbox/kinds/index.js';
+import { hasTakenEffect, isSilent, isStuck } from '../../../services/sync/outbox/items.js';
 
 const alone = (id, more) => ({ id, group: id, keys: [id], ...more });
 
@@ -31,7 +30,7 @@ const stuckTopic = (items) =>
 
 export function troublesOf({ ended, state: { items, lists, problem } }) {
   const stuck = items.filter(
-    (item) => isStuck(item) && !KINDS[item.kind].isSilent && !hasTakenEffect(item, lists),
+    (item) => isStuck(item) && !isSilent(item) && !hasTakenEffect(item, lists),
   );
   return [
     ended && signedOutTopic(ended),
