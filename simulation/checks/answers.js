@@ -30,7 +30,9 @@ export function watchAnswers(model, check) {
     tap.wasUnsure ||= mayHaveArrived(item);
     if (mayHaveArrived(item) || isUnsettled(tap)) return;
     const outcome = model.outcomeOf(tap);
-    const isTrue = isOfLostCompany(item) ? !tookEffect(outcome) : outcome === tap.told;
+    // With no status, it was the phone that stopped it: for a lost company, or at a restore.
+    const isByPhone = isOfLostCompany(item) || !item.refusal.status;
+    const isTrue = isByPhone ? !tookEffect(outcome) : outcome === tap.told;
     check(isTrue, '"not delivered" was false', { tap, outcome });
   }
 

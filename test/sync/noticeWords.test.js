@@ -159,6 +159,45 @@ test('after a restore she is told what her phone knew and the office has lost', 
   assert.deepEqual(await notices(), []);
 });
 
+test('a job that a restore gave back leaves its notice when the office takes it away again', async () => {
+  const { office, job, notices, backUp } = await story();
+  const { id: assigneeId } = await office.invite();
+  const restore = await backUp();
+  await office.change(job, { assigneeId });
+  await notices();
+  await restore();
+  assert.equal((await notices())[0].restore.jobs[0].lines[0].type, 'returned');
+  await office.change(job, { assigneeId });
+  assert.deepEqual((await notices())[0].restore.jobs, []);
+});
+
+test('a cancelled job that has left her lists is not said to be someone else’s', async () => {
+  const { phone, office, job, write, words, notices, timeline } = await story();
+  phone.setOnline(false);
+  // The first release kept no terms with an answer.
+  const payload = { jobId: job.id, status: 'accepted', updatedAt: job.updatedAt };
+  await write('step', payload, [job.propertyName, job.start]);
+  await office.cancel(job);
+  await notices();
+  timeline.skip(70 * 24 * HOUR);
+  await notices();
+  assert.deepEqual([(await words())[0], phone.jobs()], ['The office cancelled this job.', []]);
+});
+
+test('a completion by the office shows from a cache that has no `completedBy`', async () => {
+  const { office, job, notices, services } = await story();
+  await office.post(`/office/jobs/${job.id}/complete`, { reason: 'Her phone died' });
+  await notices();
+  const state = structuredClone(services().snapshot());
+  const lists = state.lists[office.id];
+  delete lists.jobs.byId.get(job.id).completedBy;
+  delete lists.notices.rows[0].after.completedBy;
+  assert.deepEqual(
+    noticesOf(state).map(({ kind }) => kind),
+    ['completed'],
+  );
+});
+
 test('a blocked day is worded from its date, whatever words an older release stored', () => {
   const entry = entryOf({
     kind: 'block',

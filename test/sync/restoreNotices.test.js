@@ -43,6 +43,42 @@ test('an Accept that the office cancelled stays void, with no door code, and bot
   assert.equal((await reports()).length, 1);
 });
 
+const VOIDINGS = {
+  cancelled: (office, job) => office.cancel(job),
+  reassigned: async (office, job) => office.change(job, { assigneeId: (await office.invite()).id }),
+  changed: (office, job) => office.change(job, { type: 'maintenance' }),
+};
+
+for (const [name, voidIt] of Object.entries(VOIDINGS)) {
+  test(`an Accept still on its way stays void if the phone knew that the job was ${name}`, async () => {
+    const { phone, office, job, accept, restore, wait, services } = await backedUp();
+    phone.network.proxy = 'noWrites';
+    await accept();
+    await voidIt(office, job);
+    await restore();
+    phone.network.proxy = 'none';
+    await wait(HOUR);
+    const screen = services().snapshot();
+    assert.deepEqual([(await office.job(job)).status, screen.access], ['pending', {}]);
+    const { lines } = noticesOf(screen).find(({ key }) => key === job.id);
+    assert.deepEqual(
+      lines.map(({ type }) => type),
+      ['restored', 'answerAgain', 'refused'],
+    );
+  });
+}
+
+test('an Accept still on its way that nothing has voided arrives after a restore', async () => {
+  const { phone, office, job, accept, restore, wait } = await backedUp();
+  phone.network.proxy = 'noWrites';
+  await accept();
+  await office.change(job, { payCents: 20_000 });
+  await restore();
+  phone.network.proxy = 'none';
+  await wait(HOUR);
+  assert.equal((await office.job(job)).status, 'accepted');
+});
+
 test('a job that was moved does not come back accepted for its old day', async () => {
   const { office, job, accept, restore, told } = await backedUp();
   await accept();

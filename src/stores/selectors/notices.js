@@ -2,9 +2,14 @@
 import { describeNotice } from '../../../rules/notices.js';
 import { byFields } from '../../../rules/order.js';
 import { covers } from '../../services/sync/cache/view.js';
-import { COMPANY_LOST, isOfLostCompany, isWaiting } from '../../services/sync/outbox/items.js';
+import {
+  COMPANY_LOST,
+  isOfLostCompany,
+  isSilent,
+  isWaiting,
+} from '../../services/sync/outbox/items.js';
 import { isAnswered } from './delivery.js';
-import { entryOf, isAnswerTo, isSilent } from './entries.js';
+import { entryOf, isAnswerTo } from './entries.js';
 
 /** An item that only tells the office what she has read is no loss to her. */
 const isOwnWork = (item) => ![COMPANY_LOST, 'noticeSeen'].includes(item.kind) && !isSilent(item);
@@ -39,18 +44,19 @@ function knownTerms(before, answer) {
 }
 
 /** The job as it is now: null if it is no longer hers, and undefined if the phone cannot tell. */
-function currentJob(jobId, jobs, change, known) {
-  if (jobs?.byId.has(jobId)) return jobs.byId.get(jobId);
-  if (change) return change.after;
-  return jobs && covers(jobs, known?.day) ? null : undefined;
+function currentJob(jobId, jobs, day, change) {
+  const job = jobs?.byId.get(jobId) ?? change?.after;
+  // A job that an older release cached has no `completedBy`.
+  if (job) return change?.kind === 'completed' ? { completedBy: 'office', ...job } : job;
+  return change || (jobs && covers(jobs, day)) ? null : undefined;
 }
 
-/** She answered terms that a restored server no longer has, so it was not the office that changed them. */
+/** A restored server has lost the offer that she answered, or the office's change that voided her answer. */
 const wasLostInRestore = (answer, known, job) =>
   Boolean(answer?.predatesRestore && job) &&
   known === answer.label?.[2] &&
   job.status !== 'cancelled' &&
-  known?.offerId !== job.offerId;
+  (known?.offerId !== job.offerId || OFFICE_CODES.includes(answer.refusal.code));
 
 /** A refused answer's entry, with a cause that is still true of the job. */
 function withCurrentCause(entry, job) {
@@ -76,7 +82,9 @@ function recordNotice(group, { items, lists }) {
   const { change, refused } = stillOpen(group, jobs?.byId.get(key), items);
   const answer = refused.findLast((item) => isAnswerTo(key, item));
   const known = knownTerms(change?.before, answer);
-  const job = currentJob(key, jobs, change, known);
+  // An answer that an older release queued may have kept only the job's start.
+  const day = known?.day ?? answer?.label?.[1]?.slice(0, 10);
+  const job = currentJob(key, jobs, day, change);
   const entries = refused.map((item) =>
     isAnswerTo(key, item) ? withCurrentCause(entryOf(item, lists), job) : entryOf(item, lists),
   );
@@ -111,13 +119,15 @@ function recordNotice(group, { items, lists }) {
   };
 }
 
-function restoredJob({ jobId, companyId, had, now = null }, lists) {
-  const job = lists[companyId]?.jobs.byId.get(jobId) ?? now;
+/** How a job differs from what she `had` before the restore, or nothing if she neither had nor has it. */
+function restoredJob({ jobId, companyId, had, now }, lists) {
+  const job = currentJob(jobId, lists[companyId]?.jobs, (now ?? had).day);
+  if (!(had || job)) return [];
   const [, ...lines] = describeNotice({ known: had, job, isRestored: true }).lines;
   return {
     jobId,
     companyId,
-    terms: had ?? now,
+    terms: had ?? job,
     lines: had ? lines : [{ type: 'returned' }, ...lines],
   };
 }
@@ -127,7 +137,7 @@ const restoreNotice = ({ restore: { id, jobs, missing }, memberships, lists }) =
   ...headlineOnly('restored'),
   key: `restore ${id}`,
   companyId: (jobs[0] ?? memberships?.[0])?.companyId,
-  restore: { jobs: jobs.map((job) => restoredJob(job, lists)), missing },
+  restore: { jobs: jobs.flatMap((job) => restoredJob(job, lists)), missing },
   entries: [],
   slots: [],
 });

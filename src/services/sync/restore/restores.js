@@ -36,6 +36,15 @@ export function createRestores({ record, makingRoom, cache, cursor, outbox, stor
     await save({ ...state, pending: detailed }).catch(() => save({ ...state, pending }));
   }
 
+  /** A restored server would take an answer that the office had voided, so the phone refuses it. */
+  function refusalOf({ kind, companyId, payload }) {
+    const { records, progress } = listsOf(companyId)('jobs');
+    const job = records.get(payload.jobId);
+    // A list that is still being fetched says nothing of the jobs that it lacks.
+    const code = (job || progress.after === null) && KINDS[kind].objectionTo(job, payload);
+    return code ? { code } : undefined;
+  }
+
   return {
     load: async () => void (state = (await record.load()) ?? {}),
     notice: () => state.notice,
@@ -45,9 +54,15 @@ export function createRestores({ record, makingRoom, cache, cursor, outbox, stor
     /** Call it before the restored server's records replace the cached ones. */
     async begin() {
       await remember();
-      // These answers may be to terms that the restore lost, which their notices must not blame on the office.
-      const answers = outbox.all().filter(({ kind }) => KINDS[kind]?.stillHolds);
-      await outbox.save(answers.map((item) => ({ ...item, predatesRestore: true })));
+      const answers = outbox.all().filter(({ kind }) => KINDS[kind]?.objectionTo);
+      // They may answer terms that the restore lost, which their notices must not blame on the office.
+      await outbox.save(
+        answers.map((item) => ({
+          ...item,
+          predatesRestore: true,
+          refusal: item.refusal ?? refusalOf(item),
+        })),
+      );
     },
 
     /** Once the phone has caught up, reports what was lost. A kill only repeats a report, under the same id. */

@@ -20,6 +20,7 @@ import * as tickets from './tickets.js';
  * - `holdMs(payload)`: how long it waits for Undo.
  * - `textForm(payload)`: the text that she can edit. With `replacesText`, it overwrites an earlier text.
  * - `replaces`: the kinds whose refusals on the same record it makes pointless.
+ * - `objectionTo(record, payload)`: the code with which the office would now refuse it, if any.
  * - `stillHolds(record, payload)`: while true, it is sent again after a restore.
  * - `isSilent`: she did not write it, and is not told if it is refused.
  */

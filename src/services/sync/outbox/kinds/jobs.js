@@ -26,13 +26,16 @@ function withOffer(job, write) {
   return { ...write, offerId: job.offeredAt <= write.updatedAt ? job.offerId : 'earlier' };
 }
 
-/** The office has not cancelled or changed the job since the offer that this write answers. */
-const isUnopposed = (job, write) =>
-  Boolean(job) && !officeObjection(job, withOffer(job, write), job.assigneeId);
+/** The refusal's code, if the office has taken away, cancelled or changed the offer that this write answers. */
+const objectionTo = (job, write) =>
+  job ? officeObjection(job, withOffer(job, write), job.assigneeId) : 'job_reassigned';
+
+const isUnopposed = (job, write) => !objectionTo(job, write);
 
 const onJob = {
   collection: 'jobs',
   recordId: ({ jobId }) => jobId,
+  objectionTo,
   versionIn: (outcome) => jobIn(outcome)?.updatedAt,
 
   // An outcome can be an old one repeated, so it only ever moves a cached job forward.
