@@ -42,8 +42,7 @@ function change(changes) {
 async function openFor(userId) {
   useToldStore.setState({}, true);
   const stored = await record.load().catch(report);
-  const isHers = stored && stored.userId === userId;
-  const { told, messages = [], hasBegun } = isHers ? stored : {};
+  const { told, messages = [], hasBegun } = stored && stored.userId === userId ? stored : {};
   change({ userId, told: new Set(told), messages, hasBegun });
   begin();
 }

@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import i18next from 'i18next';
 import { WORDS } from '../../locales/index.js';
 import { termsOf } from '../../rules/offers.js';
+import { OLDEST_PROTOCOL, PROTOCOL_HEADER } from '../../rules/protocol.js';
 import { workerCaller } from '../../server/client/worker.js';
 import { HOUR } from '../../server/test/support/company.js';
 import { openServer } from '../../simulation/server.js';
@@ -103,6 +104,19 @@ test('an offer is told now, the evening before and two hours before, in her lang
   assert.equal(portuguese.title, 'Novo serviço');
   assert.match(plain(portuguese.body), /31 de jan.*9:00 – 10:00 · R\$ 120,00$/);
   assert.deepEqual(portuguese.keys, now.keys);
+});
+
+test('she is told to update an app that is too old, until the server takes it again', async () => {
+  const { phone, plan, timeline } = await openScene();
+  phone.network.headers = { [PROTOCOL_HEADER]: `${OLDEST_PROTOCOL - 1}` };
+  await timeline.advance(MINUTE);
+  assert.deepEqual(
+    plan().map(({ title, body }) => [title, body]),
+    [['Update the app', 'Until you do, nothing is sent or received.']],
+  );
+  phone.network.headers = {};
+  await timeline.advance(2 * MINUTE);
+  assert.deepEqual(plan(), []);
 });
 
 test('a changed offer replaces its notification, and one that she swiped away stays away', async () => {

@@ -3,7 +3,7 @@ import { NotSaved } from '../storage/records.js';
 import { createRetryingTask } from '../tasks/retryingTask.js';
 import { wantedPictures } from './wanted.js';
 
-export const KEPT_BYTES_MAX = 50_000_000;
+const KEPT_BYTES_MAX = 50_000_000;
 
 const watched = ({ lists, memberships }) => [
   memberships,

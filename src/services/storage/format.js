@@ -2,7 +2,7 @@ import { FORMAT_KEY } from './keys.js';
 import { upgradeFromFormat1 } from './upgrade.js';
 import { upgradeFromFormat2 } from './upgradeFormat2.js';
 
-export const FORMAT_VERSION = 3;
+const FORMAT_VERSION = 3;
 
 export class NewerFormat extends Error {}
 

@@ -41,7 +41,7 @@ export function createRetryingTask(clock, task, onBug) {
       nextIn = await turn();
     } while (again && !stopped);
     running = null;
-    if (nextIn !== undefined && !stopped) runIn(nextIn);
+    if (typeof nextIn === 'number' && !stopped) runIn(nextIn);
   }
 
   function start() {
