@@ -171,6 +171,19 @@ test('a job that a restore gave back leaves its notice when the office takes it 
   assert.deepEqual((await notices())[0].restore.jobs, []);
 });
 
+test('the jobs of a company that she has lost leave the notice of a restore', async () => {
+  const { office, worker, job, notices, backUp, addCompany, signIn, phone } = await story();
+  await signIn(phone, await (await addCompany('Other Company')).hireAlso(worker));
+  const restore = await backUp();
+  await office.cancel(job);
+  await notices();
+  await restore();
+  assert.equal((await notices())[0].restore.jobs.length, 1);
+  await office.revoke(worker);
+  const [{ restore: told, companyId }] = await notices();
+  assert.deepEqual([told.jobs, companyId === office.id], [[], false]);
+});
+
 test('a cancelled job that has left her lists is not said to be someone else’s', async () => {
   const { phone, office, job, write, words, notices, timeline } = await story();
   phone.setOnline(false);

@@ -121,7 +121,7 @@ function recordNotice(group, { items, lists }) {
 
 /** How a job differs from what she `had` before the restore, or nothing if she neither had nor has it. */
 function restoredJob({ jobId, companyId, had, now }, lists) {
-  const job = currentJob(jobId, lists[companyId]?.jobs, (now ?? had).day);
+  const job = currentJob(jobId, lists[companyId].jobs, (now ?? had).day);
   if (!(had || job)) return [];
   const [, ...lines] = describeNotice({ known: had, job, isRestored: true }).lines;
   return {
@@ -133,14 +133,18 @@ function restoredJob({ jobId, companyId, had, now }, lists) {
 }
 
 /** One for all her companies, since they share the server that was restored. */
-const restoreNotice = ({ restore: { id, jobs, missing }, memberships, lists }) => ({
-  ...headlineOnly('restored'),
-  key: `restore ${id}`,
-  companyId: (jobs[0] ?? memberships?.[0])?.companyId,
-  restore: { jobs: jobs.flatMap((job) => restoredJob(job, lists)), missing },
-  entries: [],
-  slots: [],
-});
+function restoreNotice({ restore, memberships, lists }) {
+  const isOfKnownCompany = ({ companyId }) => companyId in lists;
+  const jobs = restore.jobs.filter(isOfKnownCompany).flatMap((job) => restoredJob(job, lists));
+  return {
+    ...headlineOnly('restored'),
+    key: `restore ${restore.id}`,
+    companyId: (jobs[0] ?? memberships?.[0])?.companyId,
+    restore: { jobs, missing: restore.missing.filter(isOfKnownCompany) },
+    entries: [],
+    slots: [],
+  };
+}
 
 /** The office's notices and her refused writes, by record. All that is left of a lost company is one group. */
 function groupsOf({ items, lists }) {
