@@ -10,16 +10,16 @@ export function entitlements(lists, now) {
   const byProperty = new Map();
   for (const { jobs, properties } of Object.values(lists)) {
     for (const job of jobs.rows) {
-      const isAhead = isCommitted(job) && isCommitted(jobs.confirmed.get(job.id));
-      if (!isAhead && job.status !== 'completed') continue;
-      const until = isAhead
+      const isStillToDo = isCommitted(job) && isCommitted(jobs.confirmed.get(job.id));
+      if (!isStillToDo && job.status !== 'completed') continue;
+      const until = isStillToDo
         ? accessEndsAt(job)
         : Date.parse(job.completedAt) + KEPT_AFTER_COMPLETION_MS;
       if (!(until > now)) continue;
       const known = byProperty.get(job.propertyId) ?? { until };
       byProperty.set(job.propertyId, {
         until: Math.max(until, known.until),
-        job: isAhead && !(known.job?.start < job.start) ? job : known.job,
+        job: isStillToDo && !(known.job?.start < job.start) ? job : known.job,
         version: properties.byId.get(job.propertyId)?.accessVersion,
       });
     }

@@ -117,7 +117,7 @@ export async function openPhotoQueue({
   }
 
   /** The office counts on the photos that a record or a Complete has named. */
-  const isAwaited = ({ companyId, parentType, parentId }) => {
+  const isExpectedByOffice = ({ companyId, parentType, parentId }) => {
     const jobs = store.getState().lists[companyId]?.jobs;
     return jobs && (parentType !== 'job' || jobs.byId.get(parentId)?.status === 'completed');
   };
@@ -178,7 +178,7 @@ export async function openPhotoQueue({
       const photo = queue.get(id);
       if (!photo) return;
       const { companyId, parentType, parentId } = photo;
-      if (isAwaited(photo) && stateOf(photo) !== 'parked')
+      if (isExpectedByOffice(photo) && stateOf(photo) !== 'parked')
         await engine.enqueue({
           kind: 'photoDiscard',
           companyId,

@@ -3,12 +3,12 @@ import { byFields } from '../../../rules/order.js';
 import { pictureName } from '../api/pictures.js';
 
 function housePhotosOf(companies, now) {
-  const ahead = companies.flatMap(({ jobs, properties }) =>
+  const visits = companies.flatMap(({ jobs, properties }) =>
     jobs.rows
       .filter((job) => opensProperty(job, now))
       .map(({ start, propertyId }) => ({ start, property: properties.byId.get(propertyId) })),
   );
-  return ahead.sort(byFields('start')).flatMap(({ property }) => property?.housePhotoUrls ?? []);
+  return visits.sort(byFields('start')).flatMap(({ property }) => property?.housePhotoUrls ?? []);
 }
 
 /**

@@ -1,5 +1,5 @@
 import { FORMAT_KEY } from './keys.js';
-import { upgradeFromFormat1 } from './upgrade.js';
+import { upgradeFromFormat1 } from './upgradeFormat1.js';
 import { upgradeFromFormat2 } from './upgradeFormat2.js';
 
 const FORMAT_VERSION = 3;

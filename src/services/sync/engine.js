@@ -36,7 +36,8 @@ function unlessDiskIsFull(error) {
 
 /**
  * Joins one user's outbox and cache to the server, and shows them in `store` as `items`, `lists`,
- * `memberships` and `restore`. It resolves once the disk has been read, before any request, and rejects if that fails.
+ * `memberships` and `restore`. It resolves once the disk has been read, before any request, and
+ * rejects if that fails.
  */
 export async function openEngine({
   userId,
@@ -142,7 +143,7 @@ export async function openEngine({
     cursor,
     cache,
     hasWrites: () => outbox.waiting().length > 0,
-    isProofWanted: sender.awaitsProof,
+    isSenderWaiting: sender.waitsForContact,
     afterWrites: () => after(clock, [sender.idle()], FEED_PATIENCE_MS),
     async storeReply(reply, asked) {
       const items = outbox.all();
@@ -151,7 +152,7 @@ export async function openEngine({
       // A restore or a re-hire puts writes back in the queue.
       if (outbox.all() !== items) sender.run();
     },
-    onTried: () => connection.isReachable() && sender.onProof(),
+    onTried: () => connection.isReachable() && sender.onContact(),
     onBug,
   });
   store.subscribe((now, before) => before.reachable && !now.reachable && feed.probe());

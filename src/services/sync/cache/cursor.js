@@ -48,7 +48,7 @@ export function createCursor(record, clock) {
       return { ahead: [...own, ...ahead].slice(-CHECKED_CURSORS_MAX) };
     },
 
-    /** Call it before storing anything that one reply told at these cursors. The last stands for them all. */
+    /** Call it before storing anything that one reply told at these cursors. Only the latest need be kept. */
     note(learnt) {
       const last = learnt
         .filter(isAhead)

@@ -20,7 +20,7 @@ export function createFeed({
   cursor,
   cache,
   hasWrites,
-  isProofWanted,
+  isSenderWaiting,
   afterWrites,
   storeReply,
   onTried,
@@ -67,7 +67,7 @@ export function createFeed({
   }
 
   const hasMoreToFetch = () => isBehind || wantsDigests || cache.toFill().length > 0;
-  const isNeeded = () => isListening || checks.length > 0 || hasMoreToFetch() || isProofWanted();
+  const isNeeded = () => isListening || checks.length > 0 || hasMoreToFetch() || isSenderWaiting();
 
   /** Less urgent traffic waits until the feed has nothing more to fetch, or has failed. */
   function awaitRest() {
@@ -114,7 +114,7 @@ export function createFeed({
   }
 
   return {
-    /** Asks the server now, and tells whether it answered. `compare` adds the safety net. */
+    /** Asks the server now, and tells whether it answered. `compare` also checks each list's checksum. */
     check({ compare } = {}) {
       wantsDigests ||= Boolean(compare);
       return ask(task.runNow);

@@ -9,7 +9,7 @@ export function createCompanyWatch({ outbox, record }) {
 
   const itemsOf = (companyId) => outbox.all().filter((item) => item.companyId === companyId);
 
-  /** Last first, so that a kill leaves no later step waiting behind a parked one. */
+  /** Last first, so that a kill leaves no later step waiting behind a refused one. */
   async function park(companyId) {
     for (const item of itemsOf(companyId).filter(isWaiting).reverse()) {
       const status = item.wasTurnedAway ? 403 : undefined;

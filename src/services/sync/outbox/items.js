@@ -3,7 +3,7 @@ import { KINDS } from './kinds/index.js';
 
 export const STUCK_AFTER = 3;
 
-/** The kind of an item that only tells her that a company is gone. It was never a write. */
+/** The kind of an item that only tells her that a company is gone. It is no write, and its name is stored. */
 export const COMPANY_LOST = 'farewell';
 
 export const isWaiting = (item) => !item.refusal;

@@ -50,7 +50,7 @@ export async function storeOutcomes({ outbox, cacheOutcomes, sentSteps }, outcom
     if (item?.id !== outcome.item.id) continue;
     if (outcome.status < 300 || (isSilent(item) && outcome.status !== 403)) sent.push(item);
     else if (outcome.status !== 403) parked.push({ ...item, refusal: refusalOf(outcome) });
-    // The feed says whether the company is lost. This says that no earlier try can have arrived.
+    // Only the feed says whether the company is lost. A 403 on a first try shows that it never arrived.
     else if (item.handedOver === 1 && !outcome.body.arrived) {
       if (isWaiting(item)) outbox.note(item.slot, { wasTurnedAway: true });
       else if (isOfLostCompany(item)) parked.push({ ...item, refusal: refusalOf(outcome) });

@@ -9,7 +9,7 @@ import { asWrite } from './outbox.js';
 
 /**
  * The one sender. It drains the outbox in order, and only while the server is known to be in
- * reach, so that an answer given with no signal keeps its Undo. `probeFeed` asks for that proof.
+ * reach, so that an answer given with no signal keeps its Undo. `probeFeed` finds that out.
  * `checkFeed` asks the server now, and tells whether it answered.
  */
 export function createSender({
@@ -25,7 +25,7 @@ export function createSender({
   const size = createMessageSize(clock);
   const task = createRetryingTask(clock, drain, onBug);
   const failures = createFailures({ outbox, clock, change, onRetryDue: task.run });
-  let awaitsProof = false;
+  let waitsForContact = false;
   // After a failure nothing is sent until this check of the feed has shown what is at fault.
   let diagnosis;
   // The item that was stored as handed over, and has yet to leave.
@@ -63,7 +63,7 @@ export function createSender({
       .catch(() => {})
       .then(() => {
         diagnosis = undefined;
-        awaitsProof = true;
+        waitsForContact = true;
         if (connection.isWorking()) task.run();
       });
     if (fault.retryAfterMs) throw fault;
@@ -94,21 +94,21 @@ export function createSender({
   }
 
   async function drain() {
-    awaitsProof = false;
+    waitsForContact = false;
     while (!diagnosis && due().length > 0) {
       const next = await change(handOverNext);
       if (next.batch.length === 0) break;
       await send(next);
     }
-    awaitsProof = !diagnosis && due().length > 0;
-    if (awaitsProof) (connection.isReachable() ? task.run : probeFeed)();
+    waitsForContact = !diagnosis && due().length > 0;
+    if (waitsForContact) (connection.isReachable() ? task.run : probeFeed)();
   }
 
   return {
     run: task.run,
     idle: task.idle,
-    awaitsProof: () => awaitsProof,
-    onProof: () => awaitsProof && task.run(),
+    waitsForContact: () => waitsForContact,
+    onContact: () => waitsForContact && task.run(),
 
     /** Tries everything now, stuck items too. */
     runNow() {

@@ -1,6 +1,5 @@
-// Both functions are pure. Their `facts` are the store's `state`, the passing `messages`, the keys
-// that she has been `told`, how her last session `ended`, and `t`
-// and `formatFor` in her language.
+// These functions are pure. Their `facts` are the store's `state`, the passing `messages`, the keys
+// that she has been `told`, how her last session `ended`, and `t` and `formatFor` in her language.
 import { newsOf } from './news.js';
 import { jobRemindersOf, unsentAnswersOf } from './reminders.js';
 import { summarised, worded } from './topics.js';
