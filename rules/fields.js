@@ -1,4 +1,4 @@
-import { array, boolean, lazy, mixed, number, object, string, ValidationError } from 'yup';
+import { array, boolean, mixed, number, object, string, ValidationError } from 'yup';
 import { isDay } from './days.js';
 import { cleanText, isFarTooLong, textLength } from './text.js';
 
@@ -154,13 +154,6 @@ export function listOf(item, max, tooMany = 'field_too_many') {
     });
 }
 
-/**
- * A field, described as `usual` is, whose rule `pick` chooses from the whole input as it came.
- * yup's `when` would copy the field at every check, which takes longer than the check.
- */
-export const dependent = (usual, pick) =>
-  lazy((_, { context }) => pick(context)).meta(usual.meta());
-
 export const form = (fields) => object(fields);
 
 /**
@@ -174,7 +167,7 @@ export function check(schema, input) {
   const known = {};
   for (const name in schema.fields) if (input[name] !== undefined) known[name] = input[name];
   try {
-    const options = { context: known, abortEarly: false, disableStackTrace: true };
+    const options = { abortEarly: false, disableStackTrace: true };
     return { value: schema.validateSync(known, options) };
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;

@@ -1,5 +1,5 @@
 import { dayOf } from './days.js';
-import { dependent, form, id, instant, listOf, oneOf, required, text, uuid } from './fields.js';
+import { form, id, instant, listOf, oneOf, required, text, uuid } from './fields.js';
 import { offerCounts } from './offers.js';
 
 export const JOB_TYPES = ['cleaning', 'maintenance'];
@@ -35,13 +35,11 @@ export const releaseForm = form({ reason: requiredReason });
 /** What each of her writes on a job says: the version and the offer that she saw, and when she tapped. */
 export const answerFields = { updatedAt: required(instant()), offerId: id(), at: instant() };
 
-const stepStatus = oneOf(Object.keys(STEP_FROM));
-
 export const stepForm = form({
-  status: required(stepStatus),
+  status: required(oneOf(Object.keys(STEP_FROM))),
   ...answerFields,
-  declineReason: dependent(reason, ({ status }) =>
-    stepStatus.cast(status) === 'declined' ? requiredReason : noReason,
+  declineReason: reason.when('status', ([status]) =>
+    status === 'declined' ? requiredReason : noReason,
   ),
   photoIds: listOf(uuid(), PROOF_IDS_MAX),
 });
