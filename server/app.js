@@ -43,8 +43,6 @@ export async function buildApp({ database, config, clock = Date.now, readers }) 
     logger: config.logger,
     // A request's URL can hold an invite token.
     logController: new LogController({ disableRequestLogging: true }),
-    // A fault's log line names its route, so a request needs no logger of its own.
-    childLoggerFactory: (logger) => logger,
     trustProxy: config.trustProxy,
     bodyLimit: BODY_MAX_BYTES,
     // Closes a connection on which nothing moves; a slow upload still moves.

@@ -7,8 +7,6 @@ import { openPool } from './postgresPool.js';
 const CHANNEL = 'crew_wake';
 const GATHER_MS = 10;
 const RETRY_MS = 500;
-// A payload must stay under 8,000 bytes.
-const NAMES_A_PAYLOAD = 50;
 
 /**
  * Sends names after their commit, many in one statement. A NOTIFY inside each transaction would
@@ -21,9 +19,7 @@ function openSender(pool, senderId, closing) {
   async function sendUnsent() {
     const names = [...unsent];
     unsent.clear();
-    const payloads = [];
-    for (let at = 0; at < names.length; at += NAMES_A_PAYLOAD)
-      payloads.push([senderId, ...names.slice(at, at + NAMES_A_PAYLOAD)].join(' '));
+    const payloads = names.map((name) => `${senderId} ${name}`);
     try {
       const text = 'select pg_notify($1, payload) from unnest($2::text[]) payload';
       await pool.query({ text, values: [CHANNEL, payloads] });
@@ -84,8 +80,8 @@ export function shareWakeUps({ pool, databaseUrl, timeoutMs, onWake }) {
     closing: closer.signal,
     onConnected: () => onWake(),
     onPayload(payload) {
-      const [senderId, ...names] = payload.split(' ');
-      if (senderId !== ownId) names.forEach((name) => onWake(name));
+      const [senderId, name] = payload.split(' ');
+      if (senderId !== ownId) onWake(name);
     },
   });
 

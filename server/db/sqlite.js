@@ -6,7 +6,6 @@ import { queriesOver } from './queries.js';
 const CACHED_STATEMENTS = 500;
 // Every commit empties the readers' caches, so only the writer's is worth much memory.
 const CACHE_KIB = { writer: 48_000, reader: 8000 };
-const GROUP_WORTH_A_COMMIT = 64;
 const BUSY_RETRY_MS = 2;
 const LOG_KEPT_BYTES = 64 * 1024 * 1024;
 
@@ -127,17 +126,10 @@ export function openSqlite(file, timeoutMs, onWake) {
     woken.clear();
   }
 
-  /** Waits while each turn of the event loop brings more writes. A lone write waits for one turn. */
-  async function gather() {
-    for (let seen = 0; seen < waiting.length && seen < GROUP_WORTH_A_COMMIT;) {
-      seen = waiting.length;
-      await new Promise(setImmediate);
-    }
-  }
-
   async function commitWaiting() {
     while (waiting.length > 0) {
-      await gather();
+      // The requests that arrived in this turn of the event loop join the group.
+      await new Promise(setImmediate);
       const group = waiting;
       waiting = [];
       await commitGroup(group);

@@ -1,5 +1,5 @@
 // A company's lock, and the changes that have workers fetch whole lists again.
-import { findRows, prepared } from '../db/queries.js';
+import { findRows, prepared, rowsWhere } from '../db/queries.js';
 import { COLLECTIONS } from './collections.js';
 import { journalOf } from './journal.js';
 
@@ -16,13 +16,10 @@ export async function lockCompany(db, companyId, { shared } = {}) {
 }
 
 const lockMembership = prepared((db, by) =>
-  db
-    .selectFrom('memberships')
+  rowsWhere(db, 'memberships', { userId: by.userId, companyId: by.companyId, state: 'active' })
     .innerJoin('companies', 'companies.id', 'memberships.companyId')
     .select(['userId', 'companyId', 'maintenanceEnabled', 'timeZone', 'currency'])
-    .where('userId', '=', by.userId)
-    .where('companyId', '=', by.companyId)
-    .where('state', '=', 'active')
+
     .forUpdate('memberships'),
 );
 

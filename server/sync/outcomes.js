@@ -1,6 +1,6 @@
 // The first answer to each of her writes, kept so that sending it again changes nothing.
 import { hash } from 'node:crypto';
-import { prepared } from '../db/queries.js';
+import { prepared, rowsWhere } from '../db/queries.js';
 import { invalidField } from '../http/refusal.js';
 import { DAY, later } from '../time.js';
 
@@ -16,12 +16,13 @@ export function checkWriteId(id) {
 }
 
 // The column `mark` holds her cursor after the write.
-const find = prepared((db, by) =>
-  db
-    .selectFrom('outcomes')
-    .select(['fingerprint', 'status', 'body', 'mark as cursor'])
-    .where('userId', '=', by.userId)
-    .where('id', '=', by.id),
+const find = prepared((db, { userId, id }) =>
+  rowsWhere(db, 'outcomes', { userId, id }).select([
+    'fingerprint',
+    'status',
+    'body',
+    'mark as cursor',
+  ]),
 );
 
 const insert = prepared((db, { userId, id, fingerprint, status, body, cursor: mark, expiresAt }) =>

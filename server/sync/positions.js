@@ -1,6 +1,6 @@
 // A position counts the changes in one worker's feed. A cursor is a position with its stamp.
 import { cursorOf, positionOf } from '../../rules/feed.js';
-import { prepared } from '../db/queries.js';
+import { prepared, rowsWhere } from '../db/queries.js';
 
 const findEnd = prepared((db, by) =>
   db.selectFrom('users').select(['changeCount as position', 'stamp']).where('id', '=', by.userId),
@@ -13,11 +13,7 @@ export async function feedEndOf(db, userId) {
 }
 
 const stampAt = prepared((db, by) =>
-  db
-    .selectFrom('changes')
-    .select('stampBefore')
-    .where('userId', '=', by.userId)
-    .where('position', '=', by.next),
+  rowsWhere(db, 'changes', { userId: by.userId, position: by.next }).select('stampBefore'),
 );
 
 /**

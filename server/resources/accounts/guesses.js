@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
+import { findRows, whereMatching } from '../../db/queries.js';
 import { later, MINUTE } from '../../time.js';
 import { HASHES_AT_ONCE, passwordMatches } from './secrets.js';
 
@@ -11,19 +12,12 @@ const PER_ADDRESS = 100;
 const accountSubject = (userId) => `account ${userId}`;
 
 async function isAnyUsedUp(db, allowances, now) {
-  const counts = await db
-    .selectFrom('guesses')
-    .select(['subject', 'count'])
-    .where('subject', 'in', Object.keys(allowances))
-    .where('expiresAt', '>', now)
-    .execute();
-  return counts.some(({ subject, count }) => count >= allowances[subject]);
+  const counts = await findRows(db, 'guesses', { subject: Object.keys(allowances) });
+  return counts.some((it) => it.expiresAt > now && it.count >= allowances[it.subject]);
 }
 
 async function countWrongGuess(db, subject, now) {
-  await db
-    .deleteFrom('guesses')
-    .where('subject', '=', subject)
+  await whereMatching(db.deleteFrom('guesses'), { subject })
     .where('expiresAt', '<=', now)
     .execute();
   await db

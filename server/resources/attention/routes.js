@@ -44,10 +44,8 @@ async function pageOfRows(context) {
     .selectAll('causes')
     .select(['properties.name as propertyName', workerName('causes').as('workerName')]);
   const order = ['rank', 'at', 'recordId', 'cause', 'userId'];
-  return paged(
-    order.reduce((sorted, column) => sorted.orderBy(`causes.${column}`), rows),
-    query,
-  );
+  const sorted = order.reduce((all, column) => all.orderBy(`causes.${column}`), rows);
+  return paged(sorted, query);
 }
 
 async function needingAttention(context) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { field, form, invalid, required, text } from '../../../rules/fields.js';
 import { digest, newToken } from '../accounts/secrets.js';
-import { prepared } from '../../db/queries.js';
+import { rowsWhere } from '../../db/queries.js';
 import { valid } from '../../http/refusal.js';
 
 /** Intl gives the zone's own spelling, in whatever letter case it was typed. */
@@ -85,10 +85,7 @@ export async function replaceOfficeKey(db, id) {
 export const allCompanies = (db) =>
   db.selectFrom('companies').select(['id', 'name', 'timeZone', 'currency', 'locale', 'logoId']);
 
-const byKey = prepared((db, by) =>
-  db
-    .selectFrom('companies')
+export const companyOfKey = (db, key) =>
+  rowsWhere(db, 'companies', { keyHash: digest(key) })
     .select(['id as companyId', 'timeZone', 'currency'])
-    .where('keyHash', '=', by.hash),
-);
-export const companyOfKey = async (db, key) => (await byKey(db, { hash: digest(key) }))[0];
+    .executeTakeFirst();

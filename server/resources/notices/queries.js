@@ -1,7 +1,7 @@
 // A notice stores only the offer that she knew. What it says follows from that and from its job.
 import { JOB_STATUSES, JOB_TYPES } from '../../../rules/jobs.js';
 import { describeNotice } from '../../../rules/notices.js';
-import { groupedBy } from '../../db/queries.js';
+import { findRows, groupedBy, rowsWhere } from '../../db/queries.js';
 import {
   boolean,
   choice,
@@ -91,12 +91,9 @@ export const NOTICES = {
   present: presentNotices,
 };
 
-const noticesOfJobs = (db, jobIds) =>
-  db.selectFrom('notices').selectAll().where('jobId', 'in', jobIds);
-
 /** The notices of these jobs, as a function from a job's id and a worker's to the notice's kind. */
 export async function noticeKindsOf(db, jobIds) {
-  const notices = await presentNotices({ db }, await noticesOfJobs(db, jobIds).execute());
+  const notices = await presentNotices({ db }, await findRows(db, 'notices', { jobId: jobIds }));
   return (jobId, userId) => notices.find((it) => it.jobId === jobId && it.userId === userId)?.kind;
 }
 
@@ -111,7 +108,8 @@ export const noticeStateShape = record({
 
 /** Each worker's latest notice about a job, for the office. */
 export async function noticesAbout(context, jobId) {
-  const rows = await noticesOfJobs(context.db, [jobId])
+  const rows = await rowsWhere(context.db, 'notices', { jobId })
+    .selectAll()
     .select(workerName('notices').as('workerName'))
     .select(isOnPhone('notices', 'notices.userId').as('delivered'))
     .orderBy('updatedAt')

@@ -13,8 +13,7 @@ const EVENTS = { open: 'ticket_opened', done: 'ticket_done' };
 /** With her comment, and not the whole timeline, whose copies would grow with its square. */
 function tellOfficeOf(context, ticket, { status, text }) {
   const { timeline, comments, ...rest } = shaped(ticketShape, ticket);
-  const record = { ...rest, text };
-  return tellOffice(context, EVENTS[status] ?? 'ticket_commented', record);
+  return tellOffice(context, EVENTS[status] ?? 'ticket_commented', { ...rest, text });
 }
 
 /**

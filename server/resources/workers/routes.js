@@ -70,13 +70,10 @@ export const office = [
     summary: 'List the workers',
     query: form({ email: email(), ...pageFields }),
     reply: list(workerShape),
-    handle: ({ db, companyId, query }) =>
-      paged(
-        whereGiven(crewOf(db, companyId), { email: query.email })
-          .orderBy('displayName')
-          .orderBy('email'),
-        query,
-      ),
+    handle({ db, companyId, query }) {
+      const crew = whereGiven(crewOf(db, companyId), { email: query.email });
+      return paged(crew.orderBy('displayName').orderBy('email'), query);
+    },
   },
   {
     method: 'PATCH',
