@@ -17,6 +17,7 @@ import { RESTORED_JOBS_MAX, RESTORED_LISTS } from '../../../rules/restores.js';
 import { found } from '../../http/refusal.js';
 import { record, shapeOf, string } from '../../http/shapes.js';
 import { tellOffice } from '../../sync/officeEvents.js';
+import { updateRows } from '../../sync/rows.js';
 
 /** A field that holds an object with these fields. */
 function nested(fields) {
@@ -78,15 +79,12 @@ export const office = [
     path: '/office/restore-reports/:id/acknowledge',
     summary: 'Take a phone’s report of a restore off the attention list',
     reply: record({ id: string }),
-    handle: async ({ db, companyId, params, now }) =>
-      found(
-        await db
-          .updateTable('restore_reports')
-          .set({ acknowledgedAt: now })
-          .where('id', '=', params.id)
-          .where('companyId', '=', companyId)
-          .returning('id')
-          .executeTakeFirst(),
-      ),
+    async handle(context) {
+      const { companyId, params, now } = context;
+      const where = { id: params.id, companyId };
+      return found(
+        (await updateRows(context, 'restore_reports', where, { acknowledgedAt: now }))[0],
+      );
+    },
   },
 ];
