@@ -31,25 +31,35 @@ export function checking(tx, check) {
   return Object.assign(queries, { lock: tx.lock, wake: tx.wake, unchecked: tx });
 }
 
+/** Stands for a value, or for one item of a list, while a query is built. */
 class Slot {
-  constructor(name) {
-    this.name = name;
+  constructor(name, at) {
+    this.valueIn = (values) => (at === undefined ? values[name] : values[name][at]);
   }
 }
-const SLOTS = new Proxy({}, { get: (_, name) => sql.val(new Slot(name)) });
+
+const slotFor = (name, value) =>
+  Array.isArray(value)
+    ? value.map((_, at) => sql.val(new Slot(name, at)))
+    : sql.val(new Slot(name));
 
 /**
- * A query that is built and compiled once per dialect, for the paths that every request takes.
- * `build` reads its arguments from the second parameter; the result takes their values and gives
- * the rows.
+ * A query that is not built and compiled anew on each call, for the paths that requests take most.
+ * The result takes values and gives the rows. `build` gets a stand-in for each value that is not
+ * undefined, and runs again only for another dialect, set of values, or length of a list.
  */
 export function prepared(build) {
   const compiled = new Map();
   return async (db, values) => {
-    const { Compiler } = db.dialect;
-    if (!compiled.has(Compiler)) compiled.set(Compiler, build(db, SLOTS).compile());
-    const { sql: text, parameters } = compiled.get(Compiler);
-    const filled = parameters.map((one) => (one instanceof Slot ? values[one.name] : one));
+    const given = Object.entries(values).filter(([, value]) => value !== undefined);
+    const form = given.map(([name, it]) => (Array.isArray(it) ? `${name} ${it.length}` : name));
+    const key = `${db.dialect.Adapter.name} ${form}`;
+    if (!compiled.has(key)) {
+      const slots = given.map(([name, value]) => [name, slotFor(name, value)]);
+      compiled.set(key, build(db, Object.fromEntries(slots)).compile());
+    }
+    const { sql: text, parameters } = compiled.get(key);
+    const filled = parameters.map((one) => (one instanceof Slot ? one.valueIn(values) : one));
     return (await db.runCompiled({ sql: text, parameters: filled, hot: true })).rows;
   };
 }

@@ -8,7 +8,6 @@ import { prepared, whereGiven } from '../db/queries.js';
 import { checkRange, pageAskedFor, paged, pageFields } from '../http/lists.js';
 import { found } from '../http/refusal.js';
 import { extended, list as listShape } from '../http/shapes.js';
-import { memoized } from '../memoized.js';
 import { COLLECTIONS, visibleRows } from '../sync/collections.js';
 
 export const NEWEST_FIRST = [['createdAt', 'desc'], 'id'];
@@ -75,20 +74,13 @@ const pageRoute = (list, path, { summary, query }, readPage) => ({
  * any other field of it must equal the column of that name.
  */
 export function listRoute(list, route) {
-  const statementFor = memoized((filters) =>
-    prepared((db, by) => {
-      const { from, to, ticketsFrom, ...equal } = Object.fromEntries(
-        filters.map((it) => [it, by[it]]),
-      );
-      const member = { db, userId: by.userId, companyId: by.companyId };
-      const rows = workerRows(member, list, { from, to, ticketsFrom, equal });
-      return inOrder(list, rows).limit(by.limit).offset(by.offset);
-    }),
-  );
-  function readPage({ db, userId, companyId, query }) {
-    const given = Object.keys(route.query ?? {}).filter((name) => query[name] != null);
-    return statementFor(given)(db, { ...query, ...pageAskedFor(query), userId, companyId });
-  }
+  const statement = prepared((db, { userId, companyId, limit, offset, ...filters }) => {
+    const { from, to, ticketsFrom, ...equal } = filters;
+    const rows = workerRows({ db, userId, companyId }, list, { from, to, ticketsFrom, equal });
+    return inOrder(list, rows).limit(limit).offset(offset);
+  });
+  const readPage = ({ db, userId, companyId, query }) =>
+    statement(db, { ...query, ...pageAskedFor(query), userId, companyId });
   return { list, ...pageRoute(list, pathOf(list), route, readPage) };
 }
 

@@ -1,8 +1,6 @@
 import { prepared } from '../db/queries.js';
 
-const addEvent = prepared((db, { companyId, userId, kind, jobId, record, refusal, at }) =>
-  db.insertInto('office_events').values({ companyId, userId, kind, jobId, record, refusal, at }),
-);
+const addEvent = prepared((db, event) => db.insertInto('office_events').values(event));
 
 /**
  * Tells the office what a worker did, if her write commits. `record` is what she made or changed, as

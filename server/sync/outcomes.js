@@ -25,8 +25,8 @@ const find = prepared((db, { userId, id }) =>
   ]),
 );
 
-const insert = prepared((db, { userId, id, fingerprint, status, body, cursor: mark, expiresAt }) =>
-  db.insertInto('outcomes').values({ userId, id, fingerprint, status, body, mark, expiresAt }),
+const insert = prepared((db, { cursor, ...row }) =>
+  db.insertInto('outcomes').values({ ...row, mark: cursor }),
 );
 
 export const findOutcome = async (db, userId, id) =>

@@ -19,12 +19,7 @@ const raise = prepared((db, { userId, count, stamp }) =>
     .returning(['changeCount', 'stampBefore']),
 );
 
-const addRow = prepared((db, row) => {
-  const { userId, position, stampBefore, companyId, collection, recordId, expiresAt } = row;
-  const { kind, title, day, opens } = row;
-  const change = { userId, position, stampBefore, companyId, collection, recordId, expiresAt };
-  return db.insertInto('changes').values({ ...change, kind, title, day, opens });
-});
+const addRow = prepared((db, { isInReply, ...row }) => db.insertInto('changes').values(row));
 
 /** Each worker's changes, with each record once unless it has several messages. */
 function byWorker(changes) {
@@ -52,10 +47,9 @@ async function append(db, userId, changes, expiresAt) {
   const stamp = randomInt(36 ** 6).toString(36);
   const [user] = await raise(db, { userId, count: changes.length, stamp });
   const rows = changes.map(({ message, ...change }, at) => {
-    const { kind = null, title = null, day = null, opens = null } = message ?? {};
     const position = user.changeCount - changes.length + at + 1;
     const stampBefore = at === 0 ? user.stampBefore : stamp;
-    return { ...change, position, stampBefore, expiresAt, kind, title, day, opens };
+    return { ...change, position, stampBefore, expiresAt, ...message };
   });
   await Promise.all(rows.flatMap((row) => [addRow(db, row), awaitDelivery(db, row)]));
   await db.wake(userId);
