@@ -1,3 +1,4 @@
+import buildSerializer from 'fast-json-stringify';
 import { OLDEST_PROTOCOL, OWN_REPLY_HEADER, PROTOCOL_HEADER } from '../../rules/protocol.js';
 import { asRefusal, Refusal } from './refusal.js';
 import { JSON_TYPE } from './routes.js';
@@ -21,6 +22,12 @@ export function sendError(error, request, reply) {
   return reply.code(status).headers(ownHeaders(request)).type(JSON_TYPE).send(JSON.stringify(body));
 }
 
+const serializers = new WeakMap();
+
+/** Built at its first use. Most are never needed, since reads and refusals are sent as ready JSON. */
+const serializerOf = (shape) =>
+  serializers.get(shape) ?? serializers.set(shape, buildSerializer(shape)).get(shape);
+
 /** What every route shares: our reply marker, coded errors, and a body parser that never refuses. */
 export function installPlumbing(app) {
   app.decorateRequest('caller', null);
@@ -37,6 +44,11 @@ export function installPlumbing(app) {
 
   // The yup forms check input, after the session, the membership and the write's id.
   app.setValidatorCompiler(() => () => true);
+  app.setSerializerCompiler(
+    ({ schema }) =>
+      (data) =>
+        serializerOf(schema)(data),
+  );
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (request, bytes, done) => {
     let body;
