@@ -11,7 +11,10 @@ if (existsSync('/dev/shm')) process.env.TMPDIR = '/dev/shm';
 // A run makes much garbage that dies young.
 const resourceLimits = { maxYoungGenerationSizeMb: 192 };
 
+const PROGRESS_EVERY_RUNS = 250;
+
 const totals = {};
+let passed = 0;
 
 async function playShares() {
   const thread = new Worker(new URL('thread.js', import.meta.url), { resourceLimits });
@@ -26,6 +29,10 @@ async function playShares() {
       console.error(
         `${failure}\nTo see it again: SEED=${share.seed} RUNS=${share.runs} npm run simulate\n`,
       );
+    } else {
+      passed += share.runs;
+      if (passed % PROGRESS_EVERY_RUNS < share.runs && passed < runs)
+        console.log(`${passed} of ${runs} runs passed, after ${Math.round(process.uptime())} s`);
     }
   }
   await thread.terminate();

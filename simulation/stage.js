@@ -2,6 +2,7 @@ import { digest } from '../server/resources/accounts/secrets.js';
 import { addCompany } from '../server/resources/companies/queries.js';
 import { staffOffice, TEST_COMPANY } from '../server/test/support/company.js';
 import { createCaller } from '../server/client/caller.js';
+import { prepared } from '../server/db/queries.js';
 import { deleteExpired } from '../server/db/expiry.js';
 import { signIn } from '../server/client/worker.js';
 import { onPostgres } from '../server/test/support/database.js';
@@ -13,6 +14,22 @@ const START = Date.parse('2030-01-29T11:00:00Z');
 
 const asReply = ({ status, headers, bytes }) => ({ status, headers, data: String(bytes) });
 
+const feedOfSession = prepared((db, { hash }) =>
+  db
+    .selectFrom('changes')
+    .innerJoin('sessions', 'sessions.userId', 'changes.userId')
+    .select(['recordId', 'position'])
+    .where('hash', '=', hash)
+    .orderBy('position'),
+);
+
+/** The server pauses in real time after each slice. An aborted signal ends that pause, and it starts again. */
+const deleteAllExpired = (database, now) =>
+  deleteExpired(database, now, AbortSignal.abort()).catch((error) => {
+    if (error.name !== 'AbortError') throw error;
+    return deleteAllExpired(database, now);
+  });
+
 /**
  * One run's clock, and its way to the server. `onWrite` sees each write that arrives, with its reply
  * and the rows that its sender's feed gained.
@@ -23,15 +40,11 @@ export function createStage(realServer, onWrite) {
 
   async function watched(request, send) {
     if (!onWrite) return asReply(await send());
-    const sendersFeed = realServer.database.read
-      .selectFrom('changes')
-      .innerJoin('sessions', 'sessions.userId', 'changes.userId')
-      .select(['recordId', 'position'])
-      .where('hash', '=', digest(request.headers.Authorization.split(' ')[1]))
-      .orderBy('position');
-    const { length } = await sendersFeed.execute();
+    const hash = digest(request.headers.Authorization.split(' ')[1]);
+    const sendersFeed = () => feedOfSession(realServer.database.read, { hash });
+    const { length } = await sendersFeed();
     const reply = asReply(await send());
-    onWrite(request, reply, (await sendersFeed.execute()).slice(length));
+    onWrite(request, reply, (await sendersFeed()).slice(length));
     return reply;
   }
 
@@ -77,7 +90,7 @@ export function createStage(realServer, onWrite) {
       realServer.database.write((db) =>
         db.deleteFrom('sessions').where('userId', '=', id).execute(),
       ),
-    tidyServer: () => deleteExpired(realServer.database, new Date(timeline.now()).toISOString()),
+    tidyServer: () => deleteAllExpired(realServer.database, new Date(timeline.now()).toISOString()),
     async restartServer() {
       cutConnections();
       await realServer.restart();
