@@ -112,6 +112,11 @@ export const OPENINGS = {
     move('canMakeIt'),
   ),
   'a restore loses her Accept and the cancel': steps(backUp, accept, move('cancel'), restore),
+  'a restore loses the cancel of a job whose Accept is still waiting': [
+    [backUp, move('proxy', { rule: 'noWrites' }), accept, wait(8000)],
+    [move('cancel'), wait(8000), restore, wait(8000)],
+    [calm, move('noAnswerTaken')],
+  ],
   'a restore loses a Decline, a new offer and its Accept': steps(
     backUp,
     decline,

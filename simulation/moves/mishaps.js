@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { HOUR } from '../../server/test/support/company.js';
 import { settle } from '../checks/verdict.js';
+import { tookEffect } from '../model.js';
 import { FAULTS, PROXIES } from '../network.js';
 import { phone } from './choices.js';
 
@@ -72,6 +73,15 @@ export const MISHAPS = {
         'an answer was held up',
         device.items(),
       ),
+  ],
+  // Never drawn. An opening uses it to hold that the office took none of this phone's answers.
+  noAnswerTaken: [
+    0,
+    { phone },
+    ({ check, answers, model }, device) => {
+      for (const tap of answers.taps.filter(({ phoneName }) => phoneName === device.name))
+        check(!tookEffect(model.outcomeOf(tap)), 'a restore revived a voided answer', tap);
+    },
   ],
   badUpload: [
     2,
