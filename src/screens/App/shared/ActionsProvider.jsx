@@ -1,10 +1,12 @@
-import { useMemo } from 'react';
-import JobDialog from '../../../components/organisms/JobDialog';
-import OutboxDialog from '../../../components/organisms/OutboxDialog';
+import { createElement, useMemo } from 'react';
 import { ActionsContext } from '../../../core/ActionsContext';
 import useJobActions from '../../../hooks/useJobActions';
 import useOutboxActions from '../../../hooks/useOutboxActions';
 import InCompany from './InCompany';
+
+// Loaded with the first dialog, since the form libraries would slow start-up.
+const jobDialogType = () => require('../../../components/organisms/JobDialog').default;
+const outboxDialogType = () => require('../../../components/organisms/OutboxDialog').default;
 
 /** Gives every screen her actions. Their dialogs are drawn here, so that a card can go without taking her text. */
 export default function ActionsProvider({ children }) {
@@ -16,12 +18,12 @@ export default function ActionsProvider({ children }) {
       {children}
       {jobDialog && (
         <InCompany of={jobDialog.job}>
-          <JobDialog {...jobDialog} />
+          {createElement(jobDialogType(), jobDialog)}
         </InCompany>
       )}
       {outboxDialog && (
         <InCompany of={outboxDialog.losses?.entries[0] ?? {}}>
-          <OutboxDialog {...outboxDialog} />
+          {createElement(outboxDialogType(), outboxDialog)}
         </InCompany>
       )}
     </ActionsContext>
