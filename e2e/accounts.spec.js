@@ -1,6 +1,6 @@
 import { appIn } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
-import { look } from './support/look.js';
+import { look } from './support/inspection.js';
 import { openTab, testOnJob, write } from './support/working.js';
 
 test('an invited worker who opens the app first is pointed to her link', async ({

@@ -2,7 +2,7 @@ import { shiftDay } from '../rules/days.js';
 import { HOUR, JPEG } from '../server/test/support/company.js';
 import { appIn } from './support/app.js';
 import { expect, officeSees, test } from './support/fixtures.js';
-import { look } from './support/look.js';
+import { look } from './support/inspection.js';
 import { inMonth, openTab } from './support/working.js';
 
 /** This time of day, which is about noon for the company, on another day. */

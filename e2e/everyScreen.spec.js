@@ -1,13 +1,10 @@
 // Visits every screen on the demo's data, and leaves a picture of each in test-results/.
 import { officeCaller } from '../server/client/caller.js';
 import { overNetwork } from '../server/client/transport.js';
-import { readConfig } from '../server/config.js';
 import { DEMO_PASSWORD, DEMO_WORKERS, seedDemo } from '../server/demo/seed.js';
 import { middayZone } from '../server/test/support/company.js';
-import { scratchSettings } from '../server/test/support/database.js';
-import { spawnServer } from '../server/test/support/process.js';
 import { appIn } from './support/app.js';
-import { expect, inBothLanguages, test } from './support/fixtures.js';
+import { expect, test, withServer } from './support/fixtures.js';
 import { faultsOf } from './support/inspection.js';
 
 const account = (who) => ({ ...DEMO_WORKERS[who], password: DEMO_PASSWORD });
@@ -149,36 +146,33 @@ async function otherTabs({ app, page, look }) {
   await look('ticket');
 }
 
-const PHONES = [
-  { name: '360 wide', viewport: { width: 360, height: 640 }, textScale: 1 },
-  { name: '320 wide with large text', viewport: { width: 320, height: 568 }, textScale: 1.5 },
-];
+const USUAL = { viewport: { width: 360, height: 640 }, textScale: 1 };
+const CRAMPED = { viewport: { width: 320, height: 568 }, textScale: 1.5 };
 
-inBothLanguages(() => {
-  for (const { name, viewport, textScale } of PHONES) {
-    test(`every screen is accessible and whole, ${name}`, async ({ page, locale }, testInfo) => {
-      test.slow();
-      const { env, remove } = await scratchSettings();
-      const officeKey = await seedDemo(readConfig(env), middayZone());
-      const server = await spawnServer(env);
-      await page.setViewportSize(viewport);
-      const faults = [];
-      let count = 0;
-      async function look(screen, target = page) {
-        await expect(target.getByRole('progressbar').filter({ visible: true })).toHaveCount(0);
-        faults.push(...(await faultsOf(target, textScale)).map((fault) => `${screen}: ${fault}`));
-        await target.screenshot({
-          path: testInfo.outputPath(`${(count += 1) + 10}-${screen}.png`),
+for (const locale of ['en-US', 'pt-BR']) {
+  for (const { viewport, textScale } of [USUAL, CRAMPED]) {
+    test.describe(`${locale}, ${viewport.width} wide, text at ${textScale}`, () => {
+      test.use({ locale, viewport });
+
+      test('every screen is accessible and whole', async ({ page }, testInfo) => {
+        test.slow();
+        const faults = [];
+        let count = 0;
+        async function look(screen, target = page) {
+          await expect(target.getByRole('progressbar').filter({ visible: true })).toHaveCount(0);
+          faults.push(...(await faultsOf(target, textScale)).map((fault) => `${screen}: ${fault}`));
+          await target.screenshot({
+            path: testInfo.outputPath(`${(count += 1) + 10}-${screen}.png`),
+          });
+        }
+        const prepare = (config) => seedDemo(config, middayZone());
+        await withServer({ prepare }, async ({ url, prepared: officeKey }) => {
+          const office = officeCaller(overNetwork(url), officeKey);
+          const tour = { page, office, look, app: appIn(page, url, locale.slice(0, 2)) };
+          for (const part of [beforeSignIn, answering, working, otherTabs]) await part(tour);
         });
-      }
-      const office = officeCaller(overNetwork(server.url), officeKey);
-      const tour = { page, office, look, app: appIn(page, server.url, locale.slice(0, 2)) };
-      try {
-        for (const part of [beforeSignIn, answering, working, otherTabs]) await part(tour);
-      } finally {
-        await server.stop().then(remove);
-      }
-      expect(faults).toEqual([]);
+        expect(faults).toEqual([]);
+      });
     });
   }
-});
+}

@@ -1,6 +1,6 @@
 import { HOUR } from '../server/test/support/company.js';
 import { expect, SLOW_LINK, test } from './support/fixtures.js';
-import { look } from './support/look.js';
+import { look } from './support/inspection.js';
 import {
   drawnSize,
   openOutbox,

@@ -1,7 +1,7 @@
 // Tickets, extras and invoices.
 import { HOUR, JPEG } from '../server/test/support/company.js';
 import { expect, test } from './support/fixtures.js';
-import { look } from './support/look.js';
+import { look } from './support/inspection.js';
 import { openStartedJob, openTab } from './support/working.js';
 
 const openTicket = (worker, propertyId, title) =>

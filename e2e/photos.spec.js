@@ -1,7 +1,7 @@
 import { JPEG } from '../server/test/support/company.js';
 import { answering, expect, officeSees, test } from './support/fixtures.js';
 import { keptPictures } from './support/keptPictures.js';
-import { look } from './support/look.js';
+import { look } from './support/inspection.js';
 import {
   drawnSize,
   isUpload,

@@ -1,6 +1,6 @@
 import { HOUR, JPEG } from '../server/test/support/company.js';
 import { expect, officeSees, test } from './support/fixtures.js';
-import { look } from './support/look.js';
+import { look } from './support/inspection.js';
 import {
   isUpload,
   openOutbox,

@@ -7,7 +7,7 @@ const onPath = (name) =>
     .find(existsSync);
 
 export const LAUNCH_OPTIONS = {
-  executablePath: process.env.CHROMIUM ?? onPath('chromium'),
+  executablePath: process.env.CHROMIUM ?? onPath('chromium-headless-shell') ?? onPath('chromium'),
   args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream', '--disable-quic'],
 };
 

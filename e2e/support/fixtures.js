@@ -1,33 +1,46 @@
 import { test as base, expect } from '@playwright/test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { overNetwork } from '../../server/client/transport.js';
-import { middayZone, staffOffice } from '../../server/test/support/company.js';
+import { readConfig } from '../../server/config.js';
+import { addCompany } from '../../server/resources/companies/queries.js';
+import { startServer } from '../../server/start.js';
+import {
+  CHEAP_PASSWORDS,
+  middayZone,
+  staffOffice,
+  TEST_COMPANY,
+} from '../../server/test/support/company.js';
 import { scratchSettings } from '../../server/test/support/database.js';
-import { addCompanyByCli, spawnServer } from '../../server/test/support/process.js';
 import { appIn, isApi } from './app.js';
 
 export { expect };
 
 export const SLOW_LINK = { latency: 400 };
 
+/** Runs `work` with a real server of its own. `prepare(config)` may fill it first. */
+export async function withServer({ prepare, ...tuning }, work) {
+  const { env, remove } = await scratchSettings();
+  const config = { ...readConfig(env), passwordCost: CHEAP_PASSWORDS, ...tuning };
+  const prepared = await prepare?.(config);
+  const server = await startServer(config);
+  try {
+    await work({ ...server, prepared });
+  } finally {
+    await server.stop().then(remove);
+  }
+}
+
+export async function addOffice({ database, url }, details) {
+  const company = { ...TEST_COMPANY, timeZone: middayZone(), ...details };
+  return staffOffice(overNetwork(url), await database.write((db) => addCompany(db, company)));
+}
+
 export const test = base.extend({
   timezoneId: middayZone(),
   /** Milliseconds that each request of the app takes to reach the server. */
   latency: [0, { option: true }],
-  server: [
-    async ({}, provide) => {
-      const { env, remove } = await scratchSettings();
-      const server = await spawnServer(env);
-      await provide({ ...server, env });
-      await server.stop().then(remove);
-    },
-    { scope: 'worker' },
-  ],
-  addCompany: ({ server }, provide) =>
-    provide(async (details) => {
-      const keys = await addCompanyByCli(server.env, { timeZone: middayZone(), ...details });
-      return staffOffice(overNetwork(server.url), keys);
-    }),
+  server: [({}, provide) => withServer({}, provide), { scope: 'worker' }],
+  addCompany: ({ server }, provide) => provide((details) => addOffice(server, details)),
   office: async ({ addCompany }, provide) => provide(await addCompany()),
   worker: async ({ office }, provide) => provide(await office.hire()),
   async app({ page, server, locale, latency }, provide) {
@@ -39,15 +52,6 @@ export const test = base.extend({
     expect(crashes).toEqual([]);
   },
 });
-
-export function inBothLanguages(defineTests) {
-  for (const locale of ['en-US', 'pt-BR']) {
-    test.describe(locale, () => {
-      test.use({ locale });
-      defineTests();
-    });
-  }
-}
 
 /** Answers a request as our own server would. */
 export const answering = (status, json) => (route) =>

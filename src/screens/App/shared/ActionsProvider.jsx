@@ -17,9 +17,7 @@ export default function ActionsProvider({ children }) {
     <ActionsContext value={actions}>
       {children}
       {jobDialog && (
-        <InCompany of={jobDialog.job}>
-          {createElement(jobDialogType(), jobDialog)}
-        </InCompany>
+        <InCompany of={jobDialog.job}>{createElement(jobDialogType(), jobDialog)}</InCompany>
       )}
       {outboxDialog && (
         <InCompany of={outboxDialog.losses?.entries[0] ?? {}}>
