@@ -24,7 +24,6 @@ async function playShares() {
     const [{ fates = {}, failure }] = await once(thread, 'message');
     for (const [fate, count] of Object.entries(fates)) totals[fate] = (totals[fate] ?? 0) + count;
     if (failure) {
-      shares.length = 0;
       process.exitCode = 1;
       console.error(
         `${failure}\nTo see it again: SEED=${share.seed} RUNS=${share.runs} npm run simulate\n`,
@@ -41,7 +40,9 @@ async function playShares() {
 await Promise.all(
   Array.from({ length: Math.min(availableParallelism(), shares.length) }, playShares),
 );
-if (!process.exitCode) {
+if (process.exitCode) {
+  console.error(`Only ${passed} of ${runs} runs passed from seed ${seed}.`);
+} else {
   console.log(`${runs} runs passed from seed ${seed}. What became of the answers:`);
   console.table(totals);
 }
