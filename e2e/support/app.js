@@ -41,7 +41,11 @@ export function appIn(page, url, language = 'en') {
     openToAnswer: () =>
       page.getByRole('button', { name: new RegExp(`^${t('toAnswer.title')}`) }).click(),
     open: () => page.goto(url),
-    setOffline: (offline) => page.context().setOffline(offline),
+    async setOffline(offline) {
+      await page.context().setOffline(offline);
+      // A real browser sends this event too, and the headless shell does not.
+      await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
+    },
 
     async centreOf(control) {
       const { x, y, width, height } = await control.boundingBox();
