@@ -47,8 +47,8 @@ function offerHeadline(known, job, refused) {
 
 /** What the office did, if it did anything that she does not know of. */
 function officeHeadline({ known, job, refused }) {
-  if (job === undefined || refused?.code === 'not_found') return OFFICE_REFUSALS[refused?.code];
-  if (job === null) return 'reassigned';
+  if (job === undefined) return OFFICE_REFUSALS[refused?.code];
+  if (job === null) return refused?.code === 'not_found' ? undefined : 'reassigned';
   if (job.status === 'pending') return offerHeadline(known, job, refused);
   if (job.status === 'cancelled') return known?.status === 'cancelled' ? undefined : 'cancelled';
   if (job.completedBy === 'office' && known?.status !== 'completed') return 'completed';

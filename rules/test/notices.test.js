@@ -87,6 +87,11 @@ const CASES = {
     refusedWith('reason_too_short'),
   ],
   'a job that the office does not know': [null, 'undelivered refused', refusedWith('not_found')],
+  'a job that the office did not know, then gave her and cancelled': [
+    { status: 'cancelled' },
+    'cancelled refused',
+    refusedWith('not_found'),
+  ],
   'a restore that lost her Accept and a raise': [
     { status: 'pending', payCents: 50 },
     'restored status pay answerAgain',
