@@ -48,7 +48,10 @@ function knownTo(model, job, userId, tap) {
 function checkNotice({ model, check, restores }, { job, phone, tap, notice }) {
   const userId = phone.state.user.id;
   const known = knownTo(model, job, userId, tap);
-  const news = known && newsOf(known, job, userId);
+  // A restore lost the offer that made it hers, so no word may say that the office took it from her.
+  const isUnknownToOffice =
+    tap?.told === 'not_found' && job.assignee !== userId && !job.known.has(userId);
+  const news = known && !isUnknownToOffice ? newsOf(known, job, userId) : undefined;
   const words = notice && noticeWords(notice, PLAIN);
   const said = words ? [words.headline, ...words.lines] : [];
   const detail = { said, news, known, tap };
@@ -61,7 +64,7 @@ function checkNotice({ model, check, restores }, { job, phone, tap, notice }) {
   const isLost = known && !job.offers.some(({ id }) => id === known.offer.id);
   if (notice?.kind === 'restored')
     return check(tap && restores.hasHappened(), 'a notice blamed a restore for nothing', detail);
-  if (isLost && !isOver)
+  if (isLost && !isOver && !isUnknownToOffice)
     return check(
       restores.mayGoUnnoticed(phone, known.offer.at),
       'a notice blamed the office for a restore',
