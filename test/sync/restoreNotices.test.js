@@ -79,6 +79,26 @@ test('an Accept still on its way that nothing has voided arrives after a restore
   assert.equal((await office.job(job)).status, 'accepted');
 });
 
+test('an Accept stays void if only the refusal of her Start told of the cancel, and her session then ends', async () => {
+  const built = await backedUp();
+  const { phone, office, worker, job, shown, tap, accept, restore, wait, services } = built;
+  await accept();
+  services().sleep();
+  await office.cancel(job);
+  phone.network.faults.feed.push(...Array(20).fill('lostRequest'));
+  await tap(shown(), 'in_progress');
+  await wait(1000);
+  assert.equal(shown().status, 'cancelled');
+  await restore();
+  await built.expireSessions(worker);
+  phone.network.faults.feed.length = 0;
+  services().wake();
+  await wait(HOUR);
+  await built.signIn(phone, worker);
+  await wait(HOUR);
+  assert.equal((await office.job(job)).status, 'pending');
+});
+
 test('a job that was moved does not come back accepted for its old day', async () => {
   const { office, job, accept, restore, told } = await backedUp();
   await accept();

@@ -34,11 +34,13 @@ export function createSentSteps({ record, makingRoom, cache }) {
   return {
     load: async () => (copies = (await record.load()) ?? []),
 
+    /** A refusal among the same outcomes can show that an earlier step is void, so those copies go too. */
     async keep(items, serverTime) {
       const fresh = items
         .filter(({ id, kind }) => KINDS[kind].stillHolds && !copies.some((it) => it.id === id))
         .map((item) => ({ ...copyOf(item), sentAt: serverTime }));
-      if (fresh.length > 0) await save([...recent(serverTime), ...fresh].filter(stillHolds));
+      if (fresh.length > 0 || !copies.every(stillHolds))
+        await save([...recent(serverTime), ...fresh].filter(stillHolds));
     },
 
     async dropVoided() {
