@@ -88,17 +88,26 @@ export async function launch() {
   const { stop } = running;
   running.stop = () => Promise.all([screen.unmount(), stop()]);
 
+  // A list draws only its first rows until the system has measured it.
+  function measureLists() {
+    const layout = { x: 0, y: 0, width: 360, height: 640 };
+    for (const list of screen.UNSAFE_queryAllByType('RCTScrollView')) {
+      list.props.onLayout?.({ nativeEvent: { layout } });
+      list.props.onContentSizeChange?.(layout.width, layout.height);
+    }
+  }
   // The library's own error prints the whole tree, at every try.
   const find = (query, name, group) =>
     eventually(() => {
       const scope = group ? screen.queryByLabelText(group) : screen.UNSAFE_root;
       const found = scope && query(within(scope));
       if (found) return found;
+      measureLists();
       const shown = textsOf(screen.toJSON()).join(' | ');
       throw new Error(`No ${name} in ${group ?? 'the app'}, which shows: ${shown}`);
     });
   const press = (role) => async (name, group) => {
-    // A control that has just moved takes no tap for a moment.
+    // After a tap, the spot around it takes no other for a moment.
     const takesTaps = (node) => !node || (!ignoresTaps(node.props) && takesTaps(node.parent));
     const control = () =>
       find((it) => [it.queryByRole(role, { name, disabled: false })].find(takesTaps), name, group);
