@@ -1,6 +1,5 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { createElement } from 'react';
 import { PaperProvider, ThemeProvider } from 'react-native-paper';
 import CompanyProvider from '../components/atoms/CompanyProvider';
 import ListState from '../components/molecules/ListState';
@@ -12,15 +11,15 @@ import { usePictureStore, useStartUp } from '../hooks/useAccount';
 import { useActiveMembership } from '../hooks/useCompanies';
 import { openLink, useMessagesOf } from '../hooks/useRecordLinks';
 import useLoaded from '../hooks/view/useLoaded';
-import { cannotStart, signIn } from '../screens/Auth';
+import { CannotStartScreen, SignInScreen } from '../screens/Auth';
 
 // In a browser this is a second script, which arrives while she signs in.
 const loadSignedInScreens = () => import('./SignedInScreens');
 
 function screenFor({ phase, user, retry }, membership, { Component: SignedInScreens, loadAgain }) {
   if (phase === 'starting') return null;
-  if (phase !== 'ready') return createElement(cannotStart(), { reason: phase, onRetry: retry });
-  if (!user) return createElement(signIn());
+  if (phase !== 'ready') return <CannotStartScreen reason={phase} onRetry={retry} />;
+  if (!user) return <SignInScreen />;
   if (SignedInScreens) return <SignedInScreens membership={membership} />;
   return <ListState state={loadAgain ? 'offline' : 'loading'} onRetry={loadAgain} />;
 }

@@ -1,8 +1,9 @@
+import { loadedOnUse } from '../helpers/loadedOnUse';
 import CompanyNavigator from './CompanyNavigator';
+
+const CompanyPickerScreen = loadedOnUse(() => require('../screens/Auth/CompanyPickerScreen'));
 
 export default function SignedInScreens({ membership }) {
   // The key throws away every screen of the company that she leaves.
-  if (membership) return <CompanyNavigator key={membership.id} />;
-  const CompanyPickerScreen = require('../screens/Auth/CompanyPickerScreen').default;
-  return <CompanyPickerScreen />;
+  return membership ? <CompanyNavigator key={membership.id} /> : <CompanyPickerScreen />;
 }

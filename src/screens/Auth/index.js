@@ -1,3 +1,5 @@
-// Each gives a screen and loads it then, since most starts show neither.
-export const cannotStart = () => require('./CannotStartScreen').default;
-export const signIn = () => require('./SignInScreen').default;
+import { loadedOnUse } from '../../helpers/loadedOnUse';
+
+// Most starts show neither.
+export const CannotStartScreen = loadedOnUse(() => require('./CannotStartScreen'));
+export const SignInScreen = loadedOnUse(() => require('./SignInScreen'));

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { isCommitted } from '../../../../rules/jobs';
 import PageScrollView from '../../../components/atoms/PageScrollView';
 import ProofLine from '../../../components/molecules/ProofLine';
+import { loadedOnUse } from '../../../helpers/loadedOnUse';
 import { useMembership } from '../../../hooks/useCompanies';
 import { useJob } from '../../../hooks/useJobs';
 import { useProofState } from '../../../hooks/usePhotos';
@@ -11,7 +12,6 @@ import ScreenLayout from '../shared/ScreenLayout';
 import AccessSection from './AccessSection';
 import JobHeader from './JobHeader';
 import NextStep from './NextStep';
-import NoteDialog from './NoteDialog';
 import NotesSection from './NotesSection';
 import OfficeNotes from './OfficeNotes';
 import {
@@ -23,6 +23,8 @@ import {
 } from './sections';
 import { isTakenOn } from './withJob';
 
+const NoteDialog = loadedOnUse(() => require('./NoteDialog'));
+
 function AwaitedProof({ job }) {
   const state = useProofState(job);
   return state && <ProofLine state={state} hasPay={job.payCents > 0} />;
@@ -32,6 +34,8 @@ function JobPage({ answer, navigation, onWriteNote }) {
   const { t } = useI18n();
   const { maintenanceEnabled } = useMembership();
   const { job } = answer;
+  // What lies below the way in is drawn a frame later.
+  const showsRecords = useDeferredValue(true, false);
   const opens = (page, params = { jobId: job.id }) =>
     isTakenOn(job) && (() => navigation.navigate(page, params));
   return (
@@ -43,13 +47,20 @@ function JobPage({ answer, navigation, onWriteNote }) {
         </JobHeader>
         <OfficeNotes key={job.id} job={job} />
         <AccessSection job={job} />
-        <PhotosSection job={job} onAdd={opens('ProofCamera')} />
-        <NotesSection job={job} onWrite={job.status !== 'cancelled' && onWriteNote} />
-        <SuppliesSection job={job} onAdd={opens('Supplies')} />
-        <ExtrasSection job={job} onAdd={opens('ExtraPay')} />
-        <IncidentsSection job={job} onAdd={opens('IncidentReport')} />
-        {maintenanceEnabled && (
-          <TicketsSection job={job} onAdd={opens('NewTicket', { propertyId: job.propertyId })} />
+        {showsRecords && (
+          <>
+            <PhotosSection job={job} onAdd={opens('ProofCamera')} />
+            <NotesSection job={job} onWrite={job.status !== 'cancelled' && onWriteNote} />
+            <SuppliesSection job={job} onAdd={opens('Supplies')} />
+            <ExtrasSection job={job} onAdd={opens('ExtraPay')} />
+            <IncidentsSection job={job} onAdd={opens('IncidentReport')} />
+            {maintenanceEnabled && (
+              <TicketsSection
+                job={job}
+                onAdd={opens('NewTicket', { propertyId: job.propertyId })}
+              />
+            )}
+          </>
         )}
       </PageScrollView>
     </ScreenLayout>

@@ -1,12 +1,13 @@
-import { createElement, useMemo } from 'react';
+import { useMemo } from 'react';
 import { ActionsContext } from '../../../core/ActionsContext';
+import { loadedOnUse } from '../../../helpers/loadedOnUse';
 import useJobActions from '../../../hooks/useJobActions';
 import useOutboxActions from '../../../hooks/useOutboxActions';
 import InCompany from './InCompany';
 
 // Loaded with the first dialog, since the form libraries would slow start-up.
-const jobDialogType = () => require('../../../components/organisms/JobDialog').default;
-const outboxDialogType = () => require('../../../components/organisms/OutboxDialog').default;
+const JobDialog = loadedOnUse(() => require('../../../components/organisms/JobDialog'));
+const OutboxDialog = loadedOnUse(() => require('../../../components/organisms/OutboxDialog'));
 
 /** Gives every screen her actions. Their dialogs are drawn here, so that a card can go without taking her text. */
 export default function ActionsProvider({ children }) {
@@ -17,11 +18,13 @@ export default function ActionsProvider({ children }) {
     <ActionsContext value={actions}>
       {children}
       {jobDialog && (
-        <InCompany of={jobDialog.job}>{createElement(jobDialogType(), jobDialog)}</InCompany>
+        <InCompany of={jobDialog.job}>
+          <JobDialog {...jobDialog} />
+        </InCompany>
       )}
       {outboxDialog && (
         <InCompany of={outboxDialog.losses?.entries[0] ?? {}}>
-          {createElement(outboxDialogType(), outboxDialog)}
+          <OutboxDialog {...outboxDialog} />
         </InCompany>
       )}
     </ActionsContext>
