@@ -182,6 +182,8 @@ export async function openEngine({
     restores.load(),
     sentSteps.load().then(outbox.load),
   ]);
+  // The app may have been killed after it stored a cancel, and before it dropped the copy.
+  await sentSteps.dropVoided();
   if (cache.memberships()) store.setState({ lastSyncAt: cursor.current().syncedAt });
   show();
 

@@ -116,8 +116,8 @@ export function createCache({ lists, membershipsRecord, cursor }) {
 
     /**
      * Takes in what the server answered to writes, each `{companyId, collection, id, parentId?,
-     * position, settle}`. `settle` gets the cached record, and gives what should be cached. If
-     * the feed has already passed that position, the cached record is newer and stays.
+     * position, settle}`. `settle` gets the cached record and whether the outcome is ahead of the
+     * feed, and gives what should be cached. Otherwise a fetched record is newer, and stays.
      */
     async takeOutcomes(outcomes) {
       await cursor.note(outcomes.map(({ position }) => position));
@@ -129,7 +129,7 @@ export function createCache({ lists, membershipsRecord, cursor }) {
           const isUnfetched = after !== null && sortKeyOf(collection, outcome) > after;
           const isAhead = cursor.isAhead(position);
           if (!isAhead && !isUnfetched) continue;
-          if (list.set(id, settle(list.get(id))) && isAhead)
+          if (list.set(id, settle(list.get(id), isAhead)) && isAhead)
             newerThanFeed.set(recordName(outcome, id), positionOf(position));
         }
       });

@@ -18,7 +18,7 @@ function recordChangeOf(outcome) {
     id: recordId(payload),
     position: outcome.position,
     isDelivered: outcome.status < 300,
-    settle: (cached) => settle(cached, outcome, payload),
+    settle: (cached, isAhead) => settle(cached, { ...outcome, isAhead }, payload),
   };
 }
 

@@ -38,12 +38,14 @@ const onJob = {
   objectionTo,
   versionIn: (outcome) => jobIn(outcome)?.updatedAt,
 
-  // An outcome can be an old one repeated, so it only ever moves a cached job forward.
+  // An outcome can be an old one repeated, so it only ever moves a cached job forward. A job that
+  // is still to be fetched is taken too, or a reply that was read earlier would step its chip back.
   settle(cached, outcome, { updatedAt }) {
     if (outcome.body.code === 'job_reassigned')
       return cached?.offeredAt > updatedAt ? cached : undefined;
     const job = jobIn(outcome);
-    return cached && job?.updatedAt > cached.updatedAt ? job : cached;
+    const isNewer = cached ? job?.updatedAt > cached.updatedAt : outcome.isAhead;
+    return isNewer ? job : cached;
   },
 };
 

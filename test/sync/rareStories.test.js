@@ -1,0 +1,38 @@
+// Stories for the simulation's checks that its 200 runs in `npm test` are too few to draw.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { play } from '../../simulation/play.js';
+import { openServer } from '../../simulation/server.js';
+
+const STORIES = {
+  'the copy of an Accept goes, though the app was killed just after it stored the new offer': [
+    { move: 'calm', phone: 0 },
+    { move: 'killAtWrite', phone: 2, writes: 1, before: false },
+    { move: 'reoffer', pick: 0 },
+    { move: 'revokeOrInvite', office: 1, worker: 1 },
+    { move: 'signal', phone: 0, online: false },
+    { move: 'unblock', phone: 0, pick: 0 },
+    { move: 'report', phone: 0, pick: 0, text: 'First words', kind: 'ticket' },
+  ],
+  'a slow reply does not undo a Start that arrived before its job was fetched': [
+    { move: 'tap', phone: 0, pick: 0, answer: 'yes' },
+    { move: 'calm', phone: 0 },
+    { move: 'daysPass', days: 4 },
+    { move: 'expireSession', worker: 0 },
+    { move: 'tap', phone: 0, pick: 0, answer: 'yes' },
+    { move: 'wait', ms: 4100 },
+    { move: 'signal', phone: 0, online: false },
+    { move: 'markDone', phone: 0, pick: 0 },
+    { move: 'signal', phone: 0, online: true },
+    { move: 'slowFeed', phone: 0 },
+    { move: 'wait', ms: 21_000 },
+  ],
+};
+
+for (const [name, story] of Object.entries(STORIES)) {
+  test(name, async (t) => {
+    const server = await openServer();
+    t.after(server.close);
+    assert.deepEqual((await play(server, story)).broken, []);
+  });
+}
