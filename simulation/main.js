@@ -11,6 +11,8 @@ if (existsSync('/dev/shm')) process.env.TMPDIR = '/dev/shm';
 // A run makes much garbage that dies young.
 const resourceLimits = { maxYoungGenerationSizeMb: 192 };
 
+// A thread's memory grows by over a megabyte a run, so it is replaced.
+const SHARES_A_THREAD = 20;
 const PROGRESS_EVERY_RUNS = 250;
 
 const totals = {};
@@ -18,7 +20,7 @@ let passed = 0;
 
 async function playShares() {
   const thread = new Worker(new URL('thread.js', import.meta.url), { resourceLimits });
-  while (shares.length > 0) {
+  for (let played = 0; played < SHARES_A_THREAD && shares.length > 0; played += 1) {
     const share = shares.shift();
     thread.postMessage(share);
     const [{ fates = {}, failure }] = await once(thread, 'message');
@@ -35,6 +37,7 @@ async function playShares() {
     }
   }
   await thread.terminate();
+  if (shares.length > 0) await playShares();
 }
 
 await Promise.all(
