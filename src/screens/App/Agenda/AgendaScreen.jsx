@@ -6,7 +6,7 @@ import AppText from '../../../components/atoms/AppText';
 import PageScrollView from '../../../components/atoms/PageScrollView';
 import RecordRow from '../../../components/molecules/RecordRow';
 import MonthGrid from '../../../components/organisms/MonthGrid';
-import TextDialog from '../../../components/organisms/TextDialog';
+import { loadedOnUse } from '../../../helpers/loadedOnUse';
 import useAgenda from '../../../hooks/useAgenda';
 import { useCompanyOf, useMembership } from '../../../hooks/useCompanies';
 import { useToday } from '../../../hooks/useNow';
@@ -14,6 +14,8 @@ import useI18n from '../../../hooks/view/useI18n';
 import RecordSection from '../shared/RecordSection';
 import ScreenLayout from '../shared/ScreenLayout';
 import PickedDay from './PickedDay';
+
+const TextDialog = loadedOnUse(() => require('../../../components/organisms/TextDialog'));
 
 export default function AgendaScreen({ navigation }) {
   const { t, format } = useI18n();
