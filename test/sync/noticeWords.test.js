@@ -92,6 +92,15 @@ test('an Accept that lost to her other phone says which status the office has', 
   assert.equal((await words()).at(-1), `${REFUSED} · The office already has it as “Declined”.`);
 });
 
+test('it names no status once the job has gone to someone else', async () => {
+  const { office, worker, job, acceptOffline, words } = await story();
+  await acceptOffline();
+  await worker.step(job, 'declined', { declineReason: 'no bus' });
+  await words();
+  await office.change(job, { assigneeId: (await office.invite()).id });
+  assert.equal((await words()).at(-1), REFUSED);
+});
+
 test('a new address shows both, and the job stays hers', async () => {
   const { office, worker, job, words, subject } = await story();
   await worker.step(job, 'accepted');

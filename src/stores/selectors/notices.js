@@ -63,7 +63,8 @@ function withCurrentCause(entry, job) {
   const code = entry.cause?.code;
   if (code === 'status_conflict' && job)
     return { ...entry, cause: { code, params: { status: job.status } } };
-  return OFFICE_CODES.includes(code) ? { ...entry, cause: undefined } : entry;
+  const mayBeOutdated = code === 'status_conflict' || OFFICE_CODES.includes(code);
+  return mayBeOutdated ? { ...entry, cause: undefined } : entry;
 }
 
 /** Leaves out what she has dealt with by answering again, whether or not the office has that answer yet. */
