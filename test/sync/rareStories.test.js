@@ -27,6 +27,18 @@ const STORIES = {
     { move: 'slowFeed', phone: 0 },
     { move: 'wait', ms: 21_000 },
   ],
+  'an answer to a card that a restore has not replaced yet is not blamed on the office': [
+    { move: 'backUpOrRestore' },
+    { move: 'editHouse', pick: 0, field: 'address' },
+    { move: 'backUpOrRestore' },
+    { move: 'wait', ms: 45 },
+    { move: 'signal', phone: 0, online: false },
+    { move: 'report', phone: 0, pick: 0, text: 'First words', kind: 'ticket' },
+    { move: 'tap', phone: 0, pick: 0, answer: 'yes' },
+    { move: 'undo', phone: 0, pick: 0 },
+    { move: 'signal', phone: 0, online: true },
+    { move: 'tap', phone: 1, pick: 0, answer: 'yes' },
+  ],
 };
 
 for (const [name, story] of Object.entries(STORIES)) {

@@ -172,7 +172,9 @@ export async function openEngine({
     const shown = store
       .getState()
       .lists[write.companyId]?.[collection].byId.get(recordId(write.payload));
-    return isRepeat?.(shown, write.payload) ? undefined : holds.add(write);
+    if (isRepeat?.(shown, write.payload)) return undefined;
+    // Until the phone has caught up with a restore, her screen may show terms that the server lost.
+    return holds.add(restores.isPending() ? { ...write, predatesRestore: true } : write);
   }
 
   await Promise.all([
