@@ -2,6 +2,9 @@ import fc from 'fast-check';
 import { play } from './play.js';
 import { stories } from './stories.js';
 
+// Shrinking a long story can take half an hour, and its failure is not printed until that ends.
+const TIME_LIMIT = { interruptAfterTimeLimit: 300_000, markInterruptAsFailure: true };
+
 function fateOf(tap, model) {
   if (tap.takenBack) return 'taken back';
   return tap.wasUnsure ? 'may have arrived' : (model.outcomeOf(tap) ?? 'never sent');
@@ -16,7 +19,7 @@ export async function simulate(server, { seed, runs }) {
     for (const fate of answers.taps.map((tap) => fateOf(tap, model)))
       fates[fate] = (fates[fate] ?? 0) + 1;
   }
-  const settings = { seed, numRuns: runs, includeErrorInReport: true };
+  const settings = { seed, numRuns: runs, includeErrorInReport: true, ...TIME_LIMIT };
   await fc.assert(fc.asyncProperty(stories, keepsPromises), settings);
   return fates;
 }
