@@ -39,6 +39,23 @@ const STORIES = {
     { move: 'signal', phone: 0, online: true },
     { move: 'tap', phone: 1, pick: 0, answer: 'yes' },
   ],
+  'nor is an answer that is sent again after a restore and a kill': [
+    { move: 'backUpOrRestore' },
+    { move: 'cancel', pick: 0 },
+    { move: 'backUpOrRestore' },
+    { move: 'calm', phone: 0 },
+    { move: 'reassign', pick: 3, andBack: true },
+    { move: 'tap', phone: 0, pick: 0, answer: 'yes' },
+    { move: 'report', phone: 0, pick: 0, text: 'Other words', kind: 'incident' },
+    { move: 'tap', phone: 0, pick: 1, answer: 'yes' },
+    { move: 'tap', phone: 0, pick: 2, answer: 'yes' },
+    { move: 'signal', phone: 0, online: true },
+    { move: 'wait', ms: 8000 },
+    { move: 'killAtWrite', phone: 0, writes: 7, before: false },
+    { move: 'reassign', pick: 0, andBack: true },
+    { move: 'backUpOrRestore' },
+    { move: 'wait', ms: 200 },
+  ],
 };
 
 for (const [name, story] of Object.entries(STORIES)) {

@@ -47,12 +47,15 @@ export function createSentSteps({ record, makingRoom, cache }) {
       if (!copies.every(stillHolds)) await save(copies.filter(stillHolds));
     },
 
-    /** Puts them back in their old places, under their old ids, so that a server which has them changes nothing. */
-    async queueAgain(outbox, { memberships, serverTime, restored }) {
+    /**
+     * Puts them back in their old places, under their old ids, so that a server which has them changes
+     * nothing. Only a restored one can refuse them.
+     */
+    async queueAgain(outbox, { memberships, serverTime }) {
       const isDue = ({ slot, companyId }) =>
         !outbox.find(slot) && memberships.some((it) => it.companyId === companyId);
       for (const { sentAt, ...item } of recent(serverTime).filter(isDue).filter(stillHolds))
-        await outbox.save([{ ...item, handedOver: 2, predatesRestore: restored }]);
+        await outbox.save([{ ...item, handedOver: 2, predatesRestore: true }]);
     },
   };
 }
