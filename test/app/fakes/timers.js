@@ -3,9 +3,11 @@ import { device, isIos } from './device';
 
 const timers = new Set();
 const overdue = new Map();
+let isAppLoaded = false;
 
 const arePaused = () =>
-  isIos() ? Boolean(device.suspension) : device.appState !== 'active' && !device.isRunningTask;
+  !isAppLoaded ||
+  (isIos() ? Boolean(device.suspension) : device.appState !== 'active' && !device.isRunningTask);
 
 export function installTimers() {
   const { setTimeout: set, clearTimeout: clear } = globalThis;
@@ -28,8 +30,11 @@ export function runOverdueTimers() {
   }
 }
 
-/** An app's timers end with it. */
-export function dropTimers() {
+export const startTimers = () => (isAppLoaded = true);
+
+/** An app's timers end with it, also those that its unfinished promises go on to set. */
+export function endTimers() {
+  isAppLoaded = false;
   timers.forEach((timer) => clearTimeout(timer));
   timers.clear();
 }

@@ -3,7 +3,7 @@ import { middayZone, staffOffice } from '../../../server/test/support/company';
 import { scratchSettings } from '../../../server/test/support/database';
 import { addCompanyByCli, spawnServer } from '../../../server/test/support/process';
 import { device, emit, isIos } from '../fakes/device';
-import { dropTimers } from '../fakes/timers';
+import { endTimers, startTimers } from '../fakes/timers';
 import { openRadio, transport } from './network';
 import { FRAME_MS } from './system';
 
@@ -53,12 +53,13 @@ export async function kill() {
   running = undefined;
   emit('killed');
   device.listeners.clear();
-  dropTimers();
+  endTimers();
   jest.resetModules();
 }
 
 async function loadBundle(appState) {
   await kill();
+  startTimers();
   Object.assign(device, { appState, suspension: undefined });
   globalThis.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpRequest').default;
   const App = require('../../../App').default;
