@@ -6,7 +6,7 @@ import { extensionOf, SIGNATURE_BYTES } from './formats.js';
 import { shrinkUpload } from './images.js';
 import { keepFile, removeFile, withIncoming } from './store.js';
 
-const FORM_OVERSIGNATURE_BYTES = 64 * 1024;
+const FORM_OVERHEAD_BYTES = 64 * 1024;
 const LIMITS = { fileSize: PHOTO_MAX_BYTES, files: 1, fields: 20, fieldSize: 2048, parts: 21 };
 
 /** A worker's photo is evidence: it is decoded to see that it is whole, and kept as she sent it. */
@@ -78,7 +78,7 @@ const storeChecked = (context, stream, accepted) =>
 async function receive(context, accepted, received) {
   const { request } = context;
   if (!request.isMultipart()) throw aboutFile('field_required');
-  if (request.headers['content-length'] > PHOTO_MAX_BYTES + FORM_OVERSIGNATURE_BYTES)
+  if (request.headers['content-length'] > PHOTO_MAX_BYTES + FORM_OVERHEAD_BYTES)
     throw aboutFile('photo_too_large');
   try {
     for await (const part of fromRequest(request.parts({ limits: LIMITS }))) {

@@ -19,7 +19,6 @@ const lockMembership = prepared((db, by) =>
   rowsWhere(db, 'memberships', { userId: by.userId, companyId: by.companyId, state: 'active' })
     .innerJoin('companies', 'companies.id', 'memberships.companyId')
     .select(['userId', 'companyId', 'maintenanceEnabled', 'timeZone', 'currency'])
-
     .forUpdate('memberships'),
 );
 
