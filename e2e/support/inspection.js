@@ -1,5 +1,18 @@
-import AxeBuilder from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { expect, test } from '@playwright/test';
+
+const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
+
+/** Runs in the page, once axe is there. */
+async function seriousAxeFindings() {
+  const { violations } = await window.axe.run({ resultTypes: ['violations'] });
+  return violations
+    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+    .map(
+      ({ id, nodes: [{ html, any }] }) => `${id}: ${html.slice(0, 200)} ${any[0]?.message ?? ''}`,
+    );
+}
 
 /** Runs in the page. Text grows as a phone's setting would grow it; tabs and the banner cap their own growth. */
 function enlargeText(scale) {
@@ -53,14 +66,8 @@ export async function faultsOf(page, textScale) {
     // Coming back from the phone's settings makes the lists measure their cards again.
     await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   }
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
-  return [
-    ...serious.map(
-      ({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].any[0]?.message ?? ''}`,
-    ),
-    ...(await page.evaluate(layoutFaults)),
-  ];
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(AXE);
+  return [...(await page.evaluate(seriousAxeFindings)), ...(await page.evaluate(layoutFaults))];
 }
 
 /** Leaves a picture of the screen in test-results/, and expects no fault in it. */
