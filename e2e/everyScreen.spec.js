@@ -2,7 +2,7 @@
 import { officeCaller } from '../server/client/caller.js';
 import { overNetwork } from '../server/client/transport.js';
 import { DEMO_PASSWORD, DEMO_WORKERS, seedDemo } from '../server/demo/seed.js';
-import { middayZone } from '../server/test/support/company.js';
+import { MIDDAY_ZONE } from '../server/test/support/company.js';
 import { appIn } from './support/app.js';
 import { expect, test, withServer } from './support/fixtures.js';
 import { faultsOf } from './support/inspection.js';
@@ -165,7 +165,7 @@ for (const locale of ['en-US', 'pt-BR']) {
             path: testInfo.outputPath(`${(count += 1) + 10}-${screen}.png`),
           });
         }
-        const prepare = (config) => seedDemo(config, middayZone());
+        const prepare = (config) => seedDemo(config, MIDDAY_ZONE);
         await withServer({ prepare }, async ({ url, prepared: officeKey }) => {
           const office = officeCaller(overNetwork(url), officeKey);
           const tour = { page, office, look, app: appIn(page, url, locale.slice(0, 2)) };

@@ -2,7 +2,7 @@ import { execSync } from 'node:child_process';
 import { symlinkSync } from 'node:fs';
 import path from 'node:path';
 import { overNetwork } from '../server/client/transport.js';
-import { middayZone, staffOffice } from '../server/test/support/company.js';
+import { staffOffice } from '../server/test/support/company.js';
 import { scratchSettings } from '../server/test/support/database.js';
 import { addCompanyByCli, spawnServer } from '../server/test/support/process.js';
 import { appIn } from './support/app.js';
@@ -18,10 +18,7 @@ test('the packed files alone serve the app, where a worker joins and accepts a j
   const cli = path.join(env.DATA_DIR, 'package/server/cli/main.js');
   const server = await spawnServer(env, cli);
   try {
-    const office = await staffOffice(
-      overNetwork(server.url),
-      await addCompanyByCli(env, { timeZone: middayZone() }, cli),
-    );
+    const office = await staffOffice(overNetwork(server.url), await addCompanyByCli(env, {}, cli));
     const worker = await office.invite();
     const job = await office.assign(worker);
     await page.goto(worker.inviteUrl);

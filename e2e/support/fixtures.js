@@ -6,7 +6,7 @@ import { addCompany } from '../../server/resources/companies/queries.js';
 import { startServer } from '../../server/start.js';
 import {
   CHEAP_PASSWORDS,
-  middayZone,
+  MIDDAY_ZONE,
   staffOffice,
   TEST_COMPANY,
 } from '../../server/test/support/company.js';
@@ -31,12 +31,12 @@ export async function withServer({ prepare, ...tuning }, work) {
 }
 
 export async function addOffice({ database, url }, details) {
-  const company = { ...TEST_COMPANY, timeZone: middayZone(), ...details };
+  const company = { ...TEST_COMPANY, timeZone: MIDDAY_ZONE, ...details };
   return staffOffice(overNetwork(url), await database.write((db) => addCompany(db, company)));
 }
 
 export const test = base.extend({
-  timezoneId: middayZone(),
+  timezoneId: MIDDAY_ZONE,
   /** Milliseconds that each request of the app takes to reach the server. */
   latency: [0, { option: true }],
   server: [({}, provide) => withServer({}, provide), { scope: 'worker' }],

@@ -5,9 +5,9 @@ import { officeCaller } from '../client/caller.js';
 import { workerCaller } from '../client/worker.js';
 import { digest } from '../resources/accounts/secrets.js';
 import { openSession } from '../resources/accounts/sessions.js';
+import { START as now } from './support/server.js';
 import { upgradedServer } from './support/upgraded.js';
 
-const now = new Date().toISOString();
 const day = now.slice(0, 10);
 const companyId = 'company';
 const terms = { propertyId: 'house', type: 'cleaning', day, start: now, end: now, payCents: 9 };

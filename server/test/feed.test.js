@@ -8,13 +8,12 @@ import { deleteExpired } from '../db/expiry.js';
 import { ZLIB_OPTIONS } from '../feed/budget.js';
 import { DAY, later } from '../time.js';
 import { assertRefused } from './support/assertions.js';
-import { JPEG, middayZone } from './support/company.js';
+import { JPEG } from './support/company.js';
 import { fill } from './support/everyRoute.js';
 import { mirrorOf } from './support/mirror.js';
 import { testServer } from './support/server.js';
 
 const server = await testServer();
-const newOffice = () => server.company({ timeZone: middayZone() });
 const noise = (length) => randomBytes(length).toString('base64').slice(0, length);
 const idsOf = (records) => records.map(({ id }) => id);
 const changed = (reply, collection) =>
@@ -48,7 +47,7 @@ const sendAlone = (worker, { id, method, path, body }) =>
   worker.call(method, path, body, { 'idempotency-key': id });
 
 test('a first reply holds her memberships, today’s jobs, and the offers soonest first', async () => {
-  const office = await newOffice();
+  const office = await server.company();
   const worker = await office.hire();
   await worker.step(await office.assign(worker, { startsIn: 2 * DAY }), 'accepted');
   const [late, soon] = [
@@ -68,7 +67,7 @@ test('a first reply holds her memberships, today’s jobs, and the offers soones
 });
 
 test('a held poll is answered with the changed record, in a few hundred bytes', async () => {
-  const office = await newOffice();
+  const office = await server.company();
   const [worker, phone] = await synced(office);
   const job = await worker.step(await office.assign(worker), 'accepted');
   await phone.catchUp();
@@ -83,7 +82,7 @@ test('a held poll is answered with the changed record, in a few hundred bytes', 
 });
 
 test('one of everything arrives as its list gives it, by changes or by parts, with no door code', async () => {
-  const office = await newOffice();
+  const office = await server.company();
   const [worker, phone] = await synced(office);
   const { records } = await fill(server, office, worker);
   await office.patch(`/office/properties/${records.properties.id}`, { accessCode: 'secret-4821' });
@@ -99,7 +98,7 @@ test('one of everything arrives as its list gives it, by changes or by parts, wi
 });
 
 test('what workers do reaches her other phone and her colleagues', async () => {
-  const office = await newOffice();
+  const office = await server.company();
   const [[worker, phone], [, bystander], [colleague, colleagues]] = [
     await synced(office),
     await synced(office),
@@ -130,7 +129,7 @@ test('what workers do reaches her other phone and her colleagues', async () => {
 });
 
 test('a door code, a comment or a job wakes nobody who cannot see it', async () => {
-  const office = await newOffice();
+  const office = await server.company();
   const { id: propertyId } = await office.addProperty();
   const crew = {
     here: await office.hire(),
@@ -176,7 +175,7 @@ test('a door code, a comment or a job wakes nobody who cannot see it', async () 
 
 test('each reply fits its budget and fills most of it, for changes and for parts', async () => {
   const size = 4000;
-  const office = await newOffice();
+  const office = await server.company();
   const [worker, following] = await synced(office, { size });
   const job = await office.assign(worker);
   const writes = Array.from({ length: 100 }, () => ({
@@ -200,7 +199,7 @@ test('each reply fits its budget and fills most of it, for changes and for parts
 });
 
 test('a record larger than the budget goes by itself', async () => {
-  const office = await newOffice();
+  const office = await server.company();
   const [worker, phone] = await synced(office, { size: MESSAGE_BYTES.least });
   const { propertyId } = await office.assign(worker);
   const { id } = await worker.add('/tickets', {
@@ -216,7 +215,7 @@ test('a record larger than the budget goes by itself', async () => {
 });
 
 test('an outcome carries her cursor after it, and a replay the same cursor', async () => {
-  const office = await newOffice();
+  const office = await server.company();
   const [worker, phone] = await synced(office);
   const job = await office.assign(worker);
   const writes = [step(job, 'accepted'), step(job, 'in_progress'), step(job, 'accepted')];
@@ -237,7 +236,7 @@ test('an outcome carries her cursor after it, and a replay the same cursor', asy
 });
 
 test('a write that changes nothing still has its record said again', async () => {
-  const office = await newOffice();
+  const office = await server.company();
   const [worker, phone] = await synced(office);
   const job = await worker.step(await office.assign(worker), 'accepted');
   await phone.catchUp();
@@ -256,7 +255,7 @@ test('a write that changes nothing still has its record said again', async () =>
 });
 
 test('a revoked worker is told which of her writes had arrived, and nothing more of the company', async () => {
-  const office = await newOffice();
+  const office = await server.company();
   const [worker, phone] = await synced(office);
   const job = await office.assign(worker);
   const [sent, unsent] = [step(job, 'accepted'), step(job, 'in_progress')];
@@ -275,7 +274,7 @@ test('a revoked worker is told which of her writes had arrived, and nothing more
 });
 
 test('a restored server is noticed, even once its counter has passed the phone’s', async () => {
-  const office = await newOffice();
+  const office = await server.company();
   const [worker, phone] = await synced(office);
   const [idle, answering] = [mirrorOf(worker), mirrorOf(worker)];
   const job = await office.assign(worker);
@@ -311,7 +310,7 @@ test('a restored server is noticed, even once its counter has passed the phone�
 });
 
 test('a quiet week needs no catching up, but changes that expired unread do', async () => {
-  const office = await newOffice();
+  const office = await server.company();
   const [worker, away] = await synced(office);
   await office.assign(worker);
   const current = mirrorOf(worker);
@@ -324,7 +323,7 @@ test('a quiet week needs no catching up, but changes that expired unread do', as
 });
 
 test('a backlog may go up compressed, and the body limit counts its inflated size', async () => {
-  const office = await newOffice();
+  const office = await server.company();
   const worker = await office.hire();
   const send = (body) =>
     gzipped(worker, {
@@ -347,7 +346,7 @@ test('a backlog may go up compressed, and the body limit counts its inflated siz
 });
 
 test('a batch stops once its reply has outgrown a message, and the rest is not run', async () => {
-  const office = await newOffice();
+  const office = await server.company();
   const worker = await office.hire();
   const job = await office.assign(worker);
   const writes = Array.from({ length: 100 }, () => ({
@@ -365,7 +364,7 @@ test('a batch stops once its reply has outgrown a message, and the rest is not r
 });
 
 test('a client that asks for no records gets a position and the messages', async () => {
-  const office = await newOffice();
+  const office = await server.company();
   const worker = await office.hire();
   const job = await office.assign(worker);
   let { cursor } = await worker.get('/me/changes');
@@ -394,7 +393,7 @@ test('a client that asks for no records gets a position and the messages', async
 });
 
 test('a malformed request for records is refused by name', async () => {
-  const worker = await (await newOffice()).hire();
+  const worker = await (await server.company()).hire();
   const tooMany = Array(21).fill('1.a').join();
   for (const [field, value] of [
     ['check', 'x'],

@@ -7,9 +7,9 @@ import { openSession } from '../resources/accounts/sessions.js';
 import { DAY, later } from '../time.js';
 import { assertRefused } from './support/assertions.js';
 import { mirrorOf } from './support/mirror.js';
+import { START as now } from './support/server.js';
 import { upgradedServer } from './support/upgraded.js';
 
-const now = new Date().toISOString();
 const [day, nextDay] = [now, later(now, DAY)].map((it) => it.slice(0, 10));
 const [earlier, expiresAt] = [later(now, -DAY), later(now, DAY)];
 const [proofId, missingId] = [randomUUID(), randomUUID()];

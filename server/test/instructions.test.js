@@ -3,7 +3,6 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '../time.js';
 import { assertRefused } from './support/assertions.js';
-import { middayZone } from './support/company.js';
 import { mirrorOf } from './support/mirror.js';
 import { testServer } from './support/server.js';
 
@@ -11,7 +10,7 @@ const server = await testServer();
 
 /** Two workers who have each accepted a job at one house today, with their phones. */
 async function team() {
-  const office = await server.company({ timeZone: middayZone() });
+  const office = await server.company();
   const crew = [await office.hire(), await office.hire()];
   const jobs = [];
   for (const worker of crew) jobs.push(await worker.step(await office.assign(worker), 'accepted'));

@@ -9,9 +9,9 @@ import { openSession } from '../resources/accounts/sessions.js';
 import { DAY, later, MINUTE } from '../time.js';
 import { JPEG, TEST_COMPANY } from './support/company.js';
 import { mirrorOf } from './support/mirror.js';
+import { START as now } from './support/server.js';
 import { upgradedServer } from './support/upgraded.js';
 
-const now = new Date().toISOString();
 const day = now.slice(0, 10);
 const minute = (count) => later(now, count * MINUTE - DAY);
 const companyId = 'company';

@@ -5,7 +5,7 @@ import { shiftDay } from '../../rules/days.js';
 import { signIn, submitPage, workerCaller } from '../client/worker.js';
 import { DAY } from '../time.js';
 import { assertRefused } from './support/assertions.js';
-import { JPEG, middayZone, PASSWORD } from './support/company.js';
+import { JPEG, PASSWORD } from './support/company.js';
 import { testServer } from './support/server.js';
 
 const server = await testServer();
@@ -96,7 +96,7 @@ test('a property cannot be added twice, nor edited into another', async () => {
 });
 
 test('issuing an invoice names her work that it leaves out', async () => {
-  const office = await server.company({ timeZone: middayZone() });
+  const office = await server.company();
   const [worker, colleague] = [await office.hire(), await office.hire()];
   async function completed(terms, hasProof) {
     const job = await office.underWay(worker, terms);

@@ -25,7 +25,7 @@ const later = (instant, days) => new Date(Date.parse(instant) + days * DAY).toIS
 
 test('a night job is listed in the range of days in which it ends', async () => {
   const worker = await office.hire();
-  const { from } = windowsAt(new Date().toISOString());
+  const { from } = windowsAt(server.app.now());
   const { id } = await completed(worker, {
     start: `${shiftDay(from, -1)}T22:00:00Z`,
     end: `${from}T02:00:00Z`,

@@ -86,10 +86,12 @@ export async function staffOffice(transport, { id, officeKey }, now = Date.now) 
 export const historyOf = ({ history }) =>
   history.map(({ status, outcome }) => `${status} ${outcome}`);
 
-/** A time zone in which it is now about noon, so that a test's jobs all fall on today. */
-export function middayZone() {
-  const hoursBehind = new Date().getUTCHours() - 12;
-  return `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
-}
+const HOURS_BEHIND = new Date().getUTCHours() - 12;
+
+/**
+ * For tests on the real clock: a time zone in which it is about noon, so that their jobs all fall on
+ * today. It is chosen once, so that a phone and its company still agree when the hour turns.
+ */
+export const MIDDAY_ZONE = `Etc/GMT${HOURS_BEHIND < 0 ? '' : '+'}${HOURS_BEHIND}`;
 
 export const JPEG = readFileSync('server/demo/pictures/towel.jpg');

@@ -1,6 +1,7 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import { MIDDAY_ZONE } from './company.js';
 
 export const CLI = path.resolve('server/cli/main.js');
 
@@ -15,7 +16,7 @@ export const runCli = (args, env = {}, cli = CLI) =>
 
 export async function addCompanyByCli(
   env,
-  { name = 'Test Company', timeZone = 'UTC', currency = 'BRL' } = {},
+  { name = 'Test Company', timeZone = MIDDAY_ZONE, currency = 'BRL' } = {},
   cli,
 ) {
   const options = ['--name', name, '--time-zone', timeZone, '--currency', currency, '--json'];

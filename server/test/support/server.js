@@ -7,6 +7,9 @@ import { startServer } from '../../start.js';
 import { CHEAP_PASSWORDS, staffOffice, TEST_COMPANY } from './company.js';
 import { scratchSettings } from './database.js';
 
+/** A Tuesday at 11:00 in the test company's zone, so that no result depends on when the tests run. */
+export const START = '2026-10-13T14:00:00.000Z';
+
 /**
  * A real server in this process, on a clock that the test can move. It stops with the test, or at
  * `stop`. `settings` are its environment, and `tuning` overrides what no setting reaches.
@@ -22,7 +25,7 @@ export async function testServer(settings = {}, tuning = {}) {
     passwordCost: CHEAP_PASSWORDS,
     ...tuning,
   };
-  let skew = 0;
+  let skew = Date.parse(START) - Date.now();
   const clock = () => Date.now() + skew;
   const server = await startServer(config, { clock });
   let stopping;

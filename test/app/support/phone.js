@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { middayZone, staffOffice } from '../../../server/test/support/company';
+import { staffOffice } from '../../../server/test/support/company';
 import { scratchSettings } from '../../../server/test/support/database';
 import { addCompanyByCli, spawnServer } from '../../../server/test/support/process';
 import { device, emit, isIos } from '../fakes/device';
@@ -32,7 +32,7 @@ afterEach(() => kill());
 afterAll(() => server.stop());
 
 export const addCompany = async (details) =>
-  staffOffice(transport, await addCompanyByCli(server.env, { timeZone: middayZone(), ...details }));
+  staffOffice(transport, await addCompanyByCli(server.env, details));
 
 /** Tries `check` until it passes. */
 export async function eventually(check) {
