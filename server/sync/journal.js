@@ -32,17 +32,14 @@ export function sendMessage(context, collection, recordId, { to, ...message }) {
 export async function inSavepoint(db, work) {
   const { changes } = journalOf(db);
   const { length } = changes;
+  // It need not be released: a rollback goes to the latest of its name, and the commit ends them all.
   await sql`savepoint write`.execute(db);
-  let result;
   try {
-    result = await work();
+    return await work();
   } catch (error) {
     changes.length = length;
     // A fault that has ended the whole transaction is the one to report.
     await sql`rollback to write`.execute(db).catch(() => Promise.reject(error));
-    await sql`release write`.execute(db);
     throw error;
   }
-  await sql`release write`.execute(db);
-  return result;
 }
