@@ -1,4 +1,5 @@
 import { Kysely, sql } from 'kysely';
+import { memoized } from '../memoized.js';
 
 /**
  * A Kysely instance over one function that runs compiled queries. Transactions and connections
@@ -84,7 +85,13 @@ export const whereGiven = (query, filters) =>
 
 /** A query with no columns yet. */
 export const rowsWhere = (db, table, where) => whereMatching(db.selectFrom(table), where);
-export const findRows = (db, table, where) => rowsWhere(db, table, where).selectAll().execute();
+
+const byId = memoized((table) => prepared((db, by) => rowsWhere(db, table, by).selectAll()));
+
+export const findRows = (db, table, where) =>
+  typeof where === 'string'
+    ? byId(table)(db, { id: where })
+    : rowsWhere(db, table, where).selectAll().execute();
 export const findRow = async (db, table, where) => (await findRows(db, table, where))[0];
 
 /** The rows of `query` whose `column` is one of `ids`, as a function from an id to its rows. */

@@ -11,6 +11,7 @@ const WRITTEN_TABLE = /\b(?:insert into|update|delete from)\s+"?(\w+)/gi;
 
 /** Fails a statement that writes to one of those tables in any other way. */
 export function refuseUnrecorded(statement) {
+  if (statement.startsWith('select')) return;
   for (const [, table] of statement.matchAll(WRITTEN_TABLE)) {
     if (RECORDED_TABLES.has(table))
       throw new Error(`Write to ${table} through sync/rows.js, or no phone will hear of it.`);

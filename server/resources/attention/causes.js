@@ -5,6 +5,7 @@ import { OPEN_STATUSES } from '../../../rules/jobs.js';
 import { isOnPhone } from '../../sync/delivery.js';
 import { DAY, later, MINUTE } from '../../time.js';
 import { jobHasProof } from '../proof/queries.js';
+import { blocksOnJob } from '../unavailability/queries.js';
 
 /** Rows are listed in this order: threats to a job that is still to be done, and then the rest. */
 export const GROUPS = ['cover', 'report', 'bookkeeping'];
@@ -28,15 +29,6 @@ const withStatus = (context, ...statuses) =>
 
 const crewIn = (context, state) =>
   rowsIn(context, 'memberships').select('memberships.userId').where('state', '=', state);
-
-const blocksOnJob = ({ db }) =>
-  db
-    .selectFrom('unavailability as block')
-    .select('block.reason')
-    .whereRef('block.userId', '=', 'jobs.assigneeId')
-    .whereRef('block.companyId', '=', 'jobs.companyId')
-    .whereRef('block.date', '>=', 'jobs.day')
-    .whereRef('block.date', '<=', 'jobs.lastDay');
 
 /** The databases do not know the company's time zone, so the days are compared here. */
 async function doneTooEarly(context) {
@@ -108,8 +100,8 @@ export const CAUSES = {
   day_blocked: (it) => ({
     rows: withStatus(it, 'pending')
       .where('lastDay', '>=', it.today)
-      .where((row) => row.exists(blocksOnJob(it))),
-    reason: blocksOnJob(it).orderBy('block.date').limit(1),
+      .where((row) => row.exists(blocksOnJob(it.db))),
+    reason: blocksOnJob(it.db).orderBy('block.date').limit(1),
   }),
   incident: (it) => ({
     rows: rowsIn(it, 'incidents').where('acknowledgedAt', 'is', null),

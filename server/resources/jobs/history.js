@@ -1,5 +1,6 @@
 // A job's history as the office reads it: who took each step, and what each change was.
 import { JOB_STATUSES } from '../../../rules/jobs.js';
+import { prepared } from '../../db/queries.js';
 import { anything, choice, instant, list, maybe, record, string } from '../../http/shapes.js';
 import { membershipOf } from '../memberships/queries.js';
 
@@ -35,12 +36,11 @@ async function nameOf(context, term, job) {
   return term === 'propertyId' ? job.propertyName : undefined;
 }
 
+const insertStep = prepared((db, step) => db.insertInto('job_history').values(step));
+
 /** `step` is `{jobId, status, outcome, at, userId?, reason?, changes?}`. The office has no `userId`. */
 export const addHistory = ({ db, now }, { reason, ...step }) =>
-  db
-    .insertInto('job_history')
-    .values({ ...step, declineReason: reason, arrivedAt: now })
-    .execute();
+  insertStep(db, { ...step, declineReason: reason, arrivedAt: now });
 
 export async function addOfficeStep(context, step, before, after) {
   const changes = [];

@@ -9,19 +9,20 @@ import {
   stepValues,
 } from '../../../rules/jobs.js';
 import { offerCounts } from '../../../rules/offers.js';
+import { prepared, rowsWhere } from '../../db/queries.js';
 import { found, Refusal } from '../../http/refusal.js';
 import { tellOffice } from '../../sync/officeEvents.js';
 import { keeping } from '../../sync/perform.js';
 import { updateRows } from '../../sync/rows.js';
 import { nextVersion, tapTime } from '../../time.js';
 import { billJob } from '../invoices/billing.js';
-import { noticeAnswer, noticeStep } from '../notices/changes.js';
+import { noticeAnswer, noticeNewerOffer, noticeStep } from '../notices/changes.js';
 import { namePhotos } from '../proof/named.js';
 import { hasProofOrToCome } from '../proof/queries.js';
-import { liftBlocks } from '../unavailability/queries.js';
+import { blocksOnJob, liftBlocks } from '../unavailability/queries.js';
 import { answeredOfferId, wasEverAssigned } from './assignments.js';
 import { addHistory } from './history.js';
-import { companyJob, jobShape } from './queries.js';
+import { jobShape, jobsOf } from './queries.js';
 
 const EVENTS = {
   accepted: 'job_accepted',
@@ -32,14 +33,27 @@ const EVENTS = {
   release_withdrawn: 'release_withdrawn',
 };
 
+// Most steps meet neither a notice nor a blocked day. Asking here saves them a query for each.
+const findJob = prepared((db, { companyId, userId, id }) =>
+  jobsOf(db, companyId)
+    .select((it) => [
+      'jobs.createdAt',
+      it.exists(rowsWhere(db, 'notices', { jobId: id, userId }).select('id')).as('hasNotice'),
+      it.exists(blocksOnJob(db)).as('isBlocked'),
+    ])
+    .where('jobs.id', '=', id),
+);
+
 /** The job as it stands, and her write with the offer that it answers and the time of her tap. */
 async function readWrite(context) {
   const { db, userId, companyId, params, body, now } = context;
-  const { createdAt, ...job } = await companyJob(db, { companyId, id: params.id });
+  const [row] = await findJob(db, { companyId, userId, id: params.id });
+  const { createdAt, hasNotice, isBlocked, ...job } = found(row);
   found(await wasEverAssigned(db, job, userId));
   const offerId = await answeredOfferId(context, job, body);
   const earliest = offerCounts(offerId, job) ? (job.startedAt ?? job.offeredAt) : createdAt;
-  return { job, write: { ...body, offerId, at: tapTime(body.at, earliest, now) } };
+  const write = { ...body, offerId, at: tapTime(body.at, earliest, now) };
+  return { job, write, hasNotice, isBlocked };
 }
 
 function refusalOf(code, job) {
@@ -52,7 +66,7 @@ function refusalOf(code, job) {
  * Carries out the verdict on her step, whose `values` change the job, and enters the step in the
  * job's history whether it is applied or refused. Gives the job as it is now.
  */
-async function carryOut(context, { job, write, verdict, step, values }) {
+async function carryOut(context, { job, write, hasNotice }, { verdict, step, values }) {
   if (verdict === 'unchanged') return job;
   const { userId, now } = context;
   const jobId = job.id;
@@ -69,8 +83,9 @@ async function carryOut(context, { job, write, verdict, step, values }) {
   await updateRows(context, 'jobs', jobId, saved);
   await addHistory(context, { ...entry, outcome: 'applied' });
   await tellOffice(context, EVENTS[step], changed, { jobId });
-  if (job.status === 'pending') await noticeAnswer(context, changed, write.offerId);
-  else await noticeStep(context, changed);
+  const isAnswer = job.status === 'pending';
+  if (hasNotice) await (isAnswer ? noticeAnswer : noticeStep)(context, changed);
+  if (isAnswer) await noticeNewerOffer(context, changed, write.offerId);
   return changed;
 }
 
@@ -82,13 +97,14 @@ const stepKind = {
   reply: jobShape,
   async apply(context) {
     const { db, userId } = context;
-    const { job, write } = await readWrite(context);
+    const read = await readWrite(context);
+    const { job, write, isBlocked } = read;
     const { status: step, photoIds } = write;
     const hasProof = step === 'completed' && (await hasProofOrToCome(db, job, photoIds));
     const verdict = judgeStep(job, write, { userId, hasProof });
     const values = stepValues(write);
-    const stepped = await carryOut(context, { job, write, verdict, step, values });
-    if (verdict === 'apply' && step === 'accepted') await liftBlocks(context, job);
+    const stepped = await carryOut(context, read, { verdict, step, values });
+    if (verdict === 'apply' && step === 'accepted' && isBlocked) await liftBlocks(context, job);
     if (verdict === 'apply' && step === 'completed') {
       await namePhotos(context, 'job', job.id, photoIds);
       await billJob(context, stepped);
@@ -103,10 +119,10 @@ const releaseWrite = (step, route) => ({
   path: '/jobs/:id/release-request',
   reply: jobShape,
   async apply(context) {
-    const { job, write } = await readWrite(context);
-    const verdict = judgeRelease(job, write, context);
-    const values = { releaseReason: write.reason ?? null };
-    return carryOut(context, { job, write, verdict, step, values });
+    const read = await readWrite(context);
+    const verdict = judgeRelease(read.job, read.write, context);
+    const values = { releaseReason: read.write.reason ?? null };
+    return carryOut(context, read, { verdict, step, values });
   },
 });
 

@@ -25,8 +25,8 @@ async function replaceNotice(context, { jobId, userId }, notice, job) {
 }
 
 /** The row stays, so that the office can tell that she saw it. */
-export const endNotice = (context, id) =>
-  updateRows(context, 'notices', id, { seenAt: context.now });
+export const endNotice = (context, where) =>
+  updateRows(context, 'notices', where, { seenAt: context.now });
 
 /** An offer that she has not taken can change or go without a notice, unless it comes back or is completed. */
 function callsForNotice(had, has) {
@@ -53,16 +53,15 @@ export async function noticeOfficeChange(context, { userId, had, has, releaseRef
   return replaceNotice(context, { jobId, userId }, notice, has);
 }
 
-/**
- * Her Accept or Decline ends her notice. If it answered an earlier offer than the job's own, she has
- * not seen what has changed since, and so gets a new one.
- */
-export async function noticeAnswer(context, job, offerId) {
-  const { db, userId } = context;
-  const open = await openNotice(db, job.id, userId);
-  if (open) await endNotice(context, open.id);
+/** Her Accept or Decline ends her notice. */
+export const noticeAnswer = (context, job) =>
+  endNotice(context, { jobId: job.id, userId: context.userId, seenAt: null });
+
+/** If she answered an earlier offer than the job's own, she has not seen what has changed since. */
+export async function noticeNewerOffer(context, job, offerId) {
+  const about = { jobId: job.id, userId: context.userId };
   if (offerId !== job.offerId)
-    await replaceNotice(context, { jobId: job.id, userId }, { offerId, status: job.status }, job);
+    await replaceNotice(context, about, { offerId, status: job.status }, job);
 }
 
 /** Her later steps leave an unread change in front of her, and answer a refused release. */
