@@ -18,17 +18,6 @@ class Compiler extends SqliteQueryCompiler {
 
 const DIALECT = { Adapter: SqliteAdapter, Compiler };
 
-/** A long list is read much faster as arrays than as the objects that the driver would make. */
-function rowsOf(query, parameters) {
-  const lists = query.raw().all(parameters);
-  const names = query.columns().map(({ name }) => name);
-  return lists.map((values) => {
-    const row = {};
-    for (let at = 0; at < names.length; at += 1) row[names[at]] = values[at];
-    return row;
-  });
-}
-
 function connect(file, { writes } = {}) {
   const handle = new Database(file);
   handle.pragma(`cache_size = -${writes ? CACHE_KIB.writer : CACHE_KIB.reader}`);
@@ -46,7 +35,7 @@ function connect(file, { writes } = {}) {
     // After a full disk has rolled a transaction back, what is left of it must not run on its own.
     if (writes && !handle.inTransaction) throw new Error('The transaction has ended.');
     const query = statement(text);
-    if (query.reader) return { rows: writes ? query.all(parameters) : rowsOf(query, parameters) };
+    if (query.reader) return { rows: query.all(parameters) };
     return { rows: [], numAffectedRows: BigInt(query.run(parameters).changes) };
   });
   return { handle, queries, run: (text) => statement(text).run() };
