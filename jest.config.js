@@ -20,6 +20,8 @@ const onPlatform = (platform) => {
 
 module.exports = {
   projects: [onPlatform('ios'), onPlatform('android')],
+  // Each worker compiles the app for itself, so more than one for each platform only adds work.
+  maxWorkers: 2,
   testTimeout: 300_000,
   // Bugsnag's redelivery timer has no way to be stopped.
   forceExit: true,
