@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { PAGE_MAX } from '../../rules/protocol.js';
 import { HOUR, JPEG } from '../../server/test/support/company.js';
 import { covers } from '../../src/services/sync/cache/view.js';
 import { scene } from './scene.js';
@@ -217,4 +218,19 @@ test('an earlier month that she has left does not go on showing a job that the o
   await office.cancel(old);
   await wait(1000);
   assert.equal(chip(old), undefined);
+});
+
+test('an earlier day is shown whole though it has more records than one call gives', async () => {
+  const { phone, worker, wait, rows, office, server } = await scene();
+  const old = await office.assign(worker, { startsIn: -70 * DAY });
+  const note = { companyId: office.id, jobId: old.id, text: 'Old', tappedAt: old.start };
+  const notes = Array.from({ length: PAGE_MAX + 1 }, () => ({
+    ...note,
+    id: randomUUID(),
+    createdAt: old.start,
+  }));
+  await server.database.write((db) => db.insertInto('notes').values(notes).execute());
+  phone.engine().focusOn(old.day);
+  await wait(2000);
+  assert.equal(rows('notes').length, PAGE_MAX + 1);
 });

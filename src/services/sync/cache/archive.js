@@ -1,4 +1,5 @@
 import { monthEnd, monthStart } from '../../../../rules/days.js';
+import { PAGE_MAX } from '../../../../rules/protocol.js';
 import { Fault } from '../../api/client.js';
 import { listExtras } from '../../api/extras.js';
 import { listIncidents } from '../../api/incidents.js';
@@ -38,13 +39,20 @@ export function createArchive({ connection, clock, record, cache, change, onBug 
     await record.saveOrRemove(pages);
   }
 
+  async function fetchWhole(request, offset = 0) {
+    const query = { ...request.query, offset };
+    const { status, body: rows } = await connection.request({ ...request, query });
+    if (status !== 200) throw new Fault('list refused', { status });
+    if (rows.length < PAGE_MAX) return rows;
+    return [...rows, ...(await fetchWhole(request, offset + PAGE_MAX))];
+  }
+
   async function fetchPages() {
     for (const [collection, [list, windowOf]] of Object.entries(DATED_LISTS)) {
       for (const { companyId } of cache.memberships() ?? []) {
         if (!isInFocus({ companyId, collection })) continue;
         const page = { companyId, collection, ...windowOf(day) };
-        const { status, body: rows } = await connection.request({ ...list(page), companyId });
-        if (status !== 200) throw new Fault('list refused', { status });
+        const rows = await fetchWhole({ ...list(page), companyId });
         await change(() =>
           replace(
             [...pages.filter((it) => !isSameList(it, page)), { ...page, rows }].filter(
