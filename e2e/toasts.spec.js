@@ -37,10 +37,14 @@ test('a rota is one toast, which covers no control and opens To answer', async (
   await Promise.all(Array.from({ length: 25 }, offer));
   await expect(toastIn(page)).toHaveText(app.t('notifications.many.offers', { count: 25 }));
   await coversNothing(page);
-  await inspect(page, 'camera');
   await toastIn(page).click();
   await expect(page.getByRole('heading', { name: app.t('toAnswer.title') })).toBeVisible();
   await expect(toastIn(page)).toHaveCount(0);
+  // Last, since a toast can end by itself while it is inspected.
+  await app.tap('common.back');
+  await offer(undefined, 30);
+  await expect(toastIn(page)).toBeVisible();
+  await inspect(page, 'camera');
 });
 
 test('news that waited behind a dialog is told as it now stands', async ({
@@ -78,7 +82,10 @@ test('the longest result of a tap covers no control', async ({ app, page }) => {
   await app.tap('outbox.sendNow');
   await expect(toastIn(page)).toHaveText(app.t('outbox.noConnection'));
   await coversNothing(page);
-  await inspect(page, 'failure');
   await toastIn(page).click();
   await expect(toastIn(page)).toHaveCount(0);
+  // Last, since a toast can end by itself while it is inspected.
+  await app.tap('outbox.sendNow');
+  await expect(toastIn(page)).toBeVisible();
+  await inspect(page, 'failure');
 });

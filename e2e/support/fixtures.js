@@ -17,6 +17,13 @@ export { expect };
 
 export const SLOW_LINK = { latency: 400 };
 
+/** The first reads start the server's threads, which on a busy machine outlasts a test's patience. */
+async function warmUp(server) {
+  const office = await addOffice(server);
+  const worker = await office.hire();
+  await Promise.all([office.get('/office/company'), worker.get('/me/memberships')]);
+}
+
 /** Runs `work` with a real server of its own. `prepare(config)` may fill it first. */
 export async function withServer({ prepare, ...tuning }, work) {
   const { env, remove } = await scratchSettings();
@@ -24,6 +31,7 @@ export async function withServer({ prepare, ...tuning }, work) {
   const prepared = await prepare?.(config);
   const server = await startServer(config);
   try {
+    await warmUp(server);
     await work({ ...server, prepared });
   } finally {
     await server.stop().then(remove);
