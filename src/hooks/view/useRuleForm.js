@@ -28,12 +28,14 @@ export default function useRuleForm({ schema, initialValues, onSubmit }) {
       return result;
     },
   });
-  const problems = formik.submitCount > 0 ? formik.errors : {};
+  // Before her first try a change is not checked, since that draws the form again for each letter.
+  const showsProblems = formik.submitCount > 0;
+  const problems = showsProblems ? formik.errors : {};
 
   const field = (name) => ({
     value: formik.values[name],
     // A function of the field's latest value is also taken, as formik allows.
-    onChange: (value) => formik.setFieldValue(name, value),
+    onChange: (value) => formik.setFieldValue(name, value, showsProblems),
     error: problems[name] && explain(problems[name]),
     revealOn: refusal?.field === name ? refusal : undefined,
   });
