@@ -1,20 +1,42 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Badge } from 'react-native-paper';
-import { fonts } from '../../core/theme';
+import { colors } from '../../core/theme';
+import AppText from './AppText';
 
-/** Screen readers skip it: its control's label says what is counted. */
+/**
+ * Screen readers skip it: its control's label says what is counted. Paper's badge is animated, too
+ * costly to draw on every day of the week.
+ */
 function CountBadge({ count }) {
   if (!count) return null;
   return (
-    <Badge aria-hidden size={18} maxFontSizeMultiplier={1.2} style={styles.badge}>
+    <AppText
+      aria-hidden
+      variant="smallStrong"
+      color="onDark"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.2}
+      style={styles.badge}
+    >
       {count}
-    </Badge>
+    </AppText>
   );
 }
 
 export default memo(CountBadge);
 
 const styles = StyleSheet.create({
-  badge: { position: 'absolute', top: 0, right: 0, fontFamily: fonts.bold, fontSize: 12 },
+  badge: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    minWidth: 18,
+    paddingHorizontal: 3,
+    borderRadius: 11,
+    overflow: 'hidden',
+    backgroundColor: colors.danger,
+    fontSize: 12,
+    lineHeight: 18,
+    textAlign: 'center',
+  },
 });
