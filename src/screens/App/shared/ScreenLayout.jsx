@@ -7,11 +7,18 @@ import ConnectionBanner from '../../../components/organisms/ConnectionBanner';
 import { placeToasts } from '../../../helpers/toast';
 import useBanner from '../../../hooks/useBanner';
 import { useMembership } from '../../../hooks/useCompanies';
+import { ScreenArrangementContext, useScreenArrangement } from '../../../hooks/view/useArrangement';
 import { layout } from '../../../styles';
 
 function LiveBanner() {
   const navigation = useNavigation();
   return <ConnectionBanner {...useBanner()} onOpen={navigation.navigate} />;
+}
+
+function Arranged({ children }) {
+  return (
+    <ScreenArrangementContext value={useScreenArrangement()}>{children}</ScreenArrangementContext>
+  );
 }
 
 /** Gives the app bar's `onLayout`, and keeps toasts just below the bar of the screen in front. */
@@ -45,7 +52,7 @@ export default function ScreenLayout({ title, isTab, action, children }) {
         />
       </View>
       <LiveBanner />
-      {children}
+      <Arranged>{children}</Arranged>
     </View>
   );
 }
