@@ -21,7 +21,8 @@ function screenFor({ phase, user, retry }, membership, { Component: SignedInScre
   if (phase !== 'ready') return <CannotStartScreen reason={phase} onRetry={retry} />;
   if (!user) return <SignInScreen />;
   if (SignedInScreens) return <SignedInScreens membership={membership} />;
-  return <ListState state={loadAgain ? 'offline' : 'loading'} onRetry={loadAgain} />;
+  if (loadAgain) return <CannotStartScreen reason="notFetched" onRetry={loadAgain} />;
+  return <ListState state="loading" />;
 }
 
 export default function RootNavigator() {
