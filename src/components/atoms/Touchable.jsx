@@ -8,6 +8,7 @@ import { isSecondTap, rememberTap } from '../../hooks/view/useLastTap';
  * tap. A `repeatable` one, such as an arrow, is meant to be tapped in quick succession.
  */
 export default function Touchable({ onPress, repeatable, onDark, style, children, ...props }) {
+  const pressedColor = onDark ? colors.rippleOnDark : colors.ripple;
   function press(event) {
     // A busy phone can deliver the second tap before it has drawn DoubleTapShield.
     if (isSecondTap(event)) return;
@@ -18,7 +19,9 @@ export default function Touchable({ onPress, repeatable, onDark, style, children
     <TouchableRipple
       borderless
       role="button"
-      rippleColor={onDark ? colors.rippleOnDark : colors.ripple}
+      rippleColor={pressedColor}
+      // On a phone, Paper would otherwise work this out at every draw.
+      underlayColor={pressedColor}
       onPress={press}
       style={[styles.target, style, props.disabled && styles.disabled]}
       {...props}

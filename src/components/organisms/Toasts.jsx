@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -15,9 +15,7 @@ const CONFIG = {
 // The library's own spring would swing out over what lies below.
 const SLIDE = { type: 'timing', duration: 120 };
 
-/** Shows the current message in the banner's place, where it covers no control and moves nothing. */
-export default function Toasts({ onOpen }) {
-  const message = useToastStore(currentMessageOf);
+function ToastArea({ message, onOpen }) {
   const insets = useSafeAreaInsets();
   const top = useToastStore((it) => it.top) ?? insets.top;
   useEffect(() => {
@@ -35,6 +33,15 @@ export default function Toasts({ onOpen }) {
       />
     </View>
   );
+}
+
+/** Shows the current message in the banner's place, where it covers no control and moves nothing. */
+export default function Toasts({ onOpen }) {
+  const message = useToastStore(currentMessageOf);
+  // Start-up does without the library, which waits for the first message.
+  const [isNeeded, setIsNeeded] = useState(false);
+  if (message && !isNeeded) setIsNeeded(true);
+  return isNeeded && <ToastArea message={message} onOpen={onOpen} />;
 }
 
 const styles = StyleSheet.create({
