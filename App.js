@@ -4,8 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import './i18n';
 import DoubleTapShield from './src/components/atoms/DoubleTapShield';
 import RootNavigator from './src/navigation/RootNavigator';
-import './src/stores/crashReports';
-import './src/stores/liveSync';
+import './src/stores';
 
 export default function App() {
   return (

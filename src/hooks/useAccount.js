@@ -3,8 +3,6 @@ import { SignInRefused } from '../services/api/auth';
 import { Fault } from '../services/api/client';
 import { useSessionStore } from '../stores/sessionStore';
 import { signOut, startUp } from '../stores/account';
-import '../stores/accountLanguage';
-import '../stores/draftStore';
 import { goLive } from '../stores/liveSync';
 import { pictureStore } from '../stores/pictureStore';
 import { finishSignInsFromLinks, signIn } from '../stores/signIn';

@@ -1,7 +1,5 @@
-import { loadedOnUse } from '../helpers/loadedOnUse';
+import CompanyPickerScreen from '../screens/Auth/CompanyPickerScreen';
 import CompanyNavigator from './CompanyNavigator';
-
-const CompanyPickerScreen = loadedOnUse(() => require('../screens/Auth/CompanyPickerScreen'));
 
 export default function SignedInScreens({ membership }) {
   // The key throws away every screen of the company that she leaves.

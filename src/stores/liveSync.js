@@ -10,7 +10,6 @@ import {
 } from '../services/device/connection';
 import { report } from '../services/device/crashReports';
 import { account, startUp } from './account';
-import './newsToast';
 import { askToNotify, withNotifications } from './notifications';
 import { currentServices as services, useSessionStore } from './sessionStore';
 import { useSettingsStore } from './settingsStore';

@@ -1,5 +1,2 @@
-import { loadedOnUse } from '../../helpers/loadedOnUse';
-
-// Most starts show neither.
-export const CannotStartScreen = loadedOnUse(() => require('./CannotStartScreen'));
-export const SignInScreen = loadedOnUse(() => require('./SignInScreen'));
+export { default as CannotStartScreen } from './CannotStartScreen';
+export { default as SignInScreen } from './SignInScreen';

@@ -6,7 +6,7 @@ import AppText from '../../../components/atoms/AppText';
 import PageScrollView from '../../../components/atoms/PageScrollView';
 import RecordRow from '../../../components/molecules/RecordRow';
 import MonthGrid from '../../../components/organisms/MonthGrid';
-import { loadedOnUse } from '../../../helpers/loadedOnUse';
+import TextDialog from '../../../components/organisms/TextDialog';
 import useAgenda from '../../../hooks/useAgenda';
 import { useCompanyOf, useMembership } from '../../../hooks/useCompanies';
 import { useToday } from '../../../hooks/useNow';
@@ -15,9 +15,7 @@ import RecordSection from '../shared/RecordSection';
 import ScreenLayout from '../shared/ScreenLayout';
 import PickedDay from './PickedDay';
 
-const TextDialog = loadedOnUse(() => require('../../../components/organisms/TextDialog'));
-
-export default function AgendaScreen({ navigation }) {
+function Agenda({ navigation }) {
   const { t, format } = useI18n();
   const { companyName, isOneOfSeveral } = useCompanyOf(useMembership()) ?? {};
   const today = useToday();
@@ -61,7 +59,7 @@ export default function AgendaScreen({ navigation }) {
   }
 
   return (
-    <ScreenLayout isTab title={t('tabs.agenda')}>
+    <>
       <PageScrollView footer={picked && footerFor(picked)}>
         <AppText variant="small">{t('agenda.hint')}</AppText>
         {isOneOfSeveral && (
@@ -109,6 +107,15 @@ export default function AgendaScreen({ navigation }) {
           onClose={() => setExplaining()}
         />
       )}
+    </>
+  );
+}
+
+export default function AgendaScreen({ navigation }) {
+  const { t } = useI18n();
+  return (
+    <ScreenLayout isTab title={t('tabs.agenda')}>
+      <Agenda navigation={navigation} />
     </ScreenLayout>
   );
 }

@@ -2,7 +2,6 @@ import { useDeferredValue, useState } from 'react';
 import { isCommitted } from '../../../../rules/jobs';
 import PageScrollView from '../../../components/atoms/PageScrollView';
 import ProofLine from '../../../components/molecules/ProofLine';
-import { loadedOnUse } from '../../../helpers/loadedOnUse';
 import { useMembership } from '../../../hooks/useCompanies';
 import { useJob } from '../../../hooks/useJobs';
 import { useProofState } from '../../../hooks/usePhotos';
@@ -12,6 +11,7 @@ import ScreenLayout from '../shared/ScreenLayout';
 import AccessSection from './AccessSection';
 import JobHeader from './JobHeader';
 import NextStep from './NextStep';
+import NoteDialog from './NoteDialog';
 import NotesSection from './NotesSection';
 import OfficeNotes from './OfficeNotes';
 import {
@@ -22,8 +22,6 @@ import {
   TicketsSection,
 } from './sections';
 import { isTakenOn } from './withJob';
-
-const NoteDialog = loadedOnUse(() => require('./NoteDialog'));
 
 function AwaitedProof({ job }) {
   const state = useProofState(job);

@@ -1,13 +1,10 @@
 import { useMemo } from 'react';
+import JobDialog from '../../../components/organisms/JobDialog';
+import OutboxDialog from '../../../components/organisms/OutboxDialog';
 import { ActionsContext } from '../../../core/ActionsContext';
-import { loadedOnUse } from '../../../helpers/loadedOnUse';
 import useJobActions from '../../../hooks/useJobActions';
 import useOutboxActions from '../../../hooks/useOutboxActions';
 import InCompany from './InCompany';
-
-// Loaded with the first dialog, since the form libraries would slow start-up.
-const JobDialog = loadedOnUse(() => require('../../../components/organisms/JobDialog'));
-const OutboxDialog = loadedOnUse(() => require('../../../components/organisms/OutboxDialog'));
 
 /** Gives every screen her actions. Their dialogs are drawn here, so that a card can go without taking her text. */
 export default function ActionsProvider({ children }) {
