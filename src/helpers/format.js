@@ -1,4 +1,5 @@
 import { offsetAt, onClock, phoneOffsetAt } from '../../rules/offsets.js';
+import { once } from './once.js';
 
 const LOCALE_TAGS = { en: 'en-US', pt: 'pt-BR' };
 
@@ -7,13 +8,7 @@ const SHORT_DAY = { weekday: 'short', day: 'numeric', month: 'short' };
 
 const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
-// Building an Intl formatter is slow on a cheap phone, so each is built once, when it is first used.
-const built = new Map();
-function once(key, build) {
-  if (!built.has(key)) built.set(key, build());
-  return built.get(key);
-}
-
+// Building an Intl formatter is slow, so each is built when it is first used.
 function formatter(Format, language, options) {
   const key = JSON.stringify([language, options]);
   return (value) => once(key, () => new Format(LOCALE_TAGS[language], options)).format(value);

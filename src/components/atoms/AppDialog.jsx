@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Dialog, Modal, Portal } from 'react-native-paper';
+import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, fonts } from '../../core/theme';
+import { colors } from '../../core/theme';
 import { holdOfficeMessages } from '../../helpers/toast';
 import useAnnouncement from '../../hooks/view/useAnnouncement';
 import useBottomInset from '../../hooks/view/useBottomInset';
@@ -30,8 +30,8 @@ function LeaveQuestion({ onStay, onLeave }) {
 }
 
 /**
- * A tap outside does not close it. Cancel and Back do, after asking if it `holdsInput`. It puts Paper's
- * dialog parts in Paper's Modal, because Dialog itself names its backdrop in English only.
+ * A tap outside does not close it. Cancel and Back do, after asking if it `holdsInput`. It is built on
+ * Paper's Modal, because Paper's Dialog names its backdrop in English only.
  */
 export default function AppDialog({ title, confirm, onCancel, holdsInput, children }) {
   const { t } = useI18n();
@@ -54,7 +54,9 @@ export default function AppDialog({ title, confirm, onCancel, holdsInput, childr
       >
         <View role="dialog" aria-modal aria-label={title} style={{ maxHeight }}>
           <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
-            <Dialog.Title style={styles.title}>{title}</Dialog.Title>
+            <AppText variant="heading" role="heading">
+              {title}
+            </AppText>
             {children}
           </ScrollView>
           <View style={[layout.wrap, styles.buttons]}>
@@ -82,14 +84,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   body: { padding: 16, paddingBottom: 4, gap: 12 },
-  title: {
-    marginTop: 0,
-    marginBottom: 0,
-    marginHorizontal: 0,
-    fontFamily: fonts.bold,
-    fontSize: 20,
-    color: colors.primary,
-  },
   question: { width: '100%', paddingHorizontal: 4 },
   buttons: { justifyContent: 'flex-end', padding: 12 },
 });

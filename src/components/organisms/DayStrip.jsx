@@ -27,9 +27,14 @@ const WeekArrow = memo(function WeekArrow({ way, from, count, onPick }) {
   );
 });
 
+const TodayButton = memo(function TodayButton({ today, onPick }) {
+  const { t } = useI18n();
+  return <AppButton mode="plain" label={t('schedule.today')} onPress={() => onPick(today)} />;
+});
+
 /** Seven days at a time, counted from today. The arrows count the unanswered jobs beyond them. */
 function DayStrip({ day, today, unansweredByDay, onPick }) {
-  const { t, format } = useI18n();
+  const { format } = useI18n();
   const offset = Math.floor(daysBetween(today, day) / WEEK) * WEEK;
   const days = useMemo(
     () => Array.from({ length: WEEK }, (_, at) => shiftDay(today, offset + at)),
@@ -52,9 +57,7 @@ function DayStrip({ day, today, unansweredByDay, onPick }) {
         <AppText variant="strong" style={[layout.fill, layout.centredText]}>
           {day === today ? format.longDay(day) : format.shortDay(day)}
         </AppText>
-        {day !== today && (
-          <AppButton mode="plain" label={t('schedule.today')} onPress={() => onPick(today)} />
-        )}
+        {day !== today && <TodayButton today={today} onPick={onPick} />}
         <WeekArrow
           way="next"
           from={first}
