@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { colors } from '../../core/theme';
-import { layout } from '../../styles';
+import { layout, sheetOf } from '../../styles';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -17,13 +17,9 @@ export default function AppButton({
   ...props
 }) {
   const labelColor = mode === 'filled' ? 'onDark' : color;
-  const looks = {
-    filled: { backgroundColor: colors[color] },
-    outlined: [styles.outlined, { borderColor: colors[color] }],
-  };
   return (
     <Touchable
-      style={[styles.button, looks[mode], style]}
+      style={[styles.button, styles[mode], LOOKS[mode]?.[color], style]}
       onDark={mode === 'filled'}
       disabled={busy}
       {...props}
@@ -51,3 +47,8 @@ const styles = StyleSheet.create({
   },
   outlined: { borderWidth: 1, backgroundColor: colors.surface },
 });
+
+const LOOKS = {
+  filled: sheetOf(colors, (color) => ({ backgroundColor: color })),
+  outlined: sheetOf(colors, (color) => ({ borderColor: color })),
+};

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import AppText from './AppText';
 
-/** A label on a colour. Paper's chip is an animated button, too costly to draw on every card. */
-export default function AppChip({ label, color }) {
+/** A label on the colour in `style`. Paper's chip is an animated button, too costly to draw on every card. */
+export default function AppChip({ label, style }) {
   return (
-    <AppText variant="smallStrong" color="onDark" style={[styles.chip, { backgroundColor: color }]}>
+    <AppText variant="smallStrong" color="onDark" style={[styles.chip, style]}>
       {label}
     </AppText>
   );

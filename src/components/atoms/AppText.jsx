@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { colors, fonts } from '../../core/theme';
+import { sheetOf } from '../../styles';
 
 /**
  * `variant` names one of the styles below, and `color` one of the theme's colours. Paper's text would
@@ -24,6 +25,4 @@ const styles = StyleSheet.create({
   heading: { ...bold, fontSize: 20, color: colors.primary },
 });
 
-const inks = StyleSheet.create(
-  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
-);
+const inks = sheetOf(colors, (color) => ({ color }));

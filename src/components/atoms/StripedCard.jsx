@@ -1,25 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { CARD_SHADOW, STATUS_TONES } from '../../core/theme';
+import { sheetOf } from '../../styles';
 
-export default function StripedCard({ status, style, children, ...props }) {
-  const { tint, stripe } = STATUS_TONES[status];
-  return (
-    <View style={[styles.card, { backgroundColor: tint }, style]} {...props}>
-      <View style={[styles.stripe, { backgroundColor: stripe }]} />
-      {children}
-    </View>
-  );
+export default function StripedCard({ status, style, ...props }) {
+  return <View style={[styles.card, tones[status], style]} {...props} />;
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 12, paddingLeft: 22, gap: 6, borderRadius: 10, boxShadow: CARD_SHADOW },
-  stripe: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: 0,
-    width: 10,
-    borderTopLeftRadius: 10,
-    borderBottomLeftRadius: 10,
-  },
+  card: { padding: 12, gap: 6, borderLeftWidth: 10, borderRadius: 10, boxShadow: CARD_SHADOW },
 });
+
+const tones = sheetOf(STATUS_TONES, ({ tint, stripe }) => ({
+  backgroundColor: tint,
+  borderColor: stripe,
+}));

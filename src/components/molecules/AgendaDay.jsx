@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
-import { JOB_STATUSES } from '../../../rules/jobs';
-import { colors, STATUS_TONES } from '../../core/theme';
+import { colors } from '../../core/theme';
 import useI18n from '../../hooks/view/useI18n';
+import { statusFills } from '../../styles';
 import AppText from '../atoms/AppText';
 import Icon from '../atoms/Icon';
 import Touchable from '../atoms/Touchable';
@@ -36,7 +36,7 @@ function AgendaDay({ day, today, jobs = [], blocked, onPress }) {
         <View style={styles.marks}>
           {blocked && <Icon name="blocked" size={11} color="secondary" />}
           {jobs.slice(0, MOST_DOTS).map(({ status }, at) => (
-            <View key={at} style={[styles.dot, dotColors[status]]} />
+            <View key={at} style={[styles.dot, statusFills[status]]} />
           ))}
         </View>
       )}
@@ -64,7 +64,3 @@ const styles = StyleSheet.create({
   },
   dot: { width: 7, height: 7, borderRadius: 4 },
 });
-
-const dotColors = StyleSheet.create(
-  Object.fromEntries(JOB_STATUSES.map((it) => [it, { backgroundColor: STATUS_TONES[it].chip }])),
-);
