@@ -1,3 +1,5 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { staffOffice } from '../../../server/test/support/company';
 import { scratchSettings } from '../../../server/test/support/database';
@@ -21,11 +23,23 @@ beforeAll(async () => {
   device.extra.apiUrl = radio.url;
   server = { env, stop: () => Promise.all([radio.close(), process.stop()]).then(remove) };
 });
-// The first launch compiles the whole app, which on a cold cache takes longer than any test.
+
+/** The app runs a module only when it is first used, so this loads each, and each library that it names. */
+function loadEveryModule() {
+  const isForPhones = (name) => /(?<!\.web)\.jsx?$/.test(name);
+  for (const name of readdirSync('src', { recursive: true }).filter(isForPhones)) {
+    const file = path.resolve('src', name);
+    require(file);
+    for (const [, library] of readFileSync(file, 'utf8').matchAll(/ from '([^.].*)';/g))
+      require(library);
+  }
+}
+
+// On a cold cache, compiling the app takes longer than any test, and must not happen inside one.
 beforeAll(async () => {
   const app = await launch();
   await app.sees('Sign in');
-  Object.values(require('../../../src/screens/App')).forEach((loadScreen) => loadScreen());
+  loadEveryModule();
   await kill();
 }, COLD_START_MS);
 afterEach(() => kill());
