@@ -53,3 +53,18 @@ test('with a keyboard taking half the screen, the reason, its error and the butt
     await expect(part).toBeInViewport({ ratio: 0.95 });
   }
 });
+
+test('a browser that cannot fetch the rest of the app says so, and Retry fetches it', async ({
+  app,
+  page,
+  worker,
+}) => {
+  const script = /SignedInScreens/;
+  await page.route(script, (route) => route.abort());
+  await app.signIn(worker);
+  await expect(app.text(app.t('cannotStart.notFetched'))).toBeVisible();
+  await inspect(page, 'not-fetched');
+  await page.unroute(script);
+  await app.tap('common.retry');
+  await expect(app.tab('schedule')).toBeVisible();
+});
