@@ -2,6 +2,8 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { expect, test } from '@playwright/test';
 
+const LARGE_TEXT = 1.5;
+const ANIMATION_MS = 400;
 const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 
 /** Runs in the page, once axe is there. */
@@ -59,8 +61,7 @@ function layoutFaults() {
   return faults;
 }
 
-/** What is wrong with the screen: serious axe findings, clipped text and small controls. */
-export async function faultsOf(page, textScale) {
+async function faultsNow(page, textScale) {
   if (textScale > 1) {
     await page.evaluate(enlargeText, textScale);
     // Coming back from the phone's settings makes the lists measure their cards again.
@@ -70,7 +71,14 @@ export async function faultsOf(page, textScale) {
   return [...(await page.evaluate(seriousAxeFindings)), ...(await page.evaluate(layoutFaults))];
 }
 
-const LARGE_TEXT = 1.5;
+/** What is wrong with the screen: serious axe findings, clipped text and small controls. */
+export async function faultsOf(page, textScale, looksLeft = 3) {
+  const faults = await faultsNow(page, textScale);
+  if (faults.length === 0 || looksLeft === 1) return faults;
+  // A colour that is fading in, or a toast that is sliding, is at fault only if it stays so.
+  await page.waitForTimeout(ANIMATION_MS);
+  return faultsOf(page, textScale, looksLeft - 1);
+}
 
 /** Runs in the page. */
 function restoreText() {
