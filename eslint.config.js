@@ -41,6 +41,7 @@ const SERVER_LAYERS = [
   ['./server/cli', './server/demo'],
   [
     './server/app.js',
+    './server/opening.js',
     './server/start.js',
     './server/upkeep.js',
     './server/api.js',

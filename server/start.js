@@ -1,46 +1,12 @@
 import { buildApp } from './app.js';
 import { addressesOf } from './config.js';
-import { openDatabase } from './db/open.js';
-import { claimDataFolder, refuseEmptyPostgres, refuseMovedSqlite } from './files/dataFolder.js';
-import { rethrowNamingDisk, upgradeProgress } from './files/disk.js';
+import { claimDataFolder } from './files/dataFolder.js';
+import { blaming, blamingDataDir, openConfiguredDatabase } from './opening.js';
 import { threadedReaders } from './readers.js';
 import { startUpkeep } from './upkeep.js';
 
 const SHUTDOWN_GRACE_MS = 10_000;
 const DATABASE_GRACE_MS = 2000;
-
-/** Puts the setting to look at in front of a start-up error. */
-export async function blaming(setting, work) {
-  try {
-    return await work();
-  } catch (error) {
-    throw new Error(`Check ${setting}: ${error.message || error.code}`, { cause: error });
-  }
-}
-
-export const blamingDataDir = ({ dataDir }, work) =>
-  blaming('DATA_DIR', () => work().catch((error) => rethrowNamingDisk(error, dataDir)));
-
-/** `openDatabase`, refusing the one of the two databases that does not hold the server's data. */
-export function openConfiguredDatabase(config, { mustExist, report } = {}) {
-  const options = { mustExist, onStep: report && upgradeProgress(config, report) };
-  if (!config.databaseUrl) {
-    return blamingDataDir(config, async () => {
-      refuseMovedSqlite(config.dataDir);
-      return openDatabase(config, options);
-    });
-  }
-  return blaming('DATABASE_URL', async () => {
-    const database = await openDatabase(config, options);
-    try {
-      await refuseEmptyPostgres(database.read, config.dataDir);
-      return database;
-    } catch (error) {
-      await database.close();
-      throw error;
-    }
-  });
-}
 
 async function closeAfterRequests(app) {
   // A connection that goes idle after closing began would otherwise be kept alive.

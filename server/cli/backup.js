@@ -8,7 +8,7 @@ import { refuseMovedSqlite } from '../files/dataFolder.js';
 import { rethrowNamingDisk } from '../files/disk.js';
 import { FILE_TABLES } from '../files/leftovers.js';
 import { pathOfFile, syncToDisk } from '../files/store.js';
-import { blaming } from '../start.js';
+import { blaming } from '../opening.js';
 
 const PARTIAL = /\.partial-[\dA-Za-z]{6}$/;
 const UNREADABLE = new Set(['ENOENT', 'EACCES', 'EISDIR', 'EIO']);

@@ -5,7 +5,7 @@ import { applyMigrations } from '../db/migrate.js';
 import { connect, openDatabase, requireSqlite, sqliteFile } from '../db/open.js';
 import { claimDataFolder, hasCompany, movedMarker } from '../files/dataFolder.js';
 import { upgradeProgress } from '../files/disk.js';
-import { blaming, blamingDataDir } from '../start.js';
+import { blaming, blamingDataDir } from '../opening.js';
 import { copyTables, firstDifference, tablesOf } from './copyTables.js';
 
 /** Gives a function that counts rows, and reports each further tenth of `total`. */

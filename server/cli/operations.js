@@ -6,7 +6,7 @@ import { readConfig } from '../config.js';
 import { findUnnamed, restoreUnclaimed } from '../files/leftovers.js';
 import { pathOfFile, removeFile } from '../files/store.js';
 import { valid } from '../http/refusal.js';
-import { openConfiguredDatabase, serveUntilStopped } from '../start.js';
+import { openConfiguredDatabase } from '../opening.js';
 import { backUp } from './backup.js';
 import { moveToPostgres } from './move.js';
 import { plain } from './output.js';
@@ -26,6 +26,8 @@ const inTransaction = (work, options) =>
   );
 
 export async function serve() {
+  // No other command needs the HTTP side, which takes as long to load as all the rest.
+  const { serveUntilStopped } = await import('../start.js');
   const { url } = await serveUntilStopped(readConfig(process.env));
   console.log(`Serving at ${url}`);
 }
