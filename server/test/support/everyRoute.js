@@ -133,7 +133,7 @@ const REQUESTS = {
   }),
   'PATCH /office/memberships/{id}': () => ({ body: { role: 'technician' } }),
   'POST /office/properties': () => ({ body: { name: 'New', address: randomUUID() } }),
-  'PATCH /office/properties/{id}': () => ({ body: { address: 'New' } }),
+  'PATCH /office/properties/{id}': () => ({ body: { address: randomUUID() } }),
   'POST /office/properties/{id}/photos': () => ({ file: {} }),
   'POST /office/jobs': ({ records }) => {
     const { propertyId, assigneeId, type, start, end } = records.jobs;
