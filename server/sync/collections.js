@@ -84,6 +84,15 @@ const decidedBy = (table, match) => ({ table, match });
 /** The records that `match` a row of `table` show these of its columns, or else any of them. */
 const showing = (table, match, columns) => ({ table, match, columns, isShown: true });
 
+/** The rule that shows a worker the property of each row of `table` that names her as its `user`. */
+const propertiesOf = (table, user) => ({
+  pairs(db) {
+    const rows = db.selectFrom(table).innerJoin('properties', 'properties.id', 'propertyId');
+    return seenBy(db, rows, `${table}.companyId`, user).distinct();
+  },
+  links: [decidedBy(table, { 'properties.id': 'propertyId', viewerId: user })],
+});
+
 const ITS_JOB = decidedBy('jobs', { 'jobs.id': 'id' });
 const WORK_AT_TICKET = decidedBy('jobs', {
   'tickets.propertyId': 'propertyId',
@@ -129,27 +138,7 @@ export const COLLECTIONS = {
   properties: {
     table: 'properties',
     path: '/properties',
-    rules: [
-      {
-        pairs: (db) =>
-          seenBy(db, db.selectFrom('properties'), 'properties.companyId').where((it) =>
-            it.or([
-              it.exists(viewersJobsAt(db, 'properties.id')),
-              it.exists(
-                db
-                  .selectFrom('tickets')
-                  .select('tickets.id')
-                  .whereRef('tickets.propertyId', '=', 'properties.id')
-                  .whereRef('openedBy', '=', 'viewerId'),
-              ),
-            ]),
-          ),
-        links: [
-          decidedBy('jobs', { 'properties.id': 'propertyId', viewerId: 'assigneeId' }),
-          decidedBy('tickets', { 'properties.id': 'propertyId', viewerId: 'openedBy' }),
-        ],
-      },
-    ],
+    rules: [propertiesOf('jobs', 'assigneeId'), propertiesOf('tickets', 'openedBy')],
   },
   blockedDays: {
     table: 'unavailability',
